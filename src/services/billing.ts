@@ -1,0 +1,17 @@
+export type PurchaseOutcome = 'purchased' | 'cancelled' | 'pending' | 'error';
+
+export type Ownership = 'none' | 'owned' | 'family-shared';
+
+/** The app store. Every call rejects when the store cannot be reached. */
+export interface Billing {
+  /** Whether this store shares a purchase with the buyer's family. */
+  sharesWithFamily: boolean;
+  /** The price as the store writes it. */
+  getPrice(): Promise<string>;
+  buy(): Promise<PurchaseOutcome>;
+  restore(): Promise<Ownership>;
+  /** False only when the store is sure. In doubt, it rejects. */
+  checkEntitlement(): Promise<boolean>;
+  /** Reports a purchase approved after `buy` said `pending`. Returns a stop. */
+  onApproved(listener: () => void): () => void;
+}
