@@ -1,0 +1,37 @@
+import {createInstance, type ParseKeys} from 'i18next';
+import {en} from './locales/en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: {translation: typeof en};
+  }
+}
+
+/**
+ * Text with math between backticks: "Subtract `2x` from both sides".
+ * A climber's name is never put into one.
+ */
+export type Sentence = string;
+
+export type WordKey = ParseKeys;
+
+/** What the engine has to say, before it is put into words. */
+export interface Message {
+  key: WordKey;
+  values?: Record<string, string | number>;
+}
+
+export const i18n = createInstance();
+
+i18n.init({
+  lng: 'en',
+  resources: {en: {translation: en}},
+  initAsync: false,
+  // Nothing here becomes markup: the lesson page does its own escaping.
+  interpolation: {escapeValue: false},
+});
+
+export function say({key, values}: Message): Sentence {
+  const translate = i18n.t as (key: WordKey, options: object) => string;
+  return translate(key, {replace: values, count: values?.count});
+}
