@@ -76,8 +76,23 @@ export interface MoveWords {
 
 /** One kind of move. Chips, Radio, Why? and the solver all read these. */
 export interface Rule {
+  /** Tells apart the moves of two families that share an id. */
+  owns?(move: Move): boolean;
   /** The moves worth offering on a line, tempting wrong turns included. */
   candidates(line: Line, goal: Goal): Move[];
   apply(line: Line, move: Move, goal: Goal): Rewrite | Refusal;
   describe(line: Line, move: Move, goal: Goal): MoveWords;
+}
+
+export type Rules = Partial<Record<MoveId, Rule>>;
+
+/** Knows the way through one kind of task. */
+export interface Planner {
+  /**
+   * The moves that bring a line nearer to its goal, the usual one first, and
+   * none once it is there. They are read only as far as they are needed.
+   */
+  plan(line: Line, goal: Goal): Iterable<Move>;
+  /** What a line with no move left comes to, unless it is a dead end. */
+  answer(line: Line, goal: Goal): Line | undefined;
 }

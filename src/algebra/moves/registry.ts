@@ -1,0 +1,18 @@
+import type {MoveId} from './ids';
+import type {Move, Planner, Rule, Rules, Task} from './types';
+
+const FAMILIES: Rules[] = [];
+
+export const PLANNERS: Partial<Record<Task, Planner>> = {};
+
+export function rulesWithId(id: MoveId): Rule[] {
+  return FAMILIES.flatMap(rules => rules[id] ?? []);
+}
+
+export function ruleFor(move: Move): Rule {
+  for (const rules of FAMILIES) {
+    const rule = rules[move.id];
+    if (rule && (rule.owns?.(move) ?? true)) return rule;
+  }
+  throw new Error(`No rule makes the move ${move.id}`);
+}

@@ -1,0 +1,15 @@
+import {ruleFor} from '../moves/registry';
+import type {Goal, Move, MoveWords, Refusal, Step} from '../moves/types';
+import type {Line} from '../syntax/tree';
+
+export function applyMove(line: Line, move: Move, goal: Goal): Step | Refusal {
+  const outcome = ruleFor(move).apply(line, move, goal);
+  return outcome.kind === 'refusal'
+    ? outcome
+    : {...outcome, before: line, move};
+}
+
+/** Apart from `applyMove`, so that solving spends no time on words. */
+export function describeMove(line: Line, move: Move, goal: Goal): MoveWords {
+  return ruleFor(move).describe(line, move, goal);
+}

@@ -1,0 +1,3 @@
+export {applyMove, describeMove} from './apply';
+export {offerMoves} from './offers';
+export {nextStep, solve, type Solution} from './solve';
