@@ -1,0 +1,41 @@
+import {BOUNDS} from '../../config/bounds';
+import type {ReadOptions} from './spelling';
+import type {Token} from './tokens';
+import {Unreadable} from './unreadable';
+
+const END: Token = {kind: 'symbol', text: ''};
+
+/** The parser's place among the tokens. */
+export class Cursor {
+  readonly options: ReadOptions;
+  private readonly tokens: readonly Token[];
+  private index = 0;
+  private depth = 0;
+
+  constructor(tokens: readonly Token[], options: ReadOptions) {
+    this.tokens = tokens;
+    this.options = options;
+  }
+
+  /** Past either end there is a token with no text. */
+  peek(offset = 0): Token {
+    return this.tokens[this.index + offset] ?? END;
+  }
+
+  next(): Token {
+    return this.tokens[this.index++] ?? END;
+  }
+
+  take(text: string): boolean {
+    const isThere = this.peek().text === text;
+    if (isThere) this.index++;
+    return isThere;
+  }
+
+  nested<Part>(readPart: (cursor: Cursor) => Part): Part {
+    if (++this.depth > BOUNDS.nesting) throw new Unreadable('tooDeep');
+    const part = readPart(this);
+    this.depth--;
+    return part;
+  }
+}

@@ -1,0 +1,163 @@
+import {
+  abs,
+  BLANK,
+  group,
+  letter,
+  power,
+  product,
+  quotient,
+  root,
+  sum,
+} from './build';
+import type {Cursor} from './cursor';
+import {CLOSERS, isCloser, missingCloser, missingOperand} from './faults';
+import {isStacked} from './precedence';
+import {matchCase} from './spelling';
+import type {Token} from './tokens';
+import type {Expr, Sign, Term} from './tree';
+import {Unreadable} from './unreadable';
+import {groupChildren} from './walk';
+
+const OPENS_FACTOR = new Set(['(', '[', '{', 'sqrt', 'cbrt', 'abs', '▢']);
+
+/** Drops the parentheses that only mark where a top, bottom or exponent ends. */
+const undelimited = (expr: Expr) => (expr.kind === 'group' ? expr.inner : expr);
+
+const isWhole = ({kind, text}: Token) =>
+  kind === 'number' && !text.includes('.');
+
+function takeSign(cursor: Cursor): Sign | undefined {
+  const {text} = cursor.peek();
+  if (text !== '+' && text !== '-' && text !== '±') return undefined;
+  cursor.next();
+  return text;
+}
+
+/** signed := sign signed | operand */
+function readSigned(cursor: Cursor, readOperand: () => Expr): Expr {
+  const sign = takeSign(cursor);
+  if (!sign) return readOperand();
+  const expr = cursor.nested(() => readSigned(cursor, readOperand));
+  return sum([{sign, expr}]);
+}
+
+function readBracketed(cursor: Cursor): Expr {
+  const closer = CLOSERS.get(cursor.peek().text);
+  if (!closer) throw missingOperand(cursor);
+  cursor.next();
+  const inner = cursor.nested(readSum);
+  if (!cursor.take(closer)) throw missingCloser(cursor);
+  return inner;
+}
+
+function readLetterOrCall(cursor: Cursor): Expr {
+  const {letters, functions} = cursor.options;
+  const typed = cursor.next().text;
+  const name = matchCase(typed, functions);
+  const opener = cursor.peek().text;
+  if (opener === '{' || (opener === '(' && functions?.includes(name))) {
+    return {kind: 'call', name, inner: readBracketed(cursor)};
+  }
+  return letter(matchCase(typed, letters));
+}
+
+/** atom := number | letter | call | ▢ | root atom | "|" sum "|" | "(" sum ")" */
+function readAtom(cursor: Cursor): Expr {
+  const {kind} = cursor.peek();
+  if (kind === 'number') return {kind, digits: cursor.next().text};
+  if (kind === 'letter') return readLetterOrCall(cursor);
+  if (cursor.take('▢')) return BLANK;
+  if (cursor.take('sqrt')) return root(undelimited(cursor.nested(readAtom)));
+  if (cursor.take('cbrt')) return root(undelimited(cursor.nested(readAtom)), 3);
+  if (cursor.take('abs')) return abs(readBracketed(cursor));
+  if (cursor.take('|')) {
+    const between = cursor.nested(() => readSum(cursor, true));
+    if (!cursor.take('|')) throw new Unreadable('unclosedBar');
+    return abs(between);
+  }
+  // A fraction gets its parentheses back wherever they have to show.
+  const inner = readBracketed(cursor);
+  return isStacked(inner) ? inner : group(inner);
+}
+
+/** power := atom "%"? ("^" signed power)? */
+function readPower(cursor: Cursor, atom = readAtom(cursor)): Expr {
+  const base = cursor.take('%')
+    ? groupChildren({kind: 'percent', inner: atom})
+    : atom;
+  if (!cursor.take('^')) return base;
+  return power(base, cursor.nested(readSlot));
+}
+
+/** An exponent, or the bottom of a fraction. */
+function readSlot(cursor: Cursor): Expr {
+  return undelimited(readSigned(cursor, () => readPower(cursor)));
+}
+
+/** mixed := whole whole "/" whole */
+function takeMixed(cursor: Cursor): Expr | undefined {
+  const isMixed =
+    isWhole(cursor.peek(1)) &&
+    isWhole(cursor.peek()) &&
+    cursor.peek(2).text === '/' &&
+    isWhole(cursor.peek(3));
+  if (!isMixed) return undefined;
+  const whole = cursor.next().text;
+  const top = cursor.next().text;
+  cursor.next();
+  return {kind: 'mixed', whole, top, bottom: cursor.next().text};
+}
+
+function isAtFactor(cursor: Cursor, isInBars: boolean): boolean {
+  const {kind, text} = cursor.peek();
+  if (kind === 'letter') return true;
+  if (kind === 'symbol')
+    return text === '|' ? !isInBars : OPENS_FACTOR.has(text);
+  const before = cursor.peek(-1);
+  if (isCloser(before.text) || before.text === '|') return true;
+  throw new Unreadable(
+    before.kind === 'letter' ? 'numberAfterLetter' : 'adjacentNumbers',
+  );
+}
+
+/** run := (mixed | power) ("/" signed power | power)* */
+function readRun(cursor: Cursor, isInBars: boolean): Expr {
+  let factors = [readPower(cursor, takeMixed(cursor))];
+  for (;;) {
+    if (cursor.take('/')) {
+      factors = [quotient(undelimited(product(factors)), readSlot(cursor))];
+    } else if (isAtFactor(cursor, isInBars)) {
+      factors.push(readPower(cursor));
+    } else {
+      return product(factors);
+    }
+  }
+}
+
+/** term := run (("*" | "×" | "÷") signed run)* */
+function readTerm(cursor: Cursor, isInBars: boolean): Expr {
+  let term = readRun(cursor, isInBars);
+  for (;;) {
+    const {text} = cursor.peek();
+    if (text !== '*' && text !== '×' && text !== '÷') return term;
+    cursor.next();
+    const operand = readSigned(cursor, () => readRun(cursor, isInBars));
+    const style = text === '*' ? 'dot' : 'cross';
+    term =
+      text === '÷'
+        ? quotient(term, operand, 'obelus')
+        : product([term, operand], style);
+  }
+}
+
+/** sum := sign? signed term (sign signed term)* */
+export function readSum(cursor: Cursor, isInBars = false): Expr {
+  const readOperand = () => readTerm(cursor, isInBars);
+  const terms: Term[] = [];
+  let sign: Sign | undefined = takeSign(cursor) ?? '+';
+  while (sign) {
+    terms.push({sign, expr: readSigned(cursor, readOperand)});
+    sign = takeSign(cursor);
+  }
+  return sum(terms);
+}

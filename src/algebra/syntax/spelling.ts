@@ -1,0 +1,67 @@
+import type {Phrase} from './tree';
+
+/** What the problem expects, which settles spellings that could mean two things. */
+export interface ReadOptions {
+  /** The problem's letters, so that `X` can stand for `x`. */
+  letters?: readonly string[];
+  /** Letters that name functions, so that `f(4)` is no product. */
+  functions?: readonly string[];
+  /** With one value `1,200` is a number; with several `+-` is `±`. */
+  values?: 'one' | 'several';
+}
+
+const PHRASES: [RegExp, Phrase['phrase']][] = [
+  [/^(no(real)?(solution|root)s?|none|emptyset|∅|\{\})$/, 'no-solution'],
+  [/^(allreal(s|numbers?)?|allnumbers|ℝ)$/, 'all-real-numbers'],
+  [/^infinite(lymany)?(solutions?)?$/, 'infinitely-many'],
+  [/^(undefined|not(a)?real(number)?)$/, 'undefined'],
+];
+const MAY_BE_PHRASE = /[a-z]{4}|[∅ℝ]|\{\s*\}/i;
+
+export function readPhrase(text: string): Phrase | undefined {
+  if (!MAY_BE_PHRASE.test(text)) return undefined;
+  const squeezed = text.toLowerCase().replace(/[\s.]/g, '');
+  const found = PHRASES.find(([pattern]) => pattern.test(squeezed));
+  return found && {kind: 'phrase', phrase: found[1]};
+}
+
+const NOT_ASCII = /[^ -~]/;
+const FULL_WIDTH = /[！-～]/g;
+const INVISIBLE = /[\u200b-\u200f\u2060]/g;
+const SUPERSCRIPTS = /[⁰¹²³⁴-⁹⁺⁻ⁿˣ]+/g;
+const FRACTION_GLYPH = /(\d ?)?([¼-¾⅐-⅞])/g;
+const DIGITS_WITH_COMMAS = /[\d.]+(,[\d.]+)+/g;
+const THOUSANDS = /^[1-9]\d{0,2}(,\d{3})+(\.\d*)?$/;
+
+const plain = (glyphs: string) => glyphs.normalize('NFKC');
+
+function spellOutGlyphs(text: string): string {
+  return text
+    .replace(INVISIBLE, '')
+    .replace(FULL_WIDTH, plain)
+    .replace(SUPERSCRIPTS, raised => `^(${plain(raised)})`)
+    .replace(FRACTION_GLYPH, (_, whole: string | undefined, part: string) =>
+      whole ? `${whole} ${plain(part)}` : `(${plain(part)})`,
+    );
+}
+
+function joinThousands(text: string): string {
+  if (!text.includes(',')) return text;
+  return text.replace(DIGITS_WITH_COMMAS, digits =>
+    THOUSANDS.test(digits) ? digits.replace(/,/g, '') : digits,
+  );
+}
+
+/** Rewrites the spellings that span more than one token. */
+export function respell(typed: string, {values}: ReadOptions): string {
+  const text = NOT_ASCII.test(typed) ? spellOutGlyphs(typed) : typed;
+  if (values === 'several') return text.replace(/\+[-−]/g, '±');
+  return values === 'one' ? joinThousands(text) : text;
+}
+
+/** The problem's own letter, where the typed one differs only in case. */
+export function matchCase(name: string, known: readonly string[] = []): string {
+  if (known.length === 0 || known.includes(name)) return name;
+  const lower = name.toLowerCase();
+  return known.find(other => other.toLowerCase() === lower) ?? name;
+}

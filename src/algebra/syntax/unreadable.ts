@@ -1,0 +1,16 @@
+import type {Message} from '../../i18n';
+import type answers from '../../i18n/locales/en/answers.json';
+
+export type Cause = keyof typeof answers.unreadable;
+
+/**
+ * Thrown where math cannot be read or is past a bound. It is no `Error`:
+ * this is an everyday outcome, and a stack trace costs more than the check.
+ */
+export class Unreadable {
+  readonly fix: Message;
+
+  constructor(cause: Cause, values?: Message['values']) {
+    this.fix = {key: `answers.unreadable.${cause}`, ...(values && {values})};
+  }
+}

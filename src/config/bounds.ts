@@ -1,0 +1,21 @@
+/** The most that the engine takes on. Anything past these is refused at once. */
+export const BOUNDS = {
+  /** Characters in one line. */
+  length: 1000,
+  /** Brackets, roots, exponents and signs inside one another. */
+  nesting: 40,
+  /** Digits in any number, typed or worked out. */
+  digits: 400,
+  /** The size of an exponent. */
+  exponent: 1000,
+  /** Pairs of terms multiplied in one expansion. */
+  expansion: 2500,
+  /** The degree of a polynomial that is solved or factored. */
+  degree: 40,
+  /** The largest divisor tried when a number is split into primes. */
+  divisor: 1_000_000,
+  /** Candidates tried in one search for a factor. */
+  factorTrials: 20_000,
+  /** Absolute values, roots of letters and ± signs that split one line into cases. */
+  cases: 6,
+} as const;
