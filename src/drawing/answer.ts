@@ -1,0 +1,54 @@
+import {pointBesideVertex} from './drawings';
+import type {Grid, Plot, Point} from './figure';
+import {fitLine, parabolaThrough} from './regression';
+import type {DrawnPart, Target} from './types';
+
+/** The curve that shows a target on a grid, if it has one. */
+export function curveOfTarget(target: Target): Plot | undefined {
+  switch (target.kind) {
+    case 'marks':
+    case 'intervals':
+      return undefined;
+    case 'points':
+      return target.curve;
+    case 'fit':
+      return {kind: 'line', through: fitLine(target.scatter)};
+    default:
+      return target;
+  }
+}
+
+/** The points worth naming when a target is shown on a grid. */
+export function landmarksOf(grid: Grid, target: Target): readonly Point[] {
+  switch (target.kind) {
+    case 'points':
+      return target.points;
+    case 'line':
+    case 'half-plane':
+      return target.through;
+    case 'parabola':
+      return [target.vertex, pointBesideVertex(grid, target)];
+    default:
+      return [];
+  }
+}
+
+/** What the climber has drawn on a grid, as a plot. */
+export function plotOfPart(target: Target, part: DrawnPart): Plot | undefined {
+  if (part.kind === 'points') {
+    return {kind: 'dots', points: part.points};
+  }
+  if (part.kind !== 'curve') {
+    return undefined;
+  }
+  const {stroke, handles, inside, isDashed = false} = part;
+  if (!handles) {
+    return {kind: 'path', points: stroke};
+  }
+  if (target.kind === 'parabola') {
+    return parabolaThrough(handles);
+  }
+  return inside
+    ? {kind: 'half-plane', through: handles, isDashed, inside}
+    : {kind: 'line', through: handles};
+}

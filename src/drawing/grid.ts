@@ -1,0 +1,61 @@
+import type {Axis, Grid, Point} from './figure';
+import {clamp, isAtMost, isSamePoint, sizeOf} from './geometry';
+import {roundTo} from './numbers';
+import type {DrawingKey} from './types';
+
+export const STANDARD_AXIS: Axis = {min: -6, max: 6, step: 1};
+
+export const STANDARD_GRID: Grid = {x: STANDARD_AXIS, y: STANDARD_AXIS};
+
+/** A number line is a grid without height. */
+export function gridOf(board: DrawingKey['board']): Grid {
+  return board.kind === 'graph'
+    ? board.grid
+    : {x: board.axis, y: {min: 0, max: 0, step: 1}};
+}
+
+/** Where things can be put: grid points, or half steps of a number line. */
+export function stopsOf(board: DrawingKey['board']): Grid {
+  const {x, y} = gridOf(board);
+  return board.kind === 'graph' ? {x, y} : {x: {...x, step: x.step / 2}, y};
+}
+
+export function ticksOf({min, max, step}: Axis): number[] {
+  const length = Math.floor(roundTo((max - min) / step)) + 1;
+  return Array.from({length}, (_, index) => roundTo(min + index * step));
+}
+
+export const toSquares = (grid: Grid, [x, y]: Point): Point => [
+  x / grid.x.step,
+  y / grid.y.step,
+];
+
+export const fromSquares = (grid: Grid, [x, y]: Point): Point => [
+  x * grid.x.step,
+  y * grid.y.step,
+];
+
+export const isOnAxis = ({min, max}: Axis, value: number) =>
+  isAtMost(min, value) && isAtMost(value, max);
+
+export const isOnGrid = (grid: Grid, [x, y]: Point) =>
+  isOnAxis(grid.x, x) && isOnAxis(grid.y, y);
+
+function nearestTick({min, max, step}: Axis, value: number): number {
+  const tick = min + Math.round((value - min) / step) * step;
+  return roundTo(clamp(tick, min, max));
+}
+
+export const nearestGridPoint = (grid: Grid, [x, y]: Point): Point => [
+  nearestTick(grid.x, x),
+  nearestTick(grid.y, y),
+];
+
+export const isGridPoint = (grid: Grid, point: Point) =>
+  isSamePoint(point, nearestGridPoint(grid, point));
+
+/** The larger of the shares of the grid's width and height that points cover. */
+export function spanOf({x, y}: Grid, points: Point[]): number {
+  const [width, height] = sizeOf(points);
+  return Math.max(width / (x.max - x.min), height / (y.max - y.min));
+}
