@@ -1,5 +1,6 @@
 import type {ComponentType, RefObject} from 'react';
 import type {View} from 'react-native';
+import type {Accessibility} from './accessibility';
 import type {Billing} from './billing';
 import type {Reminders} from './reminders';
 import type {KeyValueStorage} from './storage';
@@ -52,5 +53,6 @@ export interface Services {
   screenAwake: ScreenAwake;
   imageSharing: ImageSharing;
   locale: Locale;
+  accessibility: Accessibility;
   HtmlView: ComponentType<HtmlViewProps>;
 }

@@ -1,0 +1,42 @@
+@font-face {
+  font-family: Fredoka-Regular;
+  src: url('../assets/fonts/Fredoka-Regular.ttf');
+}
+
+@font-face {
+  font-family: Fredoka-Medium;
+  src: url('../assets/fonts/Fredoka-Medium.ttf');
+}
+
+@font-face {
+  font-family: Fredoka-SemiBold;
+  src: url('../assets/fonts/Fredoka-SemiBold.ttf');
+}
+
+html,
+body,
+#app {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+  background: #1b1550;
+}
+
+#app {
+  display: flex;
+}
+
+/* Two rings, so that focus shows on cards and on scenery alike. */
+#app :focus-visible:not(input) {
+  outline: 2px solid #fff;
+  box-shadow: 0 0 0 4px #5234d2;
+}
+
+#announcements {
+  position: absolute;
+  top: 0;
+  width: 1px;
+  height: 1px;
+  overflow: hidden;
+  clip-path: inset(50%);
+}

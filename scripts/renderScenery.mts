@@ -1,0 +1,18 @@
+// Renders the scenes in assets/art to the images that the app ships.
+import {readdir} from 'node:fs/promises';
+import path from 'node:path';
+import sharp from 'sharp';
+
+const ART = 'assets/art';
+const OUTPUT = 'assets/scenery';
+const SVG_DENSITY = 72;
+const PIXEL_RATIO = {phone: 3, tablet: 2};
+
+const files = await readdir(ART);
+for (const file of files.filter(name => /^(scene|home)-/.test(name))) {
+  const {name} = path.parse(file);
+  const ratio = name.endsWith('-wide') ? PIXEL_RATIO.tablet : PIXEL_RATIO.phone;
+  await sharp(path.join(ART, file), {density: SVG_DENSITY * ratio})
+    .webp({quality: 92, smartSubsample: true})
+    .toFile(path.join(OUTPUT, `${name}.webp`));
+}

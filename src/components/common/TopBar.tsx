@@ -1,0 +1,61 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useScreenEdges} from '../../hooks/useScreenEdges';
+import {Pill, PillButton} from './Pill';
+
+interface TopBarProps {
+  title?: string;
+  onBack?(): void;
+  onClose?(): void;
+  leading?: ReactNode;
+  /** Pills at the far end. */
+  children?: ReactNode;
+}
+
+/** Floats over the top of a screen, clear of the status bar. */
+export function TopBar({
+  title,
+  onBack,
+  onClose,
+  leading,
+  children,
+}: TopBarProps) {
+  const {t} = useTranslation();
+  const {top, left, right} = useScreenEdges();
+  return (
+    <View style={[styles.bar, {top, left, right}]}>
+      {onBack && (
+        <PillButton
+          icon="chevronLeft"
+          label={t('common.back')}
+          onPress={onBack}
+        />
+      )}
+      {onClose && (
+        <PillButton icon="x" label={t('common.close')} onPress={onClose} />
+      )}
+      {title !== undefined && <Pill role="heading" label={title} />}
+      {leading}
+      <View style={styles.trailing}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    position: 'absolute',
+    zIndex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    pointerEvents: 'box-none',
+  },
+  trailing: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: 8,
+    marginLeft: 'auto',
+  },
+});

@@ -1,0 +1,54 @@
+import {memo} from 'react';
+import {Image, StyleSheet, View} from 'react-native';
+import {FIXED_COLORS} from '../../config/palette';
+import {sceneColors} from '../../config/scenery';
+import {useMeasuredSize} from '../../hooks/useMeasuredSize';
+import {Fade} from './Fade';
+import {sceneImages} from './sceneImages';
+
+interface SceneryProps {
+  legIndex: number;
+  /** Darkens more of the sky, so that white words can stand on it. */
+  hasTitle?: boolean;
+}
+
+/** A space flatter than this would crop the peaks off the phone scene. */
+const WIDE_ASPECT = 1.5;
+
+/** A leg's scene, filling its parent and melting into the ground below it. */
+export const Scenery = memo(function Scenery({
+  legIndex,
+  hasTitle,
+}: SceneryProps) {
+  const [size, handleLayout] = useMeasuredSize();
+  const {top, near} = sceneColors(legIndex);
+  const {phone, wide} = sceneImages(legIndex);
+  return (
+    <View
+      aria-hidden
+      onLayout={handleLayout}
+      style={[StyleSheet.absoluteFill, styles.sky, {backgroundColor: top}]}>
+      {size && (
+        <>
+          <Image
+            source={size.width > size.height * WIDE_ASPECT ? wide : phone}
+            fadeDuration={0}
+            style={[styles.scene, {maxHeight: size.width}]}
+          />
+          <Fade
+            edge="top"
+            color={FIXED_COLORS.dim}
+            opacity={hasTitle ? 0.8 : 0.4}
+            height={hasTitle ? size.height : size.height / 3}
+          />
+          <Fade edge="bottom" color={near} height={size.height / 10} />
+        </>
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  sky: {justifyContent: 'flex-end', overflow: 'hidden', pointerEvents: 'none'},
+  scene: {width: '100%', height: '100%'},
+});

@@ -1,0 +1,6 @@
+declare module '*.webp' {
+  import type {ImageRequireSource} from 'react-native';
+
+  const source: ImageRequireSource;
+  export default source;
+}
