@@ -1,0 +1,70 @@
+/** Turns the KaTeX glyphs that we draw ourselves into SVG paths and metrics. */
+import {writeFileSync} from 'node:fs';
+import {openSync, type Font, type Path} from 'fontkit';
+
+const OUTPUT = 'src/typeset/layout/glyphs.generated.json';
+const LOWERCASE = 'abcdefghijklmnopqrstuvwxyz';
+/** KaTeX has no ≠. It lays this slash over an equals sign. */
+const NEGATING_SLASH = '\ue020';
+const STRETCHY = '()√';
+
+const SVG_COMMANDS = {
+  moveTo: 'm',
+  lineTo: 'l',
+  quadraticCurveTo: 'q',
+  bezierCurveTo: 'c',
+  closePath: 'z',
+};
+
+/** Relative commands, y down, so that placing a glyph takes only a leading move. */
+function relativePath({commands}: Path): string {
+  let pen = [0, 0];
+  let contourStart = pen;
+  let path = '';
+  for (const {command, args} of commands) {
+    const absolute = args.map((value, at) =>
+      Math.round(at % 2 ? -value : value),
+    );
+    const offsets = absolute.map((value, at) => value - (pen[at % 2] ?? 0));
+    path += SVG_COMMANDS[command] + offsets.join(' ');
+    pen = command === 'closePath' ? contourStart : absolute.slice(-2);
+    if (command === 'moveTo') {
+      contourStart = pen;
+    }
+  }
+  return path.replaceAll(' -', '-');
+}
+
+function extract(fontName: string, characters: string) {
+  const file = `node_modules/katex/dist/fonts/KaTeX_${fontName}.ttf`;
+  const font = openSync(file) as Font;
+  const entries = [...characters].map(character => {
+    const codePoint = character.charCodeAt(0);
+    if (!font.hasGlyphForCodePoint(codePoint)) {
+      throw new Error(`${fontName} has no "${character}".`);
+    }
+    const {advanceWidth, bbox, path} = font.glyphForCodePoint(codePoint);
+    const glyph = {
+      // A slanted letter may reach past its advance: TeX's italic correction.
+      width: Math.round(Math.max(advanceWidth, bbox.maxX)),
+      ascent: Math.round(Math.max(0, bbox.maxY)),
+      descent: Math.round(Math.max(0, -bbox.minY)),
+      path: relativePath(path),
+    };
+    return [character, glyph] as const;
+  });
+  return Object.fromEntries(entries);
+}
+
+const glyphs = {
+  upright: extract(
+    'Main-Regular',
+    `${LOWERCASE}0123456789 .,;:?/+−±×÷⋅=<>≤≥≈%()|${NEGATING_SLASH}`,
+  ),
+  italic: extract('Math-Italic', `${LOWERCASE}${LOWERCASE.toUpperCase()}π`),
+  stretchy: ['Main', 'Size1', 'Size2', 'Size3', 'Size4'].map(size =>
+    extract(`${size}-Regular`, STRETCHY),
+  ),
+};
+
+writeFileSync(OUTPUT, `${JSON.stringify(glyphs)}\n`);

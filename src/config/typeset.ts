@@ -1,0 +1,10 @@
+export const TYPESET = {
+  /** A long line shrinks to this size before it wraps. */
+  smallestSize: 17,
+  /** How far lines shrink for the sake of aligning on their relation sign. */
+  leastAlignedScale: 0.82,
+  /** KaTeX's letters are smaller than Fredoka's at the same size. */
+  inlineScale: 1.1,
+  /** Math in a sentence may break once it is wider than this many ems. */
+  longestInlineEms: 8,
+} as const;

@@ -1,0 +1,35 @@
+import {TYPESET} from '../config/typeset';
+import type {Sentence} from '../i18n';
+import {outlineInline, UNITS_PER_EM, type Outline} from './outline';
+import {runsOf, type Run} from './sentence';
+
+/** Text and math with no space between them, such as "$`5`." A line never breaks inside one. */
+export type Cluster = (string | Outline)[];
+
+const SPACE = ' ';
+
+function partsOf(run: Run): Cluster {
+  if (run.kind === 'text') {
+    return run.text
+      .replace(/[ \n]+/g, SPACE)
+      .split(/( )/)
+      .filter(Boolean);
+  }
+  const parts = outlineInline(
+    run.math,
+    TYPESET.longestInlineEms * UNITS_PER_EM,
+  );
+  return parts.flatMap(part => [SPACE, part]).slice(1);
+}
+
+export function clustersOf(sentence: Sentence): Cluster[] {
+  const clusters: Cluster[] = [[]];
+  for (const part of runsOf(sentence).flatMap(partsOf)) {
+    if (part === SPACE) {
+      clusters.push([]);
+    } else {
+      clusters.at(-1)?.push(part);
+    }
+  }
+  return clusters.filter(cluster => cluster.length > 0);
+}

@@ -1,0 +1,129 @@
+import type {Notation} from '../algebra/syntax/tree';
+import {say} from '../i18n';
+import type {Entry} from './entry/types';
+import {entryMarks} from './marks/fromEntry';
+import {notationMarks} from './marks/fromNotation';
+import {castRoles, SIGNS, wordText, type CastMark} from './marks/signs';
+import type {Mark, MarkOf} from './marks/types';
+
+/** One number, letter or blank: the listener needs no word to hear where it ends. */
+function isShort(marks: readonly Mark[]): boolean {
+  const kind = marks.length === 1 ? marks[0]?.kind : undefined;
+  return kind === 'number' || kind === 'letter' || kind === 'blank';
+}
+
+function speakSign(text: string, isPrefix: boolean): string {
+  const name = SIGNS[text]?.name;
+  if (name === 'minus' && isPrefix) {
+    return say({key: 'speech.signs.negative'});
+  }
+  return name ? say({key: `speech.signs.${name}`}) : text;
+}
+
+function speakFraction({top, bottom, isMixedPart}: MarkOf<'fraction'>): string {
+  const values = {top: speakRow(top), bottom: speakRow(bottom)};
+  if (isMixedPart) {
+    return say({key: 'speech.mixedPart', values});
+  }
+  const isPlain = isShort(top) && isShort(bottom);
+  return say({
+    key: isPlain ? 'speech.shortFraction' : 'speech.fraction',
+    values,
+  });
+}
+
+function speakExponent(marks: readonly Mark[]): string {
+  const inner = speakRow(marks);
+  if (inner === '2' || inner === '3') {
+    return say({key: inner === '2' ? 'speech.squared' : 'speech.cubed'});
+  }
+  return say({
+    key: isShort(marks) ? 'speech.shortExponent' : 'speech.exponent',
+    values: {inner},
+  });
+}
+
+function speakMark({mark, role}: CastMark): string {
+  const innerValues = (marks: readonly Mark[]) => ({inner: speakRow(marks)});
+  switch (mark.kind) {
+    case 'number':
+    case 'letter':
+      return mark.text;
+    case 'sign':
+      return speakSign(mark.text, role === 'prefix');
+    case 'word':
+      return wordText(mark.word);
+    case 'blank':
+      return say({key: 'speech.blank'});
+    case 'fraction':
+      return speakFraction(mark);
+    case 'exponent':
+      return speakExponent(mark.inner);
+    case 'subscript':
+      return say({
+        key: isShort(mark.inner) ? 'speech.shortSubscript' : 'speech.subscript',
+        values: innerValues(mark.inner),
+      });
+    case 'root':
+      return say({
+        key: mark.index === 2 ? 'speech.squareRoot' : 'speech.cubeRoot',
+        values: innerValues(mark.inner),
+      });
+    case 'fence':
+      return say({
+        key:
+          mark.fence === 'argument' && isShort(mark.inner)
+            ? 'speech.shortArgument'
+            : `speech.fences.${mark.fence}`,
+        values: innerValues(mark.inner),
+      });
+    case 'caret':
+      return '';
+    case 'active':
+      return speakRow(mark.inner);
+  }
+}
+
+/** "2 x" is clear without "times". "3 over 4 x" and "2 open parenthesis" are not. */
+function needsTimes(
+  {mark, role, follows}: CastMark,
+  previous: Mark | undefined,
+): boolean {
+  if (
+    role !== 'operand' ||
+    follows !== 'operand' ||
+    previous?.kind === 'sign'
+  ) {
+    return false;
+  }
+  switch (mark.kind) {
+    case 'letter':
+      return previous?.kind !== 'number' && previous?.kind !== 'letter';
+    case 'fraction':
+      return !mark.isMixedPart;
+    case 'fence':
+      return mark.fence !== 'argument';
+    default:
+      return (
+        mark.kind === 'number' || mark.kind === 'root' || mark.kind === 'blank'
+      );
+  }
+}
+
+function speakRow(marks: readonly Mark[]): string {
+  const phrases = castRoles(marks).flatMap((cast, index) =>
+    needsTimes(cast, marks[index - 1])
+      ? [say({key: 'speech.signs.times'}), speakMark(cast)]
+      : [speakMark(cast)],
+  );
+  return phrases.join(' ').replace(/,$/, '');
+}
+
+/** Words from which a listener could write the same math down. */
+export function speakMath(math: Notation): string {
+  return speakRow(notationMarks(math));
+}
+
+export function speakEntry({row}: Entry): string {
+  return speakRow(entryMarks(row)) || say({key: 'speech.empty'});
+}
