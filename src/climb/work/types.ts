@@ -60,6 +60,8 @@ export interface Offer {
     | {kind: 'rule'; move: Move}
     | {kind: 'opening'}
     | {kind: 'wrong-turn'; reason: Sentence};
+  /** How many steps there were when it was offered. */
+  afterSteps: number;
   /** The whole phrase, which is also what a screen reader says. */
   label: Sentence;
   /** The chip's word under its operation. Without one it shows the label. */

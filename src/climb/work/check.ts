@@ -1,0 +1,54 @@
+import {judge} from '../../algebra/check/judge';
+import type {Expected, Response} from '../../course/problem';
+import {drawingFeedback} from '../../drawing/feedback';
+import {gradeDrawing} from '../../drawing/grade';
+import {say} from '../../i18n';
+import {nameMistake} from './diagnosis';
+import {isForgiving} from './help';
+import type {Feedback, Work} from './types';
+
+type Finding = Extract<Feedback, {kind: 'correct' | 'wrong' | 'fix'}>;
+
+function examine(expected: Expected, response: Response): Finding {
+  if (expected.kind === 'typed' && response.kind === 'typed') {
+    const verdict = judge(expected, response.text);
+    return 'fix' in verdict ? {kind: 'fix', text: say(verdict.fix)} : verdict;
+  }
+  if (expected.kind === 'choice' && response.kind === 'choice') {
+    return {kind: response.index === expected.rightIndex ? 'correct' : 'wrong'};
+  }
+  if (expected.kind === 'drawn' && response.kind === 'drawn') {
+    const verdict = gradeDrawing(expected, response.drawing);
+    const text = say(drawingFeedback(expected, response.drawing, verdict));
+    const isGraded = verdict === 'correct' || verdict === 'wrong';
+    return {kind: isGraded ? verdict : 'fix', text};
+  }
+  throw new Error(`A ${response.kind} response to a ${expected.kind} problem.`);
+}
+
+function markWrong(work: Work, response: Response, finding: Finding): Work {
+  const mistake = nameMistake(work.problem, response);
+  const text = mistake ? say({key: `mistakes.${mistake}`}) : finding.text;
+  const canCorrect = response.kind === 'typed' && isForgiving(work);
+  const isHintFree = work.hintsUsed === 0;
+  return {
+    ...work,
+    status: canCorrect ? 'open' : 'wrong',
+    grade: work.grade ?? {isCorrect: false, isHintFree, response, mistake},
+    // In a test, the diagnosis waits for the result.
+    feedback: {kind: 'wrong', text: work.mode === 'test' ? undefined : text},
+  };
+}
+
+export function checkResponse(work: Work, response: Response): Work {
+  const finding = examine(work.problem.expected, response);
+  if (finding.kind === 'fix') return {...work, feedback: finding};
+  if (finding.kind === 'wrong') return markWrong(work, response, finding);
+  const isHintFree = work.hintsUsed === 0;
+  return {
+    ...work,
+    status: 'correct',
+    grade: work.grade ?? {isCorrect: true, isHintFree, response},
+    feedback: finding,
+  };
+}

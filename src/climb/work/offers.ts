@@ -1,0 +1,58 @@
+import type {Move, Question} from '../../algebra/moves/types';
+import {describeMove, offerMoves} from '../../algebra/solver';
+import type {Opening} from '../../course/problem';
+import {createRandom, hashText} from '../../course/random';
+import {say, type Sentence} from '../../i18n';
+import {placeOf, type AtLine, type Place} from './place';
+import type {Offer, Work} from './types';
+
+type Chip = Omit<Offer, 'afterSteps'>;
+
+function inWords(question: Question): Question<Sentence> {
+  const ask = say(question.ask);
+  if (question.kind === 'operand') return {kind: 'operand', ask};
+  const options = question.options.map(({option, label}) => ({
+    option,
+    label: say(label),
+  }));
+  return {kind: 'option', ask, options};
+}
+
+function offerOf({line, goal}: AtLine, move: Move): Chip {
+  const words = describeMove(line, move, goal);
+  return {
+    source: {kind: 'rule', move},
+    label: say(words.openLabel ?? words.label),
+    verb: say(words.verb),
+    operation: words.operation,
+    question: words.question && inWords(words.question),
+  };
+}
+
+function openingOffers(opening: Opening): Chip[] {
+  const right: Chip = {source: {kind: 'opening'}, label: opening.label};
+  if (opening.kind === 'write') {
+    return [{...right, question: {kind: 'operand', ask: opening.ask}}];
+  }
+  const wrongTurns = opening.wrongTurns.map(({label, reason}): Chip => ({
+    source: {kind: 'wrong-turn', reason},
+    label,
+  }));
+  return [right, ...wrongTurns];
+}
+
+function offersAt(place: Place): Chip[] {
+  if (place.kind === 'opening') return openingOffers(place.opening);
+  if (place.kind !== 'line') return [];
+  return offerMoves(place.line, place.goal).map(move => offerOf(place, move));
+}
+
+/** The row of moves, in an order that holds for as long as the line does. */
+export function offersFor(work: Work): Offer[] {
+  const {problem, steps, status} = work;
+  if (status !== 'open') return [];
+  const line = steps.at(-1)?.line ?? problem.stages[0]?.start;
+  const random = createRandom(hashText(`${problem.origin?.seed} ${line}`));
+  const chips = random.shuffle(offersAt(placeOf(work)));
+  return chips.map(chip => ({...chip, afterSteps: steps.length}));
+}

@@ -1,0 +1,50 @@
+import {parse} from '../../algebra/syntax/parse';
+import {print} from '../../algebra/syntax/print';
+import type {Line} from '../../algebra/syntax/tree';
+import {areEquivalent} from '../../algebra/value';
+import type {Problem} from '../../course/problem';
+import {say} from '../../i18n';
+import type {AtOpening} from './place';
+import type {Attempt} from './steps';
+import {hasAnswerShape, readTypedLine} from './typedLine';
+import type {WorkStep} from './types';
+import {veil} from './veil';
+
+function firstStep(problem: Problem, place: AtOpening, line: Line): WorkStep {
+  const {stage, opening} = place;
+  return {
+    stage,
+    label: opening.label,
+    why: opening.why,
+    note: opening.kind === 'pick' ? opening.note : undefined,
+    line: print(line),
+    veiled: veil(problem, {result: line}),
+  };
+}
+
+/** Brings up a stage's first line. A model stays as the climber wrote it. */
+export function openStage(
+  problem: Problem,
+  place: AtOpening,
+  reply: string,
+): Attempt {
+  const {opening} = place;
+  const start = parse(place.start);
+  if (opening.kind === 'pick') return firstStep(problem, place, start);
+
+  const reading = readTypedLine(problem, reply);
+  if (!reading.ok) return {reason: say(reading.fix)};
+  const model = reading.line;
+  // Judging `x = 7` here would let answers be tried for free.
+  if (hasAnswerShape(problem, model)) {
+    return {reason: say({key: 'radio.model.isAnAnswer'})};
+  }
+  if (areEquivalent(start, model)) return firstStep(problem, place, model);
+
+  const slip = opening.mistakes?.find(({answer}) =>
+    areEquivalent(parse(answer), model),
+  );
+  return {
+    reason: say({key: slip ? `mistakes.${slip.id}` : 'radio.model.differs'}),
+  };
+}

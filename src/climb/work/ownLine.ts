@@ -1,0 +1,49 @@
+import {followsFrom} from '../../course/followsFrom';
+import {solve} from '../../algebra/solver';
+import {print} from '../../algebra/syntax/print';
+import {say, type Sentence} from '../../i18n';
+import {checkResponse} from './check';
+import {diagnoseLine} from './diagnosis';
+import {placeOf} from './place';
+import {addStep} from './steps';
+import {hasAnswerShape, readTypedLine} from './typedLine';
+import type {Work} from './types';
+import {isAccepted} from './veil';
+
+function refuse(work: Work, text: Sentence): Work {
+  return {...work, feedback: {kind: 'refused-line', text}};
+}
+
+/** Adds a line that the climber typed, if it follows from the one above. */
+export function writeOwnLine(work: Work, text: string): Work {
+  const {problem} = work;
+  const place = placeOf(work);
+  if (place.kind !== 'line') return work;
+  const reading = readTypedLine(problem, text);
+  if (!reading.ok) return refuse(work, say(reading.fix));
+  const {line} = reading;
+
+  // Before the last stretch, `m = 3` is a step on the way and not an answer.
+  const endsInAnswer =
+    place.stage === problem.stages.length - 1 && !problem.hints;
+  if (
+    endsInAnswer ? hasAnswerShape(problem, line) : isAccepted(problem, line)
+  ) {
+    return checkResponse(work, {kind: 'typed', text});
+  }
+  if (print(line) === print(place.line)) {
+    return refuse(work, say({key: 'radio.ownLine.unchanged'}));
+  }
+  if (!followsFrom(place.line, line, place.goal.givens)) {
+    return refuse(work, diagnoseLine(place, line));
+  }
+  if (solve(line, place.goal).kind === 'unsupported') {
+    return refuse(work, say({key: 'radio.ownLine.deadEnd'}));
+  }
+  return addStep(work, {
+    stage: place.stage,
+    label: say({key: 'radio.ownLine.label'}),
+    why: say({key: 'radio.ownLine.why'}),
+    line: print(line),
+  });
+}

@@ -1,0 +1,68 @@
+import {describeMove} from '../../algebra/solver';
+import {parse} from '../../algebra/syntax/parse';
+import {print} from '../../algebra/syntax/print';
+import type {Notation} from '../../algebra/syntax/tree';
+import type {Hint, HintLevels, Problem} from '../../course/problem';
+import {say} from '../../i18n';
+import {placeOf, type AtLine, type AtOpening} from './place';
+import type {Work} from './types';
+import {veil} from './veil';
+
+const hasBlanks = (line: Notation) => line.includes('▢');
+
+function showVeiled(line: Notation): Hint {
+  const key = hasBlanks(line) ? 'radio.blanks' : 'radio.workUndone';
+  return {text: say({key}), line};
+}
+
+function showNext(line: Notation, veiled: Notation | undefined): Hint {
+  return veiled ? showVeiled(veiled) : {text: say({key: 'radio.next'}), line};
+}
+
+function openingHints(problem: Problem, place: AtOpening): HintLevels {
+  const {opening, start} = place;
+  const veiled =
+    opening.kind === 'write'
+      ? opening.outline
+      : veil(problem, {result: parse(start)});
+  return [{text: opening.aim}, {text: opening.advice}, showNext(start, veiled)];
+}
+
+function moveHints(problem: Problem, {line, goal, next}: AtLine): HintLevels {
+  const {aim, advice} = describeMove(line, next.move, goal);
+  const shown = showNext(print(next.result), veil(problem, next));
+  return [{text: say(aim)}, {text: say(advice)}, shown];
+}
+
+function lastStepHints(veiled: Notation): HintLevels {
+  const advice = hasBlanks(veiled) ? 'radio.last.fill' : 'radio.last.workOut';
+  return [
+    {text: say({key: 'radio.last.aim'})},
+    {text: say({key: advice})},
+    showVeiled(veiled),
+  ];
+}
+
+function readOffHints(): HintLevels {
+  return [
+    {text: say({key: 'radio.readOff.aim'})},
+    {text: say({key: 'radio.readOff.advice'})},
+    {text: say({key: 'radio.readOff.next'})},
+  ];
+}
+
+/** The goal, the move and the next line, from wherever the climber stands. */
+export function hintsFor(work: Work): HintLevels {
+  const {problem} = work;
+  const place = placeOf(work);
+  switch (place.kind) {
+    case 'opening':
+      return openingHints(problem, place);
+    case 'line':
+      return moveHints(problem, place);
+    case 'last-step':
+      return lastStepHints(place.veiled);
+    case 'end':
+      return problem.hints ?? readOffHints();
+  }
+}

@@ -1,0 +1,17 @@
+import {isInForm} from '../../algebra/check/forms';
+import {read, type Reading} from '../../algebra/syntax/parse';
+import type {Line} from '../../algebra/syntax/tree';
+import {isExpr} from '../../algebra/syntax/walk';
+import type {Problem} from '../../course/problem';
+
+/** Reads a line of work as forgivingly as an answer is read. */
+export function readTypedLine(problem: Problem, text: string): Reading {
+  return read(text, {letters: problem.letters});
+}
+
+/** Whether Check would take the line as a finished answer, right or wrong. */
+export function hasAnswerShape({expected}: Problem, line: Line): boolean {
+  if (expected.kind !== 'typed') return false;
+  if (expected.form === 'any') return isExpr(line);
+  return isInForm(line, expected.form, expected.unknown);
+}

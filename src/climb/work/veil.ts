@@ -1,0 +1,45 @@
+import {judgeLine} from '../../algebra/check/judge';
+import type {Rewrite} from '../../algebra/moves/types';
+import {print} from '../../algebra/syntax/print';
+import type {Line, Notation} from '../../algebra/syntax/tree';
+import type {Problem} from '../../course/problem';
+import {blankOut, blankRadicands} from './blanks';
+
+export function isAccepted({expected}: Problem, line: Line): boolean {
+  return (
+    expected.kind === 'typed' && judgeLine(expected, line).kind === 'correct'
+  );
+}
+
+/** The `3` of `m = 3` or `f(2) = 3`. */
+function statedValue(line: Line): Line | undefined {
+  if (line.kind !== 'relation' || line.signs.join() !== '=') return undefined;
+  const [name, value] = line.sides;
+  return name?.kind === 'letter' || name?.kind === 'call' ? value : undefined;
+}
+
+/** Whether a line is the answer that was asked for, or names it. */
+export function givesAnswerAway(problem: Problem, line: Line): boolean {
+  if (problem.expected.kind !== 'typed') return false;
+  const asked = {...problem, expected: {...problem.expected, exact: undefined}};
+  const value = statedValue(line);
+  return isAccepted(asked, line) || (!!value && isAccepted(asked, value));
+}
+
+/**
+ * What to show in place of a result that Check would accept: the work undone,
+ * or blanks where that would be accepted too. Any other result needs no veil.
+ */
+export function veil(
+  problem: Problem,
+  {work, result}: Pick<Rewrite, 'work' | 'result'>,
+): Notation | undefined {
+  if (!givesAnswerAway(problem, result)) {
+    // An exact root on the way to a rounded answer.
+    const isExact = isAccepted(problem, result);
+    return isExact ? print(blankRadicands(result)) : undefined;
+  }
+  const canShowWork =
+    work && !givesAnswerAway(problem, work) && !isAccepted(problem, work);
+  return print(canShowWork ? work : blankOut(result));
+}

@@ -1,0 +1,46 @@
+import type {Notation} from '../../algebra/syntax/tree';
+import type {Stage} from '../problem';
+import {fill} from './fill';
+import type {Sketch} from './sketch';
+import words from './words.json';
+
+interface Exercise extends Omit<Stage, 'opening'> {
+  answer: Notation;
+  /** The value before rounding, where that passes too. */
+  exact?: Notation;
+}
+
+function titleOf({task, unknown}: Stage): string {
+  if (task !== 'solve') return words.titles[task];
+  return unknown
+    ? fill(words.titles.solve, {unknown})
+    : words.titles.solveSystem;
+}
+
+/** A bare piece of algebra: the line that is shown is the line to work on. */
+export function exercise({answer, exact, ...stage}: Exercise): Sketch {
+  const {start, form, unknown} = stage;
+  const isInequality = /[<>]/.test(start);
+  return {
+    title: titleOf(stage),
+    math: start,
+    lead: isInequality ? undefined : unknown,
+    stages: [stage],
+    expected: {kind: 'typed', answer, exact, form, unknown, question: start},
+  };
+}
+
+/** An equation in one letter, with its solutions in lowest terms. */
+export function solveFor(
+  unknown: string,
+  start: Notation,
+  answer: Notation,
+): Sketch {
+  return exercise({
+    task: 'solve',
+    form: 'lowest-terms',
+    unknown,
+    start,
+    answer,
+  });
+}

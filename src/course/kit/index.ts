@@ -1,0 +1,7 @@
+export type {Random} from '../random';
+export {choice} from './choice';
+export {exercise, solveFor} from './exercise';
+export {fill, type Values} from './fill';
+export {pickUnknown} from './letters';
+export {math, numeral, operand, type Amount} from './notation';
+export {oneOf, type Draw, type Sketch, type SkillGenerator} from './sketch';

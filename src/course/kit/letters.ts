@@ -1,0 +1,8 @@
+import type {Random} from '../random';
+
+/** Mostly x, as in class, and never a letter that looks like a digit. */
+const UNKNOWNS = ['x', 'x', 'x', 'x', 'y', 'n', 'a', 'm', 't', 'k'];
+
+export function pickUnknown(random: Random): string {
+  return random.pick(UNKNOWNS);
+}

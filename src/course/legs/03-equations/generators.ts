@@ -1,0 +1,3 @@
+import {twoStepEquations} from './two-step-equations/generator';
+
+export const generators = {'two-step-equations': twoStepEquations};

@@ -1,0 +1,3 @@
+import twoStepEquations from './two-step-equations/lesson.json';
+
+export const lessons = [twoStepEquations];
