@@ -12,6 +12,7 @@ export const GRADING = {
 
 export const STROKE = {
   fewestPoints: 10,
+  mostPoints: 2000,
   /** The share of the grid that a stroke must span. */
   shortestSpan: 0.3,
   /** How far a stroke may stray from its curve (root mean square). */

@@ -40,10 +40,10 @@ export function distinctPoints(points: Point[]): Point[] {
   );
 }
 
-export const mapPair = ([a, b]: Pair, change: (point: Point) => Point): Pair => [
-  change(a),
-  change(b),
-];
+export const mapPair = (
+  [a, b]: Pair,
+  change: (point: Point) => Point,
+): Pair => [change(a), change(b)];
 
 /** The point that lies `share` of the way from the first to the second. */
 export const along = ([a, b]: Pair, share: number) =>
@@ -115,4 +115,18 @@ export function cheapest<Item>(
   const costs = items.map(costOf);
   const lowest = Math.min(...costs);
   return items[costs.findIndex(cost => isAtMost(cost, lowest))];
+}
+
+/** The same path, ends included, without points nearer than `spacing`. */
+export function thinOut(path: Point[], spacing: number): Point[] {
+  const kept: Point[] = [];
+  for (const [index, point] of path.entries()) {
+    const previous = kept[kept.length - 1];
+    const gap = previous ? distance(previous, point) : Infinity;
+    const isLast = index === path.length - 1;
+    if (gap >= spacing || (isLast && gap > 0)) {
+      kept.push(point);
+    }
+  }
+  return kept;
 }

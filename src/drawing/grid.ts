@@ -1,5 +1,13 @@
 import type {Axis, Grid, Point} from './figure';
-import {clamp, isAtMost, isSamePoint, sizeOf} from './geometry';
+import {
+  clamp,
+  distance,
+  isAtMost,
+  isSamePoint,
+  mapPair,
+  sizeOf,
+  type Pair,
+} from './geometry';
 import {roundTo} from './numbers';
 import type {DrawingKey} from './types';
 
@@ -59,3 +67,9 @@ export function spanOf({x, y}: Grid, points: Point[]): number {
   const [width, height] = sizeOf(points);
   return Math.max(width / (x.max - x.min), height / (y.max - y.min));
 }
+
+export const squaresBetween = (grid: Grid, a: Point, b: Point) =>
+  distance(toSquares(grid, a), toSquares(grid, b));
+
+export const pairInSquares = (grid: Grid, pair: Pair) =>
+  mapPair(pair, point => toSquares(grid, point));

@@ -1,6 +1,13 @@
 import {GRADING} from '../config/drawing';
 import {dotsOf} from './drawings';
-import type {Endpoint, Grid, HalfPlane, Interval, Parabola, Point} from './figure';
+import type {
+  Endpoint,
+  Grid,
+  HalfPlane,
+  Interval,
+  Parabola,
+  Point,
+} from './figure';
 import {
   dot,
   heightAt,
@@ -15,12 +22,9 @@ import {
   transpose,
   type Pair,
 } from './geometry';
-import {toSquares} from './grid';
+import {pairInSquares, toSquares} from './grid';
 import {fitLine, parabolaThrough, residualOf} from './regression';
 import type {DrawnCurve, DrawnPart, Target} from './types';
-
-const inSquares = (grid: Grid, line: Pair) =>
-  mapPair(line, point => toSquares(grid, point));
 
 function isNearLine(drawn: Pair, wanted: Pair): boolean {
   if (isVertical(wanted)) {
@@ -55,7 +59,10 @@ export function isInPlace(grid: Grid, target: Target, handles: Pair): boolean {
   switch (target.kind) {
     case 'line':
     case 'half-plane':
-      return isNearLine(inSquares(grid, handles), inSquares(grid, target.through));
+      return isNearLine(
+        pairInSquares(grid, handles),
+        pairInSquares(grid, target.through),
+      );
     case 'fit': {
       const least = residualOf(fitLine(target.scatter), target.scatter);
       const drawn = residualOf(handles, target.scatter);
@@ -74,8 +81,10 @@ function isShadedLike(grid: Grid, target: HalfPlane, curve: DrawnCurve) {
     return false;
   }
   const facing = (edge: Pair, point: Point) =>
-    normalToward(inSquares(grid, edge), toSquares(grid, point));
-  return dot(facing(handles, inside), facing(target.through, target.inside)) > 0;
+    normalToward(pairInSquares(grid, edge), toSquares(grid, point));
+  return (
+    dot(facing(handles, inside), facing(target.through, target.inside)) > 0
+  );
 }
 
 function isSameEnd(a?: Endpoint, b?: Endpoint): boolean {
@@ -96,7 +105,11 @@ function isSameSet<Item>(
   );
 }
 
-export function matchesTarget(grid: Grid, target: Target, part: DrawnPart): boolean {
+export function matchesTarget(
+  grid: Grid,
+  target: Target,
+  part: DrawnPart,
+): boolean {
   switch (part.kind) {
     case 'marks':
     case 'points':

@@ -3,11 +3,9 @@ import {
   along,
   cheapest,
   clamp,
-  distance,
   fillIn,
   heightAt,
   isVertical,
-  mapPair,
   normalToward,
   plus,
   times,
@@ -18,6 +16,8 @@ import {
   isGridPoint,
   isOnGrid,
   nearestGridPoint,
+  pairInSquares,
+  squaresBetween,
   ticksOf,
   toSquares,
 } from './grid';
@@ -43,7 +43,7 @@ function curveAt(curve: Curve, x: number): number {
 const reachOf = ({x, y}: Grid) => ticksOf(x).length + ticksOf(y).length;
 
 function extendPastGrid(grid: Grid, line: Pair): Pair {
-  const length = distance(...mapPair(line, end => toSquares(grid, end)));
+  const length = squaresBetween(grid, ...line);
   const share = reachOf(grid) / length;
   return [along(line, -share), along(line, share)];
 }
@@ -77,7 +77,7 @@ export function visiblePoints(grid: Grid, plot: Plot): Point[] {
 
 /** The corners of a shape that covers the shaded side of the grid. */
 export function traceShade(grid: Grid, {through, inside}: HalfPlane): Point[] {
-  const edge = mapPair(through, end => toSquares(grid, end));
+  const edge = pairInSquares(grid, through);
   const normal = normalToward(edge, toSquares(grid, inside));
   const depth = fromSquares(grid, times(normal, reachOf(grid)));
   const [start, end] = extendPastGrid(grid, through);

@@ -46,6 +46,8 @@ export type DrawnPart =
       inside?: Point;
     };
 
+export type DrawnIntervals = Extract<DrawnPart, {kind: 'intervals'}>;
+
 export type DrawnCurve = Extract<DrawnPart, {kind: 'curve'}>;
 
 /** One part for each target, in the same order. */
