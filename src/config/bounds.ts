@@ -13,7 +13,7 @@ export const BOUNDS = {
   /** The degree of a polynomial that is solved or factored. */
   degree: 40,
   /** The largest divisor tried when a number is split into primes. */
-  divisor: 1_000_000,
+  divisor: 100_000,
   /** Candidates tried in one search for a factor. */
   factorTrials: 20_000,
   /** Absolute values, roots of letters and ± signs that split one line into cases. */

@@ -1,0 +1,11 @@
+export * from './arithmetic';
+export * from './coefficients';
+export * from './evaluate';
+export {canSplit, factorize, rootOfTerm} from './factorize';
+export {exactRoot, primeFactors} from './integers';
+export {compareTerms, degreeOfTerm, exponentIn, exponentOf} from './monomial';
+export {compareValues, roundedDigits, sameValue, signOf} from './order';
+export {absolute, raise, raiseToRational} from './powers';
+export {decimalDigits, fromDigits} from './rational';
+export * from './toExpr';
+export type * from './types';

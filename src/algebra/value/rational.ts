@@ -1,0 +1,65 @@
+import Fraction from 'fraction.js';
+import {BOUNDS} from '../../config/bounds';
+import {Unreadable} from '../syntax/unreadable';
+
+export const ZERO = new Fraction(0);
+export const ONE = new Fraction(1);
+export const MINUS_ONE = new Fraction(-1);
+export const HALF = new Fraction(1, 2);
+
+const TOO_BIG = BigInt(`1${'0'.repeat(BOUNDS.digits)}`);
+
+export const tenTo = (places: number) => BigInt(`1${'0'.repeat(places)}`);
+
+export const isNegative = (rational: Fraction) => rational.s < 0n;
+
+export const isOne = (rational: Fraction) =>
+  rational.n === rational.d && rational.s > 0n;
+
+export function bounded(rational: Fraction): Fraction {
+  if (rational.n < TOO_BIG && rational.d < TOO_BIG) return rational;
+  throw new Unreadable('tooBig');
+}
+
+export function fromDigits(digits: string): Fraction {
+  if (digits === '1') return ONE;
+  if (digits.length > BOUNDS.digits) throw new Unreadable('tooBig');
+  const point = digits.indexOf('.');
+  if (point < 0) return new Fraction(BigInt(digits));
+  const places = digits.length - point - 1;
+  return new Fraction(BigInt(digits.replace('.', '')), tenTo(places));
+}
+
+export function times(a: Fraction, b: Fraction): Fraction {
+  if (a === ONE) return b;
+  return b === ONE ? a : bounded(a.mul(b));
+}
+
+export function wholePower(base: Fraction, exponent: number): Fraction {
+  if (base === ONE || exponent === 1) return base;
+  const digits = String(base.n > base.d ? base.n : base.d).length - 1;
+  if (digits * Math.abs(exponent) > BOUNDS.digits)
+    throw new Unreadable('tooBig');
+  return bounded(base.pow(exponent));
+}
+
+/** A count of tenths, hundredths and so on, as a decimal: -265 and 2 give `-2.65`. */
+export function withPoint(count: bigint, places: number): string {
+  if (count < 0n) return `-${withPoint(-count, places)}`;
+  if (places === 0) return String(count);
+  const digits = String(count).padStart(places + 1, '0');
+  return `${digits.slice(0, -places)}.${digits.slice(-places)}`;
+}
+
+/** The exact decimal, if it ends. */
+export function decimalDigits({s, n, d}: Fraction): string | undefined {
+  const mostPlaces = d.toString(2).length;
+  for (
+    let places = 0, scale = 1n;
+    places < mostPlaces;
+    places++, scale *= 10n
+  ) {
+    if (scale % d === 0n) return withPoint((s * n * scale) / d, places);
+  }
+  return undefined;
+}
