@@ -12,17 +12,27 @@ const WORDS = new Map<string, Word>([
   ['undefined', 'undefined'],
 ]);
 
-function symbolMark(symbol: string): Mark {
+export function letterMarks(name: string): Mark[] {
+  const [text = name, subscript] = name.split('_');
+  if (!subscript) {
+    return [{kind: 'letter', text}];
+  }
+  const inner = entryMarks([...subscript.replace(/[()]/g, '')]);
+  return [
+    {kind: 'letter', text},
+    {kind: 'subscript', inner},
+  ];
+}
+
+function symbolMarks(symbol: string): Mark[] {
   const word = WORDS.get(symbol);
   if (word) {
-    return {kind: 'word', word};
+    return [{kind: 'word', word}];
   }
   if (/^[\d.]+$/.test(symbol)) {
-    return {kind: 'number', text: symbol};
+    return [{kind: 'number', text: symbol}];
   }
-  return /^[a-zπ]$/i.test(symbol)
-    ? {kind: 'letter', text: symbol}
-    : signMark(symbol);
+  return /^[a-zπ]/i.test(symbol) ? letterMarks(symbol) : [signMark(symbol)];
 }
 
 function isSign(mark: Mark, text: string): boolean {
@@ -84,13 +94,13 @@ export function entryMarks(row: Row, caret?: Caret): Mark[] {
   const typed = row.map((atom, index) => {
     const holdsCaret = caret?.within[0]?.atom === index;
     return typeof atom === 'string'
-      ? symbolMark(atom)
-      : shapeMark(atom, holdsCaret ? caret : undefined);
+      ? symbolMarks(atom)
+      : [shapeMark(atom, holdsCaret ? caret : undefined)];
   });
   if (caret?.within.length === 0) {
-    typed.splice(caret.offset, 0, {kind: 'caret'});
+    typed.splice(caret.offset, 0, [{kind: 'caret'}]);
   }
   const marks: Mark[] = [];
-  typed.forEach(mark => append(marks, mark));
+  typed.flat().forEach(mark => append(marks, mark));
   return marks;
 }

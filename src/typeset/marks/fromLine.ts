@@ -6,7 +6,7 @@ import {
   termsOf,
   ungroup,
 } from '../../algebra/syntax/walk';
-import {entryMarks} from './fromEntry';
+import {letterMarks} from './fromEntry';
 import {signMark} from './signs';
 import type {Fence, Mark} from './types';
 
@@ -21,18 +21,6 @@ function numberMark(digits: string): Mark {
       : whole.replace(/\B(?=(\d{3})+$)/g, ','),
   );
   return {kind: 'number', text};
-}
-
-function letterMarks(name: string): Mark[] {
-  const [text = name, subscript] = name.split('_');
-  if (!subscript) {
-    return [{kind: 'letter', text}];
-  }
-  const inner = entryMarks([...subscript.replace(/[()]/g, '')]);
-  return [
-    {kind: 'letter', text},
-    {kind: 'subscript', inner},
-  ];
 }
 
 function fenced(inner: Mark[], fence: Fence): Mark[] {

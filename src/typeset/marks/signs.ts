@@ -29,6 +29,7 @@ export const SIGNS: Record<string, SignFacts> = {
   '≈': {role: 'relation', name: 'about', tex: '\\approx '},
   '%': {role: 'operand', name: 'percent', tex: '\\%'},
   ',': {role: 'separator', name: 'comma', tex: ',\\,'},
+  ';': {role: 'separator', name: 'semicolon'},
   '(': {role: 'prefix', name: 'open'},
   ')': {role: 'operand', name: 'close'},
   '|': {role: 'operand', name: 'bar'},

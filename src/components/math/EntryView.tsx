@@ -1,0 +1,108 @@
+import {memo, useCallback, useEffect, useRef} from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import {Rect} from 'react-native-svg';
+import type {Notation} from '../../algebra/syntax/tree';
+import type {ColorName} from '../../config/palette';
+import {useMeasuredSize} from '../../hooks/useMeasuredSize';
+import {usePalette} from '../../hooks/usePalette';
+import type {Entry} from '../../typeset/entry/types';
+import type {Area} from '../../typeset/layout/trace';
+import {outlineEntry, UNITS_PER_EM} from '../../typeset/outline';
+import {speakEntry} from '../../typeset/speech';
+import {OutlineView} from './OutlineView';
+import {useMathScale} from './useMathScale';
+
+interface EntryViewProps {
+  entry: Entry;
+  size: number;
+  color?: ColorName;
+  /** Stands first, with an equals sign: `x` shows "x =". */
+  lead?: Notation;
+  hasCaret?: boolean;
+  maxScale?: number;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** How far the caret and the slot's tint reach above and below what is typed. */
+const OVERSHOOT = {caret: 60, slot: 105};
+const SLOT_RADIUS = 170;
+const SLOT_OPACITY = 0.2;
+
+function stretched(area: Area, by: number): Area {
+  return {...area, y: area.y - by, height: area.height + 2 * by};
+}
+
+/** Math being typed. When it outgrows its room, it scrolls to keep the caret in view. */
+export const EntryView = memo(function EntryView({
+  entry,
+  size,
+  color,
+  lead,
+  hasCaret,
+  maxScale,
+  style,
+}: EntryViewProps) {
+  const {accent} = usePalette();
+  const scaledSize = size * useMathScale(maxScale);
+  const [room, handleLayout] = useMeasuredSize();
+  const scroller = useRef<ScrollView>(null);
+  const outline = outlineEntry(entry, {lead, hasCaret});
+  const {caret, active, ascent, descent} = outline;
+  const caretX = ((caret?.x ?? 0) * scaledSize) / UNITS_PER_EM;
+  const scrollX = room ? Math.max(0, caretX + scaledSize - room.width) : 0;
+
+  const showCaret = useCallback(() => {
+    scroller.current?.scrollTo({x: scrollX, animated: false});
+  }, [scrollX]);
+  useEffect(showCaret, [showCaret]);
+
+  return (
+    <ScrollView
+      ref={scroller}
+      horizontal
+      bounces={false}
+      showsHorizontalScrollIndicator={false}
+      onLayout={handleLayout}
+      onContentSizeChange={showCaret}
+      contentContainerStyle={styles.content}
+      style={[styles.scroller, style]}>
+      <View accessible role="math" aria-label={speakEntry(entry)}>
+        <OutlineView
+          outline={{
+            ...outline,
+            ascent: ascent + OVERSHOOT.slot,
+            descent: descent + OVERSHOOT.slot,
+          }}
+          size={scaledSize}
+          color={color}>
+          {active && (
+            <Rect
+              {...stretched(active, OVERSHOOT.slot)}
+              rx={SLOT_RADIUS}
+              fill={accent}
+              opacity={SLOT_OPACITY}
+            />
+          )}
+          {caret && (
+            <Rect
+              {...stretched(caret, OVERSHOOT.caret)}
+              rx={caret.width / 2}
+              fill={accent}
+            />
+          )}
+        </OutlineView>
+      </View>
+    </ScrollView>
+  );
+});
+
+const styles = StyleSheet.create({
+  scroller: {flexGrow: 0, flexShrink: 1, maxWidth: '100%'},
+  content: {alignItems: 'center'},
+});

@@ -1,0 +1,48 @@
+import {useMemo} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import type {Notation} from '../../algebra/syntax/tree';
+import type {ColorName} from '../../config/palette';
+import {useMeasuredSize} from '../../hooks/useMeasuredSize';
+import {fitMath, type Axis} from '../../typeset/fit';
+import {OutlineView} from './OutlineView';
+
+interface FittedMathProps {
+  math: Notation;
+  size: number;
+  fontScale: number;
+  color?: ColorName;
+  axis?: Axis;
+}
+
+export function FittedMath({
+  math,
+  size,
+  fontScale,
+  color,
+  axis,
+}: FittedMathProps) {
+  const [room, handleLayout] = useMeasuredSize();
+  const width = room?.width ?? Infinity;
+  const fitted = useMemo(
+    () => fitMath(math, size, {width, fontScale, axis}),
+    [math, size, width, fontScale, axis],
+  );
+  const drawing = (
+    <OutlineView outline={fitted.outline} size={fitted.size} color={color} />
+  );
+  return (
+    <View onLayout={handleLayout}>
+      {fitted.overflows ? (
+        <ScrollView horizontal persistentScrollbar tabIndex={0}>
+          {drawing}
+        </ScrollView>
+      ) : (
+        <View style={[styles.line, {left: fitted.shift}]}>{drawing}</View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {alignSelf: 'center', maxWidth: '100%'},
+});

@@ -1,0 +1,63 @@
+import {memo} from 'react';
+import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import type {Notation} from '../../algebra/syntax/tree';
+import type {ColorName} from '../../config/palette';
+import type {Axis} from '../../typeset/fit';
+import {outlineMath} from '../../typeset/outline';
+import {speakMath} from '../../typeset/speech';
+import {FittedMath} from './FittedMath';
+import {OutlineView} from './OutlineView';
+import {useMathScale} from './useMathScale';
+
+interface MathViewProps {
+  math: Notation;
+  size: number;
+  color?: ColorName;
+  /** Fills the row and centers. A long line shrinks, then wraps, then scrolls. */
+  fit?: boolean;
+  /** From `sharedAxis`: fits the line, with its relation sign on that axis. */
+  axis?: Axis;
+  /** Limits growth where the space is fixed, as on a key. */
+  maxScale?: number;
+  style?: StyleProp<ViewStyle>;
+}
+
+export const MathView = memo(function MathView({
+  math,
+  size,
+  color,
+  axis,
+  fit = axis !== undefined,
+  maxScale,
+  style,
+}: MathViewProps) {
+  const fontScale = useMathScale(maxScale);
+  return (
+    <View
+      accessible
+      role="math"
+      aria-label={speakMath(math)}
+      style={[fit ? styles.filling : styles.hugging, style]}>
+      {fit ? (
+        <FittedMath
+          math={math}
+          size={size}
+          fontScale={fontScale}
+          color={color}
+          axis={axis}
+        />
+      ) : (
+        <OutlineView
+          outline={outlineMath(math)}
+          size={size * fontScale}
+          color={color}
+        />
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  filling: {alignSelf: 'stretch'},
+  hugging: {maxWidth: '100%'},
+});

@@ -1,0 +1,98 @@
+import {memo} from 'react';
+import {
+  StyleSheet,
+  View,
+  type Role,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import type {ColorName} from '../../config/palette';
+import {TYPESET} from '../../config/typeset';
+import {useTypeStyle, type TypeOptions} from '../../hooks/useTypeStyle';
+import type {Sentence} from '../../i18n';
+import {clustersOf} from '../../typeset/clusters';
+import {UNITS_PER_EM, type Outline} from '../../typeset/outline';
+import {hasMath, speakSentence} from '../../typeset/sentence';
+import {Label} from '../common/Label';
+import {OutlineView} from './OutlineView';
+import {SpokenText} from './SpokenText';
+
+interface SentenceViewProps extends TypeOptions {
+  sentence: Sentence;
+  color?: ColorName;
+  align?: 'left' | 'center' | 'right';
+  role?: Role;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Fredoka's metrics, in ems: the width of a space, and the middle of a line above its baseline. */
+const WORD_SPACE = 0.25;
+const LINE_MIDDLE = 0.369;
+const JUSTIFY = {
+  left: 'flex-start',
+  center: 'center',
+  right: 'flex-end',
+} as const;
+
+/** Pads math so that centering it on a line of text puts both on one baseline. */
+function balanced(outline: Outline): Outline {
+  const middle = (LINE_MIDDLE * UNITS_PER_EM) / TYPESET.inlineScale;
+  const reach = Math.max(outline.ascent - middle, outline.descent + middle);
+  return {...outline, ascent: reach + middle, descent: reach - middle};
+}
+
+/** Wraps word by word in a row, because views nested in text sit differently on each platform. */
+export const SentenceView = memo(function SentenceView({
+  sentence,
+  color,
+  align = 'left',
+  role,
+  style,
+  ...type
+}: SentenceViewProps) {
+  const {fontSize = 0, lineHeight} = useTypeStyle(type);
+  if (!hasMath(sentence)) {
+    return (
+      <View style={[styles.sentence, style]}>
+        <Label {...type} color={color} role={role} style={{textAlign: align}}>
+          {sentence}
+        </Label>
+      </View>
+    );
+  }
+  const flow = {
+    justifyContent: JUSTIFY[align],
+    columnGap: fontSize * WORD_SPACE,
+  };
+  return (
+    <View style={[styles.sentence, style]}>
+      <View aria-hidden style={[styles.words, flow]}>
+        {clustersOf(sentence).map((cluster, place) => (
+          <View key={place} style={[styles.cluster, {minHeight: lineHeight}]}>
+            {cluster.map((part, index) =>
+              typeof part === 'string' ? (
+                <Label key={index} {...type} color={color}>
+                  {part}
+                </Label>
+              ) : (
+                <OutlineView
+                  key={index}
+                  outline={balanced(part)}
+                  size={fontSize * TYPESET.inlineScale}
+                  color={color}
+                />
+              ),
+            )}
+          </View>
+        ))}
+      </View>
+      <SpokenText role={role}>{speakSentence(sentence)}</SpokenText>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  sentence: {flexShrink: 1, maxWidth: '100%'},
+  words: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center'},
+  cluster: {flexDirection: 'row', alignItems: 'center', maxWidth: '100%'},
+});
