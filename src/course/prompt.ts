@@ -1,9 +1,11 @@
+import type {Notation} from '../algebra/syntax/tree';
 import {describeFigure} from '../drawing/describe';
 import type {Sentence} from '../i18n';
+import {runsOf} from '../typeset/sentence';
 import type {ChoiceOption, Problem} from './problem';
 
-export function mathIn(sentence: Sentence): string[] {
-  return sentence.split('`').filter((_, index) => index % 2 === 1);
+export function mathIn(sentence: Sentence): Notation[] {
+  return runsOf(sentence).flatMap(run => (run.kind === 'math' ? run.math : []));
 }
 
 export function describeOption({text, figure}: ChoiceOption): Sentence {

@@ -1,4 +1,5 @@
 import type {Notation} from '../../algebra/syntax/tree';
+import type {Sentence} from '../../i18n';
 import type {Stage} from '../problem';
 import {fill} from './fill';
 import type {Sketch} from './sketch';
@@ -10,11 +11,17 @@ interface Exercise extends Omit<Stage, 'opening'> {
   exact?: Notation;
 }
 
-function titleOf({task, unknown}: Stage): string {
+function titleOf({task, form, unknown}: Stage): Sentence {
+  if (form === 'scientific') return words.titles.scientific;
   if (task !== 'solve') return words.titles[task];
   return unknown
     ? fill(words.titles.solve, {unknown})
     : words.titles.solveSystem;
+}
+
+function givensOf({givens = []}: Stage): Sentence | undefined {
+  const values = givens.map(given => `\`${given}\``).join(words.and);
+  return values ? fill(words.givens, {values}) : undefined;
 }
 
 /** A bare piece of algebra: the line that is shown is the line to work on. */
@@ -23,6 +30,7 @@ export function exercise({answer, exact, ...stage}: Exercise): Sketch {
   const isInequality = /[<>]/.test(start);
   return {
     title: titleOf(stage),
+    text: givensOf(stage),
     math: start,
     lead: isInequality ? undefined : unknown,
     stages: [stage],

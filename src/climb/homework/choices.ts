@@ -1,0 +1,43 @@
+import type {Form} from '../../algebra/check/types';
+import type {Task} from '../../algebra/moves/types';
+import {print} from '../../algebra/syntax/print';
+import type {Line} from '../../algebra/syntax/tree';
+import {isExpr, letters, someNode} from '../../algebra/syntax/walk';
+import {isSystem} from './topic';
+
+/** What to do with a typed problem. */
+export interface HomeworkChoice {
+  task: Task;
+  form: Form;
+  unknown?: string;
+}
+
+function isTimesPowerOfTen(node: Line): boolean {
+  const last = node.kind === 'product' && node.factors.at(-1);
+  return !!last && last.kind === 'power' && print(last.base) === '10';
+}
+
+function numberChoices(line: Line): HomeworkChoice[] {
+  const hasRoot = someNode(line, node => node.kind === 'root');
+  const plain: HomeworkChoice = hasRoot
+    ? {task: 'simplify', form: 'simplified'}
+    : {task: 'evaluate', form: 'simplified'};
+  return someNode(line, isTimesPowerOfTen)
+    ? [{task: 'evaluate', form: 'scientific'}, plain]
+    : [plain];
+}
+
+/** Everything that a teacher might have asked about a line. */
+export function choicesFor(line: Line): HomeworkChoice[] {
+  const names = letters(line);
+  if (isExpr(line) && names.length === 0) return numberChoices(line);
+  if (isExpr(line)) {
+    return [
+      {task: 'simplify', form: 'simplified'},
+      {task: 'factor', form: 'factored'},
+    ];
+  }
+  if (isSystem(line)) return [{task: 'solve', form: 'simplified'}];
+  const form = names.length === 1 ? 'simplified' : 'solved-for';
+  return names.map(unknown => ({task: 'solve', form, unknown}));
+}

@@ -1,0 +1,88 @@
+import {MOVE_IDS} from '../../algebra/moves/ids';
+import {solve} from '../../algebra/solver';
+import {read} from '../../algebra/syntax/parse';
+import {print} from '../../algebra/syntax/print';
+import type {Line} from '../../algebra/syntax/tree';
+import {someNode} from '../../algebra/syntax/walk';
+import {completeSketch} from '../../course/complete';
+import {exercise} from '../../course/kit';
+import type {Problem} from '../../course/problem';
+import {say, type Sentence, type WordKey} from '../../i18n';
+import type {ExtraKey} from '../../typeset/entry/types';
+import {choicesFor, type HomeworkChoice} from './choices';
+import {interpret, type Question} from './question';
+import {isInequality, isSystem, legOfTopic} from './topic';
+
+export type {HomeworkChoice};
+
+export type HomeworkReading =
+  | {kind: 'problem'; problem: Problem; legIndex: number}
+  | {kind: 'choose'; choices: {choice: HomeworkChoice; label: Sentence}[]}
+  | {kind: 'refused'; reason: Sentence};
+
+interface Plan {
+  choice: HomeworkChoice;
+  problem: Problem;
+  legIndex: number;
+  hasSteps: boolean;
+}
+
+const EVALUATE: HomeworkChoice = {task: 'evaluate', form: 'simplified'};
+
+function extraKeysFor(line: Line, {task, form}: HomeworkChoice): ExtraKey[] {
+  if (form === 'scientific') return ['times-ten'];
+  if (task !== 'solve') return [];
+  if (isSystem(line)) return [',', 'no-solution', 'infinitely-many'];
+  if (someNode(line, isInequality)) return ['<', '<=', '>', '>=', 'or'];
+  return form === 'solved-for' ? [] : [',', 'no-solution', 'all-real-numbers'];
+}
+
+function plan({line, givens}: Question, choice: HomeworkChoice): Plan[] {
+  const solution = solve(line, {...choice, givens, moves: MOVE_IDS});
+  if (solution.kind === 'unsupported') return [];
+  const values = givens.map(print);
+  const sketch = exercise({
+    ...choice,
+    start: print(line),
+    answer: print(solution.answer),
+    givens: values,
+  });
+  const problem = completeSketch(sketch, {
+    allowedMoves: [...MOVE_IDS],
+    extraKeys: extraKeysFor(line, choice),
+  });
+  const legIndex = legOfTopic({...solution, task: choice.task, start: line});
+  return [{choice, problem, legIndex, hasSteps: solution.steps.length > 0}];
+}
+
+function refusal(key: WordKey): HomeworkReading {
+  return {kind: 'refused', reason: say({key})};
+}
+
+/** Turns typed math into a problem, asking what to do only where it must. */
+export function readHomework(
+  text: string,
+  chosen?: HomeworkChoice,
+): HomeworkReading {
+  const reading = read(text);
+  if (!reading.ok) return {kind: 'refused', reason: say(reading.fix)};
+  const question = interpret(reading.line);
+  const possible =
+    question.givens.length > 0 ? [EVALUATE] : choicesFor(question.line);
+  const plans = (chosen ? [chosen] : possible).flatMap(choice =>
+    plan(question, choice),
+  );
+  if (plans.length === 0) return refusal('radio.homework.unsupported');
+
+  const workable = plans.filter(({hasSteps}) => hasSteps);
+  const [only, another] = workable;
+  if (!only) return refusal('radio.homework.finished');
+  if (!another) {
+    return {kind: 'problem', problem: only.problem, legIndex: only.legIndex};
+  }
+  const choices = workable.map(({choice, problem}) => ({
+    choice,
+    label: problem.title,
+  }));
+  return {kind: 'choose', choices};
+}
