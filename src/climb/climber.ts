@@ -20,6 +20,7 @@ export function newClimb(id: string, name: string): Climb {
     streak: {recent: []},
     scores: {},
     problems: {},
+    parkedTests: [],
     windowDates: [],
     habits: {
       hintFreeRun: 0,

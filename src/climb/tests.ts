@@ -47,6 +47,24 @@ function testTopics(legIndex: number, random: Random): Topic[] {
     }));
 }
 
+/** Parks another leg's unfinished test, and brings back this leg's if it has one. */
+function turnToTest(climb: Climb, legIndex: number): Climb {
+  const {test, problems} = climb;
+  if (test?.legIndex === legIndex) {
+    return climb;
+  }
+  const all =
+    test && !isFinished(test)
+      ? [...climb.parkedTests, {test, open: problems.test}]
+      : climb.parkedTests;
+  const wanted = all.find(parked => parked.test.legIndex === legIndex);
+  return {
+    ...withProblem(climb, 'test', wanted?.open),
+    test: wanted?.test,
+    parkedTests: all.filter(parked => parked !== wanted),
+  };
+}
+
 /** Takes up the unfinished test of this leg, or begins a new one. */
 export function startTest(
   climb: Climb,
@@ -60,14 +78,15 @@ export function startTest(
   if (isFinal && nextCamp(climb.standing)) {
     return {climb, to: {screen: 'home'}};
   }
-  const {test} = climb;
-  if (test?.legIndex === legIndex && !isFinished(test)) {
-    return serveFromSet(climb, 'test', moment);
+  const turned = turnToTest(climb, legIndex);
+  const {test} = turned;
+  if (test && !isFinished(test)) {
+    return serveFromSet(turned, 'test', moment);
   }
   const random = randomFrom(moment.id);
   const seen = test?.results.map(work => promptOf(work.problem));
   const origins = drawOrigins(testTopics(legIndex, random), random, seen);
-  return beginSet(climb, {mode: 'test', legIndex, origins}, moment);
+  return beginSet(turned, {mode: 'test', legIndex, origins}, moment);
 }
 
 /** The leg's learning skill goes back to new, so that the guide moves on. */

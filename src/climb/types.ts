@@ -85,6 +85,12 @@ export interface ProblemSet {
   gainM: number;
 }
 
+/** A test left unfinished when another was started. */
+export interface ParkedTest {
+  test: ProblemSet;
+  open?: OpenProblem;
+}
+
 export type SetMode = 'test' | 'window';
 
 export interface Certificate {
@@ -135,6 +141,7 @@ export interface Climb {
   /** The latest problem of each mode, which waits there until it is done. */
   problems: Partial<Record<Mode, OpenProblem>>;
   test?: ProblemSet;
+  parkedTests: ParkedTest[];
   window?: ProblemSet;
   /** The latest dates that have had their Weather Window. */
   windowDates: LocalDate[];

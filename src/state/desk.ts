@@ -1,0 +1,43 @@
+import type {Stroke} from '../drawing/types';
+import {saveDraft, savePad, type Seat} from '../storage/desk';
+import type {Desk, Draft} from '../storage/types';
+import {saveSnapshot} from './commit';
+import {selectDraft, selectProblem} from './selectors';
+import type {Kit} from './types';
+
+/** These leave the climb as it is, so only their own subscribers render. */
+export function deskActions(kit: Kit) {
+  function changeDesk(change: (seat: Seat, problemId: string) => Partial<Desk>) {
+    const state = kit.get();
+    const problem = selectProblem(state);
+    if (state.climb && problem) {
+      const seat = {climberId: state.climb.climber.id, mode: state.mode};
+      kit.set(change(seat, problem.id));
+      saveSnapshot(kit);
+    }
+  }
+
+  function readDraft(): Draft {
+    return selectDraft(kit.get());
+  }
+
+  return {
+    readDraft,
+
+    updateDraft: (change: Draft) =>
+      changeDesk((seat, problemId) => {
+        const saved = {problemId, draft: {...readDraft(), ...change}};
+        saveDraft(kit.records, seat, saved);
+        return {drafts: {...kit.get().drafts, [seat.mode]: saved}};
+      }),
+
+    /** A stroke that is the same object as before is not written again. */
+    setStrokes: (strokes: Stroke[]) =>
+      changeDesk((seat, problemId) => {
+        const {pads} = kit.get();
+        const pad = {problemId, strokes};
+        savePad(kit.records, seat, pad, pads[seat.mode]);
+        return {pads: {...pads, [seat.mode]: pad}};
+      }),
+  };
+}

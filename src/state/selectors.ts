@@ -1,0 +1,26 @@
+import {problemIn} from '../climb/problems';
+import type {OpenProblem} from '../climb/types';
+import type {Stroke} from '../drawing/types';
+import type {Draft} from '../storage/types';
+import type {AppState} from './types';
+
+const NO_DRAFT: Draft = {};
+const NO_STROKES: Stroke[] = [];
+
+export function selectProblem(state: AppState): OpenProblem | undefined {
+  return state.climb && problemIn(state.climb, state.mode, state.isUnlocked);
+}
+
+export function selectDraft(state: AppState): Draft {
+  const saved = state.drafts[state.mode];
+  return saved && saved.problemId === selectProblem(state)?.id
+    ? saved.draft
+    : NO_DRAFT;
+}
+
+export function selectStrokes(state: AppState): Stroke[] {
+  const pad = state.pads[state.mode];
+  return pad && pad.problemId === selectProblem(state)?.id
+    ? pad.strokes
+    : NO_STROKES;
+}

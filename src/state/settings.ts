@@ -1,0 +1,60 @@
+import {saveDevice} from '../storage/device';
+import type {Settings} from '../storage/types';
+import type {Kit} from './types';
+
+export const DEFAULT_SETTINGS: Settings = {
+  soundOn: true,
+  appearance: 'system',
+  reminderOn: false,
+  reminderTime: '16:30',
+  isReminderBlocked: false,
+};
+
+export function settingsActions({get, set, records, services}: Kit) {
+  const {reminders} = services;
+  let lastSync = Promise.resolve();
+
+  function change(changed: Partial<Settings>) {
+    const settings = {...get().settings, ...changed};
+    saveDevice(records, 'settings', settings);
+    set({settings});
+  }
+
+  async function applyReminder() {
+    const {reminderOn, reminderTime, isReminderBlocked} = get().settings;
+    if (reminderOn) {
+      const permission = await reminders.schedule(reminderTime);
+      if (permission !== 'granted') {
+        change({reminderOn: false, isReminderBlocked: permission === 'blocked'});
+      }
+      return;
+    }
+    await reminders.cancel();
+    if (isReminderBlocked && (await reminders.permissionState()) !== 'blocked') {
+      change({isReminderBlocked: false});
+    }
+  }
+
+  /** One at a time, so that a slow `schedule` cannot outlive a later `cancel`. */
+  function syncReminder(): Promise<void> {
+    lastSync = lastSync
+      .then(applyReminder)
+      // The switch must not promise a reminder that could not be set.
+      .catch(() => change({reminderOn: false}));
+    return lastSync;
+  }
+
+  return {
+    syncReminder,
+
+    changeSettings(changed: Partial<Pick<Settings, 'soundOn' | 'appearance'>>) {
+      change(changed);
+    },
+
+    setReminder(reminderOn: boolean, reminderTime: string): Promise<void> {
+      const isReminderBlocked = !reminderOn && get().settings.isReminderBlocked;
+      change({reminderOn, reminderTime, isReminderBlocked});
+      return syncReminder();
+    },
+  };
+}
