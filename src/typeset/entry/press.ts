@@ -18,6 +18,8 @@ export interface Edit {
   refusal?: Message;
 }
 
+export type Editor = (entry: Entry) => Edit;
+
 const COMMANDS: Record<Key, (entry: Entry) => Entry> = {
   left: moveLeft,
   right: moveRight,

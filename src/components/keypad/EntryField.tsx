@@ -1,0 +1,95 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Pressable, StyleSheet, View} from 'react-native';
+import type {Notation} from '../../algebra/syntax/tree';
+import type {ColorName} from '../../config/palette';
+import {FIELD_HEIGHT, FIELD_TEXT_SCALE, MATH_SIZE} from '../../config/practice';
+import {RADIUS} from '../../config/spacing';
+import {usePalette} from '../../hooks/usePalette';
+import {useSizes} from '../../hooks/useSizes';
+import {isStatement} from '../../typeset/entry/notation';
+import type {Entry} from '../../typeset/entry/types';
+import {speakEntry} from '../../typeset/speech';
+import {Label} from '../common/Label';
+import {EntryView} from '../math/EntryView';
+
+export const FIELD_TONES = {
+  idle: {border: 'outline', fill: 'card'},
+  active: {border: 'accent', fill: 'card'},
+  correct: {border: 'right', fill: 'rightTint'},
+  wrong: {border: 'wrong', fill: 'wrongTint'},
+  fix: {border: 'amberInk', fill: 'amberTint'},
+} satisfies Record<string, {border: ColorName; fill: ColorName}>;
+
+interface EntryFieldProps {
+  name: string;
+  entry: Entry;
+  lead?: Notation;
+  placeholder?: string;
+  hasCaret: boolean;
+  tone?: keyof typeof FIELD_TONES;
+  /** Stands at the far end. */
+  children?: ReactNode;
+  onPress?(): void;
+}
+
+export function EntryField({
+  name,
+  entry,
+  lead,
+  placeholder,
+  hasCaret,
+  tone = hasCaret ? 'active' : 'idle',
+  children,
+  onPress,
+}: EntryFieldProps) {
+  const {t} = useTranslation();
+  const palette = usePalette();
+  const fit = useSizes().isTight ? 'tight' : 'regular';
+  const isEmpty = entry.row.length === 0;
+  const {border, fill} = FIELD_TONES[tone];
+  const content = isEmpty ? t('keypad.empty') : speakEntry(entry);
+  const look = {
+    minHeight: FIELD_HEIGHT[fit],
+    borderColor: palette[border],
+    backgroundColor: palette[fill],
+  };
+  return (
+    <Pressable
+      role="button"
+      aria-label={t('keypad.field', {name, content})}
+      disabled={!onPress}
+      onPress={onPress}
+      style={[styles.field, look, tone === 'idle' && styles.idle]}>
+      <EntryView
+        entry={entry}
+        size={MATH_SIZE[fit].answer}
+        lead={isStatement(entry) ? undefined : lead}
+        hasCaret={hasCaret}
+        maxScale={FIELD_TEXT_SCALE}
+      />
+      <View style={styles.rest}>
+        {isEmpty && (
+          <Label color="muted" maxScale={FIELD_TEXT_SCALE} numberOfLines={2}>
+            {placeholder}
+          </Label>
+        )}
+      </View>
+      {children}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    paddingHorizontal: 14,
+    borderWidth: 2,
+    borderRadius: RADIUS.button,
+    userSelect: 'none',
+  },
+  idle: {borderWidth: 1, paddingHorizontal: 15, paddingVertical: 1},
+  rest: {flex: 1},
+});

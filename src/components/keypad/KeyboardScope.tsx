@@ -1,0 +1,48 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useEffect, useRef, type ReactNode} from 'react';
+import {
+  StyleSheet,
+  View,
+  type TextInput,
+  type TextInputKeyPressEvent,
+} from 'react-native';
+import {KeyboardInput, type KeyboardHandlers} from './KeyboardInput';
+
+interface KeyboardScopeProps extends KeyboardHandlers {
+  /** When this changes, the control that had the focus may be gone. */
+  scene: string;
+  children: ReactNode;
+}
+
+/** Space, Enter and Tab stay with the focused control, and up and down scroll. */
+const EDITING_KEY = /^(\S|Backspace|ArrowLeft|ArrowRight)$/;
+
+/** Lets a hardware keyboard type math from anywhere in a screen. */
+export function KeyboardScope({
+  scene,
+  children,
+  ...handlers
+}: KeyboardScopeProps) {
+  const input = useRef<TextInput>(null);
+  const isInFront = useIsFocused();
+  useEffect(() => input.current?.focus(), [scene, isInFront]);
+
+  const listeners = {
+    onPointerUp: () => input.current?.focus(),
+    onKeyDown(event: TextInputKeyPressEvent) {
+      if (EDITING_KEY.test(event.nativeEvent.key)) {
+        input.current?.focus();
+      }
+    },
+  };
+  return (
+    <View style={styles.scope} {...listeners}>
+      {isInFront && <KeyboardInput ref={input} {...handlers} />}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scope: {flex: 1},
+});

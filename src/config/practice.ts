@@ -1,0 +1,34 @@
+/** A second tap this soon after the first is part of the same double tap. */
+export const DOUBLE_TAP_MS = 300;
+
+/** From this window height up, moves and keypad need not take turns. */
+export const ROOM_FOR_ALL_HEIGHT = 1000;
+
+export const KEY_HEIGHT = {tight: 44, regular: 46, tall: 56};
+export const KEY_GAP = {tight: 4, regular: 6};
+/** A tablet at least this high gets tall keys. */
+export const TALL_KEYS_HEIGHT = 760;
+/** Keys keep their size, so their faces grow only this far with the text. */
+export const KEY_TEXT_SCALE = 1.2;
+
+export const FIELD_HEIGHT = {tight: 52, regular: 64};
+export const FIELD_TEXT_SCALE = 1.3;
+
+export const MATH_SIZE = {
+  tight: {newest: 26, earlier: 21, answer: 25},
+  regular: {newest: 30, earlier: 24, answer: 28},
+};
+
+/** The least height of the scenery that has room for each thing. */
+export const SKY_HEIGHT = {trail: 56, badge: 130};
+
+export const BOARD_HEIGHT = {
+  graph: {least: 300, best: 440},
+  numberLine: {least: 200, best: 220},
+};
+
+export const SIDEBAR_WIDTH = 256;
+export const INPUT_PANEL_WIDTH = 412;
+
+/** How many numbers the altitude passes through as it counts up. */
+export const COUNT_UP_TICKS = 6;
