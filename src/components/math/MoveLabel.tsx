@@ -1,0 +1,45 @@
+import {StyleSheet, View} from 'react-native';
+import {RADIUS} from '../../config/spacing';
+import {usePalette} from '../../hooks/usePalette';
+import type {Sentence} from '../../i18n';
+import {Icon} from '../common/Icon';
+import {SentenceView} from './SentenceView';
+
+interface MoveLabelProps {
+  label: Sentence;
+}
+
+/** Names the move that leads from the line above to the line below. */
+export function MoveLabel({label}: MoveLabelProps) {
+  const {divider, tint} = usePalette();
+  const rule = <View style={[styles.rule, {backgroundColor: divider}]} />;
+  return (
+    <View style={styles.row}>
+      {rule}
+      <View style={[styles.pill, {backgroundColor: tint}]}>
+        <Icon name="arrowDown" color="accent" size={14} strokeWidth={2.4} />
+        <SentenceView
+          sentence={label}
+          variant="caption"
+          weight="medium"
+          color="accent"
+        />
+      </View>
+      {rule}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', gap: 8},
+  rule: {flex: 1, height: 1},
+  pill: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: 5,
+    paddingHorizontal: 10,
+    paddingVertical: 4,
+    borderRadius: RADIUS.chip,
+  },
+});
