@@ -44,3 +44,17 @@ export const SCRATCHPAD = {
   penWidth: 2.5,
   eraserRadius: 14,
 };
+
+export const FIGURE = {
+  fontSize: 12,
+  compactFontSize: 11,
+  /** Labels grow with the text size only so far, or they would bury the data. */
+  maxTextScale: 1.35,
+  widest: 460,
+  compactSide: 170,
+  /** A graph's side, as a share of the window's height and within limits. */
+  graphSide: {share: 0.34, least: 230, most: 400},
+  numberLineHeight: 76,
+  /** A number line that is drawn on leaves room for a finger. */
+  numberLineBoardHeight: 132,
+};

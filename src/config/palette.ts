@@ -19,6 +19,8 @@ export const LIGHT_PALETTE = {
   card: '#FFFFFF',
   cardBorder: 'transparent',
   divider: '#DDD7F7',
+  /** What figures and the scratchpad are drawn on. */
+  paper: '#F8F6FF',
   dock: '#EEEBFA',
   key: '#FFFFFF',
   keyAlt: '#DDD7F7',
@@ -48,6 +50,7 @@ export const DARK_PALETTE: Palette = {
   card: '#1E1C46',
   cardBorder: '#38346E',
   divider: '#38346E',
+  paper: '#17153A',
   dock: '#141233',
   key: '#35326C',
   keyAlt: '#262356',

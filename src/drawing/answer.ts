@@ -1,7 +1,7 @@
-import {pointBesideVertex} from './drawings';
+import {emptyPart, pointBesideVertex} from './drawings';
 import type {Grid, Plot, Point} from './figure';
 import {fitLine, parabolaThrough} from './regression';
-import type {DrawnPart, Target} from './types';
+import type {Drawing, DrawingKey, DrawnPart, Target} from './types';
 
 /** The curve that shows a target on a grid, if it has one. */
 export function curveOfTarget(target: Target): Plot | undefined {
@@ -52,3 +52,19 @@ export function plotOfPart(target: Target, part: DrawnPart): Plot | undefined {
     ? {kind: 'half-plane', through: handles, isDashed, inside}
     : {kind: 'line', through: handles};
 }
+
+/** What targets, or the parts drawn for them, put on a number line. */
+export function onNumberLine(items: (Target | DrawnPart)[]) {
+  return {
+    marks: items.flatMap(item => (item.kind === 'marks' ? item.values : [])),
+    intervals: items.flatMap(item =>
+      item.kind === 'intervals' ? item.intervals : [],
+    ),
+  };
+}
+
+/** One entry for each part of a drawing on a grid. */
+export const plotsOfDrawing = ({targets}: DrawingKey, drawing: Drawing) =>
+  targets.map((target, index) =>
+    plotOfPart(target, drawing[index] ?? emptyPart(target)),
+  );

@@ -11,9 +11,15 @@ import type {Drawing, DrawingKey, DrawnPart, Target} from './types';
 function describeAxis({min, max, step, title}: Axis): Sentence {
   const range = say({
     key: 'figures.axis',
-    values: {min: numberAsMath(min), max: numberAsMath(max), step: numberAsMath(step)},
+    values: {
+      min: numberAsMath(min),
+      max: numberAsMath(max),
+      step: numberAsMath(step),
+    },
   });
-  return title ? say({key: 'figures.titledAxis', values: {title, range}}) : range;
+  return title
+    ? say({key: 'figures.titledAxis', values: {title, range}})
+    : range;
 }
 
 const describeMarks = (values: number[]) =>
@@ -48,7 +54,10 @@ function describeBar({min, step}: Axis, height: number, index: number) {
 
 function describeRow(row: Sentence[], index: number): Sentence {
   const cells = row.map(cell => cell || say({key: 'figures.emptyCell'}));
-  return say({key: 'figures.row', values: {number: index + 1, cells: cells.join(', ')}});
+  return say({
+    key: 'figures.row',
+    values: {number: index + 1, cells: cells.join(', ')},
+  });
 }
 
 function introduce(figure: Figure): Sentence {
@@ -64,7 +73,10 @@ function introduce(figure: Figure): Sentence {
     case 'right-triangle':
       return say({key, values: figure.labels});
     case 'histogram':
-      return say({key, values: {axis: describeAxis(figure.axis), title: figure.countTitle}});
+      return say({
+        key,
+        values: {axis: describeAxis(figure.axis), title: figure.countTitle},
+      });
     default:
       return say({key, values: {axis: describeAxis(figure.axis)}});
   }
@@ -77,20 +89,29 @@ function listData(figure: Figure): Sentence[] {
     case 'number-line': {
       const {marks = [], intervals = []} = figure;
       const stretches = intervals.map(describeInterval);
-      return marks.length > 0 ? [describeMarks(marks), ...stretches] : stretches;
+      return marks.length > 0
+        ? [describeMarks(marks), ...stretches]
+        : stretches;
     }
     case 'table':
       return figure.rows.map(describeRow);
     case 'mapping':
       return figure.pairs.map(([x, y]) =>
-        say({key: 'figures.arrow', values: {from: numberAsMath(x), to: numberAsMath(y)}}),
+        say({
+          key: 'figures.arrow',
+          values: {from: numberAsMath(x), to: numberAsMath(y)},
+        }),
       );
     case 'dot-plot':
-      return figure.sets.map(set => withName(set.name, describeMarks(set.values)));
+      return figure.sets.map(set =>
+        withName(set.name, describeMarks(set.values)),
+      );
     case 'box-plot':
       return figure.sets.map(set => withName(set.name, describeBox(set.five)));
     case 'histogram':
-      return figure.counts.map((count, index) => describeBar(figure.axis, count, index));
+      return figure.counts.map((count, index) =>
+        describeBar(figure.axis, count, index),
+      );
     case 'right-triangle':
       return [];
   }
@@ -139,7 +160,29 @@ export function describeDrawing(key: DrawingKey, drawing: Drawing): Sentence {
   return key.targets
     .flatMap((target, index) => {
       const part = drawing[index];
-      return part && !isBlankPart(part) ? [describePart(grid, target, part)] : [];
+      return part && !isBlankPart(part)
+        ? [describePart(grid, target, part)]
+        : [];
     })
+    .join(' ');
+}
+
+/** A board in words: what is given, what is drawn and, once shown, what is right. */
+export function describeBoard(
+  key: DrawingKey,
+  drawing: Drawing,
+  showsAnswer: boolean,
+): Sentence {
+  const drawn = describeDrawing(key, drawing);
+  return [
+    describeFigure(key.board),
+    drawn && say({key: 'drawing.spoken.yours', values: {text: drawn}}),
+    showsAnswer &&
+      say({
+        key: 'drawing.spoken.correct',
+        values: {text: describeTargets(key)},
+      }),
+  ]
+    .filter(Boolean)
     .join(' ');
 }

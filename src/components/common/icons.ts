@@ -1,6 +1,7 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Award from 'lucide-react-native/icons/award';
 import Bell from 'lucide-react-native/icons/bell';
@@ -14,6 +15,7 @@ import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Clock from 'lucide-react-native/icons/clock';
 import CloudSun from 'lucide-react-native/icons/cloud-sun';
+import Contrast from 'lucide-react-native/icons/contrast';
 import Delete from 'lucide-react-native/icons/delete';
 import Download from 'lucide-react-native/icons/download';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
@@ -28,6 +30,7 @@ import FoldedMap from 'lucide-react-native/icons/map';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Plus from 'lucide-react-native/icons/plus';
+import Repeat from 'lucide-react-native/icons/repeat';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Settings from 'lucide-react-native/icons/settings';
 import Share from 'lucide-react-native/icons/share';
@@ -48,6 +51,7 @@ export const ICONS = {
   arrowDown: ArrowDown,
   arrowLeft: ArrowLeft,
   arrowRight: ArrowRight,
+  arrowUp: ArrowUp,
   arrowUpRight: ArrowUpRight,
   award: Award,
   backspace: Delete,
@@ -61,6 +65,7 @@ export const ICONS = {
   chevronsUpDown: ChevronsUpDown,
   clock: Clock,
   cloudSun: CloudSun,
+  contrast: Contrast,
   download: Download,
   ellipsis: Ellipsis,
   eraser: Eraser,
@@ -76,6 +81,7 @@ export const ICONS = {
   pencil: PencilLine,
   plus: Plus,
   radio: RadioIcon,
+  repeat: Repeat,
   rotateCcw: RotateCcw,
   settings: Settings,
   share: Share,

@@ -7,7 +7,7 @@ import {
   squaresBetween,
   stopsOf,
 } from '../grid';
-import {emptyPart} from '../drawings';
+import {emptyDrawing, emptyPart, isBlankPart} from '../drawings';
 import type {DrawingKey, DrawnPart} from '../types';
 import {curveEditor} from './curve';
 import {dotsEditor} from './dots';
@@ -84,4 +84,12 @@ export function addPiece(key: DrawingKey, sketch: Sketch): Sketch | undefined {
   const {part, easel, editor, grips} = focusOf(key, sketch);
   const grown = editor.add(easel, part);
   return grown && {...withPart(sketch, grown), grip: grips.length};
+}
+
+/** Clears the part being worked on or, if that is blank already, every part. */
+export function clearSketch(key: DrawingKey, sketch: Sketch): Sketch {
+  const {part} = focusOf(key, sketch);
+  return isBlankPart(part)
+    ? {drawing: emptyDrawing(key), index: 0, grip: 0}
+    : {...withPart(sketch, emptyPart(part)), grip: 0};
 }

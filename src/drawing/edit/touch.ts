@@ -55,12 +55,6 @@ function aim(key: DrawingKey, before: Sketch, path: Point[]) {
   };
 }
 
-/** Whether a touch is inking a new curve, rather than moving something. */
-export function isFreehand(key: DrawingKey, sketch: Sketch, path: Point[]) {
-  const {part, grip} = aim(key, sketch, path);
-  return part.kind === 'curve' && grip === undefined;
-}
-
 /** What a touch does, given its path from down to up in the board's units. */
 export function applyTouch(
   key: DrawingKey,
@@ -80,4 +74,22 @@ export function applyTouch(
       ? editor.sweep(easel, part, path)
       : editor.move(easel, part, grip, snapTouch(easel, end)),
   );
+}
+
+/**
+ * What to show while a finger is still down: fresh ink for a part, or else the
+ * drawing as it would be if the finger lifted now.
+ */
+export function previewTouch(
+  key: DrawingKey,
+  before: Sketch,
+  path: Point[],
+): {shown: Sketch; inkedPart?: number} {
+  if (isTap(key, path)) {
+    return {shown: before};
+  }
+  const {sketch, part, grip} = aim(key, before, path);
+  return part.kind === 'curve' && grip === undefined
+    ? {shown: before, inkedPart: sketch.index}
+    : {shown: applyTouch(key, before, path)};
 }

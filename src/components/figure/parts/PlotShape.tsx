@@ -1,0 +1,67 @@
+import {useId} from 'react';
+import {ClipPath, Defs, G, Rect} from 'react-native-svg';
+import type {Plot, Point} from '../../../drawing/figure';
+import {toPixel, type Frame} from '../../../drawing/layout/frame';
+import {straightPath} from '../../../drawing/layout/paths';
+import {tracePlot, traceShade} from '../../../drawing/plots';
+import {Dot} from './Dot';
+import {Trace, type Pen} from './Trace';
+
+interface PlotShapeProps {
+  frame: Frame;
+  plot: Plot;
+  pen: Pen;
+}
+
+const SHADE = 0.16;
+/** Keeps a line along the grid's edge from being cut in half. */
+const BLEED = 2;
+
+export function PlotShape({frame, plot, pen}: PlotShapeProps) {
+  const clipId = useId();
+  const {grid, left, right, top, bottom} = frame;
+  const pathOf = (points: Point[]) =>
+    straightPath(points.map(point => toPixel(frame, point)));
+
+  if (plot.kind === 'dots') {
+    return plot.points.map((point, index) => (
+      <Dot
+        key={index}
+        at={toPixel(frame, point)}
+        color={pen.color}
+        radius={pen.width + 2.5}
+        isOpen={plot.isOpen}
+      />
+    ));
+  }
+  const isHalfPlane = plot.kind === 'half-plane';
+  return (
+    <>
+      <Defs>
+        <ClipPath id={clipId}>
+          <Rect
+            x={left - BLEED}
+            y={top - BLEED}
+            width={right - left + 2 * BLEED}
+            height={bottom - top + 2 * BLEED}
+          />
+        </ClipPath>
+      </Defs>
+      <G clipPath={`url(#${clipId})`}>
+        {isHalfPlane && (
+          <Trace
+            path={pathOf(traceShade(grid, plot))}
+            color={pen.color}
+            width={0}
+            wash={SHADE}
+          />
+        )}
+        <Trace
+          {...pen}
+          path={pathOf(tracePlot(grid, plot))}
+          isDashed={isHalfPlane ? plot.isDashed : pen.isDashed}
+        />
+      </G>
+    </>
+  );
+}

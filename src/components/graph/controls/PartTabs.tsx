@@ -1,0 +1,65 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {RADIUS} from '../../../config/spacing';
+import {usePalette} from '../../../hooks/usePalette';
+import {speakSentence} from '../../../typeset/sentence';
+import {Tappable} from '../../common/Tappable';
+import {SentenceView} from '../../math/SentenceView';
+import {penForPart} from '../pens';
+import {Swatch} from '../Swatch';
+import type {ControlProps} from './types';
+
+/** Picks which of several things is being drawn. */
+export function PartTabs({
+  drawingKey: {targets, names},
+  sketch,
+  onChange,
+}: ControlProps) {
+  const {t} = useTranslation();
+  const palette = usePalette();
+  return (
+    <View role="tablist" style={styles.tabs}>
+      {targets.map(({kind}, index) => {
+        const noun = kind === 'points' ? 'point' : 'line';
+        const name =
+          names?.[index] ?? t(`drawing.part.${noun}`, {number: index + 1});
+        const pen = penForPart(index);
+        const isSelected = index === sketch.index;
+        const colors = {
+          borderColor: palette[isSelected ? pen.color : 'divider'],
+          backgroundColor: palette[isSelected ? 'tint' : 'card'],
+        };
+        return (
+          <Tappable
+            key={index}
+            role="tab"
+            aria-label={speakSentence(name)}
+            aria-selected={isSelected}
+            onPress={() => onChange({...sketch, index, grip: 0})}
+            style={[styles.tab, colors]}>
+            <Swatch pen={pen} shape={isSelected ? 'dot' : 'ring'} />
+            <View aria-hidden style={styles.name}>
+              <SentenceView sentence={name} variant="caption" />
+            </View>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabs: {flexDirection: 'row', flexGrow: 4, flexShrink: 1, gap: 3},
+  tab: {
+    flexDirection: 'row',
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 3,
+    paddingHorizontal: 4,
+    borderWidth: 2,
+    borderRadius: RADIUS.chip,
+  },
+  name: {flexShrink: 1},
+});
