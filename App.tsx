@@ -3,7 +3,7 @@ import {StatusBar} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {DisplayProvider} from './src/components/common/DisplayProvider';
-import {ServicesContext} from './src/hooks/useServices';
+import {AppProvider} from './src/hooks/AppProvider';
 import {i18n} from './src/i18n';
 import {Launch} from './src/navigation/Launch';
 import type {Services} from './src/services';
@@ -18,11 +18,11 @@ export function App({services}: AppProps) {
       <StatusBar barStyle="light-content" />
       <SafeAreaProvider>
         <I18nextProvider i18n={i18n}>
-          <ServicesContext value={services}>
+          <AppProvider services={services}>
             <DisplayProvider>
               <Launch />
             </DisplayProvider>
-          </ServicesContext>
+          </AppProvider>
         </I18nextProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -1,8 +1,20 @@
 import {AppRegistry} from 'react-native';
 import {App} from '../App';
 import {name} from '../app.json';
+import {changeConditions, prepareDevice} from './device';
 import './page.css';
 import {services} from './services';
+import {readShortcuts} from './shortcuts';
+
+window.changeDevice = query => {
+  changeConditions(readShortcuts(query));
+  // The app looks at the device again when it returns to the foreground.
+  document.dispatchEvent(new Event('visibilitychange'));
+};
+
+await prepareDevice(readShortcuts(location.search));
+// With the shortcuts gone from the address, a reload is a plain relaunch.
+history.replaceState(null, '', location.pathname);
 
 AppRegistry.registerComponent(name, () => App);
 AppRegistry.runApplication(name, {

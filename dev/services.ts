@@ -1,9 +1,11 @@
-import {storage} from '../native/storage';
 import type {Services} from '../src/services';
 import {accessibility} from './adapters/accessibility';
 import {clock} from './adapters/clock';
 import {locale} from './adapters/locale';
 import {screenAwake} from './adapters/screenAwake';
+import {sounds} from './adapters/sounds';
+import {billing, reminders} from './adapters/standIns';
+import {storage} from './adapters/storage';
 
 export const services = {
   storage,
@@ -11,4 +13,7 @@ export const services = {
   clock,
   locale,
   screenAwake,
+  sounds,
+  billing,
+  reminders,
 } as Services;

@@ -1,9 +1,8 @@
 import type {Accessibility} from '../../src/services/accessibility';
+import {conditions} from '../conditions';
 
 export const accessibility: Accessibility = {
-  announce: text =>
-    document.getElementById('announcements')?.replaceChildren(text),
-  textScale: () =>
-    Number(new URLSearchParams(location.search).get('textScale') ?? 1),
-  onTextScaleChange: () => () => {},
+  announce: text => document.getElementById('announcements')?.replaceChildren(text),
+  textScale: () => conditions.getState().textScale,
+  onTextScaleChange: conditions.subscribe,
 };

@@ -1,18 +1,18 @@
 import {useCallback} from 'react';
 import type {SoundName} from '../services';
-import {useAppStore} from './useAppStore';
+import {useStoreHandle} from './useAppStore';
 import {useServices} from './useServices';
 
-/** Plays a sound, unless Settings has turned them off. */
+/** Plays only while sound is on. The function never changes. */
 export function usePlaySound(): (name: SoundName) => void {
   const {sounds} = useServices();
-  const soundOn = useAppStore(state => state.settings.soundOn);
+  const store = useStoreHandle();
   return useCallback(
     name => {
-      if (soundOn) {
+      if (store.getState().settings.soundOn) {
         sounds.play(name);
       }
     },
-    [sounds, soundOn],
+    [sounds, store],
   );
 }

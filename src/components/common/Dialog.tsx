@@ -2,8 +2,7 @@ import type {ReactNode} from 'react';
 import {Modal, ScrollView, StyleSheet, View} from 'react-native';
 import {FIXED_COLORS} from '../../config/palette';
 import {useScreenEdges} from '../../hooks/useScreenEdges';
-import {Card} from './Card';
-import {Label} from './Label';
+import {MessageCard} from './MessageCard';
 
 interface DialogProps {
   title: string;
@@ -32,13 +31,7 @@ export function Dialog({title, message, onDismiss, children}: DialogProps) {
           styles.center,
           {paddingTop: top, paddingBottom: bottom},
         ]}>
-        <Card style={styles.card} onAccessibilityEscape={onDismiss}>
-          <Label variant="heading" role="heading">
-            {title}
-          </Label>
-          {message !== undefined && <Label color="muted">{message}</Label>}
-          <View style={styles.actions}>{children}</View>
-        </Card>
+        <View style={styles.card} onAccessibilityEscape={onDismiss}><MessageCard title={title} message={message}>{children}</MessageCard></View>
       </ScrollView>
     </Modal>
   );
@@ -52,6 +45,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: 20,
   },
-  card: {width: '100%', maxWidth: 400, gap: 6, padding: 20},
-  actions: {gap: 8, marginTop: 10},
+  card: {width: '100%', maxWidth: 400},
 });

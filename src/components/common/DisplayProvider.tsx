@@ -1,6 +1,7 @@
 import {useSyncExternalStore, type ReactNode} from 'react';
 import {useColorScheme} from 'react-native';
 import {MAX_TEXT_SCALE} from '../../config/typography';
+import {useAppStore} from '../../hooks/useAppStore';
 import {IsDarkContext} from '../../hooks/usePalette';
 import {useServices} from '../../hooks/useServices';
 import {TextScaleContext} from '../../hooks/useTextScale';
@@ -16,7 +17,9 @@ export function DisplayProvider({children}: DisplayProviderProps) {
     accessibility.onTextScaleChange,
     accessibility.textScale,
   );
-  const scheme = useColorScheme();
+  const systemScheme = useColorScheme();
+  const appearance = useAppStore(state => state.settings.appearance);
+  const scheme = appearance === 'system' ? systemScheme : appearance;
   return (
     <IsDarkContext value={scheme === 'dark'}>
       <TextScaleContext value={Math.min(textScale, MAX_TEXT_SCALE)}>

@@ -1,0 +1,9 @@
+import {createScriptedBilling} from '../../test/standIns/billing';
+import {createRecordingReminders} from '../../test/standIns/reminders';
+import {conditions} from '../conditions';
+
+const saved = conditions.getState();
+
+export const billing = createScriptedBilling(saved.billing, script => conditions.setState({billing: script}));
+
+export const reminders = createRecordingReminders(saved.reminders, record => conditions.setState({reminders: record}));

@@ -1,0 +1,29 @@
+import {defineConfig} from '@playwright/test';
+import {launchOptions} from './test/e2e/support/chromium';
+
+const port = Number(process.env.E2E_PORT ?? 4173);
+
+export default defineConfig({
+  testDir: 'test/e2e',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: 2,
+  reporter: 'list',
+  // Generous, because a slow machine must not fail a test.
+  timeout: 120_000,
+  expect: {timeout: 20_000},
+  use: {
+    baseURL: `http://localhost:${port}`,
+    viewport: {width: 390, height: 844},
+    hasTouch: true,
+    locale: 'en-US',
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+    launchOptions,
+  },
+  webServer: {
+    command: `npm run preview:build -- --logLevel error && npm run preview:serve -- --port ${port} --strictPort`,
+    port,
+    timeout: 180_000,
+  },
+});
