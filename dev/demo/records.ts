@@ -10,7 +10,7 @@ export async function editRecords(
   let isSaved = true;
   const records = createRecords(storage, {
     newId: uuid,
-    onSaveOutcome: outcome => (isSaved = outcome),
+    onSavedChange: outcome => (isSaved = outcome),
     onUnusable: reason => console.warn(`A stored record is ${reason}.`),
   });
   await edit(records);

@@ -4,7 +4,7 @@ import type {Origin, Problem} from '../course/problem';
 import {promptOf} from '../course/prompt';
 import {createRandom, hashText, type Random} from '../course/random';
 import {isLegOpen} from './legs';
-import type {Climb, Moment, OpenProblem, Served} from './types';
+import type {Climb, Moment, OpenProblem, Served, SetMode} from './types';
 import {startWork} from './work/advance';
 import type {Mode} from './work/types';
 
@@ -48,14 +48,21 @@ export function serveProblem(
   return {climb: withProblem(climb, mode, open), to: {screen: 'practice'}};
 }
 
-/** A mode's latest problem, unless its leg has been locked since. */
+export function isSetMode(mode: Mode): mode is SetMode {
+  return mode === 'test' || mode === 'window';
+}
+
+/** A mode's latest problem, unless its leg has been locked or its set lost. */
 export function problemIn(
   climb: Climb,
   mode: Mode,
   isUnlocked: boolean,
 ): OpenProblem | undefined {
   const open = climb.problems[mode];
-  return open && isLegOpen(open.legIndex, isUnlocked) ? open : undefined;
+  if (!open || (isSetMode(mode) && !climb[mode])) {
+    return undefined;
+  }
+  return isLegOpen(open.legIndex, isUnlocked) ? open : undefined;
 }
 
 /** The problem that the climber left unfinished. Leaving never rerolls it. */

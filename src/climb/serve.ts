@@ -1,6 +1,12 @@
 import {servePractice} from './guide';
 import {serveHomework} from './homework';
-import {drawProblem, problemIn, randomFrom, withProblem} from './problems';
+import {
+  drawProblem,
+  isSetMode,
+  problemIn,
+  randomFrom,
+  withProblem,
+} from './problems';
 import {serveFromSet} from './sets';
 import type {Climb, Moment, Served} from './types';
 import type {Mode} from './work/types';
@@ -25,7 +31,7 @@ export function discardProblem(
   moment: Moment,
 ): Climb {
   const cleared = withProblem(climb, mode, undefined);
-  const set = mode === 'test' || mode === 'window' ? climb[mode] : undefined;
+  const set = isSetMode(mode) ? climb[mode] : undefined;
   if (!set || climb.problems[mode]?.work.status !== 'open') {
     return cleared;
   }

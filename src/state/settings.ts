@@ -23,16 +23,15 @@ export function settingsActions({get, set, records, services}: Kit) {
   async function applyReminder() {
     const {reminderOn, reminderTime, isReminderBlocked} = get().settings;
     if (reminderOn) {
-      const permission = await reminders.schedule(reminderTime);
-      if (permission !== 'granted') {
-        change({reminderOn: false, isReminderBlocked: permission === 'blocked'});
+      if ((await reminders.schedule(reminderTime)) === 'granted') {
+        return;
       }
-      return;
+      change({reminderOn: false, isReminderBlocked: true});
+    } else if (isReminderBlocked) {
+      const permission = await reminders.permissionState();
+      change({isReminderBlocked: permission !== 'granted'});
     }
     await reminders.cancel();
-    if (isReminderBlocked && (await reminders.permissionState()) !== 'blocked') {
-      change({isReminderBlocked: false});
-    }
   }
 
   /** One at a time, so that a slow `schedule` cannot outlive a later `cancel`. */

@@ -34,7 +34,7 @@ function createKit(
 
   const records = createRecords(services.storage, {
     newId,
-    onSaveOutcome: isSaved => setNotice('unsaved', !isSaved),
+    onSavedChange: isSaved => setNotice('unsaved', !isSaved),
     onUnusable: reason => setNotice(reason, true),
   });
   return {get, set, services, records, moment, setNotice};

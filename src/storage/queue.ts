@@ -32,9 +32,10 @@ function replay(batches: Batch[], onto: Map<string, string | null>) {
  */
 export function createWriteQueue(
   storage: KeyValueStorage,
-  onOutcome: (isSaved: boolean) => void,
+  onSavedChange: (isSaved: boolean) => void,
 ) {
   const batches: Batch[] = [];
+  let isSaved = true;
   let inFlight: Batch | undefined;
   let draining: Promise<void> | undefined;
 
@@ -52,7 +53,10 @@ export function createWriteQueue(
       inFlight = undefined;
     }
     draining = undefined;
-    onOutcome(batches.length === 0);
+    if (isSaved !== (batches.length === 0)) {
+      isSaved = !isSaved;
+      onSavedChange(isSaved);
+    }
   }
 
   /** Resolves once all is saved, or a write has failed. */

@@ -18,7 +18,7 @@ export type Take = <Value>(
 
 export interface RecordOptions {
   newId(): string;
-  onSaveOutcome(isSaved: boolean): void;
+  onSavedChange(isSaved: boolean): void;
   onUnusable(reason: 'damaged' | 'newer'): void;
 }
 
@@ -38,8 +38,11 @@ function unseal(text: string) {
 }
 
 /** Versioned, validated records on top of the write queue. */
-export function createRecords(storage: KeyValueStorage, options: RecordOptions) {
-  const queue = createWriteQueue(storage, options.onSaveOutcome);
+export function createRecords(
+  storage: KeyValueStorage,
+  options: RecordOptions,
+) {
+  const queue = createWriteQueue(storage, options.onSavedChange);
   const heldByNewer = new Set<string>();
 
   function placeOf(key: string): string {
