@@ -16,6 +16,6 @@ export const BOUNDS = {
   divisor: 100_000,
   /** Candidates tried in one search for a factor. */
   factorTrials: 20_000,
-  /** Absolute values, roots of letters and ± signs that split one line into cases. */
-  cases: 6,
+  /** The cases that `or` and `±` split one line into. */
+  cases: 64,
 } as const;

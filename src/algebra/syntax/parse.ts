@@ -5,7 +5,7 @@ import {readLine} from './readLine';
 import {readPhrase, respell, type ReadOptions} from './spelling';
 import {tokenize} from './tokens';
 import type {Expr, Line, Notation} from './tree';
-import {Unreadable} from './unreadable';
+import {unlessUnreadable, Unreadable} from './unreadable';
 import {isExpr} from './walk';
 
 export type Reading = {ok: true; line: Line} | {ok: false; fix: Message};
@@ -23,12 +23,10 @@ function readOrThrow(text: string, options: ReadOptions): Line {
 
 /** Reads what a person typed, or says what to fix. */
 export function read(text: string, options: ReadOptions = {}): Reading {
-  try {
-    return {ok: true, line: readOrThrow(text, options)};
-  } catch (thrown) {
-    if (thrown instanceof Unreadable) return {ok: false, fix: thrown.fix};
-    throw thrown;
-  }
+  return unlessUnreadable<Reading>(
+    () => ({ok: true, line: readOrThrow(text, options)}),
+    fix => ({ok: false, fix}),
+  );
 }
 
 /** Reads our own notation, where a fault is a bug. */

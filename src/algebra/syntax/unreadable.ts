@@ -14,3 +14,16 @@ export class Unreadable {
     this.fix = {key: `answers.unreadable.${cause}`, ...(values && {values})};
   }
 }
+
+/** Runs some math, and hands over what to fix if it is refused. */
+export function unlessUnreadable<Result>(
+  work: () => Result,
+  onRefusal: (fix: Message) => Result,
+): Result {
+  try {
+    return work();
+  } catch (thrown) {
+    if (thrown instanceof Unreadable) return onRefusal(thrown.fix);
+    throw thrown;
+  }
+}

@@ -1,10 +1,11 @@
-import type Fraction from 'fraction.js';
+import Fraction from 'fraction.js';
 import {BOUNDS} from '../../config/bounds';
 import {Unreadable} from '../syntax/unreadable';
 import {degreeOfTerm, exponentIn, mergePowers} from './monomial';
 import {
   fromBase,
   multiplyPolynomials,
+  scalePolynomial,
   subtractPolynomials,
   UNIT,
 } from './polynomial';
@@ -60,6 +61,16 @@ export function collect(polynomial: Polynomial, name: string): Polynomial[] {
     });
   }
   return columns;
+}
+
+/** b² - 4ac */
+export function discriminantOf(
+  a: Polynomial,
+  b: Polynomial,
+  c: Polynomial,
+): Polynomial {
+  const fourAC = scalePolynomial(multiplyPolynomials(a, c), new Fraction(4));
+  return subtractPolynomials(multiplyPolynomials(b, b), fourAC);
 }
 
 /** The greatest common factor of some terms: positive, with whole powers of letters. */

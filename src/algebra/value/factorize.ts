@@ -4,6 +4,7 @@ import {Unreadable} from '../syntax/unreadable';
 import {
   collect,
   degreeOf,
+  discriminantOf,
   divideExactly,
   lettersIn,
   splitCommonFactor,
@@ -158,14 +159,12 @@ function findFactor(
   if (shared || !a) return shared;
   if (columns.length > 3) return searchFactor(polynomial, name, budget);
 
-  const twiceA = addPolynomials(a, a);
-  const fourAC = multiplyPolynomials(twiceA, addPolynomials(c, c));
-  const discriminant = subtractPolynomials(raisePolynomial(b, 2), fourAC);
+  const discriminant = discriminantOf(a, b, c);
   if (discriminant.length > 1) return searchFactor(polynomial, name, budget);
   const root = discriminant.flatMap(term => rootOfTerm(term, 2) ?? []);
   if (root.length < discriminant.length) return undefined;
   const multiple = [
-    multiplyPolynomials(twiceA, variable(name)),
+    multiplyPolynomials(addPolynomials(a, a), variable(name)),
     b,
     root,
   ].reduce(addPolynomials);

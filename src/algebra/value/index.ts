@@ -9,3 +9,6 @@ export {absolute, raise, raiseToRational} from './powers';
 export {decimalDigits, fromDigits} from './rational';
 export * from './toExpr';
 export type * from './types';
+export {expandPlusMinus} from '../syntax/plusMinus';
+export {areEquivalent} from './solutions/equivalence';
+export {solutionsOf, type Interval} from './solutions/intervals';

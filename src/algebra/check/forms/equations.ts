@@ -1,0 +1,137 @@
+import type {Expr, Line} from '../../syntax/tree';
+import {isExpr, letters, termsOf, ungroup} from '../../syntax/walk';
+import {
+  commonFactor,
+  degreeOf,
+  lettersIn,
+  polynomialOf,
+  rationalOf,
+  valueOf,
+} from '../../value';
+import {firstFault, type Fault} from './fault';
+import {signedTerms, simplifiedFault} from './simplified';
+import {solvedSides} from './solved';
+import {
+  coefficientFault,
+  isLowestNumber,
+  isNumberOnly,
+  writtenTerm,
+  type WrittenTerm,
+} from './term';
+
+function sidesOf(line: Line): [Expr, Expr] | undefined {
+  if (line.kind !== 'relation' || line.signs.join() !== '=') return undefined;
+  const [left, right] = line.sides;
+  return left && right && [ungroup(left), ungroup(right)];
+}
+
+const isLetter = (expr: Expr) => expr.kind === 'letter';
+
+/** `x`, `x - 2` or `x - (-2)`. */
+function isShiftedLetter(expr: Expr): boolean {
+  const terms = termsOf(ungroup(expr));
+  const shifts = terms.filter(
+    term => term.sign !== '+' || !isLetter(ungroup(term.expr)),
+  );
+  return (
+    shifts.length === terms.length - 1 &&
+    shifts.length < 2 &&
+    shifts.every(shift => isLowestNumber(shift.expr))
+  );
+}
+
+function isShiftedSquare(expr: Expr): boolean {
+  if (expr.kind !== 'power' || expr.exponent.kind !== 'number') return false;
+  return expr.exponent.digits === '2' && isShiftedLetter(expr.base);
+}
+
+/** A number times one thing of a given shape. */
+function isMultiple(
+  {top, bottom}: WrittenTerm,
+  isShape: (expr: Expr) => boolean,
+): boolean {
+  return (
+    top.others.length === 1 &&
+    top.others.every(isShape) &&
+    bottom.others.length === 0
+  );
+}
+
+/** The letter on the vertical axis, where the line says which that is. */
+const outputOf = (line: Line) =>
+  letters(line).includes('y') ? 'y' : undefined;
+
+/** `y =` a multiple of a shape, plus a number. Either of the two may be missing. */
+function functionFault(
+  line: Line,
+  isShape: (expr: Expr) => boolean,
+  misfit: Fault,
+): Fault | undefined {
+  const [rule] =
+    (line.kind === 'relation' && solvedSides(line, outputOf(line))) || [];
+  if (!rule) return misfit;
+  const terms = signedTerms(rule).map(writtenTerm);
+  const numbers = terms.filter(isNumberOnly).length;
+  const multiples = terms.filter(term => isMultiple(term, isShape)).length;
+  if (numbers > 1 || multiples > 1 || numbers + multiples < terms.length)
+    return misfit;
+  return firstFault(terms, coefficientFault);
+}
+
+export const slopeInterceptFault = (line: Line) =>
+  functionFault(line, isLetter, 'slopeIntercept');
+
+export const vertexFault = (line: Line) =>
+  functionFault(line, isShiftedSquare, 'vertex');
+
+export function pointSlopeFault(line: Line): Fault | undefined {
+  const sides = sidesOf(line);
+  if (!sides) return 'pointSlope';
+  const [rise, run] = outputOf(sides[1]) ? [sides[1], sides[0]] : sides;
+  const term = writtenTerm(run);
+  const isLevel = run.kind === 'number' && Number(run.digits) === 0;
+  const fits =
+    isShiftedLetter(rise) && (isLevel || isMultiple(term, isShiftedLetter));
+  return fits ? coefficientFault(term) : 'pointSlope';
+}
+
+function descendingFault(expr: Expr): Fault | undefined {
+  const fault = simplifiedFault(expr);
+  if (fault) return fault;
+  const terms = signedTerms(expr).map(term => valueOf(term)?.top ?? []);
+  if (terms.some(term => term.length > 1)) return 'divideEachTerm';
+  const descendsIn = (name?: string) =>
+    terms.every(
+      (term, i) => degreeOf(term, name) <= degreeOf(terms[i - 1] ?? term, name),
+    );
+  // With several letters, books order by total degree or by the first letter.
+  return descendsIn() || descendsIn(letters(expr)[0])
+    ? undefined
+    : 'descending';
+}
+
+function standardLineFault(left: Expr, right: Expr): Fault | undefined {
+  const terms = signedTerms(left).flatMap(term => polynomialOf(term) ?? []);
+  const total = isNumberOnly(writtenTerm(right)) && rationalOf(right);
+  const written = terms.map(term => lettersIn([term]).join());
+  if (!total || written.join(' ') !== letters(left).join(' '))
+    return 'standardLine';
+  const {coefficient} = commonFactor([
+    ...terms,
+    {coefficient: total, powers: []},
+  ]);
+  if (coefficient.d !== 1n) return 'standardIntegers';
+  if (coefficient.n !== 1n) return 'standardCoprime';
+  if (terms[0]?.coefficient.lt(0)) return 'standardSign';
+  return firstFault([left, right], simplifiedFault);
+}
+
+export function standardFault(line: Line): Fault | undefined {
+  if (isExpr(line)) return descendingFault(line);
+  const sides = sidesOf(line);
+  if (!sides) return 'standardLine';
+  const isLinear = sides.every(side => degreeOf(polynomialOf(side) ?? []) < 2);
+  if (isLinear) return standardLineFault(...sides);
+  const isBare = (side: Expr) => isLetter(side) || rationalOf(side)?.equals(0);
+  return sides.some(isBare) ? firstFault(sides, descendingFault) : 'oneSide';
+}

@@ -1,0 +1,58 @@
+import type {Expr} from '../../syntax/tree';
+import {
+  canSplit,
+  commonFactor,
+  polynomialOf,
+  splitCommonFactor,
+  type Polynomial,
+} from '../../value';
+import {isLongSum} from './factors';
+import {firstFault, type Fault} from './fault';
+import {simplifiedFault} from './simplified';
+import {writtenTerm} from './term';
+
+const isOverIntegers = (terms: Polynomial | undefined) =>
+  terms?.every(({coefficient}) => coefficient.d === 1n) ?? false;
+
+function sumFault(sum: Expr, whole: Expr): Fault | undefined {
+  const terms = polynomialOf(sum);
+  // Fractions and roots belong in a factor only where the problem has them.
+  if (!isOverIntegers(terms) && isOverIntegers(polynomialOf(whole)))
+    return 'wholeFactors';
+  if (simplifiedFault(sum)) return 'tidyFactor';
+  if (!terms) return undefined;
+  const {coefficient, powers} = commonFactor(terms);
+  if (coefficient.n !== 1n || powers.length > 0) return 'commonFactor';
+  return canSplit(coefficient.d === 1n ? terms : splitCommonFactor(terms).rest)
+    ? 'factorFurther'
+    : undefined;
+}
+
+function productFault(expr: Expr, whole: Expr): Fault | undefined {
+  const {top, bottom} = writtenTerm(expr);
+  if (bottom.others.length > 0 && polynomialOf(whole)) return 'wholeFactors';
+  return firstFault([...top.others, ...bottom.others], factor => {
+    if (factor.kind === 'letter') return undefined;
+    if (factor.kind === 'sum') return sumFault(factor, whole);
+    const isWholePower =
+      factor.kind === 'power' &&
+      factor.exponent.kind === 'number' &&
+      Number.isInteger(Number(factor.exponent.digits));
+    if (isWholePower) return productFault(factor.base, whole);
+    return polynomialOf(whole) ? 'wholeFactors' : undefined;
+  });
+}
+
+export function factoredFault(expr: Expr): Fault | undefined {
+  const fault = productFault(expr, expr);
+  if (!fault || !isLongSum(expr)) return fault;
+  // A prime polynomial stays a sum, so all that it can need is tidying.
+  const terms = fault === 'tidyFactor' && polynomialOf(expr);
+  const {common, rest} = splitCommonFactor(terms || []);
+  const isPrime =
+    terms &&
+    common.coefficient.n === 1n &&
+    common.powers.length === 0 &&
+    !canSplit(rest);
+  return isPrime ? simplifiedFault(expr) : 'notFactored';
+}

@@ -1,0 +1,51 @@
+import type {Expr, Line, Relation} from '../../syntax/tree';
+import {letters, ungroup} from '../../syntax/walk';
+import {expandPlusMinus} from '../../value';
+import {firstFault, type Fault} from './fault';
+
+/** What a letter standing alone is compared with: the 1 and 4 of `1 < x < 4`. */
+export function solvedSides(
+  {sides}: Relation,
+  unknown?: string,
+): Expr[] | undefined {
+  if (sides.length > 3) return undefined;
+  for (const side of sides.length === 3 ? sides.slice(1, 2) : sides) {
+    const subject = ungroup(side);
+    if (subject.kind !== 'letter' || (unknown && subject.name !== unknown))
+      continue;
+    const others = sides.filter(other => other !== side);
+    if (!letters(...others).includes(subject.name)) return others;
+  }
+  return undefined;
+}
+
+/** Holds each value that a line gives to a form. Its statements have to be solved. */
+export function valuesFault(
+  line: Line,
+  unknown: string | undefined,
+  faultOf: (value: Expr) => Fault | undefined,
+): Fault | undefined {
+  const inAny = (parts: readonly Line[], name?: string) =>
+    firstFault(parts, part => valuesFault(part, name, faultOf));
+  switch (line.kind) {
+    case 'phrase':
+      return undefined;
+    case 'pair':
+      return inAny([line.x, line.y]);
+    case 'joined': {
+      if (line.by === 'or' || letters(line).length < 2)
+        return inAny(line.parts, unknown);
+      // A system is solved once each of its equations is down to one letter.
+      const isOpen = (part: Line) =>
+        part.kind === 'relation' && letters(part).length > 1;
+      return line.parts.some(isOpen) ? 'systemOpen' : inAny(line.parts);
+    }
+    case 'relation': {
+      const values = solvedSides(line, unknown);
+      if (values) return inAny(values);
+      return unknown ? 'notSolvedFor' : 'notSolved';
+    }
+    default:
+      return firstFault(expandPlusMinus(line), faultOf);
+  }
+}

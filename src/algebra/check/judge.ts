@@ -1,0 +1,101 @@
+import type {Message} from '../../i18n';
+import {parse, read} from '../syntax/parse';
+import {print} from '../syntax/print';
+import type {Line, RelationSign} from '../syntax/tree';
+import {unlessUnreadable, Unreadable} from '../syntax/unreadable';
+import {mapChildren, someNode} from '../syntax/walk';
+import {compareLines} from '../value/solutions/equivalence';
+import {formFault, formFix, placesOf} from './forms';
+import {describeFault, type Fault} from './forms/fault';
+import {readOptionsFor, subjectOf, withAnswersSubject} from './intent';
+import {nearMissFix} from './nearMiss';
+import {roundLine} from './rounding';
+import type {AnswerKey, Form, Verdict} from './types';
+
+const FORMS_WITH_SUBJECT: Form[] = ['solved-for', 'slope-intercept', 'vertex'];
+
+/** Rounded answers come before radicals are taught, so these pass there. */
+const UNTIDY_RADICALS: Fault[] = [
+  'squareUnderRoot',
+  'fractionUnderRoot',
+  'rootInBottom',
+];
+
+const STRICT: Partial<Record<RelationSign, RelationSign>> = {
+  '<=': '<',
+  '>=': '>',
+};
+
+const unreadable = (fix: Message): Verdict => ({kind: 'unreadable', fix});
+
+function withOpenEnds(line: Line): Line {
+  if (line.kind === 'joined') return mapChildren(line, withOpenEnds);
+  if (line.kind !== 'relation') return line;
+  return {...line, signs: line.signs.map(sign => STRICT[sign] ?? sign)};
+}
+
+function unknownOf(key: AnswerKey, answer: Line): string | undefined {
+  const subject = FORMS_WITH_SUBJECT.includes(key.form)
+    ? subjectOf(answer)
+    : undefined;
+  return key.unknown ?? (subject?.kind === 'letter' ? subject.name : undefined);
+}
+
+/** The same writing, whatever its parentheses and times signs. */
+const wording = (line: Line) => print(line).replace(/[ *×()]/g, '');
+
+/** A prime polynomial is its own answer, so there the question does score. */
+function isEcho({question}: AnswerKey, answer: Line, typed: Line): boolean {
+  if (!question) return false;
+  const asked = wording(parse(question));
+  return wording(typed) === asked && wording(answer) !== asked;
+}
+
+function isExactAnswer({exact, unknown}: AnswerKey, typed: Line): boolean {
+  if (!exact || !compareLines(parse(exact), typed, unknown)) return false;
+  const fault = formFault(typed, 'simplified', unknown);
+  return !fault || UNTIDY_RADICALS.includes(fault);
+}
+
+/** A line with whatever this key does not ask about taken away. */
+function asCompared(line: Line, {form, anyEndpoints}: AnswerKey): Line {
+  const places = placesOf(form);
+  const rounded = places === undefined ? line : roundLine(line, places);
+  return anyEndpoints ? withOpenEnds(rounded) : rounded;
+}
+
+function verdictOn(key: AnswerKey, answer: Line, line: Line): Verdict {
+  const typed = withAnswersSubject(line, answer);
+  const unknown = unknownOf(key, answer);
+  if (compareLines(asCompared(answer, key), asCompared(typed, key), unknown)) {
+    if (isEcho(key, answer, typed))
+      return {kind: 'wrong-form', fix: describeFault('echo')};
+    const fix = formFix(typed, key.form, unknown);
+    return !fix || isExactAnswer(key, typed)
+      ? {kind: 'correct'}
+      : {kind: 'wrong-form', fix};
+  }
+  if (someNode(typed, node => node.kind === 'blank'))
+    throw new Unreadable('blank');
+  const fix = nearMissFix(typed, answer, unknown);
+  return fix ? {kind: 'wrong-form', fix} : {kind: 'wrong'};
+}
+
+/** As `judge`, for a line that has been read already. */
+export function judgeLine(key: AnswerKey, line: Line): Verdict {
+  return unlessUnreadable(
+    () => verdictOn(key, parse(key.answer), line),
+    unreadable,
+  );
+}
+
+/** Holds what was typed against a key: first its value, exactly, and then its form. */
+export function judge(key: AnswerKey, typed: string): Verdict {
+  const answer = parse(key.answer);
+  const reading = read(typed, readOptionsFor(answer, key.unknown));
+  if (!reading.ok) return unreadable(reading.fix);
+  return unlessUnreadable(
+    () => verdictOn(key, answer, reading.line),
+    unreadable,
+  );
+}

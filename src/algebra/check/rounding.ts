@@ -1,0 +1,18 @@
+import {joined, num} from '../syntax/build';
+import type {Line} from '../syntax/tree';
+import {isExpr, mapChildren} from '../syntax/walk';
+import {expandPlusMinus, roundedDigits, valueOf} from '../value';
+
+/** The line with each of its numeric values rounded, and any `±` written out. */
+export function roundLine(line: Line, places: number): Line {
+  const cases = line.kind === 'joined' ? [line] : expandPlusMinus(line);
+  if (cases.length > 1)
+    return joined(
+      'or',
+      cases.map(each => roundLine(each, places)),
+    );
+  if (!isExpr(line)) return mapChildren(line, part => roundLine(part, places));
+  const value = valueOf(line);
+  const digits = value && roundedDigits(value, places);
+  return digits ? num(digits) : line;
+}

@@ -1,0 +1,120 @@
+import {abs, letter} from '../../syntax/build';
+import {expandPlusMinus} from '../../syntax/plusMinus';
+import type {Expr, Line, Phrase} from '../../syntax/tree';
+import {unlessUnreadable} from '../../syntax/unreadable';
+import {isExpr, letters, places, someNode, substitute} from '../../syntax/walk';
+import {rationalOf, valueOf} from '../evaluate';
+import {sameValue} from '../order';
+import {casesOf, isEquality, type Cases} from './cases';
+import {sameGraph, sameSet} from './graphs';
+import {intervalsOf, sameIntervals} from './intervals';
+import {sameSystem, solveSystem} from './systems';
+import {allFound} from './zeros';
+
+const has = (line: Line, kind: Line['kind']) =>
+  someNode(line, node => node.kind === kind);
+
+const says = (line: Line, phrase: Phrase['phrase']) =>
+  line.kind === 'phrase' && line.phrase === phrase;
+
+function isRoot(node: Line): boolean {
+  if (node.kind !== 'power') return node.kind === 'root';
+  return (rationalOf(node.exponent)?.d ?? 1n) > 1n;
+}
+
+/** `√(x²)` is `|x|`, since a letter under a root is positive in both. */
+function agreeWherePositive(a: Expr, b: Expr): boolean {
+  if (!has(a, 'abs') && !has(b, 'abs')) return false;
+  const roots = [...places(a), ...places(b)]
+    .map(({node}) => node)
+    .filter(isRoot);
+  const sizes = Object.fromEntries(
+    letters(...roots).map(name => [name, abs(letter(name))]),
+  );
+  const [mine, theirs] = [a, b].map(expr => valueOf(substitute(expr, sizes)));
+  return mine !== undefined && theirs !== undefined && sameValue(mine, theirs);
+}
+
+/** Nothing, where either has no single value. */
+function sameExpression(a: Expr, b: Expr): boolean | undefined {
+  const mine = valueOf(a);
+  const theirs = mine && valueOf(b);
+  return (
+    mine && theirs && (sameValue(mine, theirs) || agreeWherePositive(a, b))
+  );
+}
+
+/** The values or points that a line lists, if that is all that it does. */
+function itemsOf(line: Line): Line[] | undefined {
+  if (line.kind === 'joined') return allFound(line.parts.map(itemsOf));
+  if (line.kind === 'phrase')
+    return line.phrase === 'undefined' ? [line] : undefined;
+  return line.kind === 'relation' ? undefined : expandPlusMinus(line);
+}
+
+const isUndefined = (item: Line) =>
+  isExpr(item) ? !valueOf(item) : says(item, 'undefined');
+
+function sameItem(a: Line, b: Line): boolean {
+  if (a.kind === 'pair' && b.kind === 'pair')
+    return sameItem(a.x, b.x) && sameItem(a.y, b.y);
+  const isSame = isExpr(a) && isExpr(b) ? sameExpression(a, b) : undefined;
+  return isSame ?? (isUndefined(a) && isUndefined(b));
+}
+
+function isSystem(cases: Cases): boolean {
+  return (
+    cases.some(links => links.length > 1) && cases.flat().every(isEquality)
+  );
+}
+
+function sameStatement(a: Line, b: Line, unknown?: string): boolean {
+  const names = letters(a, b);
+  const mine = casesOf(a, names, unknown);
+  const theirs = casesOf(b, names, unknown);
+  if (!mine || !theirs) return false;
+
+  const sides = [...mine, ...theirs]
+    .flat()
+    .flatMap(({left, right}) => [left, right]);
+  const [name = 'x', ...others] = letters(...sides);
+  if (others.length === 0) {
+    const myIntervals = intervalsOf(mine, name);
+    const theirIntervals = myIntervals && intervalsOf(theirs, name);
+    if (myIntervals && theirIntervals)
+      return sameIntervals(myIntervals, theirIntervals);
+  } else if (isSystem([...mine, ...theirs])) {
+    const leavesOneFree = (cases: Cases) =>
+      solveSystem(cases)?.some(
+        found => Object.keys(found).length <= others.length,
+      ) ?? false;
+    if (says(a, 'infinitely-many')) return leavesOneFree(theirs);
+    if (says(b, 'infinitely-many')) return leavesOneFree(mine);
+    return sameSystem(mine, theirs) ?? sameGraph(mine, theirs);
+  }
+  return sameGraph(mine, theirs);
+}
+
+/** As `areEquivalent`, but it throws `Unreadable` past a bound. */
+export function compareLines(a: Line, b: Line, unknown?: string): boolean {
+  const isSame = isExpr(a) && isExpr(b) ? sameExpression(a, b) : undefined;
+  if (isSame !== undefined) return isSame;
+  if (a.kind === 'phrase' && b.kind === 'phrase') return a.phrase === b.phrase;
+  if (has(a, 'blank') || has(b, 'blank')) return false;
+  const mine = itemsOf(a);
+  const theirs = mine && itemsOf(b);
+  return mine && theirs
+    ? sameSet(mine, theirs, sameItem)
+    : sameStatement(a, b, unknown);
+}
+
+/**
+ * Whether two lines are shown to have the same value or the same solutions.
+ * `unknown` lets `d/r` stand for `t = d/r`; a bare number needs no such help.
+ */
+export function areEquivalent(a: Line, b: Line, unknown?: string): boolean {
+  return unlessUnreadable(
+    () => compareLines(a, b, unknown),
+    () => false,
+  );
+}
