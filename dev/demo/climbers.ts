@@ -94,15 +94,20 @@ function writeClimber(
   });
 }
 
-/** Adds the demo climbers, or resets them. Other climbers are left alone. */
-export function writeDemoClimbers(storage: KeyValueStorage, clock: Clock) {
+/** Adds or resets the demo climbers, or those named. Others are left alone. */
+export function writeDemoClimbers(
+  storage: KeyValueStorage,
+  clock: Clock,
+  names?: string[],
+) {
+  const demos = DEMO_CLIMBERS.filter(({name}) => names?.includes(name) ?? true);
   return editRecords(storage, async records => {
     const {roster} = await loadDevice(records);
-    for (const demo of DEMO_CLIMBERS) {
+    for (const demo of demos) {
       await records.removeAllOf(demo.id);
       writeClimber(records, demo, clock.today());
     }
-    const ids = new Set([...roster.ids, ...DEMO_CLIMBERS.map(demo => demo.id)]);
+    const ids = new Set([...roster.ids, ...demos.map(demo => demo.id)]);
     saveDevice(records, 'roster', {...roster, ids: [...ids]});
     saveDevice(records, 'snapshot', undefined);
   });
