@@ -1,13 +1,15 @@
 import type {Services} from '../src/services';
 import {accessibility} from './adapters/accessibility';
 import {clock} from './adapters/clock';
+import {HtmlView} from './adapters/HtmlView';
+import {imageSharing} from './adapters/imageSharing';
 import {locale} from './adapters/locale';
 import {screenAwake} from './adapters/screenAwake';
 import {sounds} from './adapters/sounds';
 import {billing, reminders} from './adapters/standIns';
 import {storage} from './adapters/storage';
 
-export const services = {
+export const services: Services = {
   storage,
   accessibility,
   clock,
@@ -16,4 +18,6 @@ export const services = {
   sounds,
   billing,
   reminders,
-} as Services;
+  imageSharing,
+  HtmlView,
+};

@@ -6,13 +6,21 @@ import sharp from 'sharp';
 const ART = 'assets/art';
 const OUTPUT = 'assets/scenery';
 const SVG_DENSITY = 72;
-const PIXEL_RATIO = {phone: 3, tablet: 2};
+const PIXEL_RATIO = {phone: 3, tablet: 2, small: 1};
+
+function render(file: string, outputName: string, ratio: number) {
+  return sharp(path.join(ART, file), {density: SVG_DENSITY * ratio})
+    .webp({quality: 92, smartSubsample: true})
+    .toFile(path.join(OUTPUT, `${outputName}.webp`));
+}
 
 const files = await readdir(ART);
 for (const file of files.filter(name => /^(scene|home)-/.test(name))) {
   const {name} = path.parse(file);
   const ratio = name.endsWith('-wide') ? PIXEL_RATIO.tablet : PIXEL_RATIO.phone;
-  await sharp(path.join(ART, file), {density: SVG_DENSITY * ratio})
-    .webp({quality: 92, smartSubsample: true})
-    .toFile(path.join(OUTPUT, `${name}.webp`));
+  await render(file, name, ratio);
+  // Twelve full scenes on the patch board would take 55 MB of memory.
+  if (/^scene-\d+$/.test(name)) {
+    await render(file, `${name}-small`, PIXEL_RATIO.small);
+  }
 }

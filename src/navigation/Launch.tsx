@@ -5,6 +5,7 @@ import {CrashScreen} from '../components/launch/CrashScreen';
 import {NoticeFrame} from '../components/launch/NoticeFrame';
 import {Splash} from '../components/launch/Splash';
 import {UnreadScreen} from '../components/launch/UnreadScreen';
+import {PatchToast} from '../components/patches/PatchToast';
 import {useActions} from '../hooks/useActions';
 import {useAppStore} from '../hooks/useAppStore';
 import type {AppState} from '../state/types';
@@ -46,9 +47,13 @@ export function Launch() {
             }}
           />
         )}>
-        <NavigationContainer theme={DarkTheme} initialState={{routes}} documentTitle={{enabled: false}}>
+        <NavigationContainer
+          theme={DarkTheme}
+          initialState={{routes}}
+          documentTitle={{enabled: false}}>
           <Screens />
         </NavigationContainer>
+        <PatchToast />
       </ErrorBoundary>
     </NoticeFrame>
   );

@@ -1,5 +1,11 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {CertificateRoute} from './routes/CertificateRoute';
 import {ClimbersRoute} from './routes/ClimbersRoute';
+import {LessonRoute} from './routes/LessonRoute';
+import {PatchesRoute} from './routes/PatchesRoute';
+import {ReviewRoute} from './routes/ReviewRoute';
+import {TestResultRoute} from './routes/TestResultRoute';
+import {WindowSummaryRoute} from './routes/WindowSummaryRoute';
 import type {StackParams} from './types';
 
 const Stack = createNativeStackNavigator<StackParams>();
@@ -12,6 +18,15 @@ export function Screens() {
   return (
     <Stack.Navigator screenOptions={{headerShown: false}}>
       <Stack.Screen name="Climbers" getComponent={() => ClimbersRoute} />
+      <Stack.Screen name="Lesson" getComponent={() => LessonRoute} />
+      <Stack.Screen name="TestResult" getComponent={() => TestResultRoute} />
+      <Stack.Screen
+        name="WindowSummary"
+        getComponent={() => WindowSummaryRoute}
+      />
+      <Stack.Screen name="Review" getComponent={() => ReviewRoute} />
+      <Stack.Screen name="Patches" getComponent={() => PatchesRoute} />
+      <Stack.Screen name="Certificate" getComponent={() => CertificateRoute} />
     </Stack.Navigator>
   );
 }

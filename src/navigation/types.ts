@@ -1,4 +1,5 @@
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {SetMode} from '../climb/types';
 
 export type StackParams = {
   Climbers: undefined;
@@ -14,8 +15,10 @@ export type StackParams = {
   Practice: undefined;
   Homework: undefined;
 
-  TestResult: {attemptId: string};
+  TestResult: undefined;
   WindowSummary: undefined;
+  /** One problem of the finished test or Weather Window. */
+  Review: {mode: SetMode; index: number};
   Patches: undefined;
   Certificate: undefined;
 

@@ -1,4 +1,8 @@
-import {CommonActions, useNavigation, type NavigationState} from '@react-navigation/native';
+import {
+  CommonActions,
+  useNavigation,
+  type NavigationState,
+} from '@react-navigation/native';
 import {useCallback} from 'react';
 import type {Destination} from '../climb/types';
 import type {RouteProps, ScreenName} from './types';
@@ -12,10 +16,22 @@ const SCREENS = {
 } satisfies Partial<Record<Destination['screen'], ScreenName>>;
 
 /** These take each other's place, so that Back never leads into finished work. */
-const WORK_SCREENS: string[] = ['Lesson', 'Practice', 'TestResult', 'WindowSummary'] satisfies ScreenName[];
+const WORK_SCREENS: string[] = [
+  'Lesson',
+  'Practice',
+  'TestResult',
+  'WindowSummary',
+  'Review',
+] satisfies ScreenName[];
 
-function inPlaceOfWork(state: NavigationState, name: ScreenName, params?: object) {
-  const below = state.routes.filter(route => route.name !== name && !WORK_SCREENS.includes(route.name));
+function inPlaceOfWork(
+  state: NavigationState,
+  name: ScreenName,
+  params?: object,
+) {
+  const below = state.routes.filter(
+    route => route.name !== name && !WORK_SCREENS.includes(route.name),
+  );
   const mounted = state.routes.find(route => route.name === name);
   const top = mounted && !params ? mounted : {name, params};
   return CommonActions.reset({index: below.length, routes: [...below, top]});
@@ -32,8 +48,11 @@ export function useGoTo(): (destination: Destination) => void {
       } else if (screen === 'unlock') {
         navigation.navigate('Unlock');
       } else {
-        const params = screen === 'lesson' ? {skillId: destination.skillId} : undefined;
-        navigation.dispatch(state => inPlaceOfWork(state, SCREENS[screen], params));
+        const params =
+          screen === 'lesson' ? {skillId: destination.skillId} : undefined;
+        navigation.dispatch(state =>
+          inPlaceOfWork(state, SCREENS[screen], params),
+        );
       }
     },
     [navigation],

@@ -4,6 +4,7 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Award from 'lucide-react-native/icons/award';
+import Backpack from 'lucide-react-native/icons/backpack';
 import Bell from 'lucide-react-native/icons/bell';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
@@ -22,11 +23,13 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Eraser from 'lucide-react-native/icons/eraser';
 import Flag from 'lucide-react-native/icons/flag';
 import Flame from 'lucide-react-native/icons/flame';
+import Footprints from 'lucide-react-native/icons/footprints';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import FoldedMap from 'lucide-react-native/icons/map';
+import Moon from 'lucide-react-native/icons/moon';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Plus from 'lucide-react-native/icons/plus';
@@ -35,6 +38,8 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Settings from 'lucide-react-native/icons/settings';
 import Share from 'lucide-react-native/icons/share';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Spline from 'lucide-react-native/icons/spline';
+import Sun from 'lucide-react-native/icons/sun';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import Tent from 'lucide-react-native/icons/tent';
 import Trash from 'lucide-react-native/icons/trash';
@@ -43,6 +48,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import Users from 'lucide-react-native/icons/users';
 import Volume2 from 'lucide-react-native/icons/volume-2';
+import Wind from 'lucide-react-native/icons/wind';
 import X from 'lucide-react-native/icons/x';
 import {MountainIcon, RadioIcon} from './OwnIcons';
 
@@ -54,6 +60,7 @@ export const ICONS = {
   arrowUp: ArrowUp,
   arrowUpRight: ArrowUpRight,
   award: Award,
+  backpack: Backpack,
   backspace: Delete,
   bell: Bell,
   book: BookOpen,
@@ -71,12 +78,14 @@ export const ICONS = {
   eraser: Eraser,
   flag: Flag,
   flame: Flame,
+  footprints: Footprints,
   homework: NotebookPen,
   keyboard: Keyboard,
   lightbulb: Lightbulb,
   lock: Lock,
   lockOpen: LockOpen,
   map: FoldedMap,
+  moon: Moon,
   mountain: MountainIcon,
   pencil: PencilLine,
   plus: Plus,
@@ -86,6 +95,8 @@ export const ICONS = {
   settings: Settings,
   share: Share,
   shieldCheck: ShieldCheck,
+  spline: Spline,
+  sun: Sun,
   sunMoon: SunMoon,
   tent: Tent,
   trash: Trash,
@@ -95,5 +106,6 @@ export const ICONS = {
   volume: Volume2,
   warning: TriangleAlert,
   why: CircleQuestionMark,
+  wind: Wind,
   x: X,
 };

@@ -1,0 +1,88 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Button} from '../common/Button';
+import {ButtonRow} from '../common/ButtonRow';
+import {Dock} from '../common/Dock';
+import {Label} from '../common/Label';
+import {SegmentedProgress} from '../common/SegmentedProgress';
+import type {LessonExit} from './types';
+
+interface LessonDockProps {
+  stepsShown: number;
+  total: number;
+  exit: LessonExit;
+  onPrevious(): void;
+  onNext(): void;
+  onExit(): void;
+}
+
+export function LessonDock({
+  stepsShown,
+  total,
+  exit,
+  onPrevious,
+  onNext,
+  onExit,
+}: LessonDockProps) {
+  const {t} = useTranslation();
+  const hasStarted = stepsShown > 0;
+  return (
+    <Dock>
+      <View style={styles.progress}>
+        <SegmentedProgress
+          segments={total}
+          filled={stepsShown}
+          style={styles.bar}
+        />
+        <Label variant="caption" weight="medium" color="muted" maxScale={1.3}>
+          {hasStarted
+            ? t('lesson.stepOf', {number: stepsShown, total})
+            : t('lesson.stepCount', {count: total})}
+        </Label>
+      </View>
+      <ButtonRow
+        minor={
+          hasStarted ? (
+            <Button
+              kind="secondary"
+              label={t('common.back')}
+              aria-label={t('lesson.previous')}
+              onPress={onPrevious}
+            />
+          ) : (
+            <Button
+              kind="secondary"
+              label={t(
+                exit === 'unlock' ? 'lesson.exits.unlock' : 'lesson.skip',
+              )}
+              onPress={onExit}
+            />
+          )
+        }>
+        {stepsShown < total ? (
+          <Button
+            kind="work"
+            label={t(hasStarted ? 'lesson.showNext' : 'lesson.showFirst')}
+            onPress={onNext}
+          />
+        ) : (
+          <Button
+            kind="onward"
+            label={t(`lesson.exits.${exit}`)}
+            onPress={onExit}
+          />
+        )}
+      </ButtonRow>
+    </Dock>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: 6,
+  },
+  bar: {flex: 1},
+});

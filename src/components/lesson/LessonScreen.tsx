@@ -1,0 +1,87 @@
+import {useReducer} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import type {Lesson, LessonStep} from '../../course/lesson';
+import type {Skill} from '../../course/route';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
+import {speakSentence} from '../../typeset/sentence';
+import {speakMath} from '../../typeset/speech';
+import {Card} from '../common/Card';
+import {Pill} from '../common/Pill';
+import {TopBar} from '../common/TopBar';
+import {useMathScale} from '../math/useMathScale';
+import {ScreenFrame} from '../scenery/ScreenFrame';
+import {exampleBlocks, ideaBlocks} from './blocks';
+import {LessonDock} from './LessonDock';
+import {LessonScroll} from './LessonScroll';
+import {FIRST_READING, readOn} from './reading';
+import type {LessonExit} from './types';
+
+interface LessonScreenProps {
+  skill: Skill;
+  lesson: Lesson;
+  exit: LessonExit;
+  onExit(): void;
+  onClose(): void;
+}
+
+const SCENE_HEIGHT = 84;
+
+function speakStep({label, expr}: LessonStep): string {
+  return expr
+    ? `${speakSentence(label)}: ${speakMath(expr)}`
+    : speakSentence(label);
+}
+
+export function LessonScreen({
+  skill,
+  lesson,
+  exit,
+  onExit,
+  onClose,
+}: LessonScreenProps) {
+  const {t} = useTranslation();
+  const fontScale = useMathScale();
+  const [reading, dispatch] = useReducer(readOn, FIRST_READING);
+  const {steps} = lesson.examples[reading.tier];
+  const newest = steps[reading.stepsShown - 1];
+  useAnnouncement(newest && speakStep(newest));
+
+  function blocksFor(width: number) {
+    const room = {width, fontScale};
+    return [
+      ...ideaBlocks(lesson, skill.title, room),
+      ...exampleBlocks(lesson, {reading, room, dispatch}),
+    ];
+  }
+
+  return (
+    <ScreenFrame
+      legIndex={skill.legIndex}
+      scrolls={false}
+      sceneHeight={SCENE_HEIGHT}
+      topBar={
+        <TopBar onClose={onClose}>
+          <Pill icon="book" label={t('lesson.title')} />
+        </TopBar>
+      }
+      dock={
+        <LessonDock
+          stepsShown={reading.stepsShown}
+          total={steps.length}
+          exit={exit}
+          onPrevious={() => dispatch({type: 'previous'})}
+          onNext={() => dispatch({type: 'next'})}
+          onExit={onExit}
+        />
+      }>
+      <Card style={styles.card}>
+        <LessonScroll blocksFor={blocksFor} spotlight={reading.spotlight} />
+      </Card>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {flex: 1, padding: 0, overflow: 'hidden'},
+});

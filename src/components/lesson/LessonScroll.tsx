@@ -1,0 +1,63 @@
+import {useCallback, useEffect, useRef, useState} from 'react';
+import {ScrollView, StyleSheet} from 'react-native';
+import {useReducedMotion} from 'react-native-reanimated';
+import {SPACE} from '../../config/spacing';
+import {useMeasuredSize} from '../../hooks/useMeasuredSize';
+import type {PageLayout} from '../../typeset/page/document';
+import {TypesetPage} from './TypesetPage';
+import type {Block, Spotlight} from './types';
+
+interface LessonScrollProps {
+  blocksFor(width: number): Block[];
+  spotlight?: Spotlight;
+}
+
+/** A WebView with no height may never load. */
+const BEFORE_LOADING: PageLayout = {height: 1, places: {}};
+
+export function LessonScroll({blocksFor, spotlight}: LessonScrollProps) {
+  const [viewport, handleLayout] = useMeasuredSize();
+  const [layout, setLayout] = useState(BEFORE_LOADING);
+  const scroller = useRef<ScrollView>(null);
+  const offset = useRef(0);
+  const animated = !useReducedMotion();
+
+  const showSpotlight = useCallback(() => {
+    const first = spotlight && layout.places[spotlight.first];
+    const last = spotlight && layout.places[spotlight.last];
+    if (first && last && viewport) {
+      const showingLast =
+        last.top + last.height + 2 * SPACE.cardPadding - viewport.height;
+      const y = Math.min(
+        first.top + SPACE.cardPadding,
+        Math.max(offset.current, showingLast),
+      );
+      scroller.current?.scrollTo({y, animated});
+    }
+  }, [spotlight, layout, viewport, animated]);
+  useEffect(showSpotlight, [showSpotlight]);
+
+  return (
+    <ScrollView
+      ref={scroller}
+      onLayout={handleLayout}
+      onContentSizeChange={showSpotlight}
+      onScroll={event => {
+        offset.current = event.nativeEvent.contentOffset.y;
+      }}
+      scrollEventThrottle={16}
+      contentContainerStyle={styles.content}>
+      {viewport && (
+        <TypesetPage
+          blocks={blocksFor(viewport.width - 2 * SPACE.cardPadding)}
+          layout={layout}
+          onLayout={setLayout}
+        />
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {padding: SPACE.cardPadding},
+});

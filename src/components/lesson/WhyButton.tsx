@@ -1,0 +1,47 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {RADIUS} from '../../config/spacing';
+import {usePalette} from '../../hooks/usePalette';
+import {useHasLargeText} from '../../hooks/useTextScale';
+import {Icon} from '../common/Icon';
+import {Label} from '../common/Label';
+import {Tappable} from '../common/Tappable';
+
+interface WhyButtonProps {
+  stepNumber: number;
+  isOpen: boolean;
+  onPress(): void;
+}
+
+export function WhyButton({stepNumber, isOpen, onPress}: WhyButtonProps) {
+  const {t} = useTranslation();
+  const {amberTint} = usePalette();
+  const corner = useHasLargeText() ? styles.under : styles.beside;
+  const ink = isOpen ? 'amberInk' : 'accent';
+  return (
+    <Tappable
+      aria-label={t('lesson.whyStep', {number: stepNumber})}
+      aria-expanded={isOpen}
+      onPress={onPress}
+      style={[styles.button, corner, isOpen && {backgroundColor: amberTint}]}>
+      <Icon name="why" color={ink} size={17} />
+      <Label variant="caption" weight="medium" color={ink}>
+        {t('lesson.why')}
+      </Label>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    position: 'absolute',
+    right: 0,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    paddingHorizontal: 9,
+    borderRadius: RADIUS.chip,
+  },
+  beside: {top: 0},
+  under: {bottom: 0},
+});

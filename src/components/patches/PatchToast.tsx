@@ -1,0 +1,78 @@
+import {useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import Animated, {FadeIn, FadeOut} from 'react-native-reanimated';
+import {newPatchesOf} from '../../climb/patches';
+import {FIXED_COLORS} from '../../config/palette';
+import {CARD_SHADOW, MIN_TARGET, RADIUS} from '../../config/spacing';
+import {useActions} from '../../hooks/useActions';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
+import {useClimb} from '../../hooks/useClimb';
+import {useScreenEdges} from '../../hooks/useScreenEdges';
+import {Label} from '../common/Label';
+import {PILL_TEXT_SCALE} from '../common/Pill';
+import {StampedPatch} from './StampedPatch';
+
+const SHOWN_FOR_MS = 3600;
+
+/** Celebrates new patches over any screen, and lets every touch through. */
+export function PatchToast() {
+  const {t} = useTranslation();
+  const {markPatchesSeen} = useActions();
+  const {top, left, right} = useScreenEdges();
+  // A camp's patch has its own moment, on arrival.
+  const patches = newPatchesOf(useClimb()).filter(
+    patch => patch.legIndex === undefined,
+  );
+  const names = patches.map(({id}) => t(`patches.names.${id}`)).join(', ');
+
+  useAnnouncement(names && t('patches.announcement', {names}));
+  useEffect(() => {
+    const timer = names ? setTimeout(markPatchesSeen, SHOWN_FOR_MS) : undefined;
+    return () => clearTimeout(timer);
+  }, [names, markPatchesSeen]);
+
+  const [first] = patches;
+  if (!first) {
+    return null;
+  }
+  return (
+    <View style={[styles.lane, {top, left: left + MIN_TARGET, right}]}>
+      <Animated.View entering={FadeIn} exiting={FadeOut} style={styles.toast}>
+        <StampedPatch key={first.id} id={first.id} size={48} />
+        <View style={styles.words}>
+          <Label variant="overline" color="gold" maxScale={PILL_TEXT_SCALE}>
+            {t('patches.new', {count: patches.length})}
+          </Label>
+          <Label variant="row" color="white" maxScale={PILL_TEXT_SCALE}>
+            {names}
+          </Label>
+        </View>
+      </Animated.View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  lane: {
+    position: 'absolute',
+    alignItems: 'flex-end',
+    paddingLeft: 8,
+    pointerEvents: 'none',
+  },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 14,
+    width: '100%',
+    maxWidth: 360,
+    paddingVertical: 6,
+    paddingHorizontal: 16,
+    borderRadius: RADIUS.pill,
+    borderWidth: 1,
+    borderColor: FIXED_COLORS.amber,
+    backgroundColor: FIXED_COLORS.night,
+    boxShadow: CARD_SHADOW,
+  },
+  words: {flex: 1},
+});

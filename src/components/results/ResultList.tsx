@@ -1,0 +1,93 @@
+import {Fragment} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {Work} from '../../climb/work/types';
+import {skillById} from '../../course/route';
+import {Divider} from '../common/Divider';
+import {Icon} from '../common/Icon';
+import {Label} from '../common/Label';
+import {ResultMark} from '../common/ResultMark';
+import {Tappable} from '../common/Tappable';
+import {SentenceView} from '../math/SentenceView';
+import {givenAnswer} from './givenAnswer';
+
+interface ResultListProps {
+  results: Work[];
+  onReview(index: number): void;
+}
+
+/** Only a typed answer is short enough for a row. The others wait in the review. */
+function TypedAnswers({work}: {work: Work}) {
+  const {t} = useTranslation();
+  const {expected} = work.problem;
+  if (expected.kind !== 'typed') {
+    return null;
+  }
+  const answer = `\`${expected.answer}\``;
+  if (work.grade?.isCorrect) {
+    return <SentenceView sentence={answer} color="muted" />;
+  }
+  return (
+    <View style={styles.part}>
+      <SentenceView
+        sentence={givenAnswer(work)}
+        variant="caption"
+        weight="medium"
+        color="wrong"
+      />
+      <SentenceView
+        sentence={t('results.answer', {answer})}
+        variant="caption"
+      />
+    </View>
+  );
+}
+
+function ResultRow({work, onPress}: {work: Work; onPress(): void}) {
+  const {math, title, origin} = work.problem;
+  return (
+    <Tappable onPress={onPress} style={styles.row}>
+      <ResultMark isRight={work.grade?.isCorrect === true} size={24} />
+      <View style={styles.summary}>
+        <View style={styles.part}>
+          <SentenceView sentence={math ? `\`${math}\`` : title} variant="row" />
+          {origin && (
+            <Label variant="caption" color="muted">
+              {skillById(origin.skillId).title}
+            </Label>
+          )}
+        </View>
+        <TypedAnswers work={work} />
+      </View>
+      <Icon name="chevronRight" color="muted" size={20} />
+    </Tappable>
+  );
+}
+
+export function ResultList({results, onReview}: ResultListProps) {
+  return results.map((work, index) => (
+    <Fragment key={index}>
+      <Divider />
+      <ResultRow work={work} onPress={() => onReview(index)} />
+    </Fragment>
+  ));
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingVertical: 9,
+  },
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 12,
+    rowGap: 2,
+  },
+  part: {maxWidth: '100%'},
+});

@@ -1,0 +1,53 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {scoreOf} from '../../climb/sets';
+import {isPassed, testRules} from '../../climb/tests';
+import type {ProblemSet} from '../../climb/types';
+import {Label} from '../common/Label';
+import {ResultMark} from '../common/ResultMark';
+
+export function ScoreLine({test}: {test: ProblemSet}) {
+  const {t} = useTranslation();
+  const {total, passMark} = testRules(test.legIndex);
+  const hasPassed = isPassed(test);
+  return (
+    <View style={styles.line}>
+      <View accessible style={styles.score}>
+        <Label variant="title">
+          {t('results.score', {score: scoreOf(test), total})}
+        </Label>
+        <Label variant="caption" color="muted">
+          {t('results.toPass', {passMark})}
+        </Label>
+      </View>
+      <View style={styles.verdict}>
+        <Label
+          variant="row"
+          weight="bold"
+          color={hasPassed ? 'right' : 'wrong'}>
+          {t(hasPassed ? 'results.passed' : 'results.notPassed')}
+        </Label>
+        <ResultMark isRight={hasPassed} isDecorative />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 8,
+    paddingBottom: 10,
+  },
+  score: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: 8,
+    maxWidth: '100%',
+  },
+  verdict: {flexDirection: 'row', alignItems: 'center', gap: 6},
+});

@@ -1,0 +1,25 @@
+import type {Work} from '../../climb/work/types';
+import type {Expected, Response} from '../../course/problem';
+import {describeOption} from '../../course/prompt';
+import {describeDrawing} from '../../drawing/describe';
+import {say, type Sentence} from '../../i18n';
+
+function describeResponse(response: Response, expected: Expected): Sentence {
+  if (response.kind === 'choice' && expected.kind === 'choice') {
+    return describeOption(expected.options[response.index] ?? {});
+  }
+  if (response.kind === 'drawn' && expected.kind === 'drawn') {
+    return describeDrawing(expected, response.drawing);
+  }
+  return response.kind === 'typed' ? `\`${response.text}\`` : '';
+}
+
+/** What the climber answered at the graded Check: "You wrote `11`". */
+export function givenAnswer({grade, problem}: Work): Sentence {
+  const response = grade?.response;
+  if (!response) {
+    return say({key: 'results.given.skipped'});
+  }
+  const answer = describeResponse(response, problem.expected);
+  return say({key: `results.given.${response.kind}`, values: {answer}});
+}
