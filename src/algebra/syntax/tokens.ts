@@ -28,7 +28,7 @@ const SPELLINGS = new Map(
 
 const NUMBER = /[\d.]+/;
 const WORD = /sqrt|cbrt|abs(?=\s*\()|or|and/;
-const LETTER = /[a-zπ](?:_(?:\d+|[a-z]|\([^()]+\)))?/;
+const LETTER = /[a-zπ](?:_(?:\d+|[a-z]|\([^()]+\)))?/i;
 const LONG_SIGN = /[<>!]\s*=|=\s*[<>]|<>|=\/=|\+\/[-−]|\*\*/;
 const ANY_BUT_DOLLARS = /[^\s$]/;
 const PIECE = new RegExp(
