@@ -1,0 +1,24 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {BrandMark} from '../common/BrandMark';
+import {Label} from '../common/Label';
+
+export function Wordmark() {
+  const {t} = useTranslation();
+  return (
+    <View style={styles.block}>
+      <View style={styles.name}>
+        <BrandMark height={50} />
+        <Label variant="altitude" size={48} color="white" maxScale={1} role="heading">
+          {t('common.appName')}
+        </Label>
+      </View>
+      <Label weight="medium" color="white" centered>{t('climbers.tagline')}</Label>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  block: {alignItems: 'center', gap: 10},
+  name: {flexDirection: 'row', alignItems: 'center', gap: 8},
+});

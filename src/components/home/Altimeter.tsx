@@ -1,0 +1,26 @@
+import {useTranslation} from 'react-i18next';
+import {View, type StyleProp, type ViewStyle} from 'react-native';
+import type {Leg} from '../../course/route';
+import {useSizes} from '../../hooks/useSizes';
+import {Label} from '../common/Label';
+
+interface AltimeterProps {
+  altitudeM: number;
+  leg: Leg;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Altimeter({altitudeM, leg: {index, title}, style}: AltimeterProps) {
+  const {t} = useTranslation();
+  const {isTight} = useSizes();
+  return (
+    <View accessible style={style}>
+      <Label variant="overline" color="gold">{t('home.altitude')}</Label>
+      <Label variant="altitude" size={isTight ? 44 : undefined} color="white" role="heading">
+        {t('home.altitudeNumber', {meters: altitudeM})}
+        <Label variant="heading" color="white">{t('home.altitudeUnit')}</Label>
+      </Label>
+      <Label variant={isTight ? 'caption' : 'body'} color="white">{t('route.legAndTitle', {index, title})}</Label>
+    </View>
+  );
+}
