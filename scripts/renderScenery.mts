@@ -1,5 +1,5 @@
 // Renders the scenes in assets/art to the images that the app ships.
-import {readdir} from 'node:fs/promises';
+import {readdir, readFile, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
 
@@ -15,7 +15,7 @@ function render(file: string, outputName: string, ratio: number) {
 }
 
 const files = await readdir(ART);
-for (const file of files.filter(name => /^(scene|home)-/.test(name))) {
+for (const file of files.filter(name => name.startsWith('scene-'))) {
   const {name} = path.parse(file);
   const ratio = name.endsWith('-wide') ? PIXEL_RATIO.tablet : PIXEL_RATIO.phone;
   await render(file, name, ratio);
@@ -24,3 +24,7 @@ for (const file of files.filter(name => /^(scene|home)-/.test(name))) {
     await render(file, `${name}-small`, PIXEL_RATIO.small);
   }
 }
+
+// Home's mountain stays a drawing, because it is framed anew for each window.
+const svg = await readFile(path.join(ART, 'home-mountain.svg'), 'utf8');
+await writeFile('src/components/home/mountain.generated.json', JSON.stringify({svg: svg.replaceAll('\n', '')}));

@@ -63,6 +63,8 @@ export const LEGS: Leg[] = LEG_FILES.map(leg => ({
   skills: leg.skills.map(row => ({...row, legIndex: leg.index}) as Skill),
 }));
 
+export const SUMMIT_M = Math.max(...LEGS.map(leg => leg.endAltitudeM));
+
 /** Every skill, in the order of the climb. */
 export const SKILLS = LEGS.flatMap(leg => leg.skills);
 

@@ -1,9 +1,10 @@
 import {View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
+import type {SkillState} from '../../climb/skills';
 import {usePalette} from '../../hooks/usePalette';
 
 interface MasteryPipProps {
-  state: 'locked' | 'new' | 'learning' | 'mastered';
+  state: SkillState;
   size?: number;
   isOnScenery?: boolean;
 }

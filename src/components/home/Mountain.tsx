@@ -1,7 +1,7 @@
 import {memo, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import Svg, {Circle, G, Text, parse} from 'react-native-svg';
+import Svg, {Circle, G, Path, Text, parse} from 'react-native-svg';
 import {nextCamp} from '../../climb/legs';
 import type {Standing} from '../../climb/types';
 import {FIXED_COLORS} from '../../config/palette';

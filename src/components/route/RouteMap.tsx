@@ -1,0 +1,63 @@
+import {useTranslation} from 'react-i18next';
+import {FlatList, StyleSheet, View} from 'react-native';
+import {nextCamp} from '../../climb/legs';
+import type {Climb} from '../../climb/types';
+import {FIXED_COLORS} from '../../config/palette';
+import {LEGS, type Leg} from '../../course/route';
+import {useSizes} from '../../hooks/useSizes';
+import {useTextScale} from '../../hooks/useTextScale';
+import {Pill} from '../common/Pill';
+import {TopBar} from '../common/TopBar';
+import {currentPlace, stopsOf, type Stop} from './stops';
+import {Stretch} from './Stretch';
+
+interface RouteMapProps {
+  climb: Climb;
+  isUnlocked: boolean;
+  onLeg(leg: Leg): void;
+  onFinalTest(): void;
+  onBack(): void;
+}
+
+const STRETCH_HEIGHT = 270;
+
+export function RouteMap({climb, isUnlocked, onLeg, onFinalTest, onBack}: RouteMapProps) {
+  const {t} = useTranslation();
+  const screen = useSizes();
+  const height = Math.round(STRETCH_HEIGHT * Math.max(1, useTextScale()));
+  const stops = stopsOf(climb, isUnlocked).reverse();
+  const here = currentPlace(climb, isUnlocked);
+  const count = {reached: climb.standing.camps.length, total: LEGS.length};
+
+  const stopsInView = screen.height / height;
+  const centeredOnHere = stops.length - here - (stopsInView - 1) / 2;
+  const firstInView = Math.max(0, Math.min(centeredOnHere, stops.length - stopsInView));
+
+  function actionFor({leg}: Stop) {
+    if (leg) {
+      return () => onLeg(leg);
+    }
+    return nextCamp(climb.standing) ? undefined : onFinalTest;
+  }
+
+  return (
+    <View style={styles.screen}>
+      <TopBar title={t('route.title')} onBack={onBack}>
+        <Pill icon="tent" label={t('route.campCount', count)} role="img" aria-label={t('route.campsReached', count)} />
+      </TopBar>
+      <FlatList
+        data={stops}
+        bounces={false}
+        keyExtractor={stop => String(stop.place)}
+        getItemLayout={(_, index) => ({index, length: height, offset: index * height})}
+        initialScrollIndex={firstInView}
+        initialNumToRender={Math.ceil(stopsInView) + 1}
+        renderItem={({item}) => <Stretch stop={item} currentPlace={here} height={height} onPress={actionFor(item)} />}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: {flex: 1, backgroundColor: FIXED_COLORS.night},
+});

@@ -1,0 +1,50 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {CARD_SHADOW, RADIUS} from '../../config/spacing';
+import {usePalette} from '../../hooks/usePalette';
+import {Badge} from '../common/Badge';
+import {Label} from '../common/Label';
+import {MasteryPip} from '../common/MasteryPip';
+import type {Stop} from './stops';
+import {wordsFor} from './stopWords';
+
+interface StopSignProps {
+  stop: Stop;
+  isHere: boolean;
+}
+
+export function StopSign({stop, isHere}: StopSignProps) {
+  const {t} = useTranslation();
+  const palette = usePalette();
+  const {title, detail, badge} = wordsFor(stop, t);
+  const {leg} = stop;
+  const quietTone = isHere ? 'violet' : 'glass';
+  return (
+    <View style={[styles.sign, {backgroundColor: isHere ? palette.card : palette.pill}, isHere && styles.raised]}>
+      {isHere ? (
+        <>
+          <Label variant="overline" color="accent">{leg ? t('route.legHere', {index: leg.index}) : t('route.here')}</Label>
+          <Label variant="heading">{leg?.title ?? title}</Label>
+        </>
+      ) : (
+        <Label variant="row" color="white">{title}</Label>
+      )}
+      <Label variant="caption" color={isHere ? 'muted' : 'mist'}>{detail}</Label>
+      <View style={styles.footer}>
+        <View style={styles.pips}>
+          {stop.skills.map((state, index) => (
+            <MasteryPip key={index} state={state} size={13} isOnScenery={!isHere} />
+          ))}
+        </View>
+        <Badge {...badge} tone={stop.isPassed ? 'amber' : quietTone} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sign: {flexShrink: 1, gap: 1, paddingHorizontal: 13, paddingVertical: 10, borderRadius: RADIUS.button},
+  raised: {boxShadow: CARD_SHADOW},
+  footer: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', gap: 6, marginTop: 4},
+  pips: {flexDirection: 'row', gap: 2},
+});
