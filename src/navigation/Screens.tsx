@@ -1,6 +1,10 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {CertificateRoute} from './routes/CertificateRoute';
 import {ClimbersRoute} from './routes/ClimbersRoute';
+import {ClimberNameRoute} from './routes/ClimberNameRoute';
+import {HomeRoute} from './routes/HomeRoute';
+import {RouteMapRoute} from './routes/RouteMapRoute';
+import {LegRoute} from './routes/LegRoute';
 import {LessonRoute} from './routes/LessonRoute';
 import {PatchesRoute} from './routes/PatchesRoute';
 import {ReviewRoute} from './routes/ReviewRoute';
@@ -18,6 +22,10 @@ export function Screens() {
   return (
     <Stack.Navigator screenOptions={{headerShown: false}}>
       <Stack.Screen name="Climbers" getComponent={() => ClimbersRoute} />
+      <Stack.Screen name="ClimberName" getComponent={() => ClimberNameRoute} />
+      <Stack.Screen name="Home" getComponent={() => HomeRoute} />
+      <Stack.Screen name="RouteMap" getComponent={() => RouteMapRoute} />
+      <Stack.Screen name="Leg" getComponent={() => LegRoute} />
       <Stack.Screen name="Lesson" getComponent={() => LessonRoute} />
       <Stack.Screen name="TestResult" getComponent={() => TestResultRoute} />
       <Stack.Screen
