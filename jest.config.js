@@ -10,6 +10,7 @@ const UNTRANSPILED = [
 
 const shared = {
   roots: ['src', 'native', 'dev', 'test'].map(folder => `<rootDir>/${folder}`),
+  transform: {'\\.(m?js|tsx?)$': 'babel-jest'},
   transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED.join('|')})/)`],
 };
 
@@ -25,7 +26,6 @@ module.exports = {
       preset: '@react-native/jest-preset',
       resolver: 'react-native-reanimated/jest/resolver',
       setupFilesAfterEnv: ['./test/setup.js'],
-      transform: {'\\.mjs$': 'babel-jest'},
     },
   ],
 };

@@ -1,2 +1,3 @@
 export {check} from './check';
+export {grade} from './grade';
 export {sample} from './sample';

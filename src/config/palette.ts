@@ -21,6 +21,8 @@ export const LIGHT_PALETTE = {
   divider: '#DDD7F7',
   /** What figures and the scratchpad are drawn on. */
   paper: '#F8F6FF',
+  /** A drawn answer. The right answer's green shows on top of it. */
+  crayon: '#8B72F2',
   dock: '#EEEBFA',
   key: '#FFFFFF',
   keyAlt: '#DDD7F7',
@@ -51,6 +53,7 @@ export const DARK_PALETTE: Palette = {
   cardBorder: '#38346E',
   divider: '#38346E',
   paper: '#17153A',
+  crayon: '#7F66F6',
   dock: '#141233',
   key: '#35326C',
   keyAlt: '#262356',

@@ -52,11 +52,18 @@ function describeBar({min, step}: Axis, height: number, index: number) {
   });
 }
 
-function describeRow(row: Sentence[], index: number): Sentence {
-  const cells = row.map(cell => cell || say({key: 'figures.emptyCell'}));
-  return say({
-    key: 'figures.row',
-    values: {number: index + 1, cells: cells.join(', ')},
+/** A table headed on the left is read by columns, which keeps each pair together. */
+function describeTable({rows, headings}: Extract<Figure, {kind: 'table'}>) {
+  const isSideways = headings === 'left';
+  const columns = (rows[0] ?? []).map((_, index) =>
+    rows.map(row => row[index]),
+  );
+  return (isSideways ? columns : rows).map((line, index) => {
+    const cells = line.map(cell => cell || say({key: 'figures.emptyCell'}));
+    return say({
+      key: isSideways ? 'figures.column' : 'figures.row',
+      values: {number: index + 1, cells: cells.join(', ')},
+    });
   });
 }
 
@@ -94,7 +101,7 @@ function listData(figure: Figure): Sentence[] {
         : stretches;
     }
     case 'table':
-      return figure.rows.map(describeRow);
+      return describeTable(figure);
     case 'mapping':
       return figure.pairs.map(([x, y]) =>
         say({

@@ -1,13 +1,13 @@
 import Fraction from 'fraction.js';
+import {GRADING} from '../config/drawing';
 import type {Message} from '../i18n';
+import {dotsOf, isBlankDrawing} from './drawings';
 import type {Grid} from './figure';
 import {heightAt, isVertical, slopeOf, type Pair} from './geometry';
-import {GRADING} from '../config/drawing';
 import {gridOf, isGridPoint} from './grid';
 import {isInPlace} from './match';
 import {firstMissing} from './missing';
 import {numberAsMath, pointAsMath} from './numbers';
-import {dotsOf, isBlankDrawing} from './drawings';
 import type {Drawing, DrawingKey, DrawingVerdict} from './types';
 
 const exactly = (value: number) =>
@@ -21,7 +21,10 @@ function readOutLine(grid: Grid, line: Pair): Message {
   const lean = Math.abs(grid.y.step / (slope * grid.x.step));
   if (isVertical(line) || (!isExact && lean <= GRADING.flatSlope)) {
     const x = roughly((line[0][0] + line[1][0]) / 2);
-    return {key: `drawing.read.${isExact ? 'vertical' : 'nearVertical'}`, values: {x}};
+    return {
+      key: `drawing.read.${isExact ? 'vertical' : 'nearVertical'}`,
+      values: {x},
+    };
   }
   const write = isExact ? exactly : roughly;
   return {
@@ -57,7 +60,9 @@ function gradedFeedback(
   }
   const isShaded = kinds.includes('half-plane');
   if (targets.length === 1 && !isShaded) {
-    return kinds.includes('parabola') ? readOutParabola(curve) : readOutLine(grid, curve);
+    return kinds.includes('parabola')
+      ? readOutParabola(curve)
+      : readOutLine(grid, curve);
   }
   const found = targets.filter(target =>
     curves.some(handles => isInPlace(grid, target, handles)),

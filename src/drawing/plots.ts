@@ -1,12 +1,14 @@
-import type {Grid, HalfPlane, Plot, Point} from './figure';
+import type {Axis, Grid, HalfPlane, Plot, Point} from './figure';
 import {
   along,
   cheapest,
   clamp,
   fillIn,
   heightAt,
+  isAtMost,
   isVertical,
   normalToward,
+  offsetFrom,
   plus,
   times,
   type Pair,
@@ -111,4 +113,18 @@ export function bestGridLine(grid: Grid, scatter: Point[]): Pair {
       .map((end): Pair => [start, end]),
   );
   return cheapest(lines, line => residualOf(line, scatter)) ?? through;
+}
+
+/** Evenly spread points of the region that all of the half-planes share. */
+export function stipple(grid: Grid, planes: HalfPlane[]): Point[] {
+  const placesOn = ({min, max, step}: Axis) =>
+    ticksOf({min: min + step / 4, max, step: step / 2});
+  const isShared = (point: Point) =>
+    planes.every(({through, inside}) => {
+      const side = Math.sign(offsetFrom(through, inside));
+      return !isAtMost(side * offsetFrom(through, point), 0);
+    });
+  return placesOn(grid.x)
+    .flatMap(x => placesOn(grid.y).map((y): Point => [x, y]))
+    .filter(isShared);
 }

@@ -1,6 +1,8 @@
 import {uniformFloat64} from 'pure-rand/distribution/uniformFloat64';
 import {xoroshiro128plus} from 'pure-rand/generator/xoroshiro128plus';
 import {emptyDrawing} from '../../src/drawing/drawings';
+import {toggleDashes} from '../../src/drawing/edit/curve';
+import {focusOf, withPart} from '../../src/drawing/edit/editor';
 import {applyTouch} from '../../src/drawing/edit/touch';
 import type {Point} from '../../src/drawing/figure';
 import {endsOf, isVertical, plus} from '../../src/drawing/geometry';
@@ -57,6 +59,9 @@ export function simulateFinger(
       index % EVENTS_BETWEEN_AIMS === 0 ? point : plus(point, error(TREMOR_PX)),
     );
     sketch = applyTouch(key, sketch, shaky);
+    if (gesture.isThenDashed) {
+      sketch = withPart(sketch, toggleDashes(focusOf(key, sketch).part));
+    }
   }
   return sketch.drawing;
 }

@@ -17,6 +17,8 @@ export interface Gesture {
   aims: Point[];
   /** The curve that it follows between them, if not a straight line. */
   heightAt?: (x: number) => number;
+  /** Whether the button that dashes the line is pressed after it. */
+  isThenDashed?: boolean;
 }
 
 const tapAt = (point: Point): Gesture => ({aims: [point]});
@@ -57,7 +59,7 @@ function gesturesForTarget(grid: Grid, target: Target): Gesture[] {
     case 'half-plane':
       return [
         {aims: [...endsOf(gridPointsOn(grid, target))]},
-        tapAt(deepestCorner(grid, target)),
+        {aims: [deepestCorner(grid, target)], isThenDashed: target.isDashed},
       ];
     case 'fit': {
       const through = fitLine(target.scatter);

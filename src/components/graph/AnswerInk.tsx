@@ -8,16 +8,19 @@ import {endpointsOf} from '../../drawing/drawings';
 import type {Plot} from '../../drawing/figure';
 import {distinctPoints} from '../../drawing/geometry';
 import {isOnGrid} from '../../drawing/grid';
-import type {Frame} from '../../drawing/layout/frame';
+import {toPixel, type Frame} from '../../drawing/layout/frame';
+import {straightPath} from '../../drawing/layout/paths';
+import {spreadApart} from '../../drawing/layout/ticks';
 import {numberLabel} from '../../drawing/numbers';
+import {stipple} from '../../drawing/plots';
 import type {Drawing, DrawingKey} from '../../drawing/types';
 import {Captions} from '../figure/parts/Captions';
 import {NumberLineInk} from '../figure/parts/NumberLineInk';
 import {PlotLabels} from '../figure/parts/PlotLabels';
 import {PlotShape} from '../figure/parts/PlotShape';
+import {Trace} from '../figure/parts/Trace';
 import {Overlay} from './Overlay';
 import {ANSWER_PEN, GIVEN_PEN} from './pens';
-import {spreadApart} from '../../drawing/layout/ticks';
 
 interface AnswerInkProps {
   frame: Frame;
@@ -62,6 +65,24 @@ function NumberLineAnswer({frame, drawingKey}: AnswerInkProps) {
   );
 }
 
+/** Dotted, because a second wash over the climber's own would turn to mud. */
+function RightRegion({frame, drawingKey}: Omit<AnswerInkProps, 'drawing'>) {
+  const planes = drawingKey.targets.filter(
+    target => target.kind === 'half-plane',
+  );
+  if (planes.length === 0) {
+    return null;
+  }
+  const dots = stipple(frame.grid, planes).map(dot => [toPixel(frame, dot)]);
+  return (
+    <Trace
+      path={straightPath(...dots)}
+      color={ANSWER_PEN.color}
+      width={ANSWER_PEN.width}
+    />
+  );
+}
+
 function GridAnswer({frame, drawingKey, drawing}: AnswerInkProps) {
   const {board, targets} = drawingKey;
   // Beside a crossing point, the lines' own points would only be clutter.
@@ -86,8 +107,15 @@ function GridAnswer({frame, drawingKey, drawing}: AnswerInkProps) {
   ];
   return (
     <>
+      <RightRegion frame={frame} drawingKey={drawingKey} />
       {answer.map((plot, index) => (
-        <PlotShape key={index} frame={frame} plot={plot} pen={ANSWER_PEN} />
+        <PlotShape
+          key={index}
+          frame={frame}
+          plot={plot}
+          pen={ANSWER_PEN}
+          hasShade={false}
+        />
       ))}
       <PlotLabels
         frame={frame}

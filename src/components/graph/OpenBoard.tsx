@@ -64,7 +64,7 @@ export function OpenBoard({
   }
 
   return (
-    <View>
+    <View testID="board">
       <BoardPaper frame={frame} board={drawingKey.board} hasLabels />
       <View
         testID="board-axes"

@@ -1,8 +1,8 @@
 import type {Pen} from '../figure/parts/Trace';
 
-const CLIMBER_PEN: Pen = {color: 'accent', width: 5.5, opacity: 0.65};
+const CLIMBER_PEN: Pen = {color: 'crayon', width: 5.5};
 const LATER_PENS: Pen[] = [
-  {color: 'amberEdge', width: 5.5, opacity: 0.9},
+  {color: 'amberEdge', width: 5.5},
   {color: 'ink', width: 5.5},
 ];
 

@@ -1,11 +1,11 @@
 import {memo} from 'react';
 import {G} from 'react-native-svg';
+import {chunk} from 'simple-statistics';
 import {SCRATCHPAD} from '../../config/drawing';
 import {smoothPath} from '../../drawing/layout/paths';
 import type {Stroke} from '../../drawing/types';
 import {Trace} from '../figure/parts/Trace';
 import {Overlay} from '../graph/Overlay';
-import {chunk} from 'simple-statistics';
 
 interface PadInkProps {
   strokes: Stroke[];

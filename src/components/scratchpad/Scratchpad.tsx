@@ -59,7 +59,7 @@ export function Scratchpad({strokes, onChange, onClose}: ScratchpadProps) {
         )}
         {size && size.height > 0 && (
           <PadPage
-            key={`${size.width} ${size.height}`}
+            key={`${size.width} ${size.height} ${isEmpty}`}
             size={size}
             strokes={strokes}
             isErasing={tool === 'eraser'}

@@ -43,6 +43,11 @@ export const flipShade = (part: DrawnCurve) =>
     ? withHandles(part, part.handles, -shadedSideOf(part) || 1)
     : part;
 
+export const toggleDashes = (part: DrawnCurve): DrawnCurve => ({
+  ...part,
+  isDashed: !part.isDashed,
+});
+
 /** The first handle takes the second along, as far as the grid allows. */
 function carry(grid: Grid, [first, second]: Pair, to: Point): Pair {
   const [run, rise] = minus(second, first);

@@ -1,3 +1,4 @@
+import {emptyDrawing, emptyPart, isBlankPart} from '../drawings';
 import type {Point} from '../figure';
 import {cheapest, plus, times} from '../geometry';
 import {
@@ -7,7 +8,6 @@ import {
   squaresBetween,
   stopsOf,
 } from '../grid';
-import {emptyDrawing, emptyPart, isBlankPart} from '../drawings';
 import type {DrawingKey, DrawnPart} from '../types';
 import {curveEditor} from './curve';
 import {dotsEditor} from './dots';

@@ -63,8 +63,10 @@ export function applyTouch(
 ): Sketch {
   const {sketch, grip, part, easel, editor} = aim(key, before, path);
   const [start, end] = endsOf(path);
+  // A new ray is held by its endpoint, ready to be opened.
+  const held = part.kind === 'intervals' && grip === undefined ? start : end;
   const finish = (changed: DrawnPart) =>
-    holdNearest(key, withPart(sketch, changed), end);
+    holdNearest(key, withPart(sketch, changed), held);
 
   if (isTap(key, path)) {
     return finish(editor.tap(easel, part, start, grip));

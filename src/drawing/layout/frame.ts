@@ -28,11 +28,13 @@ export interface Frame extends Room, Edges {
 
 const PADDING = 14;
 const ARROW_ROOM = 20;
-const LETTER_WIDTH = 0.56;
+const LETTER_WIDTH = 0.58;
 
 /** An estimate, since SVG text cannot be measured before it is drawn. */
-export const textWidth = (text: string, fontSize: number) =>
-  text.length * fontSize * LETTER_WIDTH;
+export function textWidth(text: string, fontSize: number): number {
+  const halfWide = text.match(/[ .,()]/g) ?? [];
+  return (text.length - halfWide.length / 2) * fontSize * LETTER_WIDTH;
+}
 
 export const widestTick = (axis: Axis, fontSize: number) =>
   Math.max(

@@ -1,5 +1,5 @@
 import type {Plot, Point} from '../figure';
-import {cheapest, fillIn} from '../geometry';
+import {cheapest, distance, fillIn} from '../geometry';
 import {pointLabel} from '../numbers';
 import {visiblePoints} from '../plots';
 import {textWidth, toPixel, type Frame} from './frame';
@@ -24,7 +24,7 @@ const DIRECTIONS: Point[] = [
 const GAPS = [9, 20];
 /** Where along a curve its name may stand. */
 const NAME_PLACES = [0.9, 0.75, 0.1, 0.25, 0.5];
-const COSTS = {clipped: 1000, onCaption: 50, far: 2.5};
+const COSTS = {clipped: 1000, onCaption: 50, misleading: 20, far: 2.5};
 
 function wantedLabels(plot: Plot, pixels: Point[]) {
   if (plot.kind === 'dots' && plot.showsPairs) {
@@ -40,7 +40,7 @@ function wantedLabels(plot: Plot, pixels: Point[]) {
 }
 
 function halfSize({fontSize}: Frame, text: string): Point {
-  return [textWidth(text, fontSize) / 2, fontSize / 2 + 1];
+  return [textWidth(text, fontSize) / 2 + 2, fontSize / 2 + 1];
 }
 
 function crowding(
@@ -66,7 +66,8 @@ function crowding(
   );
 }
 
-function spotsAround(frame: Frame, text: string, [x, y]: Point) {
+function spotsAround(frame: Frame, text: string, anchor: Point, dots: Point[]) {
+  const [x, y] = anchor;
   const [halfWidth, halfHeight] = halfSize(frame, text);
   return GAPS.flatMap((gap, rank) =>
     DIRECTIONS.map(([across, down]) => {
@@ -74,7 +75,14 @@ function spotsAround(frame: Frame, text: string, [x, y]: Point) {
         x + across * (halfWidth + gap),
         y + down * (halfHeight + gap),
       ];
-      return {text, at, cost: rank * COSTS.far};
+      const isMisleading = dots.some(
+        dot => distance(dot, at) < distance(anchor, at),
+      );
+      return {
+        text,
+        at,
+        cost: rank * COSTS.far + (isMisleading ? COSTS.misleading : 0),
+      };
     }),
   );
 }
@@ -106,6 +114,9 @@ export function placeLabels(frame: Frame, plots: Plot[]): PlotLabel[] {
     visiblePoints(frame.grid, plot).map(point => toPixel(frame, point)),
   );
   const ink = [...axesInk(frame), ...traces.flat()];
+  const dots = traces
+    .filter((_, index) => plots[index]?.kind === 'dots')
+    .flat();
   const fixed = [...gridNumbers(frame), ...axisLetters(frame)];
   const placed: PlotLabel[] = [];
 
@@ -113,7 +124,7 @@ export function placeLabels(frame: Frame, plots: Plot[]): PlotLabel[] {
     for (const {text, anchors} of wantedLabels(plot, traces[index] ?? [])) {
       const captions = [...fixed, ...placed];
       const best = cheapest(
-        anchors.flatMap(anchor => spotsAround(frame, text, anchor)),
+        anchors.flatMap(anchor => spotsAround(frame, text, anchor, dots)),
         spot => spot.cost + crowding(frame, spot, captions, ink),
       );
       if (best) {

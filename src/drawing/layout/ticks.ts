@@ -37,7 +37,7 @@ export function numbersUnder(
   const room = widestTick(grid.x, fontSize) + gap;
   return numberedTicks(grid.x, right - left, room).map(tick => ({
     text: numberLabel(tick),
-    at: [frame.x(tick), level + 5 + fontSize / 2],
+    at: [frame.x(tick), level + 6 + fontSize / 2],
   }));
 }
 
@@ -51,7 +51,7 @@ export function numbersBeside(
     const text = numberLabel(tick);
     return {
       text,
-      at: [edge - 5 - textWidth(text, fontSize) / 2, frame.y(tick)],
+      at: [edge - 6 - textWidth(text, fontSize) / 2, frame.y(tick)],
     };
   });
 }

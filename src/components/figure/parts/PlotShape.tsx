@@ -11,13 +11,15 @@ interface PlotShapeProps {
   frame: Frame;
   plot: Plot;
   pen: Pen;
+  /** False draws only the edge of a half-plane. */
+  hasShade?: boolean;
 }
 
 const SHADE = 0.16;
 /** Keeps a line along the grid's edge from being cut in half. */
 const BLEED = 2;
 
-export function PlotShape({frame, plot, pen}: PlotShapeProps) {
+export function PlotShape({frame, plot, pen, hasShade = true}: PlotShapeProps) {
   const clipId = useId();
   const {grid, left, right, top, bottom} = frame;
   const pathOf = (points: Point[]) =>
@@ -29,7 +31,7 @@ export function PlotShape({frame, plot, pen}: PlotShapeProps) {
         key={index}
         at={toPixel(frame, point)}
         color={pen.color}
-        radius={pen.width + 2.5}
+        radius={3.5 + 0.6 * pen.width}
         isOpen={plot.isOpen}
       />
     ));
@@ -48,7 +50,7 @@ export function PlotShape({frame, plot, pen}: PlotShapeProps) {
         </ClipPath>
       </Defs>
       <G clipPath={`url(#${clipId})`}>
-        {isHalfPlane && (
+        {isHalfPlane && hasShade && (
           <Trace
             path={pathOf(traceShade(grid, plot))}
             color={pen.color}

@@ -32,7 +32,7 @@ export function BoardControls(props: ControlProps) {
           <ShadeButtons {...props} />
         </View>
       )}
-      <View style={[styles.row, styles.wrapping]}>
+      <View style={styles.row}>
         <StepButtons {...props} />
         <EndpointButton {...props} />
         <BoardButton
@@ -48,6 +48,10 @@ export function BoardControls(props: ControlProps) {
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', justifyContent: 'center', gap: 3},
-  wrapping: {flexWrap: 'wrap'},
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: 3,
+  },
 });

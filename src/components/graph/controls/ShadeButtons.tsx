@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {flipShade} from '../../../drawing/edit/curve';
+import {flipShade, toggleDashes} from '../../../drawing/edit/curve';
 import {focusOf, withPart} from '../../../drawing/edit/editor';
 import {Swatch} from '../Swatch';
 import {BoardButton} from './BoardButton';
@@ -19,9 +19,7 @@ export function ShadeButtons({drawingKey, sketch, onChange}: ControlProps) {
       <BoardButton
         label={t(`drawing.controls.${style}Spoken`)}
         caption={t(`drawing.controls.${style}`)}
-        onPress={() =>
-          onChange(withPart(sketch, {...part, isDashed: !isDashed}))
-        }>
+        onPress={() => onChange(withPart(sketch, toggleDashes(part)))}>
         <Swatch pen={{color: 'accent', width: 2.5, isDashed}} shape="line" />
       </BoardButton>
       <BoardButton

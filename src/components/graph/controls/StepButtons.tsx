@@ -47,8 +47,6 @@ export function StepButtons({drawingKey, sketch, onChange}: ControlProps) {
 
   return (
     <>
-      {grown || needsBoth ? addButton : switchButton}
-      {needsBoth && switchButton}
       {arrows.map(({name, icon, direction}) => (
         <BoardButton
           key={name}
@@ -57,6 +55,8 @@ export function StepButtons({drawingKey, sketch, onChange}: ControlProps) {
           onPress={() => onChange(nudge(drawingKey, start, direction))}
         />
       ))}
+      {grown || needsBoth ? addButton : switchButton}
+      {needsBoth && switchButton}
     </>
   );
 }

@@ -1,0 +1,70 @@
+import type {Page} from '@playwright/test';
+import type {Point} from '../../../src/drawing/figure';
+import {gridOf} from '../../../src/drawing/grid';
+import type {DrawingKey} from '../../../src/drawing/types';
+import {i18n} from '../../../src/i18n';
+import {gesturesFor, pathOf} from '../../drawing/gestures';
+import {pressesFor} from '../../drawing/presses';
+import {button} from './app';
+
+const EVENTS_BETWEEN_AIMS = 3;
+
+/** Puts a finger down on the first pixel, moves it through the rest and lifts it. */
+export async function touchPixels(page: Page, pixels: Point[]) {
+  const session = await page.context().newCDPSession(page);
+  for (const [index, [x, y]] of pixels.entries()) {
+    await session.send('Input.dispatchTouchEvent', {
+      type: index === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: [{x, y}],
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', {
+    type: 'touchEnd',
+    touchPoints: [],
+  });
+  await session.detach();
+}
+
+/** One touch on the board, through points in the board's own units. */
+export async function touchBoard(
+  page: Page,
+  board: DrawingKey['board'],
+  path: Point[],
+) {
+  // A trial waits until the board has stopped moving and nothing covers it.
+  await page.getByTestId('board').click({trial: true});
+  const box = await page.getByTestId('board-axes').boundingBox();
+  const grid = gridOf(board);
+  const share = ({min, max}, value) => (value - min) / (max - min || 1);
+  await touchPixels(
+    page,
+    path.map(([x, y]) => [
+      box.x + box.width * share(grid.x, x),
+      box.y + box.height * (1 - share(grid.y, y)),
+    ]),
+  );
+}
+
+const pressButton = (page: Page, name: string) =>
+  button(page, name).press('Enter');
+
+/** Gives a key's answer by real touches. It does not press Check. */
+export async function drawAnswer(page: Page, key: DrawingKey) {
+  for (const gesture of gesturesFor(key)) {
+    await touchBoard(page, key.board, pathOf(gesture, EVENTS_BETWEEN_AIMS));
+    if (gesture.isThenDashed) {
+      await pressButton(page, i18n.t('drawing.controls.solidSpoken'));
+    }
+  }
+}
+
+/** Gives a key's answer with the keyboard and the board's buttons alone. */
+export async function answerByControls(page: Page, key: DrawingKey) {
+  for (const press of pressesFor(key).presses) {
+    if ('tab' in press) {
+      await page.getByRole('tab').nth(press.tab).press('Enter');
+    } else {
+      await pressButton(page, press.button);
+    }
+  }
+}
