@@ -1,0 +1,204 @@
+import {group, num, oppositeTerm, plus, power, product, sum} from '../../../syntax/build';
+import type {Expr, Term} from '../../../syntax/tree';
+import {termsOf, ungroup} from '../../../syntax/walk';
+import {indexOf, withSign} from '../sites';
+import {multiplyTerms} from '../terms/multiply';
+import {
+  hasSeveralTerms,
+  oppositeOf,
+  partsOf,
+  partsOfSum,
+  partsOfTerm,
+} from '../terms/parts';
+import {isDigits, writeSum} from '../terms/write';
+import type {Change, Edit, Site} from '../types';
+import {kindOf} from './likeTerms';
+
+const innerTerms = (expr: Expr) => termsOf(ungroup(expr));
+
+const isPlainSum = (expr: Expr) =>
+  hasSeveralTerms(expr) && innerTerms(expr).every(({sign}) => sign !== '±');
+
+/** Each term of one factor times each term of the other. */
+function multiplyOut(left: Expr, right: Expr): Required<Omit<Change, 'takesSign'>> {
+  const unworked = innerTerms(left).flatMap(({sign, expr}) =>
+    innerTerms(right).map(term => ({
+      sign,
+      expr: product([expr, group(ungroup(sum([term])))]),
+    })),
+  );
+  const rightTerms = partsOfSum(right);
+  const products = partsOfSum(left).flatMap(a =>
+    rightTerms.map(b => multiplyTerms(a, b)),
+  );
+  return {work: sum(unworked), result: writeSum(products)};
+}
+
+/** The one sum in a product, and all that multiplies it, sign included. */
+export function outsideAndSum(site: Site<'product'>) {
+  const {factors, style} = site.node;
+  const [inside, another] = factors.filter(hasSeveralTerms);
+  if (!inside || another) return undefined;
+  const others = factors.filter(factor => factor !== inside);
+  return {outside: withSign(site, ungroup(product(others, style))), inside};
+}
+
+export function distributeFactor(site: Site<'product'>): Edit | undefined {
+  const found = outsideAndSum(site);
+  if (!found) return undefined;
+  const {outside, inside} = found;
+  return {
+    id: 'distribute',
+    name: 'distribute',
+    mentions: () => ({chip: outside, inside}),
+    make: () => ({...multiplyOut(outside, inside), takesSign: true}),
+  };
+}
+
+/** The first two sums of a product, and a way to put something in their place. */
+export function twoSums({node}: Site<'product'>) {
+  const [left, right] = node.factors.filter(isPlainSum);
+  if (!left || !right) return undefined;
+  const inPlace = (part: Expr) => {
+    if (node.factors.length === 2) return part;
+    const factors = [...node.factors];
+    factors.splice(factors.indexOf(left), 1, group(part));
+    factors.splice(factors.indexOf(right), 1);
+    return product(factors, node.style);
+  };
+  const replacedBy = ({work, result}: Change): Change => ({
+    work: work && inPlace(work),
+    result: inPlace(result),
+  });
+  return {left, right, replacedBy};
+}
+
+export function multiplySums(site: Site<'product'>): Edit | undefined {
+  const found = twoSums(site);
+  if (!found) return undefined;
+  const {left, right, replacedBy} = found;
+  return {
+    id: 'distribute',
+    name: 'multiplySums',
+    mentions: () => ({chip: left, right}),
+    make: () => replacedBy(multiplyOut(left, right)),
+  };
+}
+
+/** Parentheses that are only added come off as they are. */
+const opened = (term: Term) =>
+  term.sign === '+' && hasSeveralTerms(term.expr) ? innerTerms(term.expr) : [term];
+
+export function distributeMinus({node}: Site<'sum'>): Edit[] {
+  return node.terms.flatMap(({sign, expr}, at): Edit | [] => {
+    if (sign !== '-' || !hasSeveralTerms(expr)) return [];
+    const inPlace = (terms: Term[]) =>
+      sum(node.terms.flatMap((term, i) => (i === at ? terms : opened(term))));
+    return {
+      id: 'distribute',
+      name: 'distributeMinus',
+      at,
+      mentions: () => ({chip: sum([{sign, expr}]), inside: expr}),
+      make: () => ({
+        work: inPlace(termsOf(multiplyOut(num(-1), expr).work)),
+        result: inPlace(innerTerms(expr).map(oppositeTerm)),
+      }),
+    };
+  });
+}
+
+export function openAddedGroups({node}: Site<'sum'>): Edit | undefined {
+  const signs = node.terms
+    .filter(({expr}) => hasSeveralTerms(expr))
+    .map(({sign}) => sign);
+  if (!signs.includes('+') || signs.includes('-')) return undefined;
+  return {
+    id: 'distribute',
+    name: 'dropParentheses',
+    make: () => ({work: node, result: sum(node.terms.flatMap(opened))}),
+  };
+}
+
+/** Parentheses around a whole line, a whole top, or the like. */
+export function dropIdleParentheses(site: Site<'group'>): Edit | undefined {
+  const around = site.parent?.node;
+  const isWorking =
+    around?.kind === 'sum' ||
+    around?.kind === 'product' ||
+    around?.kind === 'percent' ||
+    (around?.kind === 'quotient' && around.style === 'obelus') ||
+    (around?.kind === 'power' && indexOf(site) === 0);
+  if (isWorking) return undefined;
+  return {
+    id: 'evaluate',
+    name: 'dropParentheses',
+    make: () => ({result: ungroup(site.node)}),
+  };
+}
+
+export const isSquaredSum = ({node}: Site<'power'>) =>
+  isDigits(node.exponent, '2') && isPlainSum(node.base);
+
+export function multiplySquare(site: Site<'power'>): Edit | undefined {
+  if (!isSquaredSum(site)) return undefined;
+  const {base} = site.node;
+  return {
+    id: 'distribute',
+    name: 'multiplySquare',
+    mentions: () => ({chip: product([base, base]), base}),
+    make: () => multiplyOut(base, base),
+  };
+}
+
+const squared = ({expr}: Term) => power(expr, num(2));
+
+const squareOf = ({expr}: Term) => multiplyTerms(partsOf(expr), partsOf(expr));
+
+export function expandSquare(site: Site<'power'>): Edit | undefined {
+  if (!isSquaredSum(site)) return undefined;
+  const [a, b, third] = innerTerms(site.node.base);
+  if (!a || !b || third) return undefined;
+  return {
+    id: 'use-pattern',
+    name: b.sign === '-' ? 'expandSquaredDifference' : 'expandSquaredSum',
+    mentions: () => ({a: sum([a]), b: b.expr}),
+    make() {
+      const twice = product([num(2), group(sum([a])), group(b.expr)]);
+      const middle = [a, b].map(partsOfTerm).reduce(multiplyTerms, partsOf(num(2)));
+      return {
+        work: plus(power(sum([a]), num(2)), sum([{...b, expr: twice}]), squared(b)),
+        result: writeSum([squareOf(a), middle, squareOf(b)]),
+      };
+    },
+  };
+}
+
+const isSameTerm = (a: Term, b: Term) =>
+  a.sign === b.sign &&
+  kindOf(a) === kindOf(b) &&
+  partsOf(a.expr).coefficient.equals(partsOf(b.expr).coefficient);
+
+export function differenceOfSquares(a: Term, b: Term): Change {
+  return {
+    work: plus(squared(a), sum([{sign: '-', expr: squared(b)}])),
+    result: writeSum([squareOf(a), oppositeOf(squareOf(b))]),
+  };
+}
+
+export function expandConjugates(site: Site<'product'>): Edit | undefined {
+  const found = twoSums(site);
+  if (!found) return undefined;
+  const left = innerTerms(found.left);
+  const right = innerTerms(found.right);
+  if (left.length !== 2 || right.length !== 2) return undefined;
+  const isOnRight = (term: Term) => right.some(other => isSameTerm(term, other));
+  const a = left.find(isOnRight);
+  const b = left.find(term => term !== a && isOnRight(oppositeTerm(term)));
+  if (!a || !b || kindOf(a) === kindOf(b)) return undefined;
+  return {
+    id: 'use-pattern',
+    name: 'expandConjugates',
+    mentions: () => ({a: sum([a]), b: b.expr}),
+    make: () => found.replacedBy(differenceOfSquares(a, b)),
+  };
+}

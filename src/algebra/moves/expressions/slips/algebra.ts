@@ -1,0 +1,119 @@
+import {sum} from '../../../syntax/build';
+import type {Expr, Term} from '../../../syntax/tree';
+import {termsOf, ungroup} from '../../../syntax/walk';
+import {isOne} from '../../../value/rational';
+import {splitAnyFraction} from '../edits/dividing';
+import {expandConjugates, isSquaredSum, outsideAndSum, twoSums} from '../edits/expanding';
+import {kindOf} from '../edits/likeTerms';
+import {combinePowers, raiseEachFactor} from '../edits/powers';
+import {multiplyByConjugate, rationalize} from '../edits/radicalArithmetic';
+import {withOneSign} from '../edits/sums';
+import {allows} from '../sites';
+import {allFactors, hasSeveralTerms, isLetter, isRoot, partsOf} from '../terms/parts';
+import type {Site, Slip} from '../types';
+
+const firstTermOf = (expr: Expr) => sum(termsOf(ungroup(expr)).slice(0, 1));
+
+const hasRoot = ({expr}: Term) => partsOf(expr).top.some(isRoot);
+
+/** `7 - 3` in `7 - 3(2x - 5)`. */
+function joinWithMultiplier(terms: Term[]): Slip | undefined {
+  for (const [at, left] of terms.entries()) {
+    const right = terms[at + 1];
+    if (left.expr.kind !== 'number' || right?.expr.kind !== 'product') continue;
+    const [multiplier, inside] = right.expr.factors;
+    if (multiplier?.kind !== 'number' || !inside || !hasSeveralTerms(inside)) continue;
+    const b = sum([{...right, expr: multiplier}]);
+    return {
+      id: 'combine-like',
+      name: 'joinMultiplier',
+      mentions: () => ({a: sum([left]), b, inside}),
+    };
+  }
+  return undefined;
+}
+
+export function joinUnlike({node}: Site<'sum'>): Slip | undefined {
+  const [a, ...others] = node.terms.filter(
+    ({sign, expr}) =>
+      sign !== '±' && allFactors(partsOf(expr)).every(f => isLetter(f) || isRoot(f)),
+  );
+  const b = a && others.find(term => kindOf(term) !== kindOf(a));
+  if (!a || !b) return joinWithMultiplier(node.terms);
+  return {
+    id: 'combine-like',
+    name: hasRoot(a) || hasRoot(b) ? 'joinUnlikeRoots' : 'joinUnlike',
+    mentions: () => ({a: sum([withOneSign(a)]), b: sum([withOneSign(b)])}),
+  };
+}
+
+export function distributeToFirst(site: Site<'product'>): Slip | undefined {
+  const found = outsideAndSum(site);
+  if (!found) return undefined;
+  return {
+    id: 'distribute',
+    name: 'distributeToFirst',
+    mentions: () => ({...found, first: firstTermOf(found.inside)}),
+  };
+}
+
+export function multiplyEnds(site: Site<'product'>): Slip | undefined {
+  if (!twoSums(site)) return undefined;
+  // For `(a + b)(a - b)` the ends happen to be all that is left.
+  if (expandConjugates(site)) return {id: 'use-pattern', name: 'expandAsSquare'};
+  return {id: 'distribute', name: 'multiplyEnds'};
+}
+
+export function squareEachTerm(site: Site<'power'>): Slip | undefined {
+  if (!isSquaredSum(site)) return undefined;
+  const id = allows(site, 'distribute') ? 'distribute' : 'evaluate';
+  return {id, name: 'squareEachTerm'};
+}
+
+export function rootOfEachTerm({node}: Site<'root'>): Slip | undefined {
+  if (!hasSeveralTerms(node.inner)) return undefined;
+  return {id: 'evaluate', name: 'rootOfEachTerm'};
+}
+
+export function swapExponentRule(site: Site<'product' | 'quotient'>): Slip | undefined {
+  const usual = combinePowers(site);
+  if (!usual) return undefined;
+  const name = site.node.kind === 'product' ? 'multiplyExponents' : 'divideExponents';
+  return {id: 'combine-powers', name, mentions: usual.mentions};
+}
+
+export function misraise(site: Site<'power'>): Slip | undefined {
+  if (!raiseEachFactor(site)) return undefined;
+  const term = partsOf(site.node.base);
+  if (!isOne(term.coefficient)) return {id: 'power-rule', name: 'raiseLettersOnly'};
+  const hasExponents = allFactors(term).some(({exponent}) => !isOne(exponent));
+  if (!hasExponents) return undefined;
+  return {id: 'power-rule', name: 'addExponents', mentions: () => ({chip: site.node})};
+}
+
+export function divideOneTerm(site: Site<'quotient'>): Slip | undefined {
+  if (!splitAnyFraction(site)) return undefined;
+  const {top, bottom} = site.node;
+  const ids = ['split-fraction', 'reduce'] as const;
+  return {
+    id: ids.find(id => allows(site, id)) ?? 'evaluate',
+    name: 'divideOneTerm',
+    mentions: () => ({first: firstTermOf(top), divisor: ungroup(bottom)}),
+  };
+}
+
+/** `3√72` as `√216`. */
+export function moveUnderRoot({node}: Site<'product'>): Slip | undefined {
+  const [outside, radical] = node.factors;
+  if (outside?.kind !== 'number' || radical?.kind !== 'root') return undefined;
+  return {
+    id: 'evaluate',
+    name: 'moveUnderRoot',
+    mentions: () => ({outside, inner: radical.inner}),
+  };
+}
+
+export function squareTheBottom(site: Site<'quotient'>): Slip | undefined {
+  const usual = rationalize(site) ?? multiplyByConjugate(site);
+  return usual && {id: 'rationalize', name: 'clearBottomOnly', mentions: usual.mentions};
+}
