@@ -1,9 +1,14 @@
+import {EXPRESSION_RULES, SIMPLIFYING} from './expressions';
 import type {MoveId} from './ids';
 import type {Move, Planner, Rule, Rules, Task} from './types';
 
-const FAMILIES: Rules[] = [];
+const FAMILIES: Rules[] = [EXPRESSION_RULES];
 
-export const PLANNERS: Partial<Record<Task, Planner>> = {};
+export const PLANNERS: Partial<Record<Task, Planner>> = {
+  evaluate: SIMPLIFYING,
+  simplify: SIMPLIFYING,
+  expand: SIMPLIFYING,
+};
 
 export function rulesWithId(id: MoveId): Rule[] {
   return FAMILIES.flatMap(rules => rules[id] ?? []);

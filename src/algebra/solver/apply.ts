@@ -1,9 +1,20 @@
 import {ruleFor} from '../moves/registry';
-import type {Goal, Move, MoveWords, Refusal, Step} from '../moves/types';
+import type {
+  Goal,
+  Move,
+  MoveWords,
+  Refusal,
+  Rewrite,
+  Step,
+} from '../moves/types';
 import type {Line} from '../syntax/tree';
+import {unlessUnreadable} from '../syntax/unreadable';
 
 export function applyMove(line: Line, move: Move, goal: Goal): Step | Refusal {
-  const outcome = ruleFor(move).apply(line, move, goal);
+  const outcome = unlessUnreadable<Rewrite | Refusal>(
+    () => ruleFor(move).apply(line, move, goal),
+    reason => ({kind: 'refusal', reason}),
+  );
   return outcome.kind === 'refusal'
     ? outcome
     : {...outcome, before: line, move};

@@ -3,6 +3,7 @@ import {PLANNERS} from '../moves/registry';
 import type {Goal, Move, Step} from '../moves/types';
 import type {Line} from '../syntax/tree';
 import {applyMove} from './apply';
+import {unlessUnreadable} from '../syntax/unreadable';
 
 export type Solution =
   {kind: 'solved'; steps: Step[]; answer: Line} | {kind: 'unsupported'};
@@ -21,12 +22,15 @@ function chooseMove(line: Line, goal: Goal): Move | undefined {
 
 /** The usual next step. There is none on a finished line or at a dead end. */
 export function nextStep(line: Line, goal: Goal): Step | undefined {
-  const move = chooseMove(line, goal);
+  const move = unlessUnreadable(
+    () => chooseMove(line, goal),
+    () => undefined,
+  );
   const step = move && applyMove(line, move, goal);
   return step?.kind === 'rewrite' ? step : undefined;
 }
 
-export function solve(start: Line, goal: Goal): Solution {
+function stepToTheEnd(start: Line, goal: Goal): Solution {
   const steps: Step[] = [];
   let line = start;
   while (steps.length <= MOST_STEPS) {
@@ -41,4 +45,11 @@ export function solve(start: Line, goal: Goal): Solution {
     line = step.result;
   }
   return UNSUPPORTED;
+}
+
+export function solve(line: Line, goal: Goal): Solution {
+  return unlessUnreadable(
+    () => stepToTheEnd(line, goal),
+    () => UNSUPPORTED,
+  );
 }

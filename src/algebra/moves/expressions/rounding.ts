@@ -1,4 +1,5 @@
 import {SPARE_PLACES} from '../../../config/solver';
+import {placesOf} from '../../check/forms';
 import {num} from '../../syntax/build';
 import type {Expr, Line} from '../../syntax/tree';
 import {children, isExpr, letters, mapChildren} from '../../syntax/walk';
@@ -7,14 +8,13 @@ import type {Goal, Move, Rule} from '../types';
 import {afterMinus} from './terms/numbers';
 import {editWords} from './words';
 
-export const isRounding = ({form}: Goal) => form.startsWith('rounded-');
-
-const placesOf = ({form}: Goal) => Number(form.split('-')[1]);
+export const isRounding = ({form}: Goal) => placesOf(form) !== undefined;
 
 function valueToRound(expr: Expr, places: number): Value | undefined {
   const size = afterMinus(expr) ?? expr;
   const isShort =
-    size.kind === 'number' && (size.digits.split('.')[1] ?? '').length <= places;
+    size.kind === 'number' &&
+    (size.digits.split('.')[1] ?? '').length <= places;
   return isShort || letters(expr).length > 0 ? undefined : valueOf(expr);
 }
 
@@ -41,21 +41,27 @@ function longerDigits(value: Value, places: number): string | undefined {
   }
 }
 
-function inDecimals(line: Line, places: number, write: typeof roundedDigits): Line {
+function inDecimals(
+  line: Line,
+  places: number,
+  write: typeof roundedDigits,
+): Line {
   if (isExpr(line)) {
     const value = valueToRound(line, places);
     const digits = value && write(value, places);
     return digits ? num(digits) : line;
   }
   const changed = mapChildren(line, child => inDecimals(child, places, write));
-  if (changed.kind !== 'relation' || !needsRounding(line, places)) return changed;
+  if (changed.kind !== 'relation' || !needsRounding(line, places))
+    return changed;
   const signs = changed.signs.map(sign => (sign === '=' ? '≈' : sign));
   return {...changed, signs};
 }
 
 /** Rounds every side that is a number, where the goal asks for that. */
 export function planRounding(line: Line, goal: Goal): Move[] {
-  const isDue = isRounding(goal) && needsRounding(line, placesOf(goal));
+  const places = placesOf(goal.form);
+  const isDue = places !== undefined && needsRounding(line, places);
   return isDue ? [{id: 'round', target: []}] : [];
 }
 
@@ -63,8 +69,8 @@ export const ROUND: Rule = {
   candidates: planRounding,
   apply: (line, _move, goal) => ({
     kind: 'rewrite',
-    work: inDecimals(line, placesOf(goal), longerDigits),
-    result: inDecimals(line, placesOf(goal), roundedDigits),
+    work: inDecimals(line, placesOf(goal.form) ?? 0, longerDigits),
+    result: inDecimals(line, placesOf(goal.form) ?? 0, roundedDigits),
   }),
   describe: () => editWords('round'),
 };

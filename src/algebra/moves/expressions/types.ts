@@ -1,11 +1,11 @@
 import type words from '../../../i18n/locales/en/expressionMoves.json';
-import type {Expr, Line, NodeOf, Path} from '../../syntax/tree';
+import type {Expr, Line, Path} from '../../syntax/tree';
 import type {MoveId} from '../ids';
 import type {Goal, Refusal} from '../types';
 
 /** A part of an expression, with its surroundings. */
 export interface Site<Kind extends Expr['kind'] = Expr['kind']> {
-  node: NodeOf<Kind>;
+  node: Expr & {kind: Kind};
   path: Path;
   parent: Site | undefined;
   goal: Goal;
