@@ -28,12 +28,30 @@ test('two devices at one leg on one date get the same five', async () => {
   expect(mine).toEqual(theirs);
 });
 
-test('a date and a leg give the same problems in every release', () => {
+test('a date and a leg give the same skills, tiers and seeds in every release', () => {
   const pinned = (date, leg) =>
     windowOrigins(date, leg).map(origin => Object.values(origin).join(' '));
-  expect(pinned('2027-03-01', 1)).toMatchInlineSnapshot();
-  expect(pinned('2027-12-31', 2)).toMatchInlineSnapshot();
-  expect(pinned('2028-02-29', 12)).toMatchInlineSnapshot();
+  expect(pinned('2027-03-01', 1)).toEqual([
+    'order-of-operations easy 1997559848',
+    'powers-and-roots easy 1769308381',
+    'number-line-points easy 1364044411',
+    'multiply-divide-integers easy 1123927230',
+    'add-subtract-integers easy 2101552899',
+  ]);
+  expect(pinned('2027-12-31', 2)).toEqual([
+    'mean-and-median medium 2064433151',
+    'fraction-operations easy 1209623546',
+    'add-subtract-integers medium 1110792328',
+    'plot-points easy 453158843',
+    'interpret-expressions easy 2127076632',
+  ]);
+  expect(pinned('2028-02-29', 12)).toEqual([
+    'factor-simple-trinomials medium 739351480',
+    'multiply-by-monomial easy 1496243609',
+    'graph-inequalities easy 40122648',
+    'exact-quadratic-roots easy 1376435108',
+    'rational-or-irrational easy 909406729',
+  ]);
 });
 
 test('a year of windows: three from below, two easy ones from the leg, no prompt twice', () => {

@@ -27,6 +27,7 @@ class Model {
   constructor(device) {
     this.device = device;
     this.worlds = [{}];
+    this.observe(0);
   }
 
   observe(newAnswers) {
@@ -161,6 +162,7 @@ test(`nothing saved is lost or counted twice in ${KILLS} kills`, async () => {
   });
   const survivesKills = fc.asyncProperty(lives, async run => {
     const model = new Model(await deviceWithSam());
+    await settle();
     for (const {firstDeeds, pickerDice, ...death} of run) {
       const picker = model.device.state.climb ? [] : [['switch', pickerDice]];
       for (const each of [...picker, ...firstDeeds]) {
