@@ -1,3 +1,4 @@
 export {check} from './check';
 export {grade} from './grade';
 export {sample} from './sample';
+export {solve} from './solve';
