@@ -3,16 +3,21 @@ import {CertificateRoute} from './routes/CertificateRoute';
 import {ClimbersRoute} from './routes/ClimbersRoute';
 import {ClimberNameRoute} from './routes/ClimberNameRoute';
 import {HomeRoute} from './routes/HomeRoute';
+import {HomeworkRoute} from './routes/HomeworkRoute';
 import {RouteMapRoute} from './routes/RouteMapRoute';
 import {LegRoute} from './routes/LegRoute';
 import {LessonRoute} from './routes/LessonRoute';
 import {PatchesRoute} from './routes/PatchesRoute';
+import {PracticeRoute} from './routes/PracticeRoute';
 import {ReviewRoute} from './routes/ReviewRoute';
 import {TestResultRoute} from './routes/TestResultRoute';
 import {WindowSummaryRoute} from './routes/WindowSummaryRoute';
 import type {StackParams} from './types';
 
 const Stack = createNativeStackNavigator<StackParams>();
+
+/** A swipe would interrupt a drawing, or drop what is half typed. */
+const NO_SWIPE_BACK = {gestureEnabled: false};
 
 /**
  * Metro loads an import where it is first used, so `getComponent` keeps a
@@ -27,6 +32,8 @@ export function Screens() {
       <Stack.Screen name="RouteMap" getComponent={() => RouteMapRoute} />
       <Stack.Screen name="Leg" getComponent={() => LegRoute} />
       <Stack.Screen name="Lesson" getComponent={() => LessonRoute} />
+      <Stack.Screen name="Practice" getComponent={() => PracticeRoute} options={NO_SWIPE_BACK} />
+      <Stack.Screen name="Homework" getComponent={() => HomeworkRoute} options={NO_SWIPE_BACK} />
       <Stack.Screen name="TestResult" getComponent={() => TestResultRoute} />
       <Stack.Screen
         name="WindowSummary"

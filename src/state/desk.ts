@@ -24,6 +24,8 @@ export function deskActions(kit: Kit) {
   return {
     readDraft,
 
+    readProblem: () => selectProblem(kit.get()),
+
     updateDraft: (change: Draft) =>
       changeDesk((seat, problemId) => {
         const saved = {problemId, draft: {...readDraft(), ...change}};

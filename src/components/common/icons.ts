@@ -40,6 +40,7 @@ import Share from 'lucide-react-native/icons/share';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Spline from 'lucide-react-native/icons/spline';
 import Sun from 'lucide-react-native/icons/sun';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import Tent from 'lucide-react-native/icons/tent';
 import Trash from 'lucide-react-native/icons/trash';
@@ -97,6 +98,7 @@ export const ICONS = {
   shieldCheck: ShieldCheck,
   spline: Spline,
   sun: Sun,
+  skip: SkipForward,
   sunMoon: SunMoon,
   tent: Tent,
   trash: Trash,

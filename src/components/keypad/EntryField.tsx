@@ -23,6 +23,8 @@ export const FIELD_TONES = {
 
 interface EntryFieldProps {
   name: string;
+  /** Spoken after what the field holds. */
+  verdict?: string;
   entry: Entry;
   lead?: Notation;
   placeholder?: string;
@@ -35,6 +37,7 @@ interface EntryFieldProps {
 
 export function EntryField({
   name,
+  verdict,
   entry,
   lead,
   placeholder,
@@ -48,7 +51,8 @@ export function EntryField({
   const fit = useSizes().isTight ? 'tight' : 'regular';
   const isEmpty = entry.row.length === 0;
   const {border, fill} = FIELD_TONES[tone];
-  const content = isEmpty ? t('keypad.empty') : speakEntry(entry);
+  const spoken = isEmpty ? t('keypad.empty') : speakEntry(entry);
+  const content = verdict ? `${spoken}. ${verdict}` : spoken;
   const look = {
     minHeight: FIELD_HEIGHT[fit],
     borderColor: palette[border],

@@ -2,22 +2,23 @@ import {StyleSheet, View} from 'react-native';
 import {RADIUS} from '../../config/spacing';
 import {usePalette} from '../../hooks/usePalette';
 import type {Sentence} from '../../i18n';
-import {Icon} from '../common/Icon';
+import {Icon, type IconName} from '../common/Icon';
 import {SentenceView} from './SentenceView';
 
 interface MoveLabelProps {
   label: Sentence;
+  icon?: IconName;
 }
 
 /** Names the move that leads from the line above to the line below. */
-export function MoveLabel({label}: MoveLabelProps) {
+export function MoveLabel({label, icon = 'arrowDown'}: MoveLabelProps) {
   const {divider, tint} = usePalette();
   const rule = <View style={[styles.rule, {backgroundColor: divider}]} />;
   return (
     <View style={styles.row}>
       {rule}
       <View style={[styles.pill, {backgroundColor: tint}]}>
-        <Icon name="arrowDown" color="accent" size={14} strokeWidth={2.4} />
+        <Icon name={icon} color="accent" size={14} strokeWidth={2.4} />
         <SentenceView
           sentence={label}
           variant="caption"

@@ -81,7 +81,7 @@ function finishClosedShape(entry: Entry): Entry {
 
 function completeSpelling(entry: Entry, character: string): Edit | undefined {
   const {before, after} = aroundCaret(entry);
-  const firstSymbol = before.findLastIndex(isShape) + 1;
+  const firstSymbol = before.map(isShape).lastIndexOf(true) + 1;
   for (let start = firstSymbol; start < before.length; start++) {
     const spelling = before.slice(start).join('') + character;
     const key = SPELLINGS.get(spelling.toLowerCase());

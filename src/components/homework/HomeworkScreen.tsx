@@ -1,0 +1,81 @@
+import {useCallback, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {Destination} from '../../climb/types';
+import {useActions} from '../../hooks/useActions';
+import {useBackOverride} from '../../hooks/useBackOverride';
+import {useSizes} from '../../hooks/useSizes';
+import type {Key} from '../../typeset/entry/keys';
+import {pressKey} from '../../typeset/entry/press';
+import {Button} from '../common/Button';
+import {Dialog} from '../common/Dialog';
+import {ToolButton} from '../common/ToolButton';
+import {EntryField} from '../keypad/EntryField';
+import {KeyboardScope} from '../keypad/KeyboardScope';
+import {Keypad} from '../keypad/Keypad';
+import {HomeworkFrame} from './HomeworkFrame';
+import {HomeworkIntro} from './HomeworkIntro';
+import {HomeworkReply} from './HomeworkReply';
+import {useHomeworkForm} from './useHomeworkForm';
+
+interface HomeworkScreenProps {
+  onGo(destination: Destination): void;
+  onBack(): void;
+}
+
+const LETTERS = ['x', 'y'];
+const ONE_ROW = ['<', '>', '|', ','];
+const TWO_ROWS = ['<', '<=', '>', '>=', '|', 'mixed', 'times', '÷', ','];
+
+/** Where the climber types a problem from class. Practice takes it from there. */
+export function HomeworkScreen({onGo, onBack}: HomeworkScreenProps) {
+  const {t} = useTranslation();
+  const {isTight} = useSizes();
+  const {resumeHomework} = useActions();
+  const {entry, reading, edit, start, clear} = useHomeworkForm(onGo);
+  const [isLeaving, setIsLeaving] = useState(false);
+  const isEmpty = entry.row.length === 0;
+
+  const handleKey = useCallback((key: Key) => edit(typed => pressKey(typed, key)), [edit]);
+  const handleResume = useCallback(() => onGo(resumeHomework()), [onGo, resumeHomework]);
+  const handleStart = () => start();
+  const handleStay = () => setIsLeaving(false);
+  useBackOverride(isEmpty ? undefined : () => setIsLeaving(true));
+
+  return (
+    <KeyboardScope scene={`${isEmpty} ${isLeaving}`} onEdit={edit} onEnter={handleStart}>
+      <HomeworkFrame
+        onBack={onBack}
+        input={
+          <>
+            <EntryField name={t('homework.field')} entry={entry} placeholder={t('homework.placeholder')} tone={reading?.kind === 'refused' ? 'fix' : undefined} hasCaret />
+            <Keypad letters={LETTERS} extraKeys={isTight ? ONE_ROW : TWO_ROWS} isOpen onKey={handleKey} />
+          </>
+        }
+        buttons={
+          <View style={styles.buttons}>
+            <ToolButton icon="eraser" label={t('homework.clear')} disabled={isEmpty} onPress={clear} style={styles.clear} />
+            <Button kind="work" label={t('homework.start')} disabled={isEmpty} onPress={handleStart} style={styles.start} />
+          </View>
+        }>
+        {reading ? (
+          <HomeworkReply reading={reading} onChoose={start} onUnlock={() => onGo({screen: 'unlock'})} />
+        ) : (
+          <HomeworkIntro onResume={handleResume} />
+        )}
+      </HomeworkFrame>
+      {isLeaving && (
+        <Dialog title={t('homework.leave.title')} message={t('homework.leave.message')} onDismiss={handleStay}>
+          <Button kind="work" label={t('homework.leave.stay')} onPress={handleStay} />
+          <Button kind="danger" label={t('homework.leave.confirm')} onPress={() => onGo({screen: 'home'})} />
+        </Dialog>
+      )}
+    </KeyboardScope>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: {flexDirection: 'row', gap: 6},
+  clear: {minWidth: 64},
+  start: {flex: 1},
+});

@@ -1,0 +1,38 @@
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {SkillState} from '../../climb/skills';
+import {FIXED_COLORS} from '../../config/palette';
+import {RADIUS} from '../../config/spacing';
+import {Label} from '../common/Label';
+import {MasteryPip} from '../common/MasteryPip';
+
+interface SkillRowProps {
+  title: string;
+  state: SkillState;
+  isOnScenery?: boolean;
+  isCurrent?: boolean;
+}
+
+export const SkillRow = memo(function SkillRow({title, state, isOnScenery, isCurrent}: SkillRowProps) {
+  const {t} = useTranslation();
+  return (
+    <View accessible role="listitem" style={[styles.row, isCurrent && styles.current]}>
+      <MasteryPip state={state} size={isOnScenery ? 15 : 26} isOnScenery={isOnScenery} />
+      <View style={styles.words}>
+        <Label variant={isOnScenery ? 'body' : 'row'} weight="medium" color={isOnScenery ? 'white' : 'ink'}>
+          {title}
+        </Label>
+        <Label variant="caption" color={isOnScenery ? 'mist' : 'muted'}>
+          {t(`practice.sidebar.states.${state}`)}
+        </Label>
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: 10, paddingVertical: 7, borderRadius: RADIUS.chip},
+  current: {backgroundColor: FIXED_COLORS.glass},
+  words: {flex: 1},
+});

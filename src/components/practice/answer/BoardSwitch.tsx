@@ -1,0 +1,19 @@
+import {useTranslation} from 'react-i18next';
+import {TextButton} from '../../common/TextButton';
+import {useControls} from '../useControls';
+import type {ShownParts} from '../view';
+
+interface BoardSwitchProps {
+  shown: ShownParts;
+  hasOffers: boolean;
+}
+
+/** Where the board and the moves take turns, the way from one to the other. */
+export function BoardSwitch({shown, hasOffers}: BoardSwitchProps) {
+  const {t} = useTranslation();
+  const {showInput, showMoves} = useControls();
+  if (!shown.board) {
+    return <TextButton icon="pencil" label={t('practice.moves.draw')} onPress={showInput} />;
+  }
+  return hasOffers && !shown.moves && <TextButton icon="arrowDown" label={t('practice.moves.workFirst')} onPress={showMoves} />;
+}

@@ -1,0 +1,19 @@
+import {memo, useMemo} from 'react';
+import type {Problem} from '../../../course/problem';
+import {Keypad} from '../../keypad/Keypad';
+import {useControls} from '../useControls';
+import type {Field} from '../view';
+
+interface ProblemKeypadProps {
+  problem: Problem;
+  field: Field;
+  isOpen: boolean;
+  canHide: boolean;
+}
+
+export const ProblemKeypad = memo(function ProblemKeypad({problem, field, isOpen, canHide}: ProblemKeypadProps) {
+  const {pressKey, showMoves} = useControls();
+  // A move may ask for a pair of numbers, whatever the skill's answers need.
+  const extraKeys = useMemo(() => (field === 'reply' ? [...problem.extraKeys, ','] : problem.extraKeys), [field, problem.extraKeys]);
+  return <Keypad letters={problem.letters} extraKeys={extraKeys} isOpen={isOpen} onKey={pressKey} onHide={canHide ? showMoves : undefined} />;
+});

@@ -1,0 +1,52 @@
+import {FINAL_TEST} from '../../../climb/tests';
+import type {OpenProblem} from '../../../climb/types';
+import type {Feedback, Work} from '../../../climb/work/types';
+import {say, type Sentence} from '../../../i18n';
+import type {Field, PracticeView} from '../view';
+
+/** The field that each kind of feedback is about. */
+const FIELD_OF: Record<Feedback['kind'], Field> = {
+  correct: 'answer',
+  wrong: 'answer',
+  fix: 'answer',
+  'refused-line': 'ownLine',
+  'refused-move': 'reply',
+};
+
+function praise({grade, hintsUsed, steps, mode}: Work): Sentence | undefined {
+  if (mode === 'test') {
+    return undefined;
+  }
+  if (!grade?.isCorrect) {
+    return say({key: 'practice.result.corrected'});
+  }
+  return hintsUsed > 0
+    ? say({key: 'practice.result.aided'})
+    : say({key: 'practice.result.unaided', values: {count: steps.length}});
+}
+
+/** At the leg's cap, a right answer names the test that leads on, if it is open. */
+function wayUp({work, gainM}: OpenProblem, testAhead?: number): Sentence | undefined {
+  if (gainM > 0 || work.mode !== 'practice' || testAhead === undefined) {
+    return undefined;
+  }
+  const isFinal = testAhead === FINAL_TEST;
+  return say({key: isFinal ? 'practice.result.wayToCertificate' : 'practice.result.wayUp'});
+}
+
+/** What the tutor says under the field in hand. */
+export function noteFor(open: OpenProblem, view: PracticeView, testAhead?: number): Sentence {
+  const {feedback, status, mode} = open.work;
+  if (status === 'correct') {
+    const said = [feedback?.text ?? praise(open.work), wayUp(open, testAhead)];
+    return said.filter(Boolean).join(' ');
+  }
+  if (status === 'given-up') {
+    return mode === 'test' ? '' : say({key: 'practice.result.shown'});
+  }
+  if (view.keyRefusal) {
+    return say(view.keyRefusal);
+  }
+  const isAboutField = feedback && FIELD_OF[feedback.kind] === view.field;
+  return isAboutField ? (feedback.text ?? '') : '';
+}

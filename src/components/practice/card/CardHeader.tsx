@@ -1,0 +1,58 @@
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {RADIUS} from '../../../config/spacing';
+import type {Problem} from '../../../course/problem';
+import {usePalette} from '../../../hooks/usePalette';
+import {useSizes} from '../../../hooks/useSizes';
+import {Icon} from '../../common/Icon';
+import {Label} from '../../common/Label';
+import {Tappable} from '../../common/Tappable';
+import {SentenceView} from '../../math/SentenceView';
+import {useControls} from '../useControls';
+import {formNote} from './formNote';
+
+interface CardHeaderProps {
+  problem: Problem;
+  topic?: string;
+  canUndo: boolean;
+}
+
+export const CardHeader = memo(function CardHeader({problem, topic, canUndo}: CardHeaderProps) {
+  const {t} = useTranslation();
+  const {tint} = usePalette();
+  const {isTight} = useSizes();
+  const {undo} = useControls();
+  const form = formNote(problem);
+  return (
+    <View style={styles.header}>
+      <View style={styles.words}>
+        {topic !== undefined && (
+          <Label variant="overline" color="accent" maxScale={1.3}>
+            {topic}
+          </Label>
+        )}
+        <View style={styles.task}>
+          <SentenceView role="heading" sentence={problem.title} variant="heading" size={isTight ? 19 : undefined} maxScale={1.5} />
+          {form !== undefined && (
+            <Label variant="caption" color="muted" maxScale={1.3}>
+              {form}
+            </Label>
+          )}
+        </View>
+      </View>
+      {canUndo && (
+        <Tappable aria-label={t('practice.undo')} onPress={undo} style={[styles.undo, {backgroundColor: tint}]}>
+          <Icon name="undo" color="muted" size={20} />
+        </Tappable>
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  header: {flexDirection: 'row', alignItems: 'center', gap: 10, marginBottom: 4},
+  words: {flex: 1},
+  task: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', columnGap: 10},
+  undo: {alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.chip},
+});

@@ -1,0 +1,29 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {answersToMaster} from '../../../climb/skills';
+import {MASTERY} from '../../../config/climb';
+import {useClimb} from '../../../hooks/useClimb';
+import {Label} from '../../common/Label';
+import {SegmentedProgress} from '../../common/SegmentedProgress';
+
+interface MasteryBarProps {
+  skillId: string;
+}
+
+export function MasteryBar({skillId}: MasteryBarProps) {
+  const {t} = useTranslation();
+  const count = answersToMaster(useClimb(), skillId);
+  return (
+    <View style={styles.row}>
+      <SegmentedProgress segments={MASTERY.right} filled={MASTERY.right - count} style={styles.bar} />
+      <Label variant="caption" weight="medium" color="accent" maxScale={1.5}>
+        {count > 0 ? t('practice.card.toMaster', {count}) : t('practice.card.mastered')}
+      </Label>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', gap: 10, marginTop: 8},
+  bar: {flex: 1},
+});

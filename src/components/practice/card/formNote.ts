@@ -1,0 +1,19 @@
+import type {Form} from '../../../algebra/check/types';
+import type {Problem} from '../../../course/problem';
+import {say} from '../../../i18n';
+
+function isRounded(form: Form): form is `rounded-${number}` {
+  return form.startsWith('rounded-');
+}
+
+/** A reminder of the form that Check asks for, unless the title gives it. */
+export function formNote({expected, title}: Problem): string | undefined {
+  const form = expected.kind === 'typed' ? expected.form : 'any';
+  if (form === 'any' || form === 'solved-for') {
+    return undefined;
+  }
+  const note = isRounded(form)
+    ? say({key: 'practice.forms.rounded', values: {count: Number(form.split('-')[1])}})
+    : say({key: `practice.forms.${form}`});
+  return title.toLowerCase().includes(note.toLowerCase()) ? undefined : note;
+}

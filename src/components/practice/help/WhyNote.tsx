@@ -1,0 +1,51 @@
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {Work} from '../../../climb/work/types';
+import {whyFor} from '../../../climb/work/why';
+import {RADIUS} from '../../../config/spacing';
+import {useAnnouncement} from '../../../hooks/useAnnouncement';
+import {usePalette} from '../../../hooks/usePalette';
+import {speakSentence} from '../../../typeset/sentence';
+import {Label} from '../../common/Label';
+import {TextButton} from '../../common/TextButton';
+import {SentenceView} from '../../math/SentenceView';
+import {CornerButton} from '../CornerButton';
+import {Overflow} from '../Overflow';
+import {SpringIn} from '../SpringIn';
+import {useControls} from '../useControls';
+
+interface WhyNoteProps {
+  work: Work;
+}
+
+export const WhyNote = memo(function WhyNote({work}: WhyNoteProps) {
+  const {t} = useTranslation();
+  const {closeHelp, openLesson} = useControls();
+  const backgroundColor = usePalette().amberTint;
+  const {origin} = work.problem;
+  const why = whyFor(work);
+  useAnnouncement(speakSentence(why));
+  return (
+    <SpringIn spring="radio" fromScale={0.92} role="note" style={[styles.note, {backgroundColor}]}>
+      <View style={styles.header}>
+        <Label variant="overline" color="amberInk" maxScale={1.3}>
+          {t(work.steps.length > 0 ? 'practice.whyNote.move' : 'practice.whyNote.idea')}
+        </Label>
+        <CornerButton label={t('practice.whyNote.close')} color="amberInk" onPress={closeHelp} />
+      </View>
+      <Overflow ground="amberTint">
+        <SentenceView sentence={why} />
+        <View style={styles.footer}>
+          {origin && <TextButton icon="book" color="amberInk" label={t('practice.whyNote.lesson')} onPress={() => openLesson(origin.skillId)} />}
+        </View>
+      </Overflow>
+    </SpringIn>
+  );
+});
+
+const styles = StyleSheet.create({
+  note: {flexShrink: 1, minHeight: 84, paddingHorizontal: 16, paddingTop: 8, borderRadius: RADIUS.pill},
+  header: {flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between'},
+  footer: {alignItems: 'flex-start', minHeight: 14, marginLeft: -6},
+});

@@ -1,0 +1,53 @@
+import {StyleSheet, View} from 'react-native';
+import {sceneColors} from '../../../config/scenery';
+import {useScreenEdges} from '../../../hooks/useScreenEdges';
+import {Card} from '../../common/Card';
+import {Sky} from '../sky/Sky';
+import {useSceneLeg} from '../sky/useSceneLeg';
+import {InputPanel} from './InputPanel';
+import type {LayoutProps} from './types';
+
+const GAP = 6;
+
+/** A phone on its side: the work on the left, and what has its turn on the right. */
+export function SidewaysLayout({open, ...parts}: LayoutProps) {
+  const leg = useSceneLeg(open);
+  const {top, left, right, bottom} = useScreenEdges();
+  const isScratching = parts.scratchpad !== false;
+  const isDrawn = open.work.problem.expected.kind === 'drawn';
+  const turn = parts.moves || (!parts.help && parts.board);
+  return (
+    <View style={[styles.screen, {backgroundColor: sceneColors(leg.index).near, paddingBottom: bottom}]}>
+      <View style={styles.half}>
+        <Sky leg={leg} />
+        <View style={[styles.work, {marginLeft: left}]}>
+          <Card style={[styles.card, styles.page]}>{parts.page}</Card>
+          <InputPanel isAway={isScratching} style={styles.shrinking}>
+            {isDrawn && parts.answer}
+            {parts.note}
+            {parts.actions}
+          </InputPanel>
+        </View>
+      </View>
+      <View style={[styles.half, styles.turn, {marginTop: top, marginRight: right}]}>
+        {parts.help}
+        {turn && <Card style={[styles.card, !parts.moves && styles.half]}>{turn}</Card>}
+        {parts.scratchpad}
+        <InputPanel isAway={isScratching || (isDrawn && Boolean(parts.board || parts.moves))} style={!turn && styles.shrinking}>
+          {!isDrawn && parts.answer}
+          {parts.keypad}
+        </InputPanel>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: {flex: 1, flexDirection: 'row', overflow: 'hidden'},
+  half: {flex: 1},
+  work: {flexShrink: 1, gap: GAP, marginRight: GAP},
+  turn: {justifyContent: 'flex-end', gap: GAP},
+  card: {flexShrink: 1, paddingHorizontal: 12, paddingVertical: 10},
+  page: {flexShrink: 4, minHeight: 86},
+  shrinking: {flexShrink: 1},
+});

@@ -1,0 +1,51 @@
+import {StyleSheet, View} from 'react-native';
+import {sceneColors} from '../../../config/scenery';
+import {COLUMN_WIDTH} from '../../../config/spacing';
+import {useScreenEdges} from '../../../hooks/useScreenEdges';
+import {useSizes} from '../../../hooks/useSizes';
+import {Card} from '../../common/Card';
+import {Dock} from '../../common/Dock';
+import {Sky} from '../sky/Sky';
+import {useSceneLeg} from '../sky/useSceneLeg';
+import type {LayoutProps} from './types';
+
+/** One column that never scrolls: the scenery gives up its height first, then the card. */
+export function UprightLayout({open, ...parts}: LayoutProps) {
+  const leg = useSceneLeg(open);
+  const {gutter, isTight} = useSizes();
+  const {bottom} = useScreenEdges();
+  const gap = gutter - 2;
+  const column = {gap, maxWidth: COLUMN_WIDTH + 2 * gutter, paddingHorizontal: gutter, paddingBottom: parts.scratchpad ? bottom : gap};
+  return (
+    <View style={[styles.screen, {backgroundColor: sceneColors(leg.index).near}]}>
+      <Sky leg={leg} />
+      <View style={[styles.column, column, parts.scratchpad !== false && styles.filling]}>
+        <Card style={[styles.card, isTight && styles.tightCard, parts.scratchpad !== false && styles.briefCard]}>
+          {parts.page}
+          {parts.moves}
+          {parts.board}
+        </Card>
+        {parts.help}
+        {parts.scratchpad}
+      </View>
+      <Dock style={[styles.dock, isTight && styles.tightDock, parts.scratchpad !== false && styles.away]}>
+        {parts.answer}
+        {parts.note}
+        {parts.keypad}
+        {parts.actions}
+      </Dock>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: {flex: 1, overflow: 'hidden'},
+  column: {width: '100%', minHeight: 96, flexShrink: 4, alignSelf: 'center', justifyContent: 'flex-end'},
+  filling: {height: '100%'},
+  card: {flexShrink: 3, minHeight: 86, paddingVertical: 14},
+  tightCard: {paddingHorizontal: 12, paddingVertical: 10},
+  briefCard: {maxHeight: '38%'},
+  dock: {flexShrink: 1},
+  tightDock: {gap: 6},
+  away: {display: 'none'},
+});

@@ -1,0 +1,16 @@
+import type {ReactNode} from 'react';
+import type {OpenProblem} from '../../../climb/types';
+
+/** The screen's parts, which each layout arranges. One that is not showing is `false`. */
+export interface LayoutProps {
+  open: OpenProblem;
+  page: ReactNode;
+  moves: ReactNode;
+  board: ReactNode;
+  help: ReactNode;
+  answer: ReactNode;
+  note: ReactNode;
+  keypad: ReactNode;
+  actions: ReactNode;
+  scratchpad: ReactNode;
+}

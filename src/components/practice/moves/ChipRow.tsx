@@ -1,0 +1,42 @@
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import type {Offer} from '../../../climb/work/types';
+import {TapGuard} from '../TapGuard';
+import {useControls} from '../useControls';
+import {MoveChip} from './MoveChip';
+
+interface ChipRowProps {
+  /** Names the line that the offers are for. */
+  scene: string;
+  offers: Offer[];
+  /** Its question's options, if it has any, take the place of the offers. */
+  asking?: Offer;
+}
+
+export const ChipRow = memo(function ChipRow({scene, offers, asking}: ChipRowProps) {
+  const {t} = useTranslation();
+  const {chooseMove, chooseOption} = useControls();
+  return (
+    <TapGuard scene={`${scene} ${asking?.label}`} role="group" aria-label={t('practice.moves.name')} style={styles.row}>
+      {asking?.question?.kind === 'option'
+        ? asking.question.options.map(({option, label}, place) => (
+            <MoveChip key={place} label={label} onPress={() => chooseOption(asking, option)} />
+          ))
+        : offers.map((offer, place) => (
+            <MoveChip
+              key={place}
+              label={offer.label}
+              verb={offer.verb}
+              operation={offer.operation}
+              isFullWidth={offer.source.kind !== 'rule'}
+              onPress={() => chooseMove(offer)}
+            />
+          ))}
+    </TapGuard>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', flexWrap: 'wrap', gap: 6},
+});

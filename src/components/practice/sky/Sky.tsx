@@ -1,0 +1,75 @@
+import {memo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View, type LayoutChangeEvent} from 'react-native';
+import {legRemainder} from '../../../climb/skills';
+import {SKY_HEIGHT} from '../../../config/practice';
+import {sceneColors} from '../../../config/scenery';
+import type {Leg} from '../../../course/route';
+import {useAppStore} from '../../../hooks/useAppStore';
+import {useScreenEdges} from '../../../hooks/useScreenEdges';
+import {useSizes} from '../../../hooks/useSizes';
+import {selectProblem} from '../../../state/selectors';
+import type {AppState} from '../../../state/types';
+import {TopBar} from '../../common/TopBar';
+import {Scenery} from '../../scenery/Scenery';
+import {useControls} from '../useControls';
+import {GainBadge} from './GainBadge';
+import {StatusPill} from './StatusPill';
+import {Trail} from './Trail';
+
+interface SkyProps {
+  leg: Leg;
+  /** The width of a sidebar, which takes the place of the top bar. */
+  inset?: number;
+}
+
+/** Absent until the problem is solved, and 0 at the leg's cap. */
+function selectGain(state: AppState): number | undefined {
+  const open = selectProblem(state);
+  const hasEarned = open?.work.status === 'correct' && state.mode !== 'homework';
+  return hasEarned ? open.gainM : undefined;
+}
+
+/** The scenery and all that stands on it. It takes the height that the work leaves. */
+export const Sky = memo(function Sky({leg, inset = 0}: SkyProps) {
+  const {t} = useTranslation();
+  const {leave} = useControls();
+  const {width} = useSizes();
+  const {belowTopBar} = useScreenEdges();
+  const [hasTrail, setHasTrail] = useState(false);
+  const [isHigh, setIsHigh] = useState(false);
+  const meters = useAppStore(selectGain);
+  const fraction = useAppStore(({climb}) => (climb ? legRemainder(climb, leg).fraction : 0));
+  const hasTopBar = inset === 0;
+
+  function handleLayout(event: LayoutChangeEvent) {
+    const clear = event.nativeEvent.layout.height - belowTopBar;
+    setHasTrail(clear >= SKY_HEIGHT.trail);
+    setIsHigh(clear >= SKY_HEIGHT.badge);
+  }
+
+  const percent = Math.floor(fraction * 100);
+  const atCap = percent > 0 ? t('practice.sky.legMastered', {percent}) : t('practice.sky.steady');
+  const isInSky = isHigh || !hasTopBar;
+  const badge = meters !== undefined && (
+    <GainBadge label={meters > 0 ? t('practice.sky.gain', {meters}) : atCap} icon={meters > 0 ? 'arrowUpRight' : 'flag'} isInSky={isInSky} />
+  );
+  return (
+    <View onLayout={handleLayout} style={[styles.sky, {minHeight: belowTopBar}]}>
+      <Scenery legIndex={leg.index} />
+      {hasTrail && <Trail fraction={fraction} width={width} inset={inset} ground={sceneColors(leg.index).near} />}
+      {hasTopBar && (
+        <TopBar onClose={leave}>
+          {!isInSky && badge}
+          <StatusPill hasDetail={isInSky || !badge} />
+        </TopBar>
+      )}
+      {isInSky && badge && <View style={[styles.stage, {left: inset}, hasTopBar && {top: belowTopBar}]}>{badge}</View>}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  sky: {flexGrow: 1},
+  stage: {position: 'absolute', top: 0, right: 0, bottom: '12%', alignItems: 'center', justifyContent: 'center', pointerEvents: 'none'},
+});
