@@ -90,10 +90,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 4,
     paddingHorizontal: 14,
+    paddingVertical: 3,
     borderWidth: 2,
     borderRadius: RADIUS.button,
     userSelect: 'none',
   },
-  idle: {borderWidth: 1, paddingHorizontal: 15, paddingVertical: 1},
+  idle: {borderWidth: 1, paddingHorizontal: 15, paddingVertical: 4},
   rest: {flex: 1},
 });

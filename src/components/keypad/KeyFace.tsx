@@ -26,7 +26,7 @@ const ICON_FACES: Record<Key, IconName> = {
   delete: 'backspace',
 };
 
-const IN_TEXT_FACE = /^[\d.+=()-]$/;
+const IN_TEXT_FACE = /^[\d.,;%+±×÷=()-]$/;
 const TIMES_TEN = {sign: '×', math: '10^n'} as const;
 
 export function KeyFace({cell, color}: KeyFaceProps) {
@@ -45,10 +45,11 @@ export function KeyFace({cell, color}: KeyFaceProps) {
       </Label>
     );
   }
-  if (IN_TEXT_FACE.test(cell)) {
+  const symbol = symbolOf(cell);
+  if (IN_TEXT_FACE.test(symbol)) {
     return (
       <Label variant="key" {...ink}>
-        {cell.replace('-', '−')}
+        {symbol.replace('-', '−')}
       </Label>
     );
   }
@@ -63,5 +64,5 @@ export function KeyFace({cell, color}: KeyFaceProps) {
   if (cell === 'times-ten') {
     return <OperationView operation={TIMES_TEN} size={17} {...ink} />;
   }
-  return <MathView math={symbolOf(cell)} size={24} {...ink} />;
+  return <MathView math={symbol} size={24} {...ink} />;
 }
