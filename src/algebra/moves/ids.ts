@@ -33,6 +33,8 @@ export const MOVE_IDS = [
   'complete-square',
   'extract-square',
   'rationalize',
+  'swap-sides',
+  'conclude',
 ] as const;
 
 export type MoveId = (typeof MOVE_IDS)[number];

@@ -1,13 +1,15 @@
 import {EXPRESSION_RULES, SIMPLIFYING} from './expressions';
 import type {MoveId} from './ids';
+import {SOLVING_PLANNER, SOLVING_RULES} from './solving';
 import type {Move, Planner, Rule, Rules, Task} from './types';
 
-const FAMILIES: Rules[] = [EXPRESSION_RULES];
+const FAMILIES: Rules[] = [EXPRESSION_RULES, SOLVING_RULES];
 
 export const PLANNERS: Partial<Record<Task, Planner>> = {
   evaluate: SIMPLIFYING,
   simplify: SIMPLIFYING,
   expand: SIMPLIFYING,
+  solve: SOLVING_PLANNER,
 };
 
 export function rulesWithId(id: MoveId): Rule[] {

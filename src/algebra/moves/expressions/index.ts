@@ -1,3 +1,3 @@
 export {planOrdering, planTidying, SIMPLIFYING, tidy} from './plan';
-export {planRounding} from './rounding';
+export {isRounding, planRounding} from './rounding';
 export {EXPRESSION_RULES} from './rules';

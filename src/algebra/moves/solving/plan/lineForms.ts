@@ -1,0 +1,42 @@
+import {isOne} from '../../../value/rational';
+import {planOrdering} from '../../expressions';
+import {sideAt, type Spot} from '../shape/spot';
+import {isNumber, numberAddend} from '../side/addend';
+import {clearing, firstOf, planTidySides, scaling, type Plan} from './basics';
+import {planRemoving} from './linear';
+
+/** Letters to the left and the number to the right, as in `Ax + By = C`. */
+export function* planLiningUp(spot: Spot): Plan {
+  const [left, right] = [sideAt(spot, 0), sideAt(spot, 1)];
+  const strays = right.filter(addend => !isNumber(addend));
+  if (strays.length > 0 && left.every(isNumber)) {
+    return yield {id: 'swap-sides', target: spot.path};
+  }
+  yield* planRemoving(spot, [...strays, ...left.filter(isNumber)]);
+}
+
+function* planClearing(spot: Spot): Plan {
+  const addends = spot.sides.flat();
+  if (addends.some(({coefficient}) => coefficient.d !== 1n))
+    yield clearing(spot);
+}
+
+function* planLowestTerms(spot: Spot): Plan {
+  const coefficients = spot.sides.flat().map(({coefficient}) => coefficient);
+  const [lead] = coefficients;
+  if (!lead) return;
+  const shared = coefficients
+    .reduce((a, b) => a.gcd(b), lead.abs())
+    .mul(lead.s);
+  if (!isOne(shared)) yield scaling(spot, 'divide-both', numberAddend(shared));
+}
+
+export function planStandardForm(spot: Spot): Plan {
+  return firstOf(
+    planClearing(spot),
+    planTidySides(spot),
+    planLiningUp(spot),
+    planOrdering(spot.line, [...spot.path, 0]),
+    planLowestTerms(spot),
+  );
+}

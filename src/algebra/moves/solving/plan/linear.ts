@@ -1,0 +1,94 @@
+import {letter} from '../../../syntax/build';
+import {ZERO} from '../../../value/rational';
+import {
+  addendsAcross,
+  isFormula,
+  isInequality,
+  sideAt,
+  sidesWithUnknown,
+  type Spot,
+} from '../shape/spot';
+import {
+  hasFraction,
+  isMonomial,
+  isUnit,
+  multiplierOf,
+  soleItem,
+  type Side,
+} from '../side/addend';
+import {
+  clearing,
+  firstOf,
+  planTidySides,
+  removing,
+  undoing,
+  type Plan,
+} from './basics';
+
+const bystandersOn = (spot: Spot, index: number) =>
+  sideAt(spot, index).filter(addend => !spot.unknowns.includes(addend));
+
+/** The side to gather the unknown on: where it saves a step, or stays positive. */
+function homeOf(spot: Spot): number {
+  const only = soleItem(sidesWithUnknown(spot));
+  if (only !== undefined) return only;
+  if (isInequality(spot.relation)) return 0;
+  const clear = [0, 1].filter(index => bystandersOn(spot, index).length === 0);
+  const [left = ZERO, right = ZERO] = spot.unknowns.map(
+    ({coefficient}) => coefficient,
+  );
+  return soleItem(clear) ?? (left.gte(right) ? 0 : 1);
+}
+
+export function* planRemoving(spot: Spot, addends: Side): Plan {
+  for (const addend of addends) yield removing(spot, addend);
+}
+
+/** Gets the unknown alone, or the bracket, the bars or the square around it. */
+export function* planIsolating(spot: Spot): Plan {
+  const {unknown, unknowns, path} = spot;
+  const home = homeOf(spot);
+  const inTheWay = [
+    ...addendsAcross(spot, home).filter(addend => unknowns.includes(addend)),
+    ...bystandersOn(spot, home),
+  ];
+  if (inTheWay.length > 0) return yield* planRemoving(spot, inTheWay);
+
+  const addend = soleItem(unknowns);
+  if (!addend) {
+    const target = [...path, home];
+    const operand = letter(unknown);
+    return yield {id: 'factor-gcf', option: 'from-unknowns', target, operand};
+  }
+  const multiplier = multiplierOf(addend, unknown);
+  if (!isUnit(multiplier)) yield undoing(spot, multiplier);
+}
+
+/** One fraction is simply undone in its turn. Several are better cleared first. */
+function isWorthClearing(spot: Spot): boolean {
+  const {unknowns, sides} = spot;
+  if (!unknowns.some(hasFraction)) return false;
+  if (unknowns.length > 1 || !unknowns.every(isMonomial)) return true;
+  const hasCompany = bystandersOn(spot, homeOf(spot)).length > 0;
+  return hasCompany && sides.flat().filter(hasFraction).length > 1;
+}
+
+function* planSimplifying(spot: Spot): Plan {
+  if (isWorthClearing(spot)) yield clearing(spot);
+  let isTidy = true;
+  for (const move of planTidySides(spot)) {
+    isTidy = false;
+    yield move;
+  }
+  if (isTidy || spot.unknowns.length === 1) return yield* planIsolating(spot);
+  const home = soleItem(sidesWithUnknown(spot));
+  if (home !== undefined) yield* planRemoving(spot, bystandersOn(spot, home));
+}
+
+export function planLinear(spot: Spot): Plan {
+  // In `A = h(a + b)`, opening the bracket would only scatter the unknown.
+  const unwrapsDirectly = spot.unknowns.length === 1 && isFormula(spot);
+  return unwrapsDirectly
+    ? firstOf(planIsolating(spot), planTidySides(spot))
+    : planSimplifying(spot);
+}

@@ -1,0 +1,129 @@
+import {hasPlusMinus} from '../../../syntax/plusMinus';
+import type {Line} from '../../../syntax/tree';
+import {someNode} from '../../../syntax/walk';
+import {isRounding, planTidying} from '../../expressions';
+import type {MoveId} from '../../ids';
+import {hasUnknownBelowBar, writtenDegree} from '../shape/degree';
+import {soleCore} from '../shape/quadratic';
+import {
+  isEquation,
+  isFormula,
+  isIsolated,
+  sidesWithUnknown,
+  type Spot,
+} from '../shape/spot';
+import {barsIn, joinerFor, splitBars} from '../shape/split';
+import {verdictOn} from '../shape/verdict';
+import {soleItem} from '../side/addend';
+import {
+  clearing,
+  firstOf,
+  OPENING,
+  planTidySides,
+  removing,
+  without,
+  type Plan,
+} from './basics';
+import {planIsolating, planLinear} from './linear';
+import {planQuadratic} from './quadratic';
+
+/** Effort that is wasted on a root which is about to be rounded. */
+const POLISHING: MoveId[] = ['extract-square', 'rationalize', 'split-fraction'];
+
+const hasRoot = (line: Line) => someNode(line, node => node.kind === 'root');
+
+function* planConcluding(spot: Spot): Plan {
+  if (verdictOn(spot)) yield {id: 'conclude', target: spot.path};
+}
+
+function planArithmetic(spot: Spot): Plan {
+  if (isRounding(spot.goal)) return without(POLISHING, planTidySides(spot));
+  return without(isFormula(spot) ? OPENING : [], planTidySides(spot));
+}
+
+/** `3 > x` and `d/r = t` are turned to start with the unknown. `7 = x` may stay. */
+function isBackward(spot: Spot): boolean {
+  const {relation, sides} = spot;
+  if (sides.length > 2) return relation.signs.every(sign => sign[0] === '>');
+  if (sidesWithUnknown(spot)[0] === 0) return false;
+  const isNumber = sides[0]?.every(({factors}) => factors.length === 0);
+  return !isEquation(relation) || !isNumber;
+}
+
+function* planTurning(spot: Spot): Plan {
+  if (isBackward(spot)) yield {id: 'swap-sides', target: spot.path};
+}
+
+/** A `±` before a root stays to the end. Before a plain number it is two cases. */
+function* planEitherSign(spot: Spot): Plan {
+  const {relation, sides, path, goal, unknown} = spot;
+  const isCarried =
+    hasRoot(relation) && writtenDegree(relation.sides, unknown) === 1;
+  if (isCarried && !isIsolated(spot)) return yield* planIsolating(spot);
+  const isBare = sides.flat().flatMap(({factors}) => factors).length === 1;
+  const isOpposites = isIsolated(spot) && isBare && sides.flat().length === 2;
+  const mayStay = isCarried
+    ? !isRounding(goal) && path.length === 0
+    : isOpposites;
+  if (!mayStay) yield {id: 'split-cases', target: path};
+}
+
+function* planAbsolute(spot: Spot): Plan {
+  if (splitBars(spot)) {
+    return yield {
+      id: 'split-cases',
+      target: spot.path,
+      option: joinerFor(spot),
+    };
+  }
+  const barred = spot.unknowns.filter(addend => barsIn(addend, spot.unknown));
+  const around = {...spot, unknowns: barred};
+  if (soleCore(around)) return yield* planIsolating(around);
+  const [, second, third] = spot.sides.flat();
+  const areTogether = sidesWithUnknown(spot).length === 1;
+  if (second && !third && areTogether) yield removing(spot, second);
+}
+
+function* planUnsolved(spot: Spot): Plan {
+  const {relation, unknown, path} = spot;
+  const isChain = relation.sides.length > 2;
+  if (isChain && soleItem(sidesWithUnknown(spot)) !== 1) {
+    return yield {id: 'split-cases', target: path};
+  }
+  const degree = writtenDegree(relation.sides, unknown);
+  if (degree === 1) return yield* planLinear(spot);
+  if (verdictOn(spot)) return yield {id: 'conclude', target: path};
+  if (degree < Infinity) {
+    yield* isEquation(relation) ? planQuadratic(spot) : planTidySides(spot);
+  } else if (hasUnknownBelowBar(spot)) {
+    yield clearing(spot);
+  } else if (spot.unknowns.some(addend => barsIn(addend, unknown))) {
+    yield* firstOf(without(OPENING, planTidySides(spot)), planAbsolute(spot));
+  }
+}
+
+export function* planGivens({line, path, goal, relation}: Spot): Plan {
+  if (goal.givens.length === 0) return;
+  for (const index of relation.sides.keys()) {
+    for (const move of planTidying(line, [...path, index], goal)) {
+      if (move.id === 'substitute') yield move;
+    }
+  }
+}
+
+/** Solves one relation for its unknown. */
+export function planRelation(spot: Spot): Plan {
+  if (spot.unknowns.length === 0) {
+    const isHidden = hasUnknownBelowBar(spot);
+    return isHidden ? [] : firstOf(planTidySides(spot), planConcluding(spot));
+  }
+  if (hasPlusMinus(spot.relation)) {
+    return firstOf(
+      planConcluding(spot),
+      planArithmetic(spot),
+      planEitherSign(spot),
+    );
+  }
+  if (!isIsolated(spot)) return planUnsolved(spot);
+  return firstOf(planConcluding(spot), planArithmetic(spot), planTurning(spot));
+}

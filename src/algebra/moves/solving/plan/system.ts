@@ -1,0 +1,124 @@
+import type Fraction from 'fraction.js';
+import {hasPlusMinus} from '../../../syntax/plusMinus';
+import type {Line} from '../../../syntax/tree';
+import {letters} from '../../../syntax/walk';
+import {fractionExpr} from '../../../value';
+import {isOne} from '../../../value/rational';
+import type {Goal, Move} from '../../types';
+import {isIsolated, solvedFor, spotsIn, type Spot} from '../shape/spot';
+import {
+  cheapest,
+  easiestToIsolate,
+  hasBothLetters,
+  hasLetterAlone,
+  isLinear,
+  multipliersFor,
+  usesElimination,
+} from '../shape/system';
+import {soleItem} from '../side/addend';
+import {clearing, firstOf, planTidySides, type Plan} from './basics';
+import {planIsolating} from './linear';
+import {planLiningUp} from './lineForms';
+import {planRelation} from './relation';
+
+/** A multiplication counts for more than the size of any likely multiplier. */
+const SCALING_COST = 1000;
+
+export const substitutingInto = ({path}: Spot): Move => ({
+  id: 'substitute',
+  option: 'system',
+  target: path,
+});
+
+export function scalingMoves(multipliers: Fraction[]): Move[] {
+  return multipliers.flatMap((by, index): Move[] =>
+    isOne(by)
+      ? []
+      : [{id: 'scale-equation', target: [index], operand: fractionExpr(by)}],
+  );
+}
+
+function scalingCost(multipliers: Fraction[]): number {
+  if (multipliers.length === 0) return Infinity;
+  return multipliers
+    .filter(by => !isOne(by))
+    .reduce((cost, by) => cost + SCALING_COST + by.abs().valueOf(), 0);
+}
+
+export function* planEach(spots: Spot[], plan: (spot: Spot) => Plan): Plan {
+  for (const spot of spots) yield* plan(spot);
+}
+
+function* planWholeNumbers(spot: Spot): Plan {
+  const hasFractions = spot.sides
+    .flat()
+    .some(
+      ({coefficient, factors}) => factors.length > 0 && coefficient.d !== 1n,
+    );
+  if (hasFractions) yield clearing(spot);
+}
+
+function* planCanceling(equations: Spot[], names: string[]): Plan {
+  const choices = names.map(name => multipliersFor(equations, name));
+  const multipliers = cheapest(choices, scalingCost);
+  if (!multipliers) return;
+  yield* firstOf(scalingMoves(multipliers), [
+    {id: 'add-equations', target: []},
+  ]);
+}
+
+/** Substitutes from a line if it can, so that the simpler equation is the one kept. */
+function* planSubstitution(equations: Spot[]): Plan {
+  const ready = equations.filter(hasLetterAlone);
+  const source = ready.find(isLinear) ?? ready[0];
+  const target = source && equations.find(spot => spot !== source);
+  if (target) return yield substitutingInto(target);
+  const easiest = easiestToIsolate(equations);
+  if (easiest) yield* planIsolating(easiest);
+}
+
+function* planLosingALetter(line: Line, goal: Goal, equations: Spot[]): Plan {
+  if (!usesElimination(line, goal)) return yield* planSubstitution(equations);
+  yield* firstOf(
+    planEach(equations, planWholeNumbers),
+    planEach(equations, planLiningUp),
+    planCanceling(equations, letters(line)),
+  );
+}
+
+/** Takes what is known about one letter to the equation that is left. */
+function* planOtherLetter(spots: Spot[]): Plan {
+  const known = spots.filter(spot => !hasBothLetters(spot));
+  const [first, second] = known;
+  if (!first || !known.every(isIsolated)) return;
+  const undecided = known.find(({relation}) => hasPlusMinus(relation));
+  if (undecided) return yield {id: 'split-cases', target: undecided.path};
+
+  const other = spots.find(hasBothLetters);
+  if (!other) {
+    const isRepeated = spots.length === 2 && first.unknown === second?.unknown;
+    return yield isRepeated
+      ? substitutingInto(second)
+      : {id: 'conclude', target: []};
+  }
+  const name = soleItem(
+    letters(other.relation).filter(each => each !== first.unknown),
+  );
+  // Several values are put in at once, which takes the other letter alone.
+  const preparing = second && name ? planRelation(solvedFor(other, name)) : [];
+  yield* firstOf(preparing, [substitutingInto(other)]);
+}
+
+export function planSystem(line: Line, goal: Goal): Plan {
+  if (letters(line).length > 2) return [];
+  const spots = spotsIn(line, goal);
+  const mixed = spots.filter(hasBothLetters);
+  const single = spots.filter(spot => !mixed.includes(spot));
+  return firstOf(
+    planEach(mixed, planTidySides),
+    planEach(single, planRelation),
+    single.length > 0
+      ? planOtherLetter(spots)
+      : planLosingALetter(line, goal, spots),
+  );
+}

@@ -1,0 +1,106 @@
+import {say, type Message, type Sentence} from '../../../../i18n';
+import type words from '../../../../i18n/locales/en/solvingMoves.json';
+import {joined} from '../../../syntax/build';
+import type {Expr, Line} from '../../../syntax/tree';
+import {isExpr, nodeAt, replaceAt} from '../../../syntax/walk';
+import type {Goal, Move, MoveWords, Refusal, Rewrite} from '../../types';
+import {SOLVING_PLANNER} from '../plan';
+import {isInequality, spotsIn, type Spot} from '../shape/spot';
+
+export type Words = typeof words;
+
+const ORDINALS = ['first', 'second', 'third', 'fourth'] as const;
+
+export function refuse(
+  reason: keyof Words['refusals'],
+  values?: Message['values'],
+): Refusal {
+  return {
+    kind: 'refusal',
+    reason: {key: `solvingMoves.refusals.${reason}`, values},
+  };
+}
+
+export function wordsOf(
+  name: keyof Words['moves'],
+  values?: Message['values'],
+): MoveWords {
+  const key = `solvingMoves.moves.${name}` as const;
+  return {
+    label: {key: `${key}.label`, values},
+    verb: {key: `${key}.verb`, values},
+    aim: {key: `${key}.aim`, values},
+    advice: {key: `${key}.advice`, values},
+    why: {key: `${key}.why`, values},
+  };
+}
+
+export function ordinalOf(index: number): Sentence {
+  return say({key: `solvingMoves.ordinals.${ORDINALS[index] ?? 'next'}`});
+}
+
+/** "the second equation", on a line that has several. */
+export function nameOf({line, goal, relation}: Spot): Sentence {
+  const index = spotsIn(line, goal).findIndex(
+    spot => spot.relation === relation,
+  );
+  const kind = isInequality(relation) ? 'inequality' : 'equation';
+  return say({
+    key: `solvingMoves.parts.${kind}`,
+    values: {ordinal: ordinalOf(index)},
+  });
+}
+
+export function operandOf({operand}: Move): Expr | undefined {
+  return operand && isExpr(operand) ? operand : undefined;
+}
+
+/** The relation that is being worked on. Chips act on it alone, so none is ambiguous. */
+export function focusOf(line: Line, goal: Goal): Spot | undefined {
+  if (goal.task !== 'solve') return undefined;
+  const spots = spotsIn(line, goal);
+  if (spots.length < 2) return spots[0];
+  const [next] = SOLVING_PLANNER.plan(line, goal);
+  return spots.find(({path}) =>
+    path.every((index, depth) => next?.target[depth] === index),
+  );
+}
+
+export function offersAtFocus(offers: (spot: Spot) => Move[]) {
+  return (line: Line, goal: Goal): Move[] => {
+    const spot = focusOf(line, goal);
+    return spot ? offers(spot) : [];
+  };
+}
+
+export function rewriteAt(
+  {line, path}: Spot,
+  result: Line,
+  work?: Line,
+): Rewrite {
+  return {
+    kind: 'rewrite',
+    result: replaceAt(line, path, result),
+    work: work && replaceAt(line, path, work),
+  };
+}
+
+/** Puts cases in a relation's place, among whatever cases the line already has. */
+export function branchAt(spot: Spot, cases: Line): Rewrite | Refusal {
+  const {line, path, relation} = spot;
+  const parentPath = path.slice(0, -1);
+  const parent = nodeAt(line, parentPath);
+  if (parent.kind !== 'joined' || cases.kind !== 'joined') {
+    return rewriteAt(spot, cases);
+  }
+  // A line has no way to write an "or" inside an "and".
+  if (parent.by === 'and' && cases.by === 'or') return refuse('tooManyCases');
+  if (parent.by !== cases.by) return rewriteAt(spot, cases);
+  const parts = parent.parts.flatMap(part =>
+    part === relation ? cases.parts : part,
+  );
+  return {
+    kind: 'rewrite',
+    result: replaceAt(line, parentPath, joined(parent.by, parts)),
+  };
+}

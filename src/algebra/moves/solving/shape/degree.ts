@@ -1,0 +1,40 @@
+import type {Expr} from '../../../syntax/tree';
+import {children, someNode} from '../../../syntax/walk';
+import {mentions} from '../side/addend';
+import type {Spot} from './spot';
+
+function degreeIn(expr: Expr, name: string): number {
+  if (expr.kind === 'number') return 0;
+  if (expr.kind === 'letter') return expr.name === name ? 1 : 0;
+  const degrees = children(expr).map(child => degreeIn(child, name));
+  const [first = 0, second = 0] = degrees;
+  const highest = Math.max(0, ...degrees);
+  if (highest === 0) return 0;
+  switch (expr.kind) {
+    case 'sum':
+    case 'group':
+      return highest;
+    case 'product':
+      return degrees.reduce((total, degree) => total + degree);
+    case 'quotient':
+      return second === 0 ? first : Infinity;
+    case 'power': {
+      const {exponent} = expr;
+      const times = exponent.kind === 'number' ? Number(exponent.digits) : 0;
+      return Number.isInteger(times) && times > 0 ? first * times : Infinity;
+    }
+    default:
+      return Infinity;
+  }
+}
+
+/** The degree as written, before anything cancels. Endless if it is no polynomial. */
+export function writtenDegree(exprs: readonly Expr[], name: string): number {
+  return Math.max(...exprs.map(expr => degreeIn(expr, name)));
+}
+
+export const hasUnknownBelowBar = ({relation, unknown}: Spot) =>
+  someNode(
+    relation,
+    node => node.kind === 'quotient' && mentions(node.bottom, unknown),
+  );

@@ -1,0 +1,92 @@
+import type {Line, Path, Relation} from '../../../syntax/tree';
+import {letters, nodeAt} from '../../../syntax/walk';
+import type {Goal} from '../../types';
+import {holds, mentions, type Addend, type Side} from '../side/addend';
+import {readSide} from '../side/read';
+
+/** One relation of a line, read for the letter that it is being solved for. */
+export interface Spot {
+  line: Line;
+  path: Path;
+  goal: Goal;
+  relation: Relation;
+  unknown: string;
+  sides: readonly Side[];
+  /** The addends that hold the unknown, on any side. */
+  unknowns: readonly Addend[];
+}
+
+/** Unless the goal names one: y in the equation of a graph, else x, else the first. */
+function unknownOf(relation: Relation, line: Line, goal: Goal): string {
+  if (goal.unknown && line === relation) return goal.unknown;
+  const names = letters(relation);
+  const usual = [goal.unknown, 'y', 'x'].find(
+    name => name && names.includes(name),
+  );
+  return usual ?? names[0] ?? 'x';
+}
+
+export function solvedFor(
+  spot: Omit<Spot, 'unknown' | 'unknowns'>,
+  unknown: string,
+): Spot {
+  const unknowns = spot.sides.flatMap(side =>
+    side.filter(addend => holds(addend, unknown)),
+  );
+  const {line, path, goal, relation, sides} = spot;
+  return {line, path, goal, relation, sides, unknown, unknowns};
+}
+
+export function spotAt(line: Line, path: Path, goal: Goal): Spot {
+  const relation = nodeAt(line, path);
+  if (relation.kind !== 'relation') {
+    throw new Error(`A ${relation.kind} has no sides to work on`);
+  }
+  const sides = relation.sides.map(readSide);
+  const unknown = unknownOf(relation, line, goal);
+  return solvedFor({line, path, goal, relation, sides}, unknown);
+}
+
+/** Every relation at or under a path, in reading order. */
+export function spotsIn(line: Line, goal: Goal, path: Path = []): Spot[] {
+  const node = nodeAt(line, path);
+  if (node.kind === 'relation') return [spotAt(line, path, goal)];
+  if (node.kind !== 'joined') return [];
+  return node.parts.flatMap((_, index) =>
+    spotsIn(line, goal, [...path, index]),
+  );
+}
+
+export const isEquation = ({signs}: Relation) =>
+  signs.length === 1 && (signs[0] === '=' || signs[0] === '≈');
+
+export const isInequality = ({signs}: Relation) =>
+  signs.some(sign => sign.startsWith('<') || sign.startsWith('>'));
+
+export const sideAt = ({sides}: Spot, index: number): Side =>
+  sides[index] ?? [];
+
+/** The addends of every side but one. */
+export const addendsAcross = ({sides}: Spot, index: number): Side =>
+  sides.flatMap((side, other) => (other === index ? [] : side));
+
+/** The indexes of the sides that hold the unknown. */
+export function sidesWithUnknown({sides, unknowns}: Spot): number[] {
+  return sides.flatMap((side, index) =>
+    side.some(addend => unknowns.includes(addend)) ? index : [],
+  );
+}
+
+/** Whether the unknown stands alone on one side, and on no other. */
+export function isIsolated({relation, unknown, unknowns}: Spot): boolean {
+  if (unknowns.length !== 1) return false;
+  const homes = relation.sides.filter(side => mentions(side, unknown));
+  return homes.length === 1 && homes[0]?.kind === 'letter';
+}
+
+/** Whether its other letters stand for fixed amounts, as in `d = rt`. */
+export function isFormula({line, relation}: Spot): boolean {
+  if (line !== relation) return false;
+  const names = letters(relation);
+  return names.length > 1 && names.join() !== 'x,y';
+}
