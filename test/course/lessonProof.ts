@@ -1,13 +1,19 @@
+import {roundLine} from '../../src/algebra/check/rounding';
 import {parse} from '../../src/algebra/syntax/parse';
-import {letters} from '../../src/algebra/syntax/walk';
+import {print} from '../../src/algebra/syntax/print';
+import {isExpr, letters} from '../../src/algebra/syntax/walk';
 import {areEquivalent} from '../../src/algebra/value';
 import {followsFrom} from '../../src/course/followsFrom';
 import {parseGivens} from '../../src/course/stage';
 import {fitsItsAxes} from '../../src/drawing/fits';
-import {isRoundingOf} from './rounding';
 import {expectTidySentence} from './wording';
 
 const TRUTH = parse('0 = 0');
+
+function isRoundingOf(exact, rounded) {
+  const decimals = print(rounded).match(/\.(\d+)$/)?.[1] ?? '';
+  return areEquivalent(roundLine(exact, decimals.length), rounded);
+}
 
 /** A line that starts over is proved where it can be: as plain arithmetic. */
 function standsAlone(line) {
@@ -23,8 +29,16 @@ function standsAlone(line) {
 function isProved(before, {expr, givens, startsOver}) {
   const line = parse(expr);
   if (!before || startsOver) return standsAlone(line);
-  if (expr.includes('≈')) return isRoundingOf(parse(before), line);
-  return followsFrom(parse(before), line, parseGivens(givens));
+  const above = parse(before);
+  // `18/4` may be followed by `9/2 = 4.5`.
+  if (isExpr(above) && line.kind === 'relation') {
+    return (
+      standsAlone(line) &&
+      followsFrom(above, line.sides[0], parseGivens(givens))
+    );
+  }
+  if (expr.includes('≈')) return isRoundingOf(above, line);
+  return followsFrom(above, line, parseGivens(givens));
 }
 
 function expectSoundExample({title, text, math, figure, steps}) {

@@ -5,3 +5,4 @@ export {fill, type Values} from './fill';
 export {pickUnknown} from './letters';
 export {math, numeral, operand, type Amount} from './notation';
 export {oneOf, type Draw, type Sketch, type SkillGenerator} from './sketch';
+export {pickOpening, storyProblem, writeOpening} from './story';

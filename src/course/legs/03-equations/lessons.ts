@@ -1,3 +1,4 @@
+import equationWordProblems from './equation-word-problems/lesson.json';
 import twoStepEquations from './two-step-equations/lesson.json';
 
-export const lessons = [twoStepEquations];
+export const lessons = [twoStepEquations, equationWordProblems];

@@ -1,0 +1,76 @@
+import {linesOf, move, solving, workOn, write} from '../../../test/working';
+import {exercise, storyProblem} from '../../course/kit';
+import {hintsFor} from './radio';
+
+const example = options => solving('3(x - 4) = 5x + 2', '-7', options);
+
+describe('an own line', () => {
+  test('joins the steps when it is equivalent, and Radio goes on from it', () => {
+    const work = write(example(), '-2X - 12=2');
+    expect(linesOf(work)).toEqual(['-2x - 12 = 2']);
+    expect(hintsFor(work)[2].line).toBe('-2x = 14');
+  });
+
+  test.each(['3x - 4 = 5x + 2', '3x -', '3(x - 4) = 5x + 2'])(
+    'is refused at no cost: %s',
+    line => {
+      const work = write(example(), line);
+      expect(work).toMatchObject({steps: [], feedback: {kind: 'refused-line'}});
+      expect(work.grade).toBeUndefined();
+    },
+  );
+
+  test('counts as a Check when it has the shape of an answer', () => {
+    expect(write(example(), 'x = -7').status).toBe('correct');
+    expect(write(example(), 'x = 7').grade.isCorrect).toBe(false);
+  });
+
+  test('may substitute what is given', () => {
+    const work = workOn(
+      exercise({
+        task: 'evaluate',
+        form: 'lowest-terms',
+        start: '3x + 2',
+        givens: ['x = 4'],
+        answer: '14',
+      }),
+    );
+    expect(linesOf(write(work, '3(4) + 2'))).toEqual(['3(4) + 2']);
+    expect(linesOf(write(work, '34 + 2'))).toEqual([]);
+  });
+
+  test.each(['test', 'window'])('is not taken in the %s', mode => {
+    const work = example({mode});
+    expect(write(work, '3x - 12 = 5x + 2')).toBe(work);
+  });
+});
+
+describe('a written model', () => {
+  const story = workOn(
+    storyProblem({
+      text: 'A rental is $15 plus $8 a day. After how many days, `x`, is it $71?',
+      model: '15 + 8x = 71',
+      modelWords: {
+        aim: 'Aim.',
+        advice: 'Advice.',
+        why: 'Why.',
+        outline: '▢ = ▢',
+      },
+      answer: '7',
+      slips: [{id: 'rate-start-swap', model: '8 + 15x = 71', answer: '21/5'}],
+    }),
+  );
+  const model = text => move(story, 'Write it in algebra', text);
+
+  test('stays as the climber wrote it', () => {
+    expect(linesOf(model('71 = 8x + 15'))).toEqual(['71 = 8x + 15']);
+  });
+
+  test('is told its mistake', () => {
+    expect(model('15x + 8 = 71').feedback.text).toContain('which repeats');
+  });
+
+  test('cannot be used to try answers for free', () => {
+    expect(model('x = 7').feedback).toEqual(model('x = 6').feedback);
+  });
+});

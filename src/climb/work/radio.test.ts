@@ -1,0 +1,51 @@
+import {followRadio} from '../../../test/followRadio';
+import {hint, linesOf, move, solving, workOn} from '../../../test/working';
+import {exercise} from '../../course/kit';
+import {hintsFor} from './radio';
+
+test('with one step left, the third hint shows the work undone', () => {
+  const hints = hintsFor(solving('x + 9 = 14', '5'));
+  expect(hints[2].line).toBe('x + 9 - 9 = 14 - 9');
+  expect(JSON.stringify(hints)).not.toContain('5');
+});
+
+test('the move is named before its line is shown', () => {
+  const [, advice, next] = hintsFor(solving('3 - 2x = 6', '-3/2'));
+  expect(advice.text).toMatch(/subtract(ing)? `3` from both sides/i);
+  expect(next.line).toBe('-2x = 3');
+});
+
+test('hints start over from wherever a move has led', () => {
+  const work = move(hint(hint(solving('2x + 3 = 11', '4'))), 'Add `3`');
+  expect(work).toMatchObject({hintLevel: 0, hintsUsed: 2});
+  expect(hintsFor(work)[1].text).toContain('`6`');
+});
+
+test.each([
+  [
+    'solve',
+    'solved-for',
+    'd = rt',
+    't = d/r',
+    /^(t = ▢\/▢|▢\/▢ = t|d\/r = rt\/r)$/,
+  ],
+  [
+    'factor',
+    'factored',
+    'x^2 + 8x + 15',
+    '(x + 3)(x + 5)',
+    /^\(x \+ ▢\)\(x \+ ▢\)$/,
+  ],
+  ['simplify', 'simplified', '4x + 3x', '7x', /^\(4 \+ 3\)x$/],
+  [
+    'solve',
+    'lowest-terms',
+    '2(3t + 1) = 6t - 5',
+    'no solution',
+    /^(▢|2 = -5)$/,
+  ],
+])('%s (%s) %s ends under a veil', (task, form, start, answer, veiled) => {
+  const unknown = task === 'solve' ? 't' : undefined;
+  const work = workOn(exercise({task, form, unknown, start, answer}));
+  expect(linesOf(followRadio(work).at(-1)).at(-1)).toMatch(veiled);
+});
