@@ -3,6 +3,8 @@ export const TYPESET = {
   smallestSize: 17,
   /** How far lines shrink for the sake of aligning on their relation sign. */
   leastAlignedScale: 0.82,
+  /** A line wider than this many ems has no say in where the others align. */
+  longestAlignedEms: 17,
   /** With larger text, math grows as type of this size does. */
   growsLikeSize: 22,
   /** KaTeX's letters are smaller than Fredoka's at the same size. */

@@ -34,7 +34,10 @@ export function sharedAxis(
   const axis = {left: 0, right: 0};
   for (const {math, size} of lines) {
     const {relationX, width} = outlineMath(math);
-    if (relationX !== undefined) {
+    if (
+      relationX !== undefined &&
+      width <= TYPESET.longestAlignedEms * UNITS_PER_EM
+    ) {
       const unit = size / UNITS_PER_EM;
       axis.left = Math.max(axis.left, relationX * unit);
       axis.right = Math.max(axis.right, (width - relationX) * unit);

@@ -6,7 +6,7 @@ import {enclose, sideBySide, space, type Box, type Placed} from './layout/box';
 import {joinPieces, measure, relationX, rowBox, type Piece} from './layout/row';
 import type {Style} from './layout/shapes';
 import {trace, type Outline} from './layout/trace';
-import {wrap} from './layout/wrap';
+import {BREAKS_AT_SPACES, wrap} from './layout/wrap';
 import {entryMarks} from './marks/fromEntry';
 import {lineMarks} from './marks/fromLine';
 import {notationMarks, notationRows} from './marks/fromNotation';
@@ -68,7 +68,7 @@ export function outlineMath(math: Notation, room = Infinity): Outline {
 /** Math in a sentence, in parts no wider than `room`, between which text may wrap. */
 export function outlineInline(math: Notation, room: number): Outline[] {
   const row = measure(notationMarks(math), COMPACT);
-  return wrap(row, room).map(part => trace(joinPieces(part)));
+  return wrap(row, room, BREAKS_AT_SPACES).map(part => trace(joinPieces(part)));
 }
 
 /** What a move does to both sides: `− 3`, `÷ (−3)`. */

@@ -2,6 +2,7 @@ import {parseISO} from 'date-fns/parseISO';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Patch} from '../../climb/patches';
+import {legAt} from '../../course/route';
 import {Label} from '../common/Label';
 import {SegmentedProgress} from '../common/SegmentedProgress';
 import {PatchArt} from './PatchArt';
@@ -49,7 +50,9 @@ export function PatchTile({patch, columns, artSize}: PatchTileProps) {
         {name}
       </Label>
       <Label variant="tool" weight="regular" color="muted" centered>
-        {howToEarn}
+        {earnedOn && legIndex !== undefined
+          ? t('common.meters', {meters: legAt(legIndex).endAltitudeM})
+          : howToEarn}
       </Label>
       {isUnderWay && (
         <View style={styles.progress}>
@@ -64,6 +67,6 @@ export function PatchTile({patch, columns, artSize}: PatchTileProps) {
 }
 
 const styles = StyleSheet.create({
-  tile: {alignItems: 'center', gap: 2, paddingHorizontal: 2},
+  tile: {alignItems: 'center', gap: 2, paddingHorizontal: 4},
   progress: {width: '66%', gap: 3, marginTop: 'auto', paddingTop: 4},
 });

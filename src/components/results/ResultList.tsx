@@ -28,7 +28,7 @@ function TypedAnswers({work}: {work: Work}) {
     return <SentenceView sentence={answer} color="muted" />;
   }
   return (
-    <View style={styles.part}>
+    <View style={styles.answers}>
       <SentenceView
         sentence={givenAnswer(work)}
         variant="caption"
@@ -48,16 +48,16 @@ function ResultRow({work, onPress}: {work: Work; onPress(): void}) {
   return (
     <Tappable onPress={onPress} style={styles.row}>
       <ResultMark isRight={work.grade?.isCorrect === true} size={24} />
-      <View style={styles.summary}>
-        <View style={styles.part}>
+      <View style={styles.words}>
+        <View style={styles.summary}>
           <SentenceView sentence={math ? `\`${math}\`` : title} variant="row" />
-          {origin && (
-            <Label variant="caption" color="muted">
-              {skillById(origin.skillId).title}
-            </Label>
-          )}
+          <TypedAnswers work={work} />
         </View>
-        <TypedAnswers work={work} />
+        {origin && (
+          <Label variant="caption" color="muted">
+            {skillById(origin.skillId).title}
+          </Label>
+        )}
       </View>
       <Icon name="chevronRight" color="muted" size={20} />
     </Tappable>
@@ -80,8 +80,8 @@ const styles = StyleSheet.create({
     gap: 10,
     paddingVertical: 9,
   },
+  words: {flex: 1},
   summary: {
-    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
@@ -89,5 +89,11 @@ const styles = StyleSheet.create({
     columnGap: 12,
     rowGap: 2,
   },
-  part: {maxWidth: '100%'},
+  answers: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 12,
+    width: '100%',
+  },
 });

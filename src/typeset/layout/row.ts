@@ -67,7 +67,7 @@ export function measure(marks: readonly Mark[], style: Style): Piece[] {
   let previous: Box | undefined;
   return castRoles(marks).map((cast, index) => {
     const box = markBox(cast.mark, style, previous);
-    const gap = spaceBefore(cast) * style.scale;
+    const gap = style.isScript ? 0 : spaceBefore(cast) * style.scale;
     if (cast.mark.kind === 'caret') {
       // Between two marks the caret leaves the space to the second.
       return {...cast, box, gap: index === marks.length - 1 ? gap : 0};

@@ -16,6 +16,8 @@ export interface Style {
   scale: number;
   /** In a sentence, an exponent or another fraction, a fraction is set small and tight. */
   isCompact: boolean;
+  /** An exponent or a subscript has no space around its signs. */
+  isScript?: boolean;
 }
 
 /** Parts are larger than TeX's compact ones, which are too small for a phone. */
@@ -42,13 +44,14 @@ const ROOT = {
   indexInset: 230,
 };
 /** How much shorter than its contents a bracket may be. */
-const BRACKET_COVERAGE = 0.86;
+const BRACKET_SHORTFALL = 300;
 const BAR_MARGIN = 115;
 const CARET = {width: 90, ascent: 690, descent: 0};
 const SLOT = {width: 620, margin: 70};
 
-function shrunk({scale}: Style, by: number): Style {
-  return {scale: Math.max(SMALLEST_SCALE, scale * by), isCompact: true};
+function shrunk(style: Style, by: number): Style {
+  const scale = Math.max(SMALLEST_SCALE, style.scale * by);
+  return {...style, scale, isCompact: true};
 }
 
 function fractionMeasures({isCompact}: Style) {
@@ -60,7 +63,7 @@ export function fractionPartStyle(style: Style): Style {
 }
 
 export function scriptStyle(style: Style): Style {
-  return shrunk(style, SCRIPT.scale);
+  return {...shrunk(style, SCRIPT.scale), isScript: true};
 }
 
 export function fractionBox(top: Box, bottom: Box, style: Style): Box {
@@ -135,7 +138,7 @@ export function rootBox(inner: Box, index: 2 | 3, {scale}: Style): Box {
 function bracketHeight(inner: Box, scale: number): number {
   const axis = AXIS_HEIGHT * scale;
   const reach = Math.max(inner.ascent - axis, inner.descent + axis);
-  return 2 * reach * BRACKET_COVERAGE;
+  return 2 * reach - BRACKET_SHORTFALL * scale;
 }
 
 export function parenthesesBox(inner: Box, {scale}: Style): Box {

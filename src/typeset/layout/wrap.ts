@@ -2,14 +2,17 @@ import {joinPieces, type Piece} from './row';
 
 type BreaksBefore = (piece: Piece) => boolean;
 
-/** Where a row may break, best first: between cases, sides, terms, factors. */
-const BREAKS: BreaksBefore[] = [
+/** Where a row may break, best first: between cases, then sides, then terms. */
+export const BREAKS_AT_SPACES: BreaksBefore[] = [
   ({role, follows}) => role === 'conjunction' || follows === 'separator',
   ({role}) => role === 'relation',
   ({role}) => role === 'operator',
-  ({mark, follows}) =>
-    mark.kind === 'fence' && mark.fence === 'group' && follows === 'operand',
 ];
+
+const betweenFactors: BreaksBefore = ({mark, follows}) =>
+  mark.kind === 'fence' && mark.fence === 'group' && follows === 'operand';
+
+const BREAKS = [...BREAKS_AT_SPACES, betweenFactors];
 
 function split(
   pieces: readonly Piece[],
