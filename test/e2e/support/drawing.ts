@@ -8,6 +8,8 @@ import {pressesFor} from '../../drawing/presses';
 import {button} from './app';
 
 const EVENTS_BETWEEN_AIMS = 3;
+/** Without a rest, Chromium sees a fling and swallows the next tap to stop it. */
+const REST_MS = 100;
 
 /** Puts a finger down on the first pixel, moves it through the rest and lifts it. */
 export async function touchPixels(page: Page, pixels: Point[]) {
@@ -17,6 +19,9 @@ export async function touchPixels(page: Page, pixels: Point[]) {
       type: index === 0 ? 'touchStart' : 'touchMove',
       touchPoints: [{x, y}],
     });
+  }
+  if (pixels.length > 1) {
+    await page.waitForTimeout(REST_MS);
   }
   await session.send('Input.dispatchTouchEvent', {
     type: 'touchEnd',
