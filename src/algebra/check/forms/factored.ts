@@ -22,7 +22,8 @@ function sumFault(sum: Expr, whole: Expr): Fault | undefined {
   if (simplifiedFault(sum)) return 'tidyFactor';
   if (!terms) return undefined;
   const {coefficient, powers} = commonFactor(terms);
-  if (coefficient.n !== 1n || powers.length > 0) return 'commonFactor';
+  const sharesNumber = coefficient.d === 1n && coefficient.n !== 1n;
+  if (sharesNumber || powers.length > 0) return 'commonFactor';
   return canSplit(coefficient.d === 1n ? terms : splitCommonFactor(terms).rest)
     ? 'factorFurther'
     : undefined;

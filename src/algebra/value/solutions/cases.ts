@@ -1,7 +1,8 @@
 import {BOUNDS} from '../../../config/bounds';
 import {letter} from '../../syntax/build';
 import {expandPlusMinus} from '../../syntax/plusMinus';
-import type {Expr, Joined, Line, Pair, RelationSign} from '../../syntax/tree';
+import {fitsOrder, linksOf, type Link} from '../../syntax/relations';
+import type {Expr, Joined, Line, Pair} from '../../syntax/tree';
 import {Unreadable} from '../../syntax/unreadable';
 import {letters} from '../../syntax/walk';
 import {subtract} from '../arithmetic';
@@ -9,25 +10,8 @@ import {valueOf, type Assignment} from '../evaluate';
 import {signOf} from '../order';
 import type {Value} from '../types';
 
-/** One comparison. A chain such as `1 < x < 4` has two. */
-export interface Link {
-  left: Expr;
-  sign: RelationSign;
-  right: Expr;
-}
-
 /** A statement is true where all the links of any one of its cases are. */
 export type Cases = Link[][];
-
-const TRUE_FOR_SIGNS: Record<RelationSign, number[]> = {
-  '=': [0],
-  '≈': [0],
-  '≠': [-1, 1],
-  '<': [-1],
-  '<=': [-1, 0],
-  '>': [1],
-  '>=': [0, 1],
-};
 
 export const isEquality = ({sign}: Link) => sign === '=' || sign === '≈';
 
@@ -45,17 +29,7 @@ export function truthOf(link: Link, given?: Assignment): boolean | undefined {
   const difference = differenceOf(link, given);
   if (!difference) return false;
   const sign = signOf(difference);
-  return sign === undefined
-    ? undefined
-    : TRUE_FOR_SIGNS[link.sign].includes(sign);
-}
-
-function linksOf(line: Line): Link[] {
-  if (line.kind !== 'relation') return [];
-  return line.signs.flatMap((sign, index) => {
-    const [left, right] = line.sides.slice(index);
-    return left && right ? [{left, sign, right}] : [];
-  });
+  return sign === undefined ? undefined : fitsOrder(link.sign, sign);
 }
 
 function bothOf(a: Cases, b: Cases): Cases {

@@ -1,4 +1,4 @@
-import type {RelationSign} from '../../syntax/tree';
+import {mirror, type Link} from '../../syntax/relations';
 import {fromPolynomial, isZero, multiply} from '../arithmetic';
 import {isNumericBase, isPlain, lettersBelow, lettersIn} from '../coefficients';
 import {factorize} from '../factorize';
@@ -6,23 +6,10 @@ import {compareTerms} from '../monomial';
 import {sharedSign, signOf} from '../order';
 import {multiplyPolynomials, samePolynomial, UNIT} from '../polynomial';
 import type {Monomial, Polynomial, Value} from '../types';
-import {
-  differenceOf,
-  isEquality,
-  truthOf,
-  type Cases,
-  type Link,
-} from './cases';
+import {differenceOf, isEquality, truthOf, type Cases} from './cases';
 import {zerosOf} from './zeros';
 
 // Statements whose solutions cannot be listed are compared by what defines them.
-
-const MIRRORED: Partial<Record<RelationSign, RelationSign>> = {
-  '<': '>',
-  '<=': '>=',
-  '>': '<',
-  '>=': '<=',
-};
 
 export function sameSet<Item>(
   a: readonly Item[],
@@ -117,7 +104,7 @@ function sameLink(a: Link, b: Link): boolean {
     multiplyPolynomials(mine.top, theirs.bottom),
     multiplyPolynomials(theirs.top, mine.bottom),
   );
-  return ratio !== 0 && a.sign === (ratio > 0 ? b.sign : MIRRORED[b.sign]);
+  return ratio !== 0 && a.sign === (ratio > 0 ? b.sign : mirror(b.sign));
 }
 
 /** Leaves out the links that are always true, and the cases that never are. */

@@ -1,3 +1,4 @@
+import type {Link} from '../../syntax/relations';
 import type {Expr, Line} from '../../syntax/tree';
 import {children, letters} from '../../syntax/walk';
 import {
@@ -13,7 +14,7 @@ import {compareValues, sameValue} from '../order';
 import {variable} from '../polynomial';
 import {HALF, ONE, ZERO} from '../rational';
 import type {Value} from '../types';
-import {casesOf, differenceOf, truthOf, type Cases, type Link} from './cases';
+import {casesOf, differenceOf, truthOf, type Cases} from './cases';
 import {allFound, possibleZeros} from './zeros';
 
 interface End {

@@ -1,10 +1,11 @@
+import type {Link} from '../../syntax/relations';
+import {letters} from '../../syntax/walk';
 import {divide, fromPolynomial, isZero, negate} from '../arithmetic';
 import {collect, isNumeric, lettersIn} from '../coefficients';
 import {valueOf, type Assignment} from '../evaluate';
 import {toExpr} from '../toExpr';
 import type {Polynomial, Value} from '../types';
-import {letters} from '../../syntax/walk';
-import {differenceOf, truthOf, type Cases, type Link} from './cases';
+import {differenceOf, truthOf, type Cases} from './cases';
 import {allFound, zerosOf} from './zeros';
 
 interface Isolated {

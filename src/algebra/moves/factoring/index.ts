@@ -1,0 +1,2 @@
+export {FACTORING, planFactoring} from './plan';
+export {FACTORING_RULES} from './rules';

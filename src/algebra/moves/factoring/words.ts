@@ -1,0 +1,52 @@
+import type {Message} from '../../../i18n';
+import words from '../../../i18n/locales/en/factoringMoves.json';
+import {print} from '../../syntax/print';
+import type {MoveWords, Refusal} from '../types';
+import type {Mentions, Method} from './types';
+
+const asks = (name: string): name is keyof typeof words.questions =>
+  name in words.questions;
+
+function printed(mentions: Mentions): Message['values'] {
+  return Object.fromEntries(
+    Object.entries(mentions).map(([name, math]) => [name, print(math)]),
+  );
+}
+
+export function refuse(
+  reason: keyof typeof words.refusals,
+  mentions: Mentions = {},
+): Refusal {
+  const key = `factoringMoves.refusals.${reason}` as const;
+  return {kind: 'refusal', reason: {key, values: printed(mentions)}};
+}
+
+export function wordsFor({name, chip}: Method, mentions: Mentions): MoveWords {
+  const values = printed(mentions);
+  const about = (
+    part: 'label' | 'verb' | 'aim' | 'advice' | 'why',
+  ): Message => ({
+    key: `factoringMoves.methods.${name}.${part}`,
+    values,
+  });
+  const said = {
+    verb: about('verb'),
+    aim: about('aim'),
+    advice: about('advice'),
+    why: about('why'),
+  };
+  if (!asks(name))
+    return {
+      ...said,
+      label: about('label'),
+      operation: chip ? {math: chip} : undefined,
+    };
+
+  const openLabel: Message = {
+    key: `factoringMoves.questions.${name}.label`,
+    values,
+  };
+  const ask: Message = {key: `factoringMoves.questions.${name}.ask`, values};
+  const label = mentions.operand ? about('label') : openLabel;
+  return {...said, label, openLabel, question: {kind: 'operand', ask}};
+}
