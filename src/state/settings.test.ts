@@ -61,3 +61,12 @@ test('switching off during a slow schedule leaves no reminder', async () => {
     isScheduled: false,
   });
 });
+
+test('a failure to schedule undoes the switch, but not a reminder set earlier', async () => {
+  await device.actions.setReminder(true, '16:30');
+  device.reminders.schedule = () => Promise.reject(new Error('No alarm'));
+  await device.actions.enterForeground();
+  expect(device.state.settings.reminderOn).toBe(true);
+  await device.actions.setReminder(true, '17:00');
+  expect(device.state.settings.reminderOn).toBe(false);
+});

@@ -35,16 +35,14 @@ export function settingsActions({get, set, records, services}: Kit) {
   }
 
   /** One at a time, so that a slow `schedule` cannot outlive a later `cancel`. */
-  function syncReminder(): Promise<void> {
-    lastSync = lastSync
-      .then(applyReminder)
-      // The switch must not promise a reminder that could not be set.
-      .catch(() => change({reminderOn: false}));
+  function applyInTurn(onFailure: () => void): Promise<void> {
+    lastSync = lastSync.then(applyReminder).catch(onFailure);
     return lastSync;
   }
 
   return {
-    syncReminder,
+    /** If this fails, the next return to the foreground tries again. */
+    syncReminder: () => applyInTurn(() => {}),
 
     changeSettings(changed: Partial<Pick<Settings, 'soundOn' | 'appearance'>>) {
       change(changed);
@@ -53,7 +51,8 @@ export function settingsActions({get, set, records, services}: Kit) {
     setReminder(reminderOn: boolean, reminderTime: string): Promise<void> {
       const isReminderBlocked = !reminderOn && get().settings.isReminderBlocked;
       change({reminderOn, reminderTime, isReminderBlocked});
-      return syncReminder();
+      // The switch must not promise a reminder that could not be set.
+      return applyInTurn(() => change({reminderOn: false}));
     },
   };
 }
