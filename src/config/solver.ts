@@ -12,3 +12,6 @@ export const MOST_REPEATED_FACTORS = 6;
 
 /** How many more places show in a decimal that the climber is to round. */
 export const SPARE_PLACES = 3;
+
+/** On the way to a rounded answer, no power is written out past this many places. */
+export const MOST_PLACES_SHOWN = 10;

@@ -1,9 +1,10 @@
 import {MOST_OFFERS} from '../../config/solver';
 import {say} from '../../i18n';
 import {PLANNERS, rulesWithId} from '../moves/registry';
-import type {Goal, Move, MoveWords} from '../moves/types';
-import type {Line} from '../syntax/tree';
-import {describeMove} from './apply';
+import type {Goal, Move, MoveWords, Step} from '../moves/types';
+import type {Line, Path} from '../syntax/tree';
+import {unlessUnreadable} from '../syntax/unreadable';
+import {applyMove, describeMove} from './apply';
 import {nextStep} from './solve';
 
 function identityOf({id, target, operand, option}: Move): string {
@@ -25,14 +26,28 @@ function takeTurns(lists: Move[][]): Move[] {
   );
 }
 
-/**
- * The row of moves: the usual next step, a tempting wrong turn, then others.
- * It is empty on a finished line, and has one move where there is no choice.
- */
-export function offerMoves(line: Line, goal: Goal): Move[] {
-  const usual = nextStep(line, goal)?.move;
-  if (!usual) return [];
+function sharedDepth(a: Path, b: Path): number {
+  const parting = a.findIndex((index, depth) => index !== b[depth]);
+  return parting < 0 ? a.length : parting;
+}
 
+/** The best wrong turn is a slip that looks like the usual move, near the same part. */
+function mostTempting(wrongTurns: Move[], usual: Step, goal: Goal): Move[] {
+  const {id, target} = usual.move;
+  const pullOf = (move: Move) => {
+    const isSlip = applyMove(usual.before, move, goal).kind === 'refusal';
+    const distance =
+      target.length + move.target.length - 2 * sharedDepth(target, move.target);
+    return Number(isSlip) * 2 + Number(move.id === id) + 1 / (2 + distance);
+  };
+  return wrongTurns
+    .map((move, index) => ({move, index, pull: pullOf(move)}))
+    .sort((a, b) => b.pull - a.pull || a.index - b.index)
+    .map(({move}) => move);
+}
+
+function fillRow(usual: Step, goal: Goal): Move[] {
+  const line = usual.before;
   const offers: Move[] = [];
   const seen = new Set<string>();
   function offer(move: Move): boolean {
@@ -45,12 +60,28 @@ export function offerMoves(line: Line, goal: Goal): Move[] {
   }
 
   const planned = [...(PLANNERS[goal.task]?.plan(line, goal) ?? [])];
-  const helpful = new Set(planned.map(identityOf));
+  const identities = new Set(planned.map(identityOf));
+  const isHelpful = (move: Move) => identities.has(identityOf(move));
   const candidates = takeTurns(
     goal.moves.flatMap(rulesWithId).map(rule => rule.candidates(line, goal)),
   );
-  offer(usual);
-  candidates.some(move => !helpful.has(identityOf(move)) && offer(move));
-  candidates.forEach(offer);
+  const unhelpful = candidates.filter(move => !isHelpful(move));
+  const wrongTurns = mostTempting(unhelpful, usual, goal);
+  offer(usual.move);
+  wrongTurns.some(offer);
+  [...candidates.filter(isHelpful), ...wrongTurns].forEach(offer);
   return offers;
+}
+
+/**
+ * The row of moves: the usual next step, a tempting wrong turn, then others.
+ * It is empty on a finished line, and has one move where there is no choice.
+ */
+export function offerMoves(line: Line, goal: Goal): Move[] {
+  const usual = nextStep(line, goal);
+  if (!usual) return [];
+  return unlessUnreadable(
+    () => fillRow(usual, goal),
+    () => [usual.move],
+  );
 }

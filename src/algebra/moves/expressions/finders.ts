@@ -4,10 +4,14 @@ import * as dividing from './edits/dividing';
 import * as expanding from './edits/expanding';
 import * as exponents from './edits/exponents';
 import * as fractions from './edits/fractions';
+import {joinFractions} from './edits/letterFractions';
 import * as like from './edits/likeTerms';
+import * as negative from './edits/negativeExponents';
+import * as patterns from './edits/patterns';
 import * as powers from './edits/powers';
 import * as products from './edits/products';
 import * as radicals from './edits/radicalArithmetic';
+import {multiplyByConjugate, rationalize} from './edits/rationalizing';
 import * as roots from './edits/roots';
 import * as sums from './edits/sums';
 import type {Edit, Finder, Site} from './types';
@@ -20,7 +24,8 @@ export function findAt<Kind extends Expr['kind'], Found>(
   table: FinderTable<Found>,
   site: Site<Kind>,
 ): Found[] {
-  const finders: Finder<Kind, Found>[] | undefined = table[site.node.kind as Kind];
+  const finders: Finder<Kind, Found>[] | undefined =
+    table[site.node.kind as Kind];
   let found: Found[] = [];
   for (const finder of finders ?? []) {
     const more = finder(site);
@@ -39,12 +44,13 @@ export const BEFORE_THE_INSIDE: FinderTable = {
     point.toScientific,
     powers.combineNumberPowers,
     point.fromScientific,
+    negative.liftNumberPower,
     radicals.multiplyRoots,
   ],
   quotient: [
     point.toScientific,
     powers.combineNumberPowers,
-    exponents.liftNumberPower,
+    negative.liftNumberPower,
     radicals.divideRoots,
   ],
   power: [point.toScientific, radicals.undoRoot],
@@ -65,9 +71,9 @@ export const AFTER_THE_INSIDE: FinderTable = {
     exponents.writeOutPower,
     exponents.raiseNumber,
     exponents.zeroOrFirstPower,
-    exponents.flipBase,
+    negative.flipBase,
     exponents.fractionalExponent,
-    expanding.expandSquare,
+    patterns.expandSquare,
     expanding.multiplySquare,
     exponents.peelFactor,
     powers.raiseEachFactor,
@@ -77,7 +83,7 @@ export const AFTER_THE_INSIDE: FinderTable = {
   ],
   product: [
     products.multiplyNumbers,
-    expanding.expandConjugates,
+    patterns.expandConjugates,
     expanding.multiplySums,
     expanding.distributeFactor,
     powers.combineLetterExponents,
@@ -90,8 +96,8 @@ export const AFTER_THE_INSIDE: FinderTable = {
     powers.combineLetterExponents,
     powers.combinePowers,
     dividing.reduceFraction,
-    radicals.rationalize,
-    radicals.multiplyByConjugate,
+    rationalize,
+    multiplyByConjugate,
   ],
   sum: [
     expanding.distributeMinus,
@@ -105,8 +111,12 @@ export const AFTER_THE_INSIDE: FinderTable = {
 
 /** Touches that are due only when nothing else is. */
 export const LAST_OF_ALL: FinderTable = {
-  power: [exponents.crossTheBar],
-  product: [exponents.crossTheBar, products.tidyTerm],
-  quotient: [exponents.crossTheBar, products.tidyTerm],
-  sum: [sums.tidySigns],
+  power: [negative.crossTheBar],
+  product: [radicals.rootsAsExponents, negative.crossTheBar, products.tidyTerm],
+  quotient: [
+    radicals.rootsAsExponents,
+    negative.crossTheBar,
+    products.tidyTerm,
+  ],
+  sum: [sums.tidySigns, joinFractions],
 };

@@ -90,7 +90,10 @@ function droppedSign(line: Line, goal: Goal) {
 function misreading(line: Line, goal: Goal): MoveWords | undefined {
   const call = knownCall(line, goal);
   if (call) {
-    return slipWords('callAsProduct', {name: letter(call.name), input: call.inner});
+    return slipWords('callAsProduct', {
+      name: letter(call.name),
+      input: call.inner,
+    });
   }
   const digits = joinedDigits(line, goal);
   if (digits) return slipWords('joinDigits', digits);
@@ -124,7 +127,11 @@ export const SUBSTITUTE_GIVENS: Rule = {
     const call = knownCall(line, goal);
     if (call) {
       const name = call.inner.kind === 'letter' ? 'writeRule' : 'applyRule';
-      return editWords(name, {call, name: letter(call.name), input: call.inner});
+      return editWords(name, {
+        call,
+        name: letter(call.name),
+        input: call.inner,
+      });
     }
     const used = knownLetters(line, goal).map(({given}) => given);
     return editWords('substitute', {chip: joined('list', used)});

@@ -24,7 +24,9 @@ export function planTidying(line: Line, path: Path, goal: Goal): Move[] {
   const substitutions = planGivens(part, goal);
   if (substitutions.length > 0) return substitutions;
   const site = siteAt(line, path, goal);
-  const due = site ? dueEdits(site) : outerSites(part, goal, path).flatMap(dueEdits);
+  const due = site
+    ? dueEdits(site)
+    : outerSites(part, goal, path).flatMap(dueEdits);
   return due.map(found => moveFor(found.site, found.edit));
 }
 
@@ -50,12 +52,15 @@ export function tidy(expr: Expr): Expr {
   throw new Unreadable('tooBig');
 }
 
-const multipliesOut = ({id}: Move) => id === 'distribute' || id === 'use-pattern';
+const multipliesOut = ({id}: Move) =>
+  id === 'distribute' || id === 'use-pattern';
 
 function planSimplifying(line: Line, goal: Goal): Move[] {
   const moves = planTidying(line, [], goal);
   const keepsProducts = goal.form === 'point-slope' || goal.form === 'vertex';
-  const wanted = keepsProducts ? moves.filter(move => !multipliesOut(move)) : moves;
+  const wanted = keepsProducts
+    ? moves.filter(move => !multipliesOut(move))
+    : moves;
   if (wanted.length > 0) return wanted;
   if (goal.form === 'standard' || goal.form === 'slope-intercept') {
     return outerSites(line, goal).flatMap(({path}) => planOrdering(line, path));

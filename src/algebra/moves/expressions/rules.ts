@@ -1,7 +1,15 @@
 import type {Line} from '../../syntax/tree';
 import {children} from '../../syntax/walk';
 import type {MoveId} from '../ids';
-import type {Goal, Move, MoveWords, Refusal, Rewrite, Rule, Rules} from '../types';
+import type {
+  Goal,
+  Move,
+  MoveWords,
+  Refusal,
+  Rewrite,
+  Rule,
+  Rules,
+} from '../types';
 import {
   AFTER_THE_INSIDE,
   BEFORE_THE_INSIDE,
@@ -46,7 +54,8 @@ function locate(line: Line, move: Move, goal: Goal): Located {
   const site = siteAt(line, move.target, goal);
   for (const table of site ? ALL_TABLES : []) {
     const edit =
-      site && findAt(table, site).find(found => optionOf(found) === move.option);
+      site &&
+      findAt(table, site).find(found => optionOf(found) === move.option);
     if (edit) return {site, edit};
   }
   throw new Error(`The move ${move.id} does not fit this line`);
@@ -68,7 +77,9 @@ function apply(line: Line, move: Move, goal: Goal): Rewrite | Refusal {
   const change = edit.make(move.operand);
   if ('reason' in change) return change;
   const result = put(line, site, change.result, change.takesSign);
-  const work = change.work ? put(line, site, change.work, change.takesSign) : result;
+  const work = change.work
+    ? put(line, site, change.work, change.takesSign)
+    : result;
   return {kind: 'rewrite', work, result};
 }
 
@@ -79,14 +90,32 @@ function wrongTurnsIn(site: Site): Located[] {
   return [...findAt(WRONG_TURNS, site).map(edit => ({site, edit})), ...inside];
 }
 
+/** One of each kind is temptation enough. */
+function firstOfEachName(found: Located[]): Located[] {
+  const names = found.map(({edit}) => edit.name);
+  return found.filter(({edit}, at) => names.indexOf(edit.name) === at);
+}
+
+// Every rule asks about the same line in turn, and one search serves them all.
+const searched = new WeakMap<Line, {goal: Goal; moves: Move[]}>();
+
+function movesOn(line: Line, goal: Goal): Move[] {
+  const known = searched.get(line);
+  if (known?.goal === goal) return known.moves;
+  const sites = outerSites(line, goal);
+  const moves = [
+    ...sites.flatMap(dueEdits),
+    ...firstOfEachName(sites.flatMap(wrongTurnsIn)),
+  ].map(({site, edit}) => moveFor(site, edit));
+  searched.set(line, {goal, moves});
+  return moves;
+}
+
 function ruleOfEdits(id: MoveId): Rule {
   return {
     owns: ({option = ''}) => hasWords(option.replace(/:\d+$/, '')),
     candidates: (line, goal) =>
-      outerSites(line, goal)
-        .flatMap(site => [...dueEdits(site), ...wrongTurnsIn(site)])
-        .filter(({edit}) => edit.id === id)
-        .map(({site, edit}) => moveFor(site, edit)),
+      movesOn(line, goal).filter(move => move.id === id),
     apply,
     describe,
   };

@@ -88,11 +88,21 @@ function withFactor(around: NodeOf<'product'>, site: Site, part: Expr): Expr {
   return product(factors, around.style);
 }
 
+/** The parentheses of `800(1.04)⁵` also keep two numbers apart. */
+function holdsLaterBase({parent}: Site): boolean {
+  const raised = parent?.parent;
+  const around = raised?.parent?.node;
+  if (raised?.node.kind !== 'power' || around?.kind !== 'product') return false;
+  return around.style === 'implicit' && indexOf(raised) > 0;
+}
+
 function rebuilt(around: Expr, site: Site, part: Expr, takesSign: boolean) {
   const index = indexOf(site);
   switch (around.kind) {
     case 'group':
-      return hasSeveralTerms(part) ? group(ungroup(part)) : part;
+      return hasSeveralTerms(part) || holdsLaterBase(site)
+        ? group(ungroup(part))
+        : part;
     case 'product':
       return withFactor(around, site, part);
     case 'sum': {
@@ -108,7 +118,12 @@ function rebuilt(around: Expr, site: Site, part: Expr, takesSign: boolean) {
 }
 
 /** The line with a new part at the site, and just the parentheses that it needs. */
-export function put(line: Line, site: Site, part: Expr, takesSign = false): Line {
+export function put(
+  line: Line,
+  site: Site,
+  part: Expr,
+  takesSign = false,
+): Line {
   const {parent} = site;
   if (!parent) return replaceAt(line, site.path, ungroup(part));
   return put(line, parent, rebuilt(parent.node, site, part, takesSign));

@@ -46,7 +46,7 @@ function survey(site: Site): DueEdit[] {
   return own.length > 0 ? own : due(LAST_OF_ALL);
 }
 
-export function surveyInside(site: Site): DueEdit[] {
+function surveyInside(site: Site): DueEdit[] {
   const found: DueEdit[] = [];
   const mayRewriteNumbers = site.goal.form === 'scientific';
   children(site.node).forEach((child, index) => {
@@ -56,7 +56,11 @@ export function surveyInside(site: Site): DueEdit[] {
   return found;
 }
 
-const CLAIMS: Partial<Record<Expr['kind'], number>> = {sum: 0, product: 1, quotient: 1};
+const CLAIMS: Partial<Record<Expr['kind'], number>> = {
+  sum: 0,
+  product: 1,
+  quotient: 1,
+};
 const POWER_CLAIM = 2;
 const BRACKET_CLAIM = 3;
 

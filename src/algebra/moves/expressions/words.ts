@@ -30,7 +30,10 @@ export function refuseReply(
   return {kind: 'refusal', reason: {key, values: valuesOf(mentions)}};
 }
 
-export function editWords(name: Edit['name'], mentions: Mentions = {}): MoveWords {
+export function editWords(
+  name: Edit['name'],
+  mentions: Mentions = {},
+): MoveWords {
   const values = valuesOf(mentions);
   const key = `expressionMoves.edits.${name}` as const;
   const said: MoveWords = {
@@ -51,7 +54,10 @@ export function editWords(name: Edit['name'], mentions: Mentions = {}): MoveWord
 }
 
 /** A slip is never advised, so all there is to say about it is why not. */
-export function slipWords(name: Slip['name'], mentions: Mentions = {}): MoveWords {
+export function slipWords(
+  name: Slip['name'],
+  mentions: Mentions = {},
+): MoveWords {
   const values = valuesOf(mentions);
   const key = `expressionMoves.slips.${name}` as const;
   const why: Message = {key: `${key}.reason`, values};

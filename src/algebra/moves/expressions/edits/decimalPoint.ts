@@ -39,13 +39,15 @@ function exponentOfTen(expr: Expr | undefined): number | undefined {
 
 /** Reads `a × 10ⁿ`, where either part may be left out. */
 function readScaled(node: Expr) {
-  const [first, second, third] = node.kind === 'product' ? node.factors : [node];
+  const [first, second, third] =
+    node.kind === 'product' ? node.factors : [node];
   if (!first || third) return undefined;
   const alone = second ? undefined : exponentOfTen(first);
   const written = alone === undefined ? first : num(1);
   const exponent = second ? exponentOfTen(second) : (alone ?? 0);
   const value = numberOf(written);
-  if (!value || exponent === undefined || !decimalDigits(value)) return undefined;
+  if (!value || exponent === undefined || !decimalDigits(value))
+    return undefined;
   return {written, value, exponent};
 }
 
@@ -77,7 +79,11 @@ export function toScientific(site: Site): Edit | undefined {
     result: timesTenTo(shifted(value, -places), num(exponent + places)),
   });
   if (needed === 0) {
-    return {id: 'shift-point', name: 'completeScientific', make: () => moved(0)};
+    return {
+      id: 'shift-point',
+      name: 'completeScientific',
+      make: () => moved(0),
+    };
   }
   return {
     id: 'shift-point',
@@ -95,7 +101,8 @@ export function toScientific(site: Site): Edit | undefined {
 export function fromScientific(site: Site<'product'>): Edit | undefined {
   const {node} = site;
   if (exponentOfTen(node.factors[1]) === undefined) return undefined;
-  if (!allows(site, 'shift-point') || scientificAnswerAt(site)) return undefined;
+  if (!allows(site, 'shift-point') || scientificAnswerAt(site))
+    return undefined;
   const scaled = readScaled(node);
   if (!scaled) return undefined;
   const {written, value, exponent} = scaled;

@@ -3,14 +3,16 @@ import type {Expr} from '../../../syntax/tree';
 import {termsOf, ungroup} from '../../../syntax/walk';
 import {isNegative, ZERO} from '../../../value/rational';
 import {isRounding} from '../rounding';
-import {allows} from '../sites';
+import {allows, isAbout} from '../sites';
 import {
   allFactors,
+  besides,
   hasSeveralTerms,
   isLetter,
   oppositeOf,
   partsOf,
   partsOfSum,
+  reciprocalOf,
   type TermParts,
 } from '../terms/parts';
 import {over, toTerm, writeSum} from '../terms/write';
@@ -68,21 +70,23 @@ export function reduceFraction(site: Site<'quotient'>): Edit | undefined {
   };
 }
 
-export function splitAnyFraction({node}: Site<'quotient'>): Edit | undefined {
-  const {top, bottom} = node;
+function piecesOf({node}: Site<'quotient'>): Expr {
+  const pieces = termsOf(ungroup(node.top)).map(({sign, expr}) => ({
+    sign,
+    expr: quotient(ungroup(expr), ungroup(node.bottom)),
+  }));
+  return sum(pieces);
+}
+
+export function splitAnyFraction(site: Site<'quotient'>): Edit | undefined {
+  const {top, bottom} = site.node;
   if (!hasSeveralTerms(top) || hasSeveralTerms(bottom)) return undefined;
   const divisor = ungroup(bottom);
   return {
     id: 'split-fraction',
     name: 'splitFraction',
     mentions: () => ({divisor}),
-    make() {
-      const pieces = termsOf(ungroup(top)).map(({sign, expr}) => ({
-        sign,
-        expr: quotient(ungroup(expr), divisor),
-      }));
-      return {result: sum(pieces)};
-    },
+    make: () => ({result: piecesOf(site)}),
   };
 }
 
@@ -110,7 +114,18 @@ export function splitFraction(site: Site<'quotient'>): Edit | undefined {
   const dividesEvenly =
     factors.length === 0 &&
     top.every(({coefficient}) => coefficient.divisible(divisor.coefficient));
+  if (dividesEvenly && !isAbout(site, 'split-fraction')) {
+    const shares = top.map(term => besides(term, reciprocalOf(divisor)));
+    return {
+      ...split,
+      make: () => ({work: piecesOf(site), result: writeSum(shares)}),
+    };
+  }
+  const holdsFraction = top.some(
+    term => term.coefficient.d !== 1n || term.bottom.length > 0,
+  );
   const needsTerms =
+    holdsFraction ||
     ['standard', 'slope-intercept'].includes(site.goal.form) ||
     standsAmongTerms(site);
   return sharesLetter || dividesEvenly || needsTerms ? split : undefined;

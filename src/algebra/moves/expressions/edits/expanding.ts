@@ -1,26 +1,22 @@
-import {group, num, oppositeTerm, plus, power, product, sum} from '../../../syntax/build';
+import {group, num, oppositeTerm, product, sum} from '../../../syntax/build';
 import type {Expr, Term} from '../../../syntax/tree';
 import {termsOf, ungroup} from '../../../syntax/walk';
 import {indexOf, withSign} from '../sites';
 import {multiplyTerms} from '../terms/multiply';
-import {
-  hasSeveralTerms,
-  oppositeOf,
-  partsOf,
-  partsOfSum,
-  partsOfTerm,
-} from '../terms/parts';
+import {hasSeveralTerms, partsOfSum} from '../terms/parts';
 import {isDigits, writeSum} from '../terms/write';
 import type {Change, Edit, Site} from '../types';
-import {kindOf} from './likeTerms';
 
-const innerTerms = (expr: Expr) => termsOf(ungroup(expr));
+export const innerTerms = (expr: Expr) => termsOf(ungroup(expr));
 
 const isPlainSum = (expr: Expr) =>
   hasSeveralTerms(expr) && innerTerms(expr).every(({sign}) => sign !== '±');
 
 /** Each term of one factor times each term of the other. */
-function multiplyOut(left: Expr, right: Expr): Required<Omit<Change, 'takesSign'>> {
+function multiplyOut(
+  left: Expr,
+  right: Expr,
+): Required<Omit<Change, 'takesSign'>> {
   const unworked = innerTerms(left).flatMap(({sign, expr}) =>
     innerTerms(right).map(term => ({
       sign,
@@ -87,7 +83,9 @@ export function multiplySums(site: Site<'product'>): Edit | undefined {
 
 /** Parentheses that are only added come off as they are. */
 const opened = (term: Term) =>
-  term.sign === '+' && hasSeveralTerms(term.expr) ? innerTerms(term.expr) : [term];
+  term.sign === '+' && hasSeveralTerms(term.expr)
+    ? innerTerms(term.expr)
+    : [term];
 
 export function distributeMinus({node}: Site<'sum'>): Edit[] {
   return node.terms.flatMap(({sign, expr}, at): Edit | [] => {
@@ -147,58 +145,5 @@ export function multiplySquare(site: Site<'power'>): Edit | undefined {
     name: 'multiplySquare',
     mentions: () => ({chip: product([base, base]), base}),
     make: () => multiplyOut(base, base),
-  };
-}
-
-const squared = ({expr}: Term) => power(expr, num(2));
-
-const squareOf = ({expr}: Term) => multiplyTerms(partsOf(expr), partsOf(expr));
-
-export function expandSquare(site: Site<'power'>): Edit | undefined {
-  if (!isSquaredSum(site)) return undefined;
-  const [a, b, third] = innerTerms(site.node.base);
-  if (!a || !b || third) return undefined;
-  return {
-    id: 'use-pattern',
-    name: b.sign === '-' ? 'expandSquaredDifference' : 'expandSquaredSum',
-    mentions: () => ({a: sum([a]), b: b.expr}),
-    make() {
-      const twice = product([num(2), group(sum([a])), group(b.expr)]);
-      const middle = [a, b].map(partsOfTerm).reduce(multiplyTerms, partsOf(num(2)));
-      return {
-        work: plus(power(sum([a]), num(2)), sum([{...b, expr: twice}]), squared(b)),
-        result: writeSum([squareOf(a), middle, squareOf(b)]),
-      };
-    },
-  };
-}
-
-const isSameTerm = (a: Term, b: Term) =>
-  a.sign === b.sign &&
-  kindOf(a) === kindOf(b) &&
-  partsOf(a.expr).coefficient.equals(partsOf(b.expr).coefficient);
-
-export function differenceOfSquares(a: Term, b: Term): Change {
-  return {
-    work: plus(squared(a), sum([{sign: '-', expr: squared(b)}])),
-    result: writeSum([squareOf(a), oppositeOf(squareOf(b))]),
-  };
-}
-
-export function expandConjugates(site: Site<'product'>): Edit | undefined {
-  const found = twoSums(site);
-  if (!found) return undefined;
-  const left = innerTerms(found.left);
-  const right = innerTerms(found.right);
-  if (left.length !== 2 || right.length !== 2) return undefined;
-  const isOnRight = (term: Term) => right.some(other => isSameTerm(term, other));
-  const a = left.find(isOnRight);
-  const b = left.find(term => term !== a && isOnRight(oppositeTerm(term)));
-  if (!a || !b || kindOf(a) === kindOf(b)) return undefined;
-  return {
-    id: 'use-pattern',
-    name: 'expandConjugates',
-    mentions: () => ({a: sum([a]), b: b.expr}),
-    make: () => found.replacedBy(differenceOfSquares(a, b)),
   };
 }

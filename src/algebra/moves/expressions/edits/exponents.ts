@@ -1,21 +1,29 @@
-import {MOST_REPEATED_FACTORS} from '../../../../config/solver';
-import {BLANK, num, power, product, quotient, root} from '../../../syntax/build';
+import {
+  MOST_PLACES_SHOWN,
+  MOST_REPEATED_FACTORS,
+} from '../../../../config/solver';
+import {
+  BLANK,
+  num,
+  power,
+  product,
+  quotient,
+  root,
+} from '../../../syntax/build';
 import type {Expr} from '../../../syntax/tree';
 import {ungroup} from '../../../syntax/walk';
-import {fractionExpr, rationalOf} from '../../../value';
-import {isNegative} from '../../../value/rational';
-import {allows, isAbout, isWholeTerm, withSign} from '../sites';
-import {hasNegativeExponent, mergeBases, repeatedBases} from '../terms/multiply';
-import {isWholeNumber, numberLike, numberOf, rationalRoot} from '../terms/numbers';
+import {rationalOf} from '../../../value';
+import {isNegative, tenTo} from '../../../value/rational';
+import {isRounding} from '../rounding';
+import {allows, isAbout} from '../sites';
 import {
-  allFactors,
-  type Factor,
-  hasSeveralTerms,
-  isLetter,
-  partsOf,
-  reciprocalOf,
-} from '../terms/parts';
-import {isDigits, writeFactor, writeTerm} from '../terms/write';
+  isWholeNumber,
+  numberLike,
+  numberOf,
+  rationalRoot,
+} from '../terms/numbers';
+import {hasSeveralTerms} from '../terms/parts';
+import {isDigits} from '../terms/write';
 import type {Edit, Site} from '../types';
 
 /** A power as its factors, if they are few enough to write out. */
@@ -36,6 +44,9 @@ export function raiseNumber(site: Site<'power'>): Edit | undefined {
   if (!isCount && allows(site, 'rewrite-exponent')) return undefined;
   const value = rationalOf(node);
   if (!value) return undefined;
+  // A very long decimal is left for rounding, as it would be left in a calculator.
+  if (isRounding(site.goal) && tenTo(MOST_PLACES_SHOWN) % value.d !== 0n)
+    return undefined;
   return {
     id: 'evaluate',
     name: isCount ? 'raiseNumber' : 'raiseToAny',
@@ -60,7 +71,8 @@ export function writeOutAnyPower(site: Site<'power'>): Edit | undefined {
 
 /** Worth a step while the meaning of an exponent is the whole problem. */
 export function writeOutPower(site: Site<'power'>): Edit | undefined {
-  const isFirstMeeting = isAbout(site, 'rewrite-exponent') && !allows(site, 'power-rule');
+  const isFirstMeeting =
+    isAbout(site, 'rewrite-exponent') && !allows(site, 'power-rule');
   const isLesson = isFirstMeeting && !site.parent && numberOf(site.node.base);
   return isLesson ? writeOutAnyPower(site) : undefined;
 }
@@ -94,61 +106,6 @@ export function zeroOrFirstPower({node}: Site<'power'>): Edit | undefined {
   };
 }
 
-const flipped = (factor: Factor) => ({...factor, exponent: factor.exponent.neg()});
-
-/** Moves each power with a negative exponent across the bar, once nothing is left to combine. */
-export function crossTheBar(
-  site: Site<'product' | 'quotient' | 'power'>,
-): Edit | undefined {
-  const factors = allFactors(partsOf(site.node));
-  const example = factors.find(hasNegativeExponent);
-  if (!example) return undefined;
-  const isNumberPower = site.node.kind === 'power' && numberOf(example.base);
-  if (!isNumberPower && !isWholeTerm(site)) return undefined;
-  const term = partsOf(withSign(site));
-  if (repeatedBases(term).length > 0) return undefined;
-  const staying = (side: Factor[]) => side.filter(f => !hasNegativeExponent(f));
-  const leaving = (side: Factor[]) => side.filter(hasNegativeExponent).map(flipped);
-  return {
-    id: 'rewrite-exponent',
-    name: 'negativeExponent',
-    mentions: () => ({chip: writeFactor(example)}),
-    make() {
-      const top = [...staying(term.top), ...leaving(term.bottom)];
-      const bottom = [...staying(term.bottom), ...leaving(term.top)];
-      const result = writeTerm(mergeBases({...term, top, bottom, isStacked: true}));
-      return {result, takesSign: true};
-    },
-  };
-}
-
-/** `1/10⁻³` goes straight to `10³`, without a fraction inside a fraction. */
-export function liftNumberPower(site: Site<'quotient'>): Edit | undefined {
-  const term = partsOf(site.node);
-  const isSimple = allFactors(term).every(
-    factor => isLetter(factor) || numberOf(factor.base)?.n,
-  );
-  const isDue = term.bottom.some(f => !isLetter(f) && hasNegativeExponent(f));
-  return isSimple && isDue ? crossTheBar(site) : undefined;
-}
-
-/** `(3/10)⁻²` as `(10/3)²`. */
-export function flipBase({node}: Site<'power'>): Edit | undefined {
-  const exponent = numberOf(node.exponent);
-  if (!exponent || !isNegative(exponent)) return undefined;
-  const base = partsOf(node.base);
-  const isFraction = base.bottom.length > 0 || base.coefficient.d !== 1n;
-  if (!isFraction || base.decimals) return undefined;
-  return {
-    id: 'rewrite-exponent',
-    name: 'negativeExponent',
-    mentions: () => ({chip: node}),
-    make: () => ({
-      result: power(writeTerm(reciprocalOf(base)), fractionExpr(exponent.neg())),
-    }),
-  };
-}
-
 /** A number to a fractional power, as a root where there is a sign for one. */
 export function fractionalExponent({node}: Site<'power'>): Edit | undefined {
   const exponent = numberOf(node.exponent);
@@ -162,7 +119,12 @@ export function fractionalExponent({node}: Site<'power'>): Edit | undefined {
   const mentions = () => ({chip: node, base: ungroup(node.base)});
   if (index === 2 || index === 3) {
     const result = raised(root(ungroup(node.base), index));
-    return {id: 'rewrite-exponent', name: 'exponentAsRoot', mentions, make: () => ({result})};
+    return {
+      id: 'rewrite-exponent',
+      name: 'exponentAsRoot',
+      mentions,
+      make: () => ({result}),
+    };
   }
   const exact = rationalRoot(value, index);
   if (!exact) return undefined;
@@ -172,7 +134,10 @@ export function fractionalExponent({node}: Site<'power'>): Edit | undefined {
     name: 'higherRoot',
     mentions,
     make: () => ({
-      work: power(power(exponent.n === 1n ? BLANK : side, num(index)), node.exponent),
+      work: power(
+        power(exponent.n === 1n ? BLANK : side, num(index)),
+        node.exponent,
+      ),
       result: raised(side),
     }),
   };

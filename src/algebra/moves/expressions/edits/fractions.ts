@@ -1,11 +1,23 @@
 import Fraction from 'fraction.js';
-import {negative, num, plus, product, quotient, sum} from '../../../syntax/build';
+import {
+  negative,
+  num,
+  plus,
+  product,
+  quotient,
+  sum,
+} from '../../../syntax/build';
 import type {Expr, Line, Sign, Term} from '../../../syntax/tree';
 import {isExpr, ungroup} from '../../../syntax/walk';
 import {fractionExpr, rationalOf} from '../../../value';
 import {isNegative, ONE} from '../../../value/rational';
 import {allows} from '../sites';
-import {afterMinus, hasDecimals, numberOf, numberOfTerm} from '../terms/numbers';
+import {
+  afterMinus,
+  hasDecimals,
+  numberOf,
+  numberOfTerm,
+} from '../terms/numbers';
 import {partsOf, reciprocalOf} from '../terms/parts';
 import {writeTerm} from '../terms/write';
 import type {Edit, Site} from '../types';
@@ -119,7 +131,9 @@ function isFractional(expr: Expr): boolean {
   return bottom.length > 0 || (coefficient.d !== 1n && !decimals);
 }
 
-export function multiplyByReciprocal({node}: Site<'quotient'>): Edit | undefined {
+export function multiplyByReciprocal({
+  node,
+}: Site<'quotient'>): Edit | undefined {
   const {top, bottom} = node;
   if (!isFractional(top) && !isFractional(bottom)) return undefined;
   const divisor = partsOf(bottom);

@@ -101,10 +101,17 @@ function combineAmong(
   return {
     id: 'combine-like',
     name: isRadical ? 'combineRadicals' : 'combineLike',
-    mentions: () => ({like: joined('list', example.map(term => sum([term])))}),
+    mentions: () => ({
+      like: joined(
+        'list',
+        example.map(term => sum([term])),
+      ),
+    }),
     make() {
       const totals = kinds.flatMap(combined);
-      const isPolynomial = terms.every(({expr}) => canJoin(expr));
+      const isPolynomial = terms.every(
+        ({expr}) => canJoin(expr) && partsOf(expr).top.every(isLetter),
+      );
       const reorders = isPolynomial && site.goal.task !== 'solve';
       return {
         work: sum(kinds.map(gathered)),
@@ -123,7 +130,10 @@ export function combinePlainTerms(site: Site<'sum'>): Edit | undefined {
     ({expr}) => expr.kind !== 'number' && isPlainTerm(expr),
   );
   if (!hasLetterTerm && site.goal.task === 'evaluate') return undefined;
-  const edit = combineAmong(site, expr => isPlainTerm(expr) || !!numberOf(expr));
+  const edit = combineAmong(
+    site,
+    expr => isPlainTerm(expr) || !!numberOf(expr),
+  );
   return edit && {...edit, at: 0};
 }
 

@@ -1,13 +1,20 @@
 import type Fraction from 'fraction.js';
-import {joined, negative, num, plus, power, product, sum} from '../../../syntax/build';
+import {
+  joined,
+  negative,
+  num,
+  plus,
+  power,
+  product,
+} from '../../../syntax/build';
 import {print} from '../../../syntax/print';
-import type {Expr, Sign, Term} from '../../../syntax/tree';
-import {children, termsOf, ungroup} from '../../../syntax/walk';
+import type {Expr} from '../../../syntax/tree';
+import {children, ungroup} from '../../../syntax/walk';
 import {fractionExpr} from '../../../value';
 import {boundedExponent} from '../../../value/monomial';
 import {isNegative, isOne, ONE, wholePower} from '../../../value/rational';
 import {allows, withSign} from '../sites';
-import {groupByBase, mergeBases, repeatedBases, type SameBase} from '../terms/multiply';
+import {mergeBases, repeatedBases} from '../terms/multiply';
 import {numberOf, rationalRoot} from '../terms/numbers';
 import {
   allFactors,
@@ -20,31 +27,13 @@ import {
   partsOf,
   type TermParts,
 } from '../terms/parts';
-import {over, writeFactor, writeRun, writeTerm} from '../terms/write';
+import {unworkedRaising, unworkedTerm} from '../terms/unworked';
+import {writeTerm} from '../terms/write';
 import type {Edit, Site} from '../types';
 
-function unworkedPower({base, added, subtracted}: SameBase): Expr {
-  const [only] = added;
-  if (only && added.length + subtracted.length === 1) return writeFactor(only);
-  const terms = (factors: Factor[], sign: Sign): Term[] =>
-    factors.map(({exponent}) => ({sign, expr: fractionExpr(exponent)}));
-  const [first, ...rest] = [...terms(added, '+'), ...terms(subtracted, '-')];
-  return power(base, sum([...(first ? termsOf(first.expr) : []), ...rest]));
-}
-
-/** `12x⁸/(4x²)` as `(12/4)x^(8 - 2)`. */
-function unworkedTerm(term: TermParts): Expr {
-  const numbers = (values: Fraction[]) =>
-    product(values.map(value => fractionExpr(value, term)), 'dot');
-  const bases = groupByBase(term);
-  const top = bases.filter(({side}) => side === 'top').map(unworkedPower);
-  const bottom = bases.filter(({side}) => side === 'bottom').map(unworkedPower);
-  const [above, below] = [numbers(term.multipliers), numbers(term.divisors)];
-  if (bottom.length === 0) return writeRun(over(above, below), top);
-  return over(writeRun(above, top), writeRun(below, bottom));
-}
-
-export function combinePowers(site: Site<'product' | 'quotient'>): Edit | undefined {
+export function combinePowers(
+  site: Site<'product' | 'quotient'>,
+): Edit | undefined {
   const repeated = repeatedBases(partsOf(site.node));
   if (repeated.every(isRoot)) return undefined;
   // Equal sums side by side are multiplied out instead.
@@ -53,7 +42,12 @@ export function combinePowers(site: Site<'product' | 'quotient'>): Edit | undefi
   return {
     id: 'combine-powers',
     name: site.node.kind === 'product' ? 'multiplyPowers' : 'dividePowers',
-    mentions: () => ({bases: joined('list', repeated.map(({base}) => base))}),
+    mentions: () => ({
+      bases: joined(
+        'list',
+        repeated.map(({base}) => base),
+      ),
+    }),
     make() {
       const written = partsOf(withSign(site));
       const isScientific = repeated.some(({key}) => key === '10');
@@ -82,16 +76,26 @@ export function combineNumberPowers(
   return isDue ? combinePowers(site) : undefined;
 }
 
+function asPower(written: Expr): {base: Expr; exponent: Expr} {
+  const expr = ungroup(written);
+  return expr.kind === 'power' ? expr : {base: expr, exponent: num(1)};
+}
+
 /** `2ˣ · 2ʸ` and `xⁿ/x²`, whose exponents can only be written as a sum. */
 export function combineLetterExponents({
   node,
 }: Site<'product' | 'quotient'>): Edit | undefined {
-  const [a, b, third] = children(node).map(ungroup);
-  if (a?.kind !== 'power' || b?.kind !== 'power' || third) return undefined;
+  const [a, b, third] = children(node).map(asPower);
+  if (!a || !b || third) return undefined;
   if (numberOf(a.exponent) && numberOf(b.exponent)) return undefined;
   if (print(a.base) !== print(b.base)) return undefined;
+  // `2 · 2ˣ` is a starting amount and its growth, and stays that way.
+  if (children(node).some(numberOf)) return undefined;
   const isProduct = node.kind === 'product';
-  const exponent = plus(a.exponent, isProduct ? b.exponent : negative(b.exponent));
+  const exponent = plus(
+    a.exponent,
+    isProduct ? b.exponent : negative(b.exponent),
+  );
   return {
     id: 'combine-powers',
     name: isProduct ? 'multiplyPowers' : 'dividePowers',
@@ -124,15 +128,6 @@ function raiseTerm(term: TermParts, by: Fraction): TermParts {
     top: [...number.top, ...raised(term.top)],
     bottom: [...number.bottom, ...raised(term.bottom)],
   };
-}
-
-/** `(-2x⁴)³` as `(-2)³x^(4·3)`. */
-function unworkedRaising({coefficient, top, bottom}: TermParts, by: Expr): Expr {
-  const raised = ({base, exponent}: Factor) =>
-    power(base, isOne(exponent) ? by : product([fractionExpr(exponent), by], 'dot'));
-  const run = (whole: bigint, factors: Factor[]) =>
-    writeRun(whole === 1n ? num(1) : power(num(whole), by), factors.map(raised));
-  return over(run(coefficient.s * coefficient.n, top), run(coefficient.d, bottom));
 }
 
 export function raiseEachFactor({node, goal}: Site<'power'>): Edit | undefined {
@@ -176,7 +171,8 @@ export function raiseLetterExponent({node}: Site<'power'>): Edit | undefined {
 export function splitExponent(site: Site<'power'>): Edit | undefined {
   const {node} = site;
   const base = numberOf(node.base);
-  if (!base || !isPositive(base) || !allows(site, 'power-rule')) return undefined;
+  if (!base || !isPositive(base) || !allows(site, 'power-rule'))
+    return undefined;
   const exponent = partsOf(node.exponent);
   const {coefficient} = exponent;
   const factors = allFactors(exponent);
@@ -189,6 +185,8 @@ export function splitExponent(site: Site<'power'>): Edit | undefined {
     id: 'power-rule',
     name: 'splitExponent',
     mentions: () => ({chip: node, exponent: node.exponent, rest}),
-    make: () => ({result: power(power(node.base, fractionExpr(coefficient)), rest)}),
+    make: () => ({
+      result: power(power(node.base, fractionExpr(coefficient)), rest),
+    }),
   };
 }

@@ -1,6 +1,7 @@
-import {negative, num, product, quotient} from '../../../syntax/build';
+import {group, negative, num, product, quotient} from '../../../syntax/build';
+import {isStacked} from '../../../syntax/precedence';
 import type {Expr} from '../../../syntax/tree';
-import {ungroup} from '../../../syntax/walk';
+import {letters, ungroup} from '../../../syntax/walk';
 import {decimalDigits, fractionExpr} from '../../../value';
 import {isNegative} from '../../../value/rational';
 import {isRounding} from '../rounding';
@@ -8,6 +9,7 @@ import {allows, indexOf, withSign} from '../sites';
 import {mergeBases} from '../terms/multiply';
 import {hasDecimals, numberLike, numberOf} from '../terms/numbers';
 import {allFactors, partsOf} from '../terms/parts';
+import {unworkedTerm} from '../terms/unworked';
 import {isWrittenTidily, writeTerm} from '../terms/write';
 import type {Change, Edit, Site} from '../types';
 import {
@@ -21,8 +23,10 @@ import {withOneSign} from './sums';
 
 const sizeOf = (expr: Expr) => withOneSign({sign: '+', expr}).expr;
 
-const negativeIf = (isBelowZero: boolean, size: Expr) =>
-  isBelowZero ? negative(size) : size;
+function negativeIf(isBelowZero: boolean, size: Expr): Expr {
+  if (!isBelowZero) return size;
+  return negative(isStacked(size) ? size : group(size));
+}
 
 /** A minus that opens a sum belongs to the first number: `-4 × 6`. Later ones subtract. */
 function leadingNumber(site: Site, written: Expr) {
@@ -36,7 +40,11 @@ function multiplyAcross(site: Site, a: WrittenFraction, b: WrittenFraction) {
   const size = quotient(across(a.top, b.top), across(a.bottom, b.bottom));
   return {
     work: negativeIf(a.sign !== b.sign, size),
-    result: fractionResult(site, signedTop(a) * signedTop(b), a.bottom * b.bottom),
+    result: fractionResult(
+      site,
+      signedTop(a) * signedTop(b),
+      a.bottom * b.bottom,
+    ),
   };
 }
 
@@ -67,7 +75,10 @@ export function multiplyNumbers(site: Site<'product'>): Edit | undefined {
   const [left, right] =
     writtenFractions([first, second].map(expr => ({sign: '+', expr}))) ?? [];
   const bySizes = () => ({
-    work: negativeIf(a.s !== b.s, product([first, second].map(sizeOf), 'cross')),
+    work: negativeIf(
+      a.s !== b.s,
+      product([first, second].map(sizeOf), 'cross'),
+    ),
     result: numberLike(pair, a.mul(b)),
   });
   const wholeName = [a, b].some(isNegative) ? 'multiplySigned' : 'multiply';
@@ -98,7 +109,8 @@ export function divideNumbers(site: Site<'quotient'>): Edit | undefined {
   if (hasFraction && allows(site, 'multiply-reciprocal')) return undefined;
 
   const value = a.div(b);
-  const decimals = hasDecimals(site.node) || (style === 'obelus' && !hasFraction);
+  const decimals =
+    hasDecimals(site.node) || (style === 'obelus' && !hasFraction);
   if (value.d !== 1n && !hasFraction) {
     // A fraction of whole numbers is reduced, and an endless decimal is rounded.
     if (!decimals) return undefined;
@@ -107,9 +119,14 @@ export function divideNumbers(site: Site<'quotient'>): Edit | undefined {
   return {
     id: 'evaluate',
     name: [a, b].some(isNegative) ? 'divideSigned' : 'divide',
-    mentions: () => ({chip: quotient(first, bottom, 'obelus')}),
+    mentions: () => ({
+      chip: leadingNumber(site, quotient(top, bottom, 'obelus')).first,
+    }),
     make: () => ({
-      work: negativeIf(a.s !== b.s, quotient(sizeOf(top), sizeOf(bottom), 'obelus')),
+      work: negativeIf(
+        a.s !== b.s,
+        quotient(sizeOf(top), sizeOf(bottom), 'obelus'),
+      ),
       result: fractionExpr(value, {decimals}),
       takesSign,
     }),
@@ -122,7 +139,7 @@ export function tidyTerm(site: Site<'product' | 'quotient'>): Edit | undefined {
   if (numberOf(node) || isWrittenTidily(node)) return undefined;
   const term = partsOf(node);
   const factors = allFactors(term);
-  if (isRounding(goal) && factors.length === 0) return undefined;
+  if (isRounding(goal) && letters(node).length === 0) return undefined;
   const hasNumbersToJoin =
     term.multipliers.length > 1 ||
     term.divisors.length > 1 ||
@@ -135,7 +152,9 @@ export function tidyTerm(site: Site<'product' | 'quotient'>): Edit | undefined {
     name: hasNumbersToJoin ? 'multiplyFactors' : tidying,
     mentions: () => ({chip: withSign(site)}),
     make: () => ({
-      work: withSign(site),
+      work: hasNumbersToJoin
+        ? unworkedTerm(partsOf(withSign(site)))
+        : withSign(site),
       result: ungroup(writeTerm(mergeBases(partsOf(withSign(site))))),
       takesSign: true,
     }),

@@ -1,8 +1,12 @@
-import {num, oppositeTerm, power, product, quotient, root, sum} from '../../../syntax/build';
+import {num, power, product, quotient, root} from '../../../syntax/build';
 import type {Expr} from '../../../syntax/tree';
-import {termsOf, ungroup} from '../../../syntax/walk';
+import {
+  groupChildren,
+  letters,
+  mapChildren,
+  ungroup,
+} from '../../../syntax/walk';
 import {valueOf} from '../../../value';
-import {isRounding} from '../rounding';
 import {withSign} from '../sites';
 import {joinableRoots, multiplyTerms, repeatedBases} from '../terms/multiply';
 import {isWholeNumber, numberOf} from '../terms/numbers';
@@ -10,7 +14,6 @@ import {
   allFactors,
   besides,
   type Factor,
-  hasSeveralTerms,
   isLetter,
   isPositiveTerm,
   isRoot,
@@ -20,7 +23,6 @@ import {
 } from '../terms/parts';
 import {isDigits, over, writeTerm} from '../terms/write';
 import type {Edit, Site} from '../types';
-import {differenceOfSquares} from './expanding';
 
 /** Only letters and roots of single terms: nothing in it has to be worked out first. */
 const isRadicalTerm = (term: TermParts) =>
@@ -31,7 +33,8 @@ const isRadicalTerm = (term: TermParts) =>
       (factor.base.kind === 'root' && isPositiveTerm(factor.base.inner)),
   );
 
-function replacing(term: TermParts, old: Factor[], by: Expr = num(1)): Expr {
+/** A term with some of the factors on its top swapped for `by`. */
+export function replacing(term: TermParts, old: Factor[], by: Expr): Expr {
   const top = term.top.filter(factor => !old.includes(factor));
   return writeTerm(besides({...term, top}, partsOf(by)));
 }
@@ -41,12 +44,22 @@ export function multiplyRoots(site: Site<'product'>): Edit | undefined {
   const term = partsOf(withSign(site));
   const roots = joinableRoots(term.top);
   if (!roots[0]) return undefined;
-  const shared = root(product(roots.map(({inner}) => inner), 'dot'), roots[0].index);
+  const shared = root(
+    product(
+      roots.map(({inner}) => inner),
+      'dot',
+    ),
+    roots[0].index,
+  );
   return {
     id: 'evaluate',
     name: 'multiplyRoots',
     make: () => ({
-      work: replacing(term, roots.map(({factor}) => factor), shared),
+      work: replacing(
+        term,
+        roots.map(({factor}) => factor),
+        shared,
+      ),
       result: writeTerm(multiplyTerms(term, UNIT_TERM)),
       takesSign: true,
     }),
@@ -73,7 +86,10 @@ export function divideRoots({node}: Site<'quotient'>): Edit | undefined {
     id: 'evaluate',
     name: 'divideRoots',
     make: () => ({
-      result: over(replacing(top, [above.factor], shared), replacing(bottom, [below.factor])),
+      result: over(
+        replacing(top, [above.factor], shared),
+        replacing(bottom, [below.factor]),
+      ),
     }),
   };
 }
@@ -90,7 +106,10 @@ export function undoRoot({node}: Site<'power'>): Edit | undefined {
     name: 'undoRoot',
     mentions: () => ({chip: node}),
     make: () => ({
-      work: product(Array.from({length: base.index}, () => base), 'dot'),
+      work: product(
+        Array.from({length: base.index}, () => base),
+        'dot',
+      ),
       result: base.inner,
     }),
   };
@@ -109,44 +128,25 @@ export function raiseUnderRoot({node}: Site<'power'>): Edit | undefined {
   };
 }
 
-function clearingEdit(
-  {node}: Site<'quotient'>,
-  name: Edit['name'],
-  by: Expr,
-  cleared: Expr,
-): Edit {
-  const {top, bottom} = node;
+/** `√x · x^(1/3)`: roots of different kinds can only meet as exponents. */
+export function rootsAsExponents({
+  node,
+}: Site<'product' | 'quotient'>): Edit | undefined {
+  const factors = allFactors(partsOf(node));
+  const kinds = factors.flatMap(({base, exponent}) => {
+    if (letters(base).length === 0) return [];
+    if (base.kind === 'root')
+      return isPositiveTerm(base.inner) ? [`${base.index}`] : [];
+    return exponent.d === 1n ? [] : ['exponent'];
+  });
+  if (new Set(kinds).size < 2) return undefined;
+  const rewritten = (expr: Expr): Expr =>
+    expr.kind === 'root' && letters(expr).length > 0
+      ? power(expr.inner, quotient(num(1), num(expr.index)))
+      : groupChildren(mapChildren(expr, rewritten));
   return {
-    id: 'rationalize',
-    name,
-    mentions: () => ({by, bottom}),
-    make: () => ({
-      work: product([node, quotient(by, by)], 'dot'),
-      result: over(writeTerm(multiplyTerms(partsOf(top), partsOf(by))), cleared),
-    }),
+    id: 'rewrite-exponent',
+    name: 'rootsAsExponents',
+    make: () => ({result: rewritten(node)}),
   };
-}
-
-export function rationalize(site: Site<'quotient'>): Edit | undefined {
-  const bottom = partsOf(site.node.bottom);
-  const factor = bottom.top.find(isRoot);
-  if (factor?.base.kind !== 'root' || isRounding(site.goal)) return undefined;
-  if (!factor.exponent.equals(1)) return undefined;
-  const {inner, index} = factor.base;
-  const squared = () => writeTerm(multiplyTerms(partsOf(inner), partsOf(inner)));
-  const by = index === 2 ? factor.base : root(squared(), index);
-  return clearingEdit(site, 'rationalize', by, replacing(bottom, [factor], inner));
-}
-
-export function multiplyByConjugate(site: Site<'quotient'>): Edit | undefined {
-  const {bottom} = site.node;
-  if (!hasSeveralTerms(bottom) || isRounding(site.goal)) return undefined;
-  const [a, b, third] = termsOf(ungroup(bottom));
-  if (!a || !b || third || a.sign === '±' || b.sign === '±') return undefined;
-  const indexes = [a, b]
-    .flatMap(({expr}) => partsOf(expr).top)
-    .flatMap(({base}) => (base.kind === 'root' ? [base.index] : []));
-  if (!indexes.includes(2) || indexes.includes(3)) return undefined;
-  const conjugate = sum([a, oppositeTerm(b)]);
-  return clearingEdit(site, 'conjugate', conjugate, differenceOfSquares(a, b).result);
 }

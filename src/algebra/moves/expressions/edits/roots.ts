@@ -1,5 +1,12 @@
 import Fraction from 'fraction.js';
-import {product, quotient, root} from '../../../syntax/build';
+import {
+  BLANK,
+  num,
+  power,
+  product,
+  quotient,
+  root,
+} from '../../../syntax/build';
 import type {Line} from '../../../syntax/tree';
 import {isExpr, letters} from '../../../syntax/walk';
 import {primeFactors, toExpr, valueOf} from '../../../value';
@@ -38,7 +45,9 @@ function radicandOf({node, goal}: Site<'root'>): TermParts | undefined {
 
 function exactRootOf(term: TermParts, index: number): TermParts | undefined {
   const coefficient = rationalRoot(term.coefficient, index);
-  const isExact = allFactors(term).every(({exponent}) => exponent.divisible(index));
+  const isExact = allFactors(term).every(({exponent}) =>
+    exponent.divisible(index),
+  );
   if (!coefficient || !isExact) return undefined;
   const [top = [], bottom = []] = [term.top, term.bottom].map(factors =>
     factors.map(factor => ({...factor, exponent: factor.exponent.div(index)})),
@@ -55,7 +64,10 @@ export function takeRoot(site: Site<'root'>): Edit | undefined {
     id: 'evaluate',
     name: node.index === 2 ? 'squareRoot' : 'cubeRoot',
     mentions: () => ({chip: node, inner: node.inner}),
-    make: () => ({work: node, result: writeTerm(exact)}),
+    make: () => ({
+      work: root(power(BLANK, num(node.index)), node.index),
+      result: writeTerm(exact),
+    }),
   };
 }
 
@@ -85,7 +97,8 @@ function takeOut({node}: Site<'root'>, reply?: Line): Change | Refusal {
     return refuseReply(index === 2 ? 'notSquare' : 'notCube', {reply: written});
   }
   const rest = multiplyTerms(partsOf(inner), reciprocalOf(perfect));
-  if (!isWhole(rest)) return refuseReply('notFactor', {reply: written, whole: inner});
+  if (!isWhole(rest))
+    return refuseReply('notFactor', {reply: written, whole: inner});
   const left = root(writeTerm(rest), index);
   return {
     work: product([root(written, index), left], 'dot'),
@@ -116,7 +129,10 @@ export function splitRoot(site: Site<'root'>): Edit | undefined {
   if (exactRootOf(radicand, node.index)) return undefined;
   const {s, n, d} = radicand.coefficient;
   const rootOf = (whole: bigint, top: TermParts['top']) =>
-    root(writeTerm({...UNIT_TERM, coefficient: new Fraction(whole), top}), node.index);
+    root(
+      writeTerm({...UNIT_TERM, coefficient: new Fraction(whole), top}),
+      node.index,
+    );
   return {
     id: 'extract-square',
     name: 'splitRoot',
@@ -134,6 +150,9 @@ export function absoluteValue({node}: Site<'abs'>): Edit | undefined {
     id: 'evaluate',
     name: 'absoluteValue',
     mentions: () => ({chip: node}),
-    make: () => ({work: node, result: toExpr(value, {decimals: hasDecimals(inner)})}),
+    make: () => ({
+      work: node,
+      result: toExpr(value, {decimals: hasDecimals(inner)}),
+    }),
   };
 }

@@ -1,6 +1,7 @@
 import {group, negative, oppositeTerm, sum} from '../../../syntax/build';
 import type {Expr, Term} from '../../../syntax/tree';
 import {termsOf, ungroup} from '../../../syntax/walk';
+import {rationalOf} from '../../../value';
 import {isNegative} from '../../../value/rational';
 import {allows, isAbout} from '../sites';
 import {afterMinus, numberLike, numberOf, numberOfTerm} from '../terms/numbers';
@@ -21,12 +22,30 @@ export function withOneSign({sign, expr}: Term): Term {
 function bySizes(larger: Term, smaller: Term): Expr {
   const terms = [larger, smaller].map(withOneSign);
   const isBelowZero = terms[0]?.sign === '-';
-  return isBelowZero ? negative(sum(terms.map(oppositeTerm))) : group(sum(terms));
+  return isBelowZero
+    ? negative(sum(terms.map(oppositeTerm)))
+    : group(sum(terms));
+}
+
+/** A plain total, such as `4 + 7 + 5 + 8`, is one piece of work. */
+function addAll({node}: Site<'sum'>): Edit | undefined {
+  const isPlain = ({sign, expr}: Term) =>
+    sign === '+' && expr.kind === 'number';
+  const total = node.terms.every(isPlain) && rationalOf(node);
+  if (!total) return undefined;
+  return {
+    id: 'evaluate',
+    name: 'add',
+    mentions: () => ({chip: node}),
+    make: () => ({work: node, result: numberLike(node, total)}),
+  };
 }
 
 export function addNumbers(site: Site<'sum'>): Edit | undefined {
   const [first, second, ...rest] = site.node.terms;
   if (!first || !second) return undefined;
+  const atOnce = rest.length > 0 && addAll(site);
+  if (atOnce) return atOnce;
   const a = numberOfTerm(first);
   const b = a && numberOfTerm(second);
   if (!a || !b) return undefined;
@@ -36,7 +55,8 @@ export function addNumbers(site: Site<'sum'>): Edit | undefined {
   const pair = sum([first, second]);
   const inPlace = (part: Expr) => sum([...termsOf(part), ...rest]);
   const sameSigns = isNegative(a) ? 'addNegatives' : 'add';
-  const unlikeSigns = isNegative(a) || isNegative(a.add(b)) ? 'addUnlikeSigns' : 'add';
+  const unlikeSigns =
+    isNegative(a) || isNegative(a.add(b)) ? 'addUnlikeSigns' : 'add';
   return {
     id: 'evaluate',
     name: a.s === b.s ? sameSigns : unlikeSigns,

@@ -3,13 +3,23 @@ import type {Expr, Term} from '../../../syntax/tree';
 import {termsOf, ungroup} from '../../../syntax/walk';
 import {isOne} from '../../../value/rational';
 import {splitAnyFraction} from '../edits/dividing';
-import {expandConjugates, isSquaredSum, outsideAndSum, twoSums} from '../edits/expanding';
-import {kindOf} from '../edits/likeTerms';
-import {combinePowers, raiseEachFactor} from '../edits/powers';
-import {multiplyByConjugate, rationalize} from '../edits/radicalArithmetic';
+import {isSquaredSum, outsideAndSum, twoSums} from '../edits/expanding';
+import {combineLike, kindOf} from '../edits/likeTerms';
+import {expandConjugates} from '../edits/patterns';
+import {raiseEachFactor} from '../edits/powers';
+import {multiplyByConjugate, rationalize} from '../edits/rationalizing';
+import {extractPerfectPower} from '../edits/roots';
 import {withOneSign} from '../edits/sums';
 import {allows} from '../sites';
-import {allFactors, hasSeveralTerms, isLetter, isRoot, partsOf} from '../terms/parts';
+import {dueEdits} from '../survey';
+import {
+  allFactors,
+  hasSeveralTerms,
+  isLetter,
+  isRoot,
+  partsOf,
+  partsOfSum,
+} from '../terms/parts';
 import type {Site, Slip} from '../types';
 
 const firstTermOf = (expr: Expr) => sum(termsOf(ungroup(expr)).slice(0, 1));
@@ -22,7 +32,8 @@ function joinWithMultiplier(terms: Term[]): Slip | undefined {
     const right = terms[at + 1];
     if (left.expr.kind !== 'number' || right?.expr.kind !== 'product') continue;
     const [multiplier, inside] = right.expr.factors;
-    if (multiplier?.kind !== 'number' || !inside || !hasSeveralTerms(inside)) continue;
+    if (multiplier?.kind !== 'number' || !inside || !hasSeveralTerms(inside))
+      continue;
     const b = sum([{...right, expr: multiplier}]);
     return {
       id: 'combine-like',
@@ -36,7 +47,8 @@ function joinWithMultiplier(terms: Term[]): Slip | undefined {
 export function joinUnlike({node}: Site<'sum'>): Slip | undefined {
   const [a, ...others] = node.terms.filter(
     ({sign, expr}) =>
-      sign !== '±' && allFactors(partsOf(expr)).every(f => isLetter(f) || isRoot(f)),
+      sign !== '±' &&
+      allFactors(partsOf(expr)).every(f => isLetter(f) || isRoot(f)),
   );
   const b = a && others.find(term => kindOf(term) !== kindOf(a));
   if (!a || !b) return joinWithMultiplier(node.terms);
@@ -60,7 +72,8 @@ export function distributeToFirst(site: Site<'product'>): Slip | undefined {
 export function multiplyEnds(site: Site<'product'>): Slip | undefined {
   if (!twoSums(site)) return undefined;
   // For `(a + b)(a - b)` the ends happen to be all that is left.
-  if (expandConjugates(site)) return {id: 'use-pattern', name: 'expandAsSquare'};
+  if (expandConjugates(site))
+    return {id: 'use-pattern', name: 'expandAsSquare'};
   return {id: 'distribute', name: 'multiplyEnds'};
 }
 
@@ -75,20 +88,30 @@ export function rootOfEachTerm({node}: Site<'root'>): Slip | undefined {
   return {id: 'evaluate', name: 'rootOfEachTerm'};
 }
 
-export function swapExponentRule(site: Site<'product' | 'quotient'>): Slip | undefined {
-  const usual = combinePowers(site);
+export function swapExponentRule(
+  site: Site<'product' | 'quotient'>,
+): Slip | undefined {
+  const usual = dueEdits(site).find(
+    due => due.site === site && due.edit.id === 'combine-powers',
+  )?.edit;
   if (!usual) return undefined;
-  const name = site.node.kind === 'product' ? 'multiplyExponents' : 'divideExponents';
+  const name =
+    site.node.kind === 'product' ? 'multiplyExponents' : 'divideExponents';
   return {id: 'combine-powers', name, mentions: usual.mentions};
 }
 
 export function misraise(site: Site<'power'>): Slip | undefined {
   if (!raiseEachFactor(site)) return undefined;
   const term = partsOf(site.node.base);
-  if (!isOne(term.coefficient)) return {id: 'power-rule', name: 'raiseLettersOnly'};
+  if (!isOne(term.coefficient))
+    return {id: 'power-rule', name: 'raiseLettersOnly'};
   const hasExponents = allFactors(term).some(({exponent}) => !isOne(exponent));
   if (!hasExponents) return undefined;
-  return {id: 'power-rule', name: 'addExponents', mentions: () => ({chip: site.node})};
+  return {
+    id: 'power-rule',
+    name: 'addExponents',
+    mentions: () => ({chip: site.node}),
+  };
 }
 
 export function divideOneTerm(site: Site<'quotient'>): Slip | undefined {
@@ -115,5 +138,32 @@ export function moveUnderRoot({node}: Site<'product'>): Slip | undefined {
 
 export function squareTheBottom(site: Site<'quotient'>): Slip | undefined {
   const usual = rationalize(site) ?? multiplyByConjugate(site);
-  return usual && {id: 'rationalize', name: 'clearBottomOnly', mentions: usual.mentions};
+  return (
+    usual && {
+      id: 'rationalize',
+      name: 'clearBottomOnly',
+      mentions: usual.mentions,
+    }
+  );
+}
+
+/** `4x + 3x` as `7x²`. */
+export function raiseWhileCombining(site: Site<'sum'>): Slip | undefined {
+  const haveLetters = partsOfSum(site.node).every(
+    ({top}) => top.some(isLetter) || top.some(isRoot),
+  );
+  const usual = haveLetters && combineLike(site);
+  if (!usual) return undefined;
+  const name =
+    usual.name === 'combineLike' ? 'addExponentsToo' : 'addUnderRoots';
+  return {id: 'combine-like', name};
+}
+
+export function splitIntoSum(site: Site<'root'>): Slip | undefined {
+  if (!extractPerfectPower(site)) return undefined;
+  return {
+    id: 'extract-square',
+    name: 'splitIntoSum',
+    mentions: () => ({part: site.node}),
+  };
 }

@@ -1,6 +1,14 @@
-import {negative, num, power, product, quotient, sum} from '../../../syntax/build';
-import type {Expr} from '../../../syntax/tree';
-import {children, letters, ungroup} from '../../../syntax/walk';
+import {
+  negative,
+  num,
+  plus,
+  power,
+  product,
+  quotient,
+  sum,
+} from '../../../syntax/build';
+import type {Expr, Term} from '../../../syntax/tree';
+import {children, letters, termsOf, ungroup} from '../../../syntax/walk';
 import {isNegative} from '../../../value/rational';
 import {toScientific} from '../edits/decimalPoint';
 import {reduceFraction} from '../edits/dividing';
@@ -13,6 +21,7 @@ import type {Site, Slip} from '../types';
 /** The number at one end of an operation, which a neighbor might be tempted to take. */
 function numberAtEnd(expr: Expr, end: 'first' | 'last'): Expr | undefined {
   if (numberOf(expr)) return expr;
+  if (letters(expr).length > 0) return undefined;
   const isInline =
     expr.kind === 'product' ||
     (expr.kind === 'quotient' && expr.style === 'obelus') ||
@@ -36,7 +45,8 @@ export function addOutOfTurn({node}: Site<'sum'>): Slip | undefined {
     const b = right && numberAtEnd(right.expr, 'first');
     if (!a || !b || right.sign === '±') continue;
     const sign = at === 0 && a === left.expr ? left.sign : '+';
-    const pair = sum([{sign, expr: a}, {sign: right.sign, expr: b}]);
+    const start = sign === '+' ? ungroup(a) : sum([{sign, expr: a}]);
+    const pair = plus(start, sum([{...right, expr: b}]));
     if (b !== right.expr) return workingOut('addTooSoon', pair, right.expr);
     if (a !== left.expr) return workingOut('addTooSoon', pair, left.expr);
     if (sign !== left.sign) return workingOut('leaveMinus', pair, a);
@@ -50,9 +60,18 @@ export function dropSign({node}: Site<'sum'>): Slip | undefined {
   if (!first || !second || second.sign === '±') return undefined;
   if (!numberOf(first.expr) || !numberOf(second.expr)) return undefined;
   const size = afterMinus(ungroup(second.expr));
-  if (size) return workingOut('leaveMinus', sum([first, {...second, expr: size}]), size);
+  if (size)
+    return workingOut(
+      'leaveMinus',
+      sum([first, {...second, expr: size}]),
+      size,
+    );
   if (first.sign !== '-') return undefined;
-  return workingOut('leaveMinus', sum([{...first, sign: '+'}, second]), first.expr);
+  return workingOut(
+    'leaveMinus',
+    sum([{...first, sign: '+'}, second]),
+    first.expr,
+  );
 }
 
 /** `4 × 2` in `24 ÷ 4 × 2`, and `2 × 3` in `2(3)²`. */
@@ -72,11 +91,16 @@ export function misreadExponent(site: Site<'power'>): Slip | undefined {
   const exponent = numberOf(node.exponent);
   if (!exponent) return undefined;
   const id = allows(site, 'rewrite-exponent') ? 'rewrite-exponent' : 'evaluate';
-  if (exponent.n === 0n) return {id, name: 'zeroGivesZero', mentions: () => ({part: node})};
+  if (exponent.n === 0n)
+    return {id, name: 'zeroGivesZero', mentions: () => ({part: node})};
   const size = afterMinus(node.exponent);
   if (size) {
     const misread = negative(power(node.base, size));
-    return {id, name: 'negativeGivesNegative', mentions: () => ({part: node, misread})};
+    return {
+      id,
+      name: 'negativeGivesNegative',
+      mentions: () => ({part: node, misread}),
+    };
   }
   const base = numberOf(node.base);
   if (!base?.n || exponent.equals(1)) return undefined;
@@ -89,8 +113,11 @@ export function misreadExponent(site: Site<'power'>): Slip | undefined {
 export function halveForRoot({node}: Site<'root'>): Slip | undefined {
   const value = numberOf(node.inner);
   // Half of 4 happens to be its root.
-  if (!value?.n || value.equals(4)) return undefined;
-  return workingOut('rootAsDivision', quotient(node.inner, num(node.index), 'obelus'));
+  if (!value?.gt(4) || !value.divisible(node.index)) return undefined;
+  return workingOut(
+    'rootAsDivision',
+    quotient(node.inner, num(node.index), 'obelus'),
+  );
 }
 
 export function dropBars({node}: Site<'abs'>): Slip | undefined {
@@ -98,18 +125,23 @@ export function dropBars({node}: Site<'abs'>): Slip | undefined {
   const value = numberOf(node.inner);
   if (hasSeveralTerms(node.inner)) return {id: 'evaluate', name: 'barsTooSoon'};
   if (!value?.n) return undefined;
-  return {id: 'evaluate', name: isNegative(value) ? 'dropBars' : 'barsAsOpposite'};
+  return {
+    id: 'evaluate',
+    name: isNegative(value) ? 'dropBars' : 'barsAsOpposite',
+  };
 }
 
+const areAllFractions = (terms: Term[]) =>
+  writtenFractions(terms)?.every(({bottom}) => bottom !== 1n);
+
 export function addAcross({node}: Site<'sum'>): Slip | undefined {
-  const fractions = writtenFractions(node.terms);
-  const areAllFractions = fractions?.every(({bottom}) => bottom !== 1n);
-  return areAllFractions ? {id: 'evaluate', name: 'addAcross'} : undefined;
+  if (!areAllFractions(node.terms)) return undefined;
+  return {id: 'evaluate', name: 'addAcross'};
 }
 
 export function crossMultiply({node}: Site<'product'>): Slip | undefined {
-  const fractions = writtenFractions(node.factors.map(expr => ({sign: '+', expr})));
-  return fractions && {id: 'evaluate', name: 'crossMultiply'};
+  if (!areAllFractions(node.factors.flatMap(termsOf))) return undefined;
+  return {id: 'evaluate', name: 'crossMultiply'};
 }
 
 export function flipTheFirst(site: Site<'quotient'>): Slip | undefined {
@@ -122,17 +154,22 @@ export function flipTheFirst(site: Site<'quotient'>): Slip | undefined {
 }
 
 export function subtractToReduce(site: Site<'quotient'>): Slip | undefined {
-  if (!numberOf(site.node) || !reduceFraction(site)) return undefined;
+  if (!reduceFraction(site)) return undefined;
   return {id: 'reduce', name: 'subtractToReduce'};
 }
 
 export function percentWrongWay({node}: Site<'percent'>): Slip {
-  return {id: 'shift-point', name: 'percentOnePlace', mentions: () => ({percent: node})};
+  return {
+    id: 'shift-point',
+    name: 'percentOnePlace',
+    mentions: () => ({percent: node}),
+  };
 }
 
 export function pointWrongWay(site: Site): Slip | undefined {
   const usual = toScientific(site);
   if (!usual?.operand) return undefined;
-  const name = usual.name === 'pointLeft' ? 'pointFartherRight' : 'pointFartherLeft';
+  const name =
+    usual.name === 'pointLeft' ? 'pointFartherRight' : 'pointFartherLeft';
   return {id: 'shift-point', name, mentions: usual.mentions};
 }

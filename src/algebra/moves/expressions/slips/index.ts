@@ -13,7 +13,7 @@ export const WRONG_TURNS: FinderTable<Edit | Slip> = {
   number: [arithmetic.pointWrongWay],
   percent: [arithmetic.percentWrongWay],
   abs: [arithmetic.dropBars],
-  root: [algebra.rootOfEachTerm, arithmetic.halveForRoot],
+  root: [algebra.rootOfEachTerm, arithmetic.halveForRoot, algebra.splitIntoSum],
   power: [
     algebra.squareEachTerm,
     algebra.misraise,
@@ -42,6 +42,7 @@ export const WRONG_TURNS: FinderTable<Edit | Slip> = {
     arithmetic.addOutOfTurn,
     arithmetic.dropSign,
     algebra.joinUnlike,
+    algebra.raiseWhileCombining,
     distributeMinus,
     addAnyOpposite,
   ],

@@ -75,8 +75,8 @@ export function joinableRoots(factors: Factor[]) {
       base.kind === 'root' && isOne(exponent) && isPositiveTerm(base.inner);
     return isJoinable ? [{factor, index: base.index, inner: base.inner}] : [];
   });
-  const alike = roots.filter(({index}) => index === roots[0]?.index);
-  return alike.length > 1 ? alike : [];
+  const kinds = [2, 3].map(kind => roots.filter(({index}) => index === kind));
+  return kinds.find(alike => alike.length > 1) ?? [];
 }
 
 /** `√2·√3` becomes `√6`, and `√6·√6` becomes 6. */

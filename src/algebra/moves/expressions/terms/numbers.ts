@@ -53,7 +53,10 @@ export function numberLike(source: Expr, value: Fraction): Expr {
   return fractionExpr(bounded(value), {decimals});
 }
 
-export function rationalRoot(value: Fraction, index: number): Fraction | undefined {
+export function rationalRoot(
+  value: Fraction,
+  index: number,
+): Fraction | undefined {
   if (isNegative(value) && index % 2 === 0) return undefined;
   const top = exactRoot(value.n, boundedExponent(index));
   const bottom = exactRoot(value.d, index);

@@ -1,4 +1,4 @@
-import {num, power, product, quotient, sum} from '../../../syntax/build';
+import {group, num, power, product, quotient, sum} from '../../../syntax/build';
 import {print} from '../../../syntax/print';
 import type {Expr, Term} from '../../../syntax/tree';
 import {ungroup} from '../../../syntax/walk';
@@ -10,7 +10,7 @@ export const isDigits = (expr: Expr, digits: string) =>
   expr.kind === 'number' && expr.digits === digits;
 
 export function writeFactor({base, exponent}: Factor): Expr {
-  const isBare = isOne(exponent) && base.kind !== 'number';
+  const isBare = isOne(exponent) && !isDigits(base, '10');
   return isBare ? base : power(base, fractionExpr(exponent));
 }
 
@@ -21,7 +21,8 @@ export function writeRun(number: Expr, factors: Expr[]): Expr {
   if (isDigits(number, '1')) return product(factors);
   if (base?.kind !== 'number') return product([number, ...factors]);
   const style = base.digits === '10' ? 'cross' : 'dot';
-  return product([number, product(factors)], style);
+  const lead = number.kind === 'product' ? group(number) : number;
+  return product([lead, product(factors)], style);
 }
 
 /** A stacked fraction, unless its bottom is 1. */
