@@ -62,7 +62,7 @@ test('a part-erased scribble is kept, and only the line is graded', async ({
     [x + 120, y + 20],
     [x + 120, y + 100],
   ]);
-  await button(page, 'Close').tap();
+  await button(page, 'Close scratchpad').tap();
 
   await expectCheckToPass(page);
   await button(page, 'Scratchpad').tap();

@@ -102,6 +102,7 @@ export function Scratchpad({strokes, onChange, onClose}: ScratchpadProps) {
         <ToolButton
           kind="chip"
           label={t('scratchpad.close')}
+          aria-label={t('scratchpad.closeSpoken')}
           icon="chevronDown"
           onPress={onClose}
           style={styles.button}

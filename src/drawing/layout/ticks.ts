@@ -12,6 +12,7 @@ export interface Caption {
 
 const STRIDES = [1, 2, 5, 10, 20];
 const SPARSEST_STRIDE = 50;
+const GRID_NUMBER_GAP = 12;
 
 /** The ticks that get a number: each one, or every second or fifth. */
 function numberedTicks(axis: Axis, length: number, roomForEach: number) {
@@ -60,9 +61,12 @@ export function numbersBeside(
 export function gridNumbers(frame: Frame): Caption[] {
   const {grid, fontSize} = frame;
   const [originX, originY] = originOf(frame);
-  const gap = fontSize;
-  const across = numbersUnder(frame, originY, gap);
-  const upward = numbersBeside(frame, originX, textWidth('−0', fontSize) + gap);
+  const across = numbersUnder(frame, originY, GRID_NUMBER_GAP);
+  const upward = numbersBeside(
+    frame,
+    originX,
+    textWidth('−0', fontSize) + GRID_NUMBER_GAP,
+  );
   return [
     ...across.filter(({text}) => text !== '0' || grid.y.min >= 0),
     ...upward.filter(({text}) => text !== '0' || grid.x.min >= 0),

@@ -52,6 +52,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
-    gap: 3,
+    columnGap: 2,
+    rowGap: 4,
   },
 });

@@ -49,7 +49,7 @@ export function PartTabs({
 }
 
 const styles = StyleSheet.create({
-  tabs: {flexDirection: 'row', flexGrow: 4, flexBasis: 170, gap: 3},
+  tabs: {flexDirection: 'row', flexGrow: 4, flexBasis: 170, gap: 2},
   tab: {
     flexDirection: 'row',
     flexGrow: 1,
