@@ -1,4 +1,5 @@
 import type {Rules} from '../types';
+import {workOutSide} from './rules/arithmetic';
 import {balanceRule} from './rules/balance';
 import {splitCases, swapSides} from './rules/cases';
 import {conclude} from './rules/conclude';
@@ -13,6 +14,7 @@ export const SOLVING_RULES: Rules = {
   'subtract-both': balanceRule('subtract-both'),
   'multiply-both': balanceRule('multiply-both'),
   'divide-both': balanceRule('divide-both'),
+  evaluate: workOutSide,
   'swap-sides': swapSides,
   'split-cases': splitCases,
   'scale-equation': scaleEquation,

@@ -1,7 +1,8 @@
 import type {Expr} from '../../../syntax/tree';
-import {termsOf} from '../../../syntax/walk';
+
 import {isNegative} from '../../../value/rational';
 import {planTidying} from '../../expressions';
+import {isPlainTerm} from '../../expressions/terms/write';
 import type {MoveId} from '../../ids';
 import type {Move} from '../../types';
 import {isInequality, sideAt, type Spot} from '../shape/spot';
@@ -71,33 +72,14 @@ export function undoing(spot: Spot, multiplier: Addend): Move {
     : clearing(spot, [multiplier]);
 }
 
-const isCount = (expr: Expr | undefined) =>
-  expr?.kind === 'number' &&
-  Number(expr.digits) > 0 &&
-  Number(expr.digits) !== 1;
-
-function isLetterPower(expr: Expr | undefined): boolean {
-  if (expr?.kind !== 'power') return expr?.kind === 'letter';
-  return expr.base.kind === 'letter' && isCount(expr.exponent);
-}
-
-function isSimpleTerm(expr: Expr): boolean {
-  if (expr.kind !== 'product') {
-    return expr.kind === 'number' || isLetterPower(expr);
-  }
-  const {factors, style} = expr;
-  const isPair = style === 'implicit' && factors.length === 2;
-  return isPair && isCount(factors[0]) && isLetterPower(factors[1]);
-}
-
 /** Most sides are like `3x² - x + 4`, and need no search for something to tidy. */
 function isPlainlyTidy(expr: Expr, side: Side): boolean {
-  if (expr.kind !== 'sum') return isSimpleTerm(expr);
+  if (expr.kind !== 'sum') return isPlainTerm(expr);
   const isFirstOfItsKind = (addend: Addend) =>
     side.find(other => areAlike(addend, other)) === addend;
   return (
     side.length === expr.terms.length &&
-    termsOf(expr).every(term => isSimpleTerm(term.expr)) &&
+    expr.terms.every(term => isPlainTerm(term.expr)) &&
     side.every(isFirstOfItsKind)
   );
 }

@@ -19,6 +19,7 @@ import {
 import {
   clearing,
   firstOf,
+  OPENING,
   planTidySides,
   removing,
   undoing,
@@ -75,14 +76,12 @@ function isWorthClearing(spot: Spot): boolean {
 
 function* planSimplifying(spot: Spot): Plan {
   if (isWorthClearing(spot)) yield clearing(spot);
-  let isTidy = true;
-  for (const move of planTidySides(spot)) {
-    isTidy = false;
-    yield move;
-  }
-  if (isTidy || spot.unknowns.length === 1) return yield* planIsolating(spot);
-  const home = soleItem(sidesWithUnknown(spot));
-  if (home !== undefined) yield* planRemoving(spot, bystandersOn(spot, home));
+  const tidying = [...planTidySides(spot)];
+  yield* tidying;
+  // A single bracket need not be opened: it can be got alone instead.
+  const canSkipTidying =
+    spot.unknowns.length === 1 && tidying.every(({id}) => OPENING.includes(id));
+  if (tidying.length === 0 || canSkipTidying) yield* planIsolating(spot);
 }
 
 export function planLinear(spot: Spot): Plan {

@@ -1,7 +1,7 @@
 import {fractionExpr} from '../../../value';
 import {isNegative, isOne} from '../../../value/rational';
-import {isRounding} from '../../expressions';
-
+import {isRounding, planOrdering} from '../../expressions';
+import {planFactoring} from '../../factoring';
 import {writtenDegree} from '../shape/degree';
 import {
   coefficientsOn,
@@ -20,7 +20,7 @@ import {
   sidesWithUnknown,
   type Spot,
 } from '../shape/spot';
-import {hasFraction, numberAddend, soleItem} from '../side/addend';
+import {hasFraction, isMonomial, numberAddend, soleItem} from '../side/addend';
 import {
   clearing,
   firstOf,
@@ -32,8 +32,6 @@ import {
   type Plan,
 } from './basics';
 import {planIsolating, planRemoving} from './linear';
-
-const planFactoring = (..._place: unknown[]): Plan => [];
 
 /** The side to gather on: the only one with the unknown, or where it leads positive. */
 function homeOf(spot: Spot): number {
@@ -110,8 +108,12 @@ function* planMultipliedOut(spot: Spot): Plan {
   yield* planRemoving(spot, across);
   if (needsClearing || across.length > 0) return;
 
-  if (method === 'formula') yield {id: 'use-formula', target: spot.path};
-  else yield* planByFactoring(spot, home);
+  yield* firstOf(
+    planOrdering(spot.line, [...spot.path, home]),
+    method === 'formula'
+      ? [{id: 'use-formula', target: spot.path}]
+      : planByFactoring(spot, home),
+  );
 }
 
 /** A product that equals 0 is never multiplied out again. */
@@ -122,8 +124,9 @@ function* planFactored(spot: Spot): Plan {
   const factors = factorsOn(sideAt(spot, home), unknown);
   if (!factors) {
     const isOneBracket = sideAt(spot, home).length === 1 && soleCore(spot);
-    if (isOneBracket) yield* planIsolating(spot);
-    return;
+    if (!isOneBracket) return;
+    yield* planIsolating(spot);
+    return yield* planFactoring(line, [...path, home]);
   }
   const isTaught = goal.moves.includes('zero-product');
   if (!isTaught && methodFor(spot) === 'roots') return;
@@ -133,11 +136,24 @@ function* planFactored(spot: Spot): Plan {
   ]);
 }
 
+/** Tidying would undo a middle term that was just split, or pairs just grouped. */
+function* planGrouping(spot: Spot): Plan {
+  const home = sideFacingZero(spot);
+  if (home === undefined) return;
+  const side = sideAt(spot, home);
+  const mayBeMidway = side.length === 4 || !side.every(isMonomial);
+  if (!mayBeMidway || methodFor(spot) !== 'factoring') return;
+  for (const move of planFactoring(spot.line, [...spot.path, home])) {
+    if (move.id === 'group-pairs' || move.option === 'common-group') yield move;
+  }
+}
+
 function* planUnfactored(spot: Spot): Plan {
   if (soleCore(spot) && methodFor(spot) === 'roots') {
     return yield* planByRoots(spot);
   }
   yield* firstOf(
+    planGrouping(spot),
     planTidySides(spot),
     planFoldingSquare(spot),
     planMultipliedOut(spot),

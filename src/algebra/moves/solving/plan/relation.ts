@@ -1,9 +1,11 @@
 import {hasPlusMinus} from '../../../syntax/plusMinus';
-import type {Line} from '../../../syntax/tree';
-import {someNode} from '../../../syntax/walk';
+import type {Expr, Line} from '../../../syntax/tree';
+import {letters, someNode} from '../../../syntax/walk';
+import {rationalOf} from '../../../value';
 import {isRounding, planTidying} from '../../expressions';
 import type {MoveId} from '../../ids';
 import {hasUnknownBelowBar, writtenDegree} from '../shape/degree';
+import {filledInFormula} from '../shape/formula';
 import {soleCore} from '../shape/quadratic';
 import {
   isEquation,
@@ -36,9 +38,27 @@ function* planConcluding(spot: Spot): Plan {
   if (verdictOn(spot)) yield {id: 'conclude', target: spot.path};
 }
 
-function planArithmetic(spot: Spot): Plan {
-  if (isRounding(spot.goal)) return without(POLISHING, planTidySides(spot));
-  return without(isFormula(spot) ? OPENING : [], planTidySides(spot));
+/** The formula's products, and the last sum of a case, are not worth a line each. */
+function isRoutine({path, relation}: Spot, side: Expr): boolean {
+  if (letters(relation).length > 1) return false;
+  if (filledInFormula(side)) return true;
+  return path.length > 0 && !hasRoot(side) && rationalOf(side) !== undefined;
+}
+
+function* planArithmetic(spot: Spot): Plan {
+  const {goal, path, relation} = spot;
+  const keepsBrackets = isFormula(spot);
+  const skipped = [
+    ...(isRounding(goal) ? POLISHING : []),
+    ...(keepsBrackets ? OPENING : []),
+  ];
+  const moves = [...without(skipped, planTidySides(spot))];
+  const routine =
+    moves.length > 0
+      ? relation.sides.findIndex(side => isRoutine(spot, side))
+      : -1;
+  if (routine < 0) yield* moves;
+  else yield {id: 'evaluate', option: 'whole-side', target: [...path, routine]};
 }
 
 /** `3 > x` and `d/r = t` are turned to start with the unknown. `7 = x` may stay. */

@@ -7,6 +7,17 @@ import {squareSiteIn} from '../shape/vertex';
 import {firstOf, OPENING, planTidySides, without, type Plan} from './basics';
 import {planIsolating} from './linear';
 
+function* planFolding(spot: Spot): Plan {
+  const site = squareSiteIn(spot);
+  if (site?.bracket && site.terms.length === 3 && isCompleted(site.quadratic)) {
+    yield {
+      id: 'use-pattern',
+      option: 'perfect-square',
+      target: site.bracket.path,
+    };
+  }
+}
+
 function* planSquare(spot: Spot): Plan {
   const {path} = spot;
   if (sidesWithUnknown(spot)[0] === 1)
@@ -15,9 +26,7 @@ function* planSquare(spot: Spot): Plan {
   if (!site || site.quadratic.b.n === 0n) return;
   const {quadratic, bracket} = site;
 
-  if (bracket && isCompleted(quadratic)) {
-    yield {id: 'use-pattern', option: 'perfect-square', target: bracket.path};
-  } else if (isOne(quadratic.a) && quadratic.c.n === 0n) {
+  if (isOne(quadratic.a) && quadratic.c.n === 0n) {
     const operand = fractionExpr(missingCorner(quadratic));
     yield {id: 'complete-square', target: path, operand};
   } else if (!bracket) {
@@ -35,6 +44,7 @@ export function planVertexForm(spot: Spot): Plan {
   if (spot.unknowns.length === 0 || isInForm(spot.relation, 'vertex'))
     return [];
   return firstOf(
+    planFolding(spot),
     without(OPENING, planTidySides(spot)),
     planIsolating(spot),
     planSquare(spot),

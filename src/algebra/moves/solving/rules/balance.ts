@@ -1,12 +1,12 @@
 import {group, product, quotient, sum} from '../../../syntax/build';
 import {print} from '../../../syntax/print';
+import {mirror} from '../../../syntax/relations';
 import type {Expr} from '../../../syntax/tree';
 import {letters, termsOf, ungroup} from '../../../syntax/walk';
 import {areEquivalent, rationalOf} from '../../../value';
 import {isNegative, isOne} from '../../../value/rational';
 import type {Move, Refusal, Rewrite, Rule} from '../../types';
 import {hasUnknownBelowBar} from '../shape/degree';
-import {flip} from '../shape/split';
 import {isFormula, isInequality, spotAt, type Spot} from '../shape/spot';
 import {
   hasFraction,
@@ -62,10 +62,7 @@ function staysInOnePiece(spot: Spot, side: Side): boolean {
   if (side.some(addend => hasBar(addend) || spot.unknowns.includes(addend))) {
     return false;
   }
-  const isAnyForm = spot.goal.form === 'any' && spot.path.length === 0;
-  return (
-    isAnyForm || isFormula(spot) || side.some(addend => addend.isEitherSign)
-  );
+  return isFormula(spot) || side.some(addend => addend.isEitherSign);
 }
 
 function scaleSides(spot: Spot, by: Addend): Expr[] {
@@ -115,7 +112,7 @@ function scale(spot: Spot, move: Move, operand: Expr): Rewrite | Refusal {
 
   const isDividing = move.id === 'divide-both';
   const signs = isNegative(by.coefficient)
-    ? relation.signs.map(flip)
+    ? relation.signs.map(mirror)
     : relation.signs;
   const sides = scaleSides(spot, isDividing ? reciprocal(by) : by);
   const result = {...relation, sides, signs};

@@ -1,19 +1,21 @@
 import {letter} from '../../../syntax/build';
 import type {Move} from '../../types';
+import {SOLVING_PLANNER} from '../plan';
 import {scaling} from '../plan/basics';
 import {writtenDegree} from '../shape/degree';
 import {isIsolated, sidesWithUnknown, type Spot} from '../shape/spot';
 import {asPlanned} from '../shape/system';
 import {
-  commonDenominator,
-  hasFraction,
+  isMonomial,
   isNumber,
   isUnit,
   multiplierOf,
   reciprocal,
   type Addend,
 } from '../side/addend';
+import {readAddend, readSide} from '../side/read';
 import {writeUnsigned} from '../side/write';
+import {operandOf} from './shared';
 
 /** What is written beside the unknown: the 2 of `2x`, and the 4 of `x/4`. */
 function companionsOf({unknowns, unknown}: Spot): Addend[] {
@@ -37,7 +39,26 @@ function termsInTheWay(spot: Spot): Addend[] {
   const beside = homes
     .flatMap(index => sides[index] ?? [])
     .filter(addend => !unknowns.includes(addend));
-  return homes.length > 1 ? [...unknowns, ...beside] : beside;
+  return homes.length > 1
+    ? [...unknowns.filter(isMonomial), ...beside]
+    : beside;
+}
+
+/** The 4 of `3(x - 4)` looks as if it could be moved at once. */
+function numbersInBrackets({unknowns}: Spot): Addend[] {
+  return unknowns
+    .flatMap(({factors}) => factors)
+    .flatMap(({base}) => readSide(base.kind === 'abs' ? base.inner : base))
+    .filter(isNumber);
+}
+
+/** What the usual moves use, so that each comes with its wrong inverse. */
+function plannedShifts({line, goal, path}: Spot): Addend[] {
+  return [...SOLVING_PLANNER.plan(line, goal)]
+    .filter(({id}) => id === 'add-both' || id === 'subtract-both')
+    .filter(({target}) => target.join() === path.join())
+    .flatMap(move => operandOf(move) ?? [])
+    .map(readAddend);
 }
 
 const hasNothingToUndo = (spot: Spot) =>
@@ -48,12 +69,15 @@ export function shiftingOffers(
   id: 'add-both' | 'subtract-both',
 ): Move[] {
   const spot = asPlanned(focus);
-  const isLiningUp = spot.goal.form === 'standard';
-  if (hasNothingToUndo(spot) && !isLiningUp) return [];
-  const terms = isLiningUp ? spot.sides.flat().reverse() : termsInTheWay(spot);
-  const tempting = terms.length > 0 ? terms : companionsOf(spot);
-  const across = spot.sides.flat().filter(isNumber);
-  return (tempting.length > 0 ? tempting : across)
+  const planned = plannedShifts(spot);
+  if (planned.length === 0 && hasNothingToUndo(spot)) return [];
+  const tempting = [
+    [...planned, ...termsInTheWay(spot)],
+    numbersInBrackets(spot),
+    companionsOf(spot),
+    spot.sides.flat().filter(isNumber),
+  ];
+  return (tempting.find(terms => terms.length > 0) ?? [])
     .filter(addend => !addend.isEitherSign && addend.coefficient.n !== 0n)
     .map(addend => ({id, target: spot.path, operand: writeUnsigned(addend)}));
 }
@@ -66,14 +90,10 @@ export function scalingOffers(
   if (hasNothingToUndo(spot)) return [];
   const {sides, unknowns, unknown, relation, path} = spot;
   const companions = companionsOf(spot);
-  const bottoms = companions
-    .filter(hasFraction)
-    .map(each => commonDenominator([each]));
-  const tempting =
-    companions.length > 0
-      ? [...companions, ...bottoms]
-      : termsInTheWay(spot).filter(isNumber);
-  const offers = tempting
+  const numbers = termsInTheWay(spot)
+    .filter(isNumber)
+    .map(addend => readAddend(writeUnsigned(addend)));
+  const offers = (companions.length > 0 ? companions : numbers)
     .filter(by => !isUnit(by))
     .map(by => scaling(spot, id, by));
 

@@ -1,8 +1,9 @@
 import {say, type Message, type Sentence} from '../../../../i18n';
-import {BLANK} from '../../../syntax/build';
+import {BLANK, group} from '../../../syntax/build';
 import {print} from '../../../syntax/print';
 import type {Notation} from '../../../syntax/tree';
 import {isNegative, ONE} from '../../../value/rational';
+import {hasSeveralTerms} from '../../expressions/terms/parts';
 import type {Move, MoveWords, Question} from '../../types';
 import {writtenDegree} from '../shape/degree';
 import {methodFor, soleCore, type Method} from '../shape/quadratic';
@@ -133,7 +134,10 @@ export function describeBalance(
   const words: MoveWords = {
     label,
     verb: {key: `solvingMoves.balance.${id}.verb`},
-    operation: {sign: SIGNS[id], math: operand},
+    operation: {
+      sign: SIGNS[id],
+      math: hasSeveralTerms(expr) ? print(group(expr)) : operand,
+    },
     aim: {key: `solvingMoves.purposes.${purpose}.aim`, values},
     advice: {key: `solvingMoves.purposes.${purpose}.advice`, values},
     why: {key: `solvingMoves.purposes.${purpose}.why`, values},

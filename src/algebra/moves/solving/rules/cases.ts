@@ -1,7 +1,8 @@
 import {joined, relation as relate} from '../../../syntax/build';
 import {hasPlusMinus} from '../../../syntax/plusMinus';
 import {print} from '../../../syntax/print';
-import type {Expr, Line, Relation} from '../../../syntax/tree';
+import {linksOf} from '../../../syntax/relations';
+import type {Expr, Relation} from '../../../syntax/tree';
 import {expandPlusMinus} from '../../../value';
 import type {Move, MoveWords, Refusal, Rewrite, Rule} from '../../types';
 import {barsIn, joinerFor, splitBars, turnAround} from '../shape/split';
@@ -13,12 +14,8 @@ function insideBars({unknowns, unknown}: Spot): Expr[] {
   return unknowns.flatMap(addend => barsIn(addend, unknown) ?? []);
 }
 
-function linksOf({sides, signs}: Relation): Line[] {
-  return signs.flatMap((sign, index) => {
-    const [left, right] = sides.slice(index);
-    return left && right ? relate(left, sign, right) : [];
-  });
-}
+const comparisonsOf = (chain: Relation) =>
+  linksOf(chain).map(({left, sign, right}) => relate(left, sign, right));
 
 function splitAbsolute(spot: Spot, {option}: Move): Rewrite | Refusal {
   const cases = splitBars(spot);
@@ -72,7 +69,7 @@ export const splitCases: Rule = {
       return branchAt(spot, joined('or', expandPlusMinus(relation)));
     }
     return relation.signs.length > 1
-      ? branchAt(spot, joined('and', linksOf(relation)))
+      ? branchAt(spot, joined('and', comparisonsOf(relation)))
       : splitAbsolute(spot, move);
   },
   describe(line, move, goal) {

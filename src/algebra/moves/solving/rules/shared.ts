@@ -40,14 +40,11 @@ export function ordinalOf(index: number): Sentence {
 }
 
 /** "the second equation", on a line that has several. */
-export function nameOf({line, goal, relation}: Spot): Sentence {
-  const index = spotsIn(line, goal).findIndex(
-    spot => spot.relation === relation,
-  );
+export function nameOf({path, relation}: Spot): Sentence {
   const kind = isInequality(relation) ? 'inequality' : 'equation';
   return say({
-    key: `solvingMoves.parts.${kind}`,
-    values: {ordinal: ordinalOf(index)},
+    key: `solvingMoves.parts.${path.length > 1 ? 'case' : kind}`,
+    values: {ordinal: ordinalOf(path.at(-1) ?? 0)},
   });
 }
 

@@ -51,13 +51,15 @@ function asOneTerm(expr: Expr): Term {
   return {sign: '+', expr: expr.kind === 'sum' ? group(expr) : expr};
 }
 
-const bulkOf = ({sides}: Spot) =>
-  sides
-    .flat()
-    .reduce(
-      (total, {coefficient}) => total + Math.abs(coefficient.valueOf()),
-      0,
-    );
+/** How awkward an equation is to substitute into: a minus doubles a coefficient's weight. */
+function bulkOf({sides}: Spot): number {
+  const lettered = sides.flat().filter(({factors}) => factors.length > 0);
+  const amounts = lettered.map(({coefficient}) => coefficient.valueOf());
+  return amounts.reduce(
+    (total, amount) => total + Math.max(amount, -2 * amount),
+    0,
+  );
+}
 
 export const addEquations: Rule = {
   candidates: (line, goal) =>
@@ -125,10 +127,18 @@ export const substituteInSystem: Rule = {
     const definitions = definitionsFor(spot);
     const only = soleItem(definitions);
     if (!only) return substituteEach(spot, definitions);
-    return rewriteAt(
-      spot,
-      substitute(spot.relation, {[only.name]: only.value}),
+    const sides = spot.relation.sides.map(side =>
+      substitute(side, {[only.name]: only.value}),
     );
+    // Two expressions for one letter are set equal in the order that they stand in.
+    const isSettingEqual =
+      target[0] === 0 &&
+      letters(only.value).length > 0 &&
+      definitionIn(spot)?.name === only.name;
+    return rewriteAt(spot, {
+      ...spot.relation,
+      sides: isSettingEqual ? sides.reverse() : sides,
+    });
   },
   describe(line, {target}, goal) {
     const spot = spotAt(line, target, goal);

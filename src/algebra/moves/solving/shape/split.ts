@@ -1,4 +1,5 @@
 import {joined, negative, num, relation as relate} from '../../../syntax/build';
+import {mirror} from '../../../syntax/relations';
 import type {Expr, Line, Relation, RelationSign} from '../../../syntax/tree';
 import {letters} from '../../../syntax/walk';
 import {isNegative} from '../../../value/rational';
@@ -14,21 +15,12 @@ import {readSide} from '../side/read';
 import {writeAddend} from '../side/write';
 import {isEquation, type Spot} from './spot';
 
-const FLIPPED: Partial<Record<RelationSign, RelationSign>> = {
-  '<': '>',
-  '<=': '>=',
-  '>': '<',
-  '>=': '<=',
-};
-
-export const flip = (sign: RelationSign) => FLIPPED[sign] ?? sign;
-
 /** The same statement read from right to left. */
 export function turnAround({sides, signs}: Relation): Relation {
   return {
     kind: 'relation',
     sides: [...sides].reverse(),
-    signs: signs.map(flip).reverse(),
+    signs: signs.map(mirror).reverse(),
   };
 }
 
@@ -61,7 +53,7 @@ function splitDistance(
   }
   const far = oppositeOf(distance);
   if (sign.startsWith('>')) {
-    return joined('or', [relate(inside, flip(sign), far), near]);
+    return joined('or', [relate(inside, mirror(sign), far), near]);
   }
   if (sign.startsWith('<')) {
     return {

@@ -1,8 +1,16 @@
+import type {Form} from '../../../check/types';
 import type {Line, Path, Relation} from '../../../syntax/tree';
 import {letters, nodeAt} from '../../../syntax/walk';
 import type {Goal} from '../../types';
 import {holds, mentions, type Addend, type Side} from '../side/addend';
 import {readSide} from '../side/read';
+
+const GRAPH_FORMS: Form[] = [
+  'slope-intercept',
+  'point-slope',
+  'standard',
+  'vertex',
+];
 
 /** One relation of a line, read for the letter that it is being solved for. */
 export interface Spot {
@@ -85,8 +93,9 @@ export function isIsolated({relation, unknown, unknowns}: Spot): boolean {
 }
 
 /** Whether its other letters stand for fixed amounts, as in `d = rt`. */
-export function isFormula({line, relation}: Spot): boolean {
+export function isFormula({line, relation, goal}: Spot): boolean {
   if (line !== relation) return false;
   const names = letters(relation);
-  return names.length > 1 && names.join() !== 'x,y';
+  if (names.length < 2 || GRAPH_FORMS.includes(goal.form)) return false;
+  return goal.form === 'any' || names.join() !== 'x,y';
 }

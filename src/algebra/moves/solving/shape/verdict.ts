@@ -1,4 +1,5 @@
-import type {Line, RelationSign} from '../../../syntax/tree';
+import {fitsOrder, linksOf} from '../../../syntax/relations';
+import type {Line} from '../../../syntax/tree';
 import {letters, someNode} from '../../../syntax/walk';
 import {compareValues, signOf, valueOf} from '../../../value';
 import {isNegative, isOne} from '../../../value/rational';
@@ -13,22 +14,14 @@ export interface Verdict {
   ground: 'numbers' | 'distance' | 'square' | 'negativeRoot' | 'emptyChain';
 }
 
-/** Whether a sign fits sides whose difference is negative, zero or positive. */
-export function fits(sign: RelationSign | undefined, order: number): boolean {
-  if (sign === '≠') return order !== 0;
-  if (order === 0) return sign !== '<' && sign !== '>';
-  return sign?.startsWith(order < 0 ? '<' : '>') ?? false;
-}
-
 function compareNumbers({relation}: Spot): Verdict | undefined {
   if (letters(relation).length > 0) return undefined;
-  const values = relation.sides.map(side => valueOf(side));
   let isTrue = true;
-  for (const [index, sign] of relation.signs.entries()) {
-    const [left, right] = values.slice(index);
+  for (const link of linksOf(relation)) {
+    const [left, right] = [valueOf(link.left), valueOf(link.right)];
     const order = left && right && compareValues(left, right);
     if (order === undefined) return undefined;
-    isTrue &&= fits(sign, order);
+    isTrue &&= fitsOrder(link.sign, order);
   }
   return {isTrue, ground: 'numbers'};
 }
@@ -52,10 +45,12 @@ function compareWithZero(spot: Spot): Verdict | undefined {
   const across = relation.sides[1 - home];
   const value = across && valueOf(across);
   const bound = value && signOf(value);
-  if (bound === undefined || bound > 0) return undefined;
   const [sign] = relation.signs;
-  const isTrue = fits(sign, home === 0 ? 1 : -1);
-  return bound < 0 || isTrue === fits(sign, 0) ? {isTrue, ground} : undefined;
+  if (!sign || bound === undefined || bound > 0) return undefined;
+  const isTrue = fitsOrder(sign, home === 0 ? 1 : -1);
+  return bound < 0 || isTrue === fitsOrder(sign, 0)
+    ? {isTrue, ground}
+    : undefined;
 }
 
 function isRootOfNegative(node: Line): boolean {
@@ -69,7 +64,9 @@ function compareEnds({relation, sides}: Spot): Verdict | undefined {
   const [low, , high] = sides.map(numberOn);
   const [first, second] = relation.signs;
   if (!low || !high || first?.[0] !== second?.[0]) return undefined;
-  const hasRoom = relation.signs.every(sign => fits(sign, low.compare(high)));
+  const hasRoom = relation.signs.every(sign =>
+    fitsOrder(sign, low.compare(high)),
+  );
   return hasRoom ? undefined : {isTrue: false, ground: 'emptyChain'};
 }
 

@@ -32,15 +32,12 @@ export const numberAddend = (coefficient: Fraction): Addend => ({
   factors: [],
 });
 
-export function withCoefficient(addend: Addend, coefficient: Fraction): Addend {
+function withCoefficient(addend: Addend, coefficient: Fraction): Addend {
   return {...addend, coefficient, written: undefined};
 }
 
 export const opposite = (addend: Addend) =>
   withCoefficient(addend, addend.coefficient.neg());
-
-export const sizeOf = (addend: Addend) =>
-  isNegative(addend.coefficient) ? opposite(addend) : addend;
 
 export function reciprocal(addend: Addend): Addend {
   const factors = addend.factors.map(factor => ({

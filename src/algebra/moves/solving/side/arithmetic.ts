@@ -2,7 +2,10 @@ import {letters} from '../../../syntax/walk';
 import {times} from '../../../value/rational';
 import {areAlike, type Addend, type Factor, type Side} from './addend';
 
-function includeFactor(factors: readonly Factor[], next: Factor) {
+export function includeFactor(
+  factors: readonly Factor[],
+  next: Factor,
+): Factor[] {
   const like = factors.find(({name}) => name === next.name);
   if (!like) return [...factors, next];
   const merged = {...like, exponent: like.exponent + next.exponent};

@@ -1,56 +1,48 @@
-import {num, power, product, quotient, sum} from '../../../syntax/build';
+import Fraction from 'fraction.js';
+import {sum} from '../../../syntax/build';
 import type {Expr, Term} from '../../../syntax/tree';
 import {ungroup} from '../../../syntax/walk';
-import {fractionExpr} from '../../../value';
-import {isNegative} from '../../../value/rational';
-import {sizeOf, type Addend, type Factor, type Side} from './addend';
+import {ONE} from '../../../value/rational';
+import {UNIT_TERM} from '../../expressions/terms/parts';
+import {toTerm} from '../../expressions/terms/write';
+import type {Addend, Factor, Side} from './addend';
 
-/** Letters go before brackets and roots: `2h(a + b)`. */
-function writeFactors(lead: Expr, factors: readonly Factor[]): Expr {
-  const ordered = [
-    ...factors.filter(({base}) => base.kind === 'letter'),
-    ...factors.filter(({base}) => base.kind !== 'letter'),
-  ];
-  const written = ordered.map(({base, exponent}) => {
-    const times = Math.abs(exponent);
-    return times === 1 ? base : power(base, num(times));
+/** The factors on one side of the bar, with letters before brackets: `h(a + b)`. */
+function factorsToward(factors: readonly Factor[], direction: 1 | -1) {
+  const chosen = factors.filter(({exponent}) => exponent * direction > 0);
+  return [
+    ...chosen.filter(({base}) => base.kind === 'letter'),
+    ...chosen.filter(({base}) => base.kind !== 'letter'),
+  ].map(({base, name, exponent}) => ({
+    base,
+    key: name,
+    exponent: exponent === direction ? ONE : new Fraction(exponent * direction),
+  }));
+}
+
+function writeAfresh(addend: Addend): Term {
+  const {
+    coefficient,
+    factors,
+    isDecimal = false,
+    isEitherSign = false,
+  } = addend;
+  return toTerm({
+    ...UNIT_TERM,
+    coefficient,
+    top: factorsToward(factors, 1),
+    bottom: factorsToward(factors, -1),
+    decimals: isDecimal,
+    isStacked:
+      addend.isOverBar || factors.some(({base}) => base.kind === 'root'),
+    isPlusMinus: isEitherSign,
   });
-  const isLeadUnwritten = lead.kind === 'number' && lead.digits === '1';
-  return product(isLeadUnwritten ? written : [lead, ...written]);
 }
 
-function writeSize(addend: Addend): Expr {
-  const {coefficient, factors, isDecimal, isOverBar} = sizeOf(addend);
-  const amount = fractionExpr(coefficient, {decimals: isDecimal});
-  if (factors.length === 0) return amount;
-
-  const above = factors.filter(({exponent}) => exponent > 0);
-  const below = factors.filter(({exponent}) => exponent < 0);
-  const isFraction = amount.kind === 'quotient';
-  const sharesBar = isOverBar || above.some(({base}) => base.kind === 'root');
-  if (below.length === 0 && !(isFraction && sharesBar)) {
-    return writeFactors(amount, above);
-  }
-  return quotient(
-    writeFactors(isFraction ? amount.top : amount, above),
-    writeFactors(isFraction ? amount.bottom : num(1), below),
-  );
-}
-
-function writeTerm(addend: Addend): Term {
-  if (addend.written) return addend.written;
-  const expr = writeSize(addend);
-  if (addend.isEitherSign) return {sign: '±', expr};
-  return {sign: isNegative(addend.coefficient) ? '-' : '+', expr};
-}
-
-export const writeSide = (side: Side) => ungroup(sum(side.map(writeTerm)));
+export const writeSide = (side: Side): Expr =>
+  ungroup(sum(side.map(addend => addend.written ?? writeAfresh(addend))));
 
 export const writeAddend = (addend: Addend) => writeSide([addend]);
 
-/** A term without its sign, the way that the line shows it. */
-export function writeUnsigned(addend: Addend): Expr {
-  const {written, coefficient} = addend;
-  const showsItsSign = (written?.sign === '-') === isNegative(coefficient);
-  return written && showsItsSign ? ungroup(written.expr) : writeSize(addend);
-}
+export const writeUnsigned = (addend: Addend) =>
+  ungroup(writeAfresh(addend).expr);
