@@ -14,8 +14,10 @@ export const BOUNDS = {
   degree: 40,
   /** The largest divisor tried when a number is split into primes. */
   divisor: 100_000,
-  /** Candidates tried in one search for a factor. */
-  factorTrials: 20_000,
+  /** Steps of long division in one search for a factor. */
+  factorSteps: 40_000,
+  /** The degree of a sum that is taken apart under a root or between bars. */
+  degreeUnderRoot: 4,
   /** The cases that `or` and `±` split one line into. */
   cases: 64,
 } as const;

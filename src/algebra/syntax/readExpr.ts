@@ -18,6 +18,9 @@ import type {Expr, Sign, Term} from './tree';
 import {Unreadable} from './unreadable';
 import {groupChildren} from './walk';
 
+/** Between absolute value bars, the next bar closes them and opens no factor. */
+type Reader = (cursor: Cursor, isInBars: boolean) => Expr;
+
 const OPENS_FACTOR = new Set(['(', '[', '{', 'sqrt', 'cbrt', 'abs', '▢']);
 
 /** Drops the parentheses that only mark where a top, bottom or exponent ends. */
@@ -34,10 +37,14 @@ function takeSign(cursor: Cursor): Sign | undefined {
 }
 
 /** signed := sign signed | operand */
-function readSigned(cursor: Cursor, readOperand: () => Expr): Expr {
+function readSigned(
+  cursor: Cursor,
+  readOperand: Reader,
+  isInBars: boolean,
+): Expr {
   const sign = takeSign(cursor);
-  if (!sign) return readOperand();
-  const expr = cursor.nested(() => readSigned(cursor, readOperand));
+  if (!sign) return readOperand(cursor, isInBars);
+  const expr = cursor.nested(() => readSigned(cursor, readOperand, isInBars));
   return sum([{sign, expr}]);
 }
 
@@ -80,8 +87,7 @@ function readAtom(cursor: Cursor): Expr {
   return isStacked(inner) ? inner : group(inner);
 }
 
-/** power := atom "%"? ("^" signed power)? */
-function readPower(cursor: Cursor, atom = readAtom(cursor)): Expr {
+function withSuffixes(cursor: Cursor, atom: Expr): Expr {
   const base = cursor.take('%')
     ? groupChildren({kind: 'percent', inner: atom})
     : atom;
@@ -89,9 +95,14 @@ function readPower(cursor: Cursor, atom = readAtom(cursor)): Expr {
   return power(base, cursor.nested(readSlot));
 }
 
+/** power := atom "%"? ("^" signed power)? */
+function readPower(cursor: Cursor): Expr {
+  return withSuffixes(cursor, readAtom(cursor));
+}
+
 /** An exponent, or the bottom of a fraction. */
 function readSlot(cursor: Cursor): Expr {
-  return undelimited(readSigned(cursor, () => readPower(cursor)));
+  return undelimited(readSigned(cursor, readPower, false));
 }
 
 /** mixed := whole whole "/" whole */
@@ -122,7 +133,7 @@ function isAtFactor(cursor: Cursor, isInBars: boolean): boolean {
 
 /** run := (mixed | power) ("/" signed power | power)* */
 function readRun(cursor: Cursor, isInBars: boolean): Expr {
-  let factors = [readPower(cursor, takeMixed(cursor))];
+  let factors = [withSuffixes(cursor, takeMixed(cursor) ?? readAtom(cursor))];
   for (;;) {
     if (cursor.take('/')) {
       factors = [quotient(undelimited(product(factors)), readSlot(cursor))];
@@ -141,7 +152,7 @@ function readTerm(cursor: Cursor, isInBars: boolean): Expr {
     const {text} = cursor.peek();
     if (text !== '*' && text !== '×' && text !== '÷') return term;
     cursor.next();
-    const operand = readSigned(cursor, () => readRun(cursor, isInBars));
+    const operand = readSigned(cursor, readRun, isInBars);
     const style = text === '*' ? 'dot' : 'cross';
     term =
       text === '÷'
@@ -152,11 +163,10 @@ function readTerm(cursor: Cursor, isInBars: boolean): Expr {
 
 /** sum := sign? signed term (sign signed term)* */
 export function readSum(cursor: Cursor, isInBars = false): Expr {
-  const readOperand = () => readTerm(cursor, isInBars);
   const terms: Term[] = [];
   let sign: Sign | undefined = takeSign(cursor) ?? '+';
   while (sign) {
-    terms.push({sign, expr: readSigned(cursor, readOperand)});
+    terms.push({sign, expr: readSigned(cursor, readTerm, isInBars)});
     sign = takeSign(cursor);
   }
   return sum(terms);

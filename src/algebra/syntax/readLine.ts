@@ -10,13 +10,19 @@ const RELATION_SIGNS = new Set(['=', '<', '<=', '>', '>=', '≠', '≈']);
 const isRelationSign = (text: string): text is RelationSign =>
   RELATION_SIGNS.has(text);
 
-/** Whether this bracket comes next, with a comma directly inside it. */
-function isAtCommaBracket(cursor: Cursor, opener: string): boolean {
+const isComma = (text: string) => text === ',';
+
+/** Whether this bracket comes next, with a certain mark directly inside it. */
+function isAtBracket(
+  cursor: Cursor,
+  opener: string,
+  isMark: (text: string) => boolean,
+): boolean {
   if (cursor.peek().text !== opener) return false;
   for (let offset = 1, depth = 1; depth > 0; offset++) {
     const {text} = cursor.peek(offset);
     if (!text) return false;
-    if (text === ',' && depth === 1) return true;
+    if (depth === 1 && isMark(text)) return true;
     if (CLOSERS.has(text)) depth++;
     if (isCloser(text)) depth--;
   }
@@ -42,9 +48,19 @@ function readPoint(cursor: Cursor): Line {
   return joined('and', [equation(left.x, right.x), equation(left.y, right.y)]);
 }
 
-/** statement := point | sum (relationSign sum)* */
+/** enclosed := "(" and ("," and)* ")" */
+function readEnclosed(cursor: Cursor): Line {
+  cursor.next();
+  const parts = [cursor.nested(readAnd)];
+  while (cursor.take(',')) parts.push(cursor.nested(readAnd));
+  if (!cursor.take(')')) throw new Unreadable('misplaced');
+  return joined('list', parts);
+}
+
+/** statement := enclosed | point | sum (relationSign sum)* */
 function readStatement(cursor: Cursor): Line {
-  if (isAtCommaBracket(cursor, '(')) return readPoint(cursor);
+  if (isAtBracket(cursor, '(', isRelationSign)) return readEnclosed(cursor);
+  if (isAtBracket(cursor, '(', isComma)) return readPoint(cursor);
   const first = readSum(cursor);
   const sides = [first];
   const signs: RelationSign[] = [];
@@ -80,7 +96,7 @@ function readOr(cursor: Cursor): Line {
 
 /** list := or ("," or)*, with or without the braces of a set */
 function readList(cursor: Cursor): Line {
-  const isSet = isAtCommaBracket(cursor, '{') && cursor.take('{');
+  const isSet = isAtBracket(cursor, '{', isComma) && cursor.take('{');
   const parts = [readOr(cursor)];
   while (cursor.take(',')) parts.push(readOr(cursor));
   if (isSet && !cursor.take('}')) throw missingCloser(cursor);

@@ -31,6 +31,7 @@ const INVISIBLE = /[\u200b-\u200f\u2060]/g;
 const SUPERSCRIPTS = /[⁰¹²³⁴-⁹⁺⁻ⁿˣ]+/g;
 const FRACTION_GLYPH = /(\d ?)?([¼-¾⅐-⅞])/g;
 const DIGITS_WITH_COMMAS = /[\d.]+(,[\d.]+)+/g;
+const PLUS_THEN_MINUS = /\+[-−]/;
 const THOUSANDS = /^[1-9]\d{0,2}(,\d{3})+(\.\d*)?$/;
 
 const plain = (glyphs: string) => glyphs.normalize('NFKC');
@@ -52,11 +53,19 @@ function joinThousands(text: string): string {
   );
 }
 
+/** `x+-3` adds a negative, unless several values are expected. `x = +-3` and `1 +- 3` do not. */
+function joinPlusMinus(text: string, values: ReadOptions['values']): string {
+  if (values === 'several') return text.replace(/\+[-−]/g, '±');
+  return text.replace(/(^|[=(,])\s*\+[-−]| \+[-−] /g, '$1±');
+}
+
 /** Rewrites the spellings that span more than one token. */
 export function respell(typed: string, {values}: ReadOptions): string {
   const text = NOT_ASCII.test(typed) ? spellOutGlyphs(typed) : typed;
-  if (values === 'several') return text.replace(/\+[-−]/g, '±');
-  return values === 'one' ? joinThousands(text) : text;
+  const signed = PLUS_THEN_MINUS.test(text)
+    ? joinPlusMinus(text, values)
+    : text;
+  return values === 'one' ? joinThousands(signed) : signed;
 }
 
 /** The problem's own letter, where the typed one differs only in case. */

@@ -61,6 +61,13 @@ function toToken(piece: string): Token {
   throw new Unreadable('unknownSymbol');
 }
 
+/** The pieces that most lines are made of, ready made. */
+const COMMON_TOKENS = new Map(
+  [...'+-()^/=,abcdmnpqrstuvwxyz'].map(piece => [piece, toToken(piece)]),
+);
+
 export function tokenize(text: string): Token[] {
-  return (text.match(PIECE) ?? []).map(toToken);
+  return (text.match(PIECE) ?? []).map(
+    piece => COMMON_TOKENS.get(piece) ?? toToken(piece),
+  );
 }

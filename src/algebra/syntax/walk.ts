@@ -1,6 +1,8 @@
 import {needsParentheses} from './precedence';
 import type {Expr, Line, Path, Term} from './tree';
 
+const NO_CHILDREN: readonly Expr[] = [];
+
 export function isExpr(line: Line): line is Expr {
   const {kind} = line;
   return (
@@ -30,8 +32,14 @@ export function children(line: Line): readonly Line[] {
       return line.parts;
     case 'pair':
       return [line.x, line.y];
+    case 'root':
+    case 'abs':
+    case 'percent':
+    case 'group':
+    case 'call':
+      return [line.inner];
     default:
-      return 'inner' in line ? [line.inner] : [];
+      return NO_CHILDREN;
   }
 }
 
@@ -110,14 +118,18 @@ export function someNode(line: Line, test: (node: Line) => boolean): boolean {
   return test(line) || children(line).some(child => someNode(child, test));
 }
 
+function collectLetters(node: Line, names: string[]): void {
+  if (node.kind !== 'letter') {
+    for (const child of children(node)) collectLetters(child, names);
+  } else if (!names.includes(node.name)) {
+    names.push(node.name);
+  }
+}
+
 /** The letters of some lines, once each, in alphabetical order. */
 export function letters(...lines: Line[]): string[] {
   const names: string[] = [];
-  const visit = (node: Line) => {
-    if (node.kind !== 'letter') children(node).forEach(visit);
-    else if (!names.includes(node.name)) names.push(node.name);
-  };
-  lines.forEach(visit);
+  for (const line of lines) collectLetters(line, names);
   return names.length > 1 ? names.sort() : names;
 }
 

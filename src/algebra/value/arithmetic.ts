@@ -93,3 +93,14 @@ export function multiply(a: Value, b: Value): Value {
 export function divide(a: Value, b: Value): Value | undefined {
   return isZero(b) ? undefined : multiply(a, {top: b.bottom, bottom: b.top});
 }
+
+/** Does to the top and the bottom what passes through a quotient. */
+export function onBoth(
+  value: Value,
+  act: (part: Polynomial) => Value | undefined,
+): Value | undefined {
+  const top = act(value.top);
+  if (!top || value.bottom === UNIT) return top;
+  const bottom = act(value.bottom);
+  return bottom && divide(top, bottom);
+}

@@ -35,11 +35,14 @@ export function isNumeric(polynomial: Polynomial): boolean {
 }
 
 export function lettersIn(polynomial: Polynomial): string[] {
-  const bases = polynomial.flatMap(({powers}) => powers.map(({base}) => base));
-  const names = bases
-    .filter(base => base.kind === 'letter')
-    .map(base => base.id);
-  return [...new Set(names)].sort();
+  const names: string[] = [];
+  for (const {powers} of polynomial) {
+    for (const {base} of powers) {
+      if (base.kind === 'letter' && !names.includes(base.id))
+        names.push(base.id);
+    }
+  }
+  return names.length > 1 ? names.sort() : names;
 }
 
 /** The degree in one letter, or in all of them together. */

@@ -1,5 +1,6 @@
 import Fraction from 'fraction.js';
 import type {Expr, NodeOf} from '../syntax/tree';
+import {absolute} from './absolute';
 import {
   add,
   asPolynomial,
@@ -12,7 +13,7 @@ import {
 } from './arithmetic';
 import {collect, isPlain} from './coefficients';
 import {asConstant, fromBase, idOf, variable} from './polynomial';
-import {absolute, raise, raiseToRational, raiseToWhole} from './powers';
+import {raise, raiseToRational, raiseToWhole} from './powers';
 import {fromDigits, HALF} from './rational';
 import type {Polynomial, Value} from './types';
 

@@ -33,7 +33,7 @@ export interface Factorization {
 }
 
 interface Budget {
-  trials: number;
+  steps: number;
 }
 
 /** The square or cube root of a plain term, if that is a plain term too. */
@@ -52,9 +52,9 @@ export function rootOfTerm(
   };
 }
 
-function spend(budget: Budget, trials: number): void {
-  budget.trials -= trials;
-  if (budget.trials < 0) throw new Unreadable('tooBig');
+function spend(budget: Budget, steps: number): void {
+  budget.steps -= steps;
+  if (budget.steps < 0) throw new Unreadable('tooBig');
 }
 
 /** Every divisor over the integers, up to its sign. */
@@ -96,9 +96,10 @@ function searchFactor(
   budget: Budget,
 ): Polynomial | undefined {
   const leads = divisorsOf(collect(polynomial, name).pop() ?? UNIT, budget);
+  const degree = degreeOf(polynomial, name);
   let fits: Polynomial[] = [[]];
   let vanishing = UNIT;
-  for (let index = 0; 2 * (index + 1) <= degreeOf(polynomial, name); index++) {
+  for (let index = 0; 2 * (index + 1) <= degree; index++) {
     const node = nodeAt(index);
     const throughNode = subtractPolynomials(variable(name), constant(node));
     const value = valueAt(polynomial, name, node);
@@ -108,7 +109,10 @@ function searchFactor(
       d,
       negatePolynomial(d),
     ]);
-    spend(budget, fits.length * targets.length * leads.length);
+    spend(
+      budget,
+      fits.length * targets.length * leads.length * degree * (index + 1),
+    );
     const bump = divideExactly(vanishing, valueAt(vanishing, name, node)) ?? [];
     fits = fits
       .flatMap(fit => {
@@ -176,7 +180,7 @@ function findFactor(
 /** Splits a plain polynomial, other than zero, as far as the integers allow. */
 export function factorize(
   polynomial: Polynomial,
-  budget: Budget = {trials: BOUNDS.factorTrials},
+  budget: Budget = {steps: BOUNDS.factorSteps},
 ): Factorization {
   const {common, rest} = splitCommonFactor(polynomial);
   const factors = common.powers.map(({base, whole}) => ({
@@ -201,5 +205,9 @@ export function factorize(
 
 /** Whether a sum whose terms have nothing in common is a product of smaller sums. */
 export function canSplit(polynomial: Polynomial): boolean {
-  return findFactor(polynomial, {trials: BOUNDS.factorTrials}) !== undefined;
+  return findFactor(polynomial, {steps: BOUNDS.factorSteps}) !== undefined;
 }
+
+/** Whether to look for factors under a root or between bars. */
+export const isQuickToFactor = (polynomial: Polynomial) =>
+  isPlain(polynomial) && degreeOf(polynomial) <= BOUNDS.degreeUnderRoot;

@@ -1,3 +1,4 @@
+export {absolute} from './absolute';
 export * from './arithmetic';
 export * from './coefficients';
 export * from './evaluate';
@@ -5,7 +6,7 @@ export {canSplit, factorize, rootOfTerm} from './factorize';
 export {exactRoot, primeFactors} from './integers';
 export {compareTerms, degreeOfTerm, exponentIn, exponentOf} from './monomial';
 export {compareValues, roundedDigits, sameValue, signOf} from './order';
-export {absolute, raise, raiseToRational} from './powers';
+export {raise, raiseToRational} from './powers';
 export {decimalDigits, fromDigits} from './rational';
 export * from './toExpr';
 export type * from './types';

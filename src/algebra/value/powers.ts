@@ -1,5 +1,6 @@
 import Fraction from 'fraction.js';
 import {Unreadable} from '../syntax/unreadable';
+import {bars} from './absolute';
 import {
   asPolynomial,
   divide,
@@ -7,15 +8,15 @@ import {
   isZero,
   multiply,
   negate,
+  onBoth,
 } from './arithmetic';
-import {isNumericBase, isPlain, splitCommonFactor} from './coefficients';
-import {factorize} from './factorize';
+import {splitCommonFactor} from './coefficients';
+import {factorize, isQuickToFactor} from './factorize';
 import {primeFactors} from './integers';
 import {boundedExponent, exponentOf, powerOf} from './monomial';
 import {sharedSign, signOf} from './order';
 import {
   constant,
-  fromBase,
   idOf,
   multiplyPolynomials,
   negatePolynomial,
@@ -31,17 +32,6 @@ const UNIT_VALUE = fromPolynomial(UNIT);
 
 const productOf = (values: (Value | undefined)[]) =>
   values.reduce((a, b) => a && b && multiply(a, b), UNIT_VALUE);
-
-/** Does to the top and the bottom what passes through a quotient. */
-function onBoth(
-  value: Value,
-  act: (part: Polynomial) => Value | undefined,
-): Value | undefined {
-  const top = act(value.top);
-  if (!top || value.bottom === UNIT) return top;
-  const bottom = act(value.bottom);
-  return bottom && divide(top, bottom);
-}
 
 export function raiseToWhole(base: Value, exponent: number): Value | undefined {
   boundedExponent(exponent);
@@ -89,29 +79,30 @@ const radicand = (inner: Polynomial): Base => ({
   inner,
 });
 
-const bars = (inner: Polynomial) =>
-  fromBase({kind: 'abs', id: `~abs${idOf(inner)}`, inner});
-
-/** A sum whose terms have nothing in common, with any square taken out of its root. */
+/** A sum whose terms have nothing in common, taken apart as far as signs allow. */
 function rootOfSum(sum: Polynomial, exponent: Fraction): Value | undefined {
-  if (exponent.d !== 2n || sum.length < 3 || !isPlain(sum))
-    return raiseBase(radicand(sum), exponent);
+  if (!isQuickToFactor(sum)) return raiseBase(radicand(sum), exponent);
   const {coefficient, factors} = factorize(sum);
-  let inside = constant(coefficient);
-  let outside = UNIT;
+  const isOddRoot = exponent.d % 2n === 1n;
+  const roots: (Value | undefined)[] = [];
+  const signed: typeof factors = [];
   for (const {factor, count} of factors) {
-    const size = sharedSign(factor) ? factor : bars(factor);
-    outside = multiplyPolynomials(
-      outside,
-      raisePolynomial(size, Math.floor(count / 2)),
-    );
-    if (count % 2 === 1) inside = multiplyPolynomials(inside, factor);
+    const times = exponent.mul(count);
+    if (isOddRoot || sharedSign(factor))
+      roots.push(raiseBase(radicand(factor), times));
+    else if (count % 2 === 0) roots.push(raiseBase(bars(factor), times));
+    else signed.push({factor, count});
   }
+  // Two factors may both be negative, so those that change sign stay together.
+  const repeats = signed.length === 1 ? (signed[0]?.count ?? 1) : 1;
+  const together = signed
+    .map(({factor, count}) => raisePolynomial(factor, count / repeats))
+    .reduce(multiplyPolynomials, constant(coefficient));
+  if (signed.length === 0)
+    return productOf([...roots, rootOf(together, exponent)]);
   return productOf([
-    raiseToWhole(fromPolynomial(outside), Number(exponent.n)),
-    inside.length > 1
-      ? raiseBase(radicand(inside), exponent)
-      : rootOf(inside, exponent),
+    ...roots,
+    raiseBase(radicand(together), exponent.mul(repeats)),
   ]);
 }
 
@@ -173,15 +164,20 @@ function raiseToTerm(
       },
       times,
     );
-  const unraised = (base: Base) =>
-    settle(ONE, [{base, whole: 1, part: undefined}]);
+  const grow = ([base, own]: [Base, Fraction]) => {
+    const times = own.mul(coefficient);
+    if (base.kind !== 'exponential')
+      return exponential(raiseBase(base, ONE).top, times);
+    const combined = multiplyPolynomials(base.exponent, [
+      {coefficient: times, powers},
+    ]);
+    return raise(fromPolynomial(base.inner), fromPolynomial(combined));
+  };
 
   const {common, rest} = splitCommonFactor(polynomial);
   const term = onlyTerm(polynomial) ?? common;
   return productOf([
-    ...basesOf(term).map(([base, own]) =>
-      exponential(unraised(base), own.mul(coefficient)),
-    ),
+    ...basesOf(term).map(grow),
     isNegative(term.coefficient)
       ? exponential(constant(MINUS_ONE), coefficient)
       : UNIT_VALUE,
@@ -201,32 +197,4 @@ export function raise(base: Value, exponent: Value): Value | undefined {
         : onBoth(base, part => raiseToTerm(part, term)),
     ),
   );
-}
-
-function sizeOfTerm({coefficient, powers}: Monomial): Polynomial {
-  const sizes = powers.map(power => {
-    const {base, whole, part} = power;
-    const isPositiveBase =
-      base.kind === 'exponential' && signOf(fromPolynomial(base.inner)) === 1;
-    const hasNoSign =
-      part || whole % 2 === 0 || base.kind === 'abs' || isNumericBase(base);
-    if (hasNoSign || isPositiveBase)
-      return [{coefficient: ONE, powers: [power]}];
-    return multiplyPolynomials(
-      whole === 1 ? UNIT : fromBase(base, whole - 1),
-      bars(fromBase(base)),
-    );
-  });
-  return sizes.reduce(multiplyPolynomials, constant(coefficient.abs()));
-}
-
-export function absolute(value: Value): Value | undefined {
-  const sign = signOf(value);
-  if (sign !== undefined) return sign < 0 ? negate(value) : value;
-  return onBoth(value, part => {
-    const term = onlyTerm(part);
-    if (term) return fromPolynomial(sizeOfTerm(term));
-    const {common, rest} = splitCommonFactor(part);
-    return fromPolynomial(multiplyPolynomials(sizeOfTerm(common), bars(rest)));
-  });
 }

@@ -7,6 +7,11 @@ export const ONE = new Fraction(1);
 export const MINUS_ONE = new Fraction(-1);
 export const HALF = new Fraction(1, 2);
 
+/** Most numbers in algebra are small, and making a BigInt is slow on Hermes. */
+const SMALL_NUMBERS = Array.from({length: 100}, (_, n) =>
+  n === 1 ? ONE : new Fraction(n),
+);
+
 const TOO_BIG = BigInt(`1${'0'.repeat(BOUNDS.digits)}`);
 
 export const tenTo = (places: number) => BigInt(`1${'0'.repeat(places)}`);
@@ -22,7 +27,8 @@ export function bounded(rational: Fraction): Fraction {
 }
 
 export function fromDigits(digits: string): Fraction {
-  if (digits === '1') return ONE;
+  const small = digits.length <= 2 && SMALL_NUMBERS[Number(digits)];
+  if (small) return small;
   if (digits.length > BOUNDS.digits) throw new Unreadable('tooBig');
   const point = digits.indexOf('.');
   if (point < 0) return new Fraction(BigInt(digits));

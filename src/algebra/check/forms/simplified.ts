@@ -1,10 +1,11 @@
 import {product, sum} from '../../syntax/build';
-import type {Expr} from '../../syntax/tree';
+import type {Expr, Line} from '../../syntax/tree';
 import {letters, someNode, termsOf, ungroup} from '../../syntax/walk';
 import {
   asPolynomial,
   commonFactor,
   compareTerms,
+  degreeOf,
   divideExactly,
   factorize,
   fromDigits,
@@ -13,6 +14,7 @@ import {
   rationalOf,
   sameValue,
   valueOf,
+  type Monomial,
   type Value,
 } from '../../value';
 import {isLongSum, powerFault, rootFault} from './factors';
@@ -78,8 +80,8 @@ function haveOneBase(a: Expr, b: Expr): boolean {
   );
 }
 
-/** Whether a fraction with a sum above or below the bar can be reduced. */
-function canCancel(term: WrittenTerm): boolean {
+/** What is left to divide in a fraction with a sum above or below the bar. */
+function cancelingFault(term: WrittenTerm): Fault | undefined {
   const [top = [], bottom = []] = [term.top, term.bottom].map(
     ({numbers, others}) => {
       const factors = numbers.map((digits): Expr => ({kind: 'number', digits}));
@@ -87,11 +89,18 @@ function canCancel(term: WrittenTerm): boolean {
     },
   );
   const shared = commonFactor([...top, ...bottom]);
-  if (shared.powers.length > 0 || shared.coefficient.n !== 1n) return true;
-  if (bottom.length < 2 || !isPlain(top) || !isPlain(bottom)) return false;
-  return factorize(bottom).factors.some(({factor}) =>
-    divideExactly(top, factor),
-  );
+  if (shared.powers.length > 0 || shared.coefficient.n !== 1n) return 'reduce';
+  if (!isPlain(top) || !isPlain(bottom) || degreeOf(bottom) === 0)
+    return undefined;
+  if (bottom.length === 1) {
+    const outgrows = (above: Monomial) =>
+      degreeOf([above]) > degreeOf(bottom) && divideExactly([above], bottom);
+    return top.some(outgrows) ? 'divideEachTerm' : undefined;
+  }
+  const {factors} = factorize(bottom);
+  return factors.some(({factor}) => divideExactly(top, factor))
+    ? 'reduce'
+    : undefined;
 }
 
 /** A sum may be a whole top, or any factor of a fraction whose bottom has one. */
@@ -123,7 +132,7 @@ function groupedSumFault(term: WrittenTerm): Fault | undefined {
   ) {
     return 'decimalInFraction';
   }
-  return canCancel(term) ? 'reduce' : undefined;
+  return cancelingFault(term);
 }
 
 function hasNeedlessOne({top, bottom}: WrittenTerm): boolean {
@@ -134,9 +143,20 @@ function hasNeedlessOne({top, bottom}: WrittenTerm): boolean {
   );
 }
 
+/** The `(8)` of `-(8)`. */
+const isEnclosedNumber = (node: Line) =>
+  node.kind === 'group' && node.inner.kind === 'number';
+
 function termFault(expr: Expr): Fault | undefined {
   const term = writtenTerm(expr);
-  if (isNumberOnly(term)) return coefficientFault(term);
+  if (isNumberOnly(term)) {
+    return (
+      coefficientFault(term) ??
+      (term.minuses > 0 && someNode(expr, isEnclosedNumber)
+        ? 'parentheses'
+        : undefined)
+    );
+  }
   if (term.top.numbers.some(digits => Number(digits) === 0)) return 'zeroTerm';
   const factors = [...term.top.others, ...term.bottom.others];
   const fault =

@@ -31,6 +31,43 @@ function mixedFault({top, bottom}: NodeOf<'mixed'>): Fault | undefined {
     : 'improperMixed';
 }
 
+function addToTerm(
+  term: WrittenTerm,
+  node: Expr,
+  level: Level,
+  isInFraction: boolean,
+): void {
+  const signed =
+    node.kind === 'sum' && node.terms.length === 1 && node.terms[0];
+  if (signed) {
+    if (signed.sign === '-') term.minuses++;
+    addToTerm(term, signed.expr, level, isInFraction);
+  } else if (node.kind === 'group') {
+    addToTerm(term, node.inner, level, isInFraction);
+  } else if (node.kind === 'product') {
+    for (const factor of node.factors)
+      addToTerm(term, factor, level, isInFraction);
+  } else if (node.kind === 'quotient') {
+    if (node.style === 'obelus') term.fault ??= 'divisionSign';
+    if (isInFraction) term.fault ??= 'fractionInFraction';
+    addToTerm(term, node.top, level, true);
+    addToTerm(
+      term,
+      node.bottom,
+      level === term.top ? term.bottom : term.top,
+      true,
+    );
+  } else if (node.kind === 'mixed') {
+    term.fault ??= isInFraction ? 'fractionInFraction' : mixedFault(node);
+    // Only its place matters here: one number, and not a whole one.
+    level.numbers.push(`${node.whole}.5`);
+  } else if (node.kind === 'number') {
+    level.numbers.push(node.digits);
+  } else {
+    level.others.push(node);
+  }
+}
+
 export function writtenTerm(expr: Expr): WrittenTerm {
   const term: WrittenTerm = {
     top: {numbers: [], others: []},
@@ -38,32 +75,7 @@ export function writtenTerm(expr: Expr): WrittenTerm {
     minuses: 0,
     fault: undefined,
   };
-  const visit = (node: Expr, level: Level, isInFraction: boolean): void => {
-    const signed =
-      node.kind === 'sum' && node.terms.length === 1 && node.terms[0];
-    if (signed) {
-      if (signed.sign === '-') term.minuses++;
-      visit(signed.expr, level, isInFraction);
-    } else if (node.kind === 'group') {
-      visit(node.inner, level, isInFraction);
-    } else if (node.kind === 'product') {
-      for (const factor of node.factors) visit(factor, level, isInFraction);
-    } else if (node.kind === 'quotient') {
-      if (node.style === 'obelus') term.fault ??= 'divisionSign';
-      if (isInFraction) term.fault ??= 'fractionInFraction';
-      visit(node.top, level, true);
-      visit(node.bottom, level === term.top ? term.bottom : term.top, true);
-    } else if (node.kind === 'mixed') {
-      term.fault ??= isInFraction ? 'fractionInFraction' : mixedFault(node);
-      // Only its place matters here: one number, and not a whole one.
-      level.numbers.push(`${node.whole}.5`);
-    } else if (node.kind === 'number') {
-      level.numbers.push(node.digits);
-    } else {
-      level.others.push(node);
-    }
-  };
-  visit(expr, term.top, false);
+  addToTerm(term, expr, term.top, false);
   return term;
 }
 

@@ -1,7 +1,7 @@
-import {abs, letter} from '../../syntax/build';
+import {letter, num, power} from '../../syntax/build';
 import {expandPlusMinus} from '../../syntax/plusMinus';
 import type {Expr, Line, Phrase} from '../../syntax/tree';
-import {unlessUnreadable} from '../../syntax/unreadable';
+import {unlessUnreadable, Unreadable} from '../../syntax/unreadable';
 import {isExpr, letters, places, someNode, substitute} from '../../syntax/walk';
 import {rationalOf, valueOf} from '../evaluate';
 import {sameValue} from '../order';
@@ -28,10 +28,10 @@ function agreeWherePositive(a: Expr, b: Expr): boolean {
   const roots = [...places(a), ...places(b)]
     .map(({node}) => node)
     .filter(isRoot);
-  const sizes = Object.fromEntries(
-    letters(...roots).map(name => [name, abs(letter(name))]),
+  const squares = Object.fromEntries(
+    letters(...roots).map(name => [name, power(letter(name), num(2))]),
   );
-  const [mine, theirs] = [a, b].map(expr => valueOf(substitute(expr, sizes)));
+  const [mine, theirs] = [a, b].map(expr => valueOf(substitute(expr, squares)));
   return mine !== undefined && theirs !== undefined && sameValue(mine, theirs);
 }
 
@@ -62,6 +62,9 @@ function sameItem(a: Line, b: Line): boolean {
   return isSame ?? (isUndefined(a) && isUndefined(b));
 }
 
+const hasLetterInExponent = (expr: Expr) =>
+  someNode(expr, node => node.kind === 'power' && has(node.exponent, 'letter'));
+
 function isSystem(cases: Cases): boolean {
   return (
     cases.some(links => links.length > 1) && cases.flat().every(isEquality)
@@ -83,6 +86,9 @@ function sameStatement(a: Line, b: Line, unknown?: string): boolean {
     const theirIntervals = myIntervals && intervalsOf(theirs, name);
     if (myIntervals && theirIntervals)
       return sameIntervals(myIntervals, theirIntervals);
+    // `2^x = 8` cannot be solved here, so it must not be called wrong.
+    if (sides.some(hasLetterInExponent) && !sameGraph(mine, theirs))
+      throw new Unreadable('unsupported');
   } else if (isSystem([...mine, ...theirs])) {
     const leavesOneFree = (cases: Cases) =>
       solveSystem(cases)?.some(

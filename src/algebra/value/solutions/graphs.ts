@@ -1,9 +1,11 @@
 import {mirror, type Link} from '../../syntax/relations';
+import {steadySign} from '../absolute';
 import {fromPolynomial, isZero, multiply} from '../arithmetic';
 import {isNumericBase, isPlain, lettersBelow, lettersIn} from '../coefficients';
+import {normOf, splitAtRoot} from '../conjugate';
 import {factorize} from '../factorize';
 import {compareTerms} from '../monomial';
-import {sharedSign, signOf} from '../order';
+import {signOf} from '../order';
 import {multiplyPolynomials, samePolynomial, UNIT} from '../polynomial';
 import type {Monomial, Polynomial, Value} from '../types';
 import {differenceOf, isEquality, truthOf, type Cases} from './cases';
@@ -50,11 +52,8 @@ function signOfRatio(a: Polynomial, b: Polynomial): number {
 }
 
 function isNeverZero(factor: Polynomial): boolean {
-  const isSumOfSquares = factor.every(({powers}) =>
-    powers.every(({whole}) => whole % 2 === 0),
-  );
   const hasConstant = factor.some(({powers}) => powers.length === 0);
-  if (isSumOfSquares && hasConstant && sharedSign(factor)) return true;
+  if (hasConstant && steadySign(factor)) return true;
   return zerosOf(factor, lettersIn(factor)[0] ?? '')?.length === 0;
 }
 
@@ -64,6 +63,14 @@ const clearedTop = ({top}: Value) =>
 /** The prime factors that can make a value zero. */
 function vanishingFactors(value: Value): Polynomial[] {
   const top = clearedTop(value);
+  const split = splitAtRoot(top, base => base.kind === 'abs');
+  // Squaring both sides adds no solution where neither can be negative.
+  if (
+    split &&
+    (steadySign(split.plain) ?? 0) * (steadySign(split.rooted) ?? 0) < 0
+  ) {
+    return vanishingFactors(fromPolynomial(normOf(split)));
+  }
   if (!isPlain(top) || !isPlain(value.bottom)) return [top];
   const below = factorize(value.bottom).factors;
   const isCanceled = (factor: Polynomial, count: number) =>
