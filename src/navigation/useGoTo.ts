@@ -33,8 +33,9 @@ function inPlaceOfWork(
     route => route.name !== name && !WORK_SCREENS.includes(route.name),
   );
   const mounted = state.routes.find(route => route.name === name);
-  const top = mounted && !params ? mounted : {name, params};
-  return CommonActions.reset({index: below.length, routes: [...below, top]});
+  const top = mounted && !params ? mounted : {key: undefined, name, params};
+  const routes = [...below, top].map(({key, name, params}) => ({key, name, params}));
+  return CommonActions.reset({routes});
 }
 
 /** Navigates to wherever a rule says that the climb goes next. */

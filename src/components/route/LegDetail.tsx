@@ -5,6 +5,7 @@ import type {Climb} from '../../climb/types';
 import {legAt, type Leg} from '../../course/route';
 import {Button} from '../common/Button';
 import {Card} from '../common/Card';
+import {Dock} from '../common/Dock';
 import {GlassNote} from '../common/GlassNote';
 import {Label} from '../common/Label';
 import {Pill} from '../common/Pill';
@@ -43,19 +44,15 @@ export function LegDetail({climb, leg, isOpen, onLesson, onTest, onContinue, onU
   const isReached = climb.standing.camps.includes(leg.index);
   const taken = isReached ? 'route.campTestPassed' : 'route.campTestTried';
   const testDetail = t(score === undefined ? 'route.campTestRules' : taken, {...testRules(leg.index), score});
+  const action = isOpen ? <Button kind="onward" label={t('common.continueClimb')} iconAfter="trendingUp" onPress={onContinue} /> : <Button kind="onward" icon="lockOpen" label={t('home.offers.unlock')} onPress={onUnlock} />;
   const topBar = (
     <TopBar onBack={onBack}>
       <Pill icon="mountain" label={t('common.meters', {meters: climb.standing.altitudeM})} />
     </TopBar>
   );
   return (
-    <ScreenFrame legIndex={leg.index} topBar={topBar} hero={<LegHeading leg={leg} />} sceneHeight={72}>
-      {!isOpen && (
-        <>
-          <GlassNote icon="lock" text={t('route.readOnly')} />
-          <Button kind="onward" icon="lockOpen" label={t('home.offers.unlock')} onPress={onUnlock} />
-        </>
-      )}
+    <ScreenFrame legIndex={leg.index} topBar={topBar} hero={<LegHeading leg={leg} />} dock={<Dock>{action}</Dock>} sceneHeight={110}>
+      {!isOpen && <GlassNote icon="lock" text={t('route.readOnly')} />}
       <Card style={styles.skills}>
         {leg.skills.map(skill => (
           <SkillRow key={skill.id} climb={climb} skill={skill} isOpen={isOpen} onLesson={onLesson} />

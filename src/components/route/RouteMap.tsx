@@ -9,7 +9,7 @@ import {useTextScale} from '../../hooks/useTextScale';
 import {Pill} from '../common/Pill';
 import {TopBar} from '../common/TopBar';
 import {currentPlace, stopsOf, type Stop} from './stops';
-import {Stretch} from './Stretch';
+import {MARKER_DEPTH, Stretch} from './Stretch';
 
 interface RouteMapProps {
   climb: Climb;
@@ -19,7 +19,7 @@ interface RouteMapProps {
   onBack(): void;
 }
 
-const STRETCH_HEIGHT = 270;
+const STRETCH_HEIGHT = 330;
 
 export function RouteMap({climb, isUnlocked, onLeg, onFinalTest, onBack}: RouteMapProps) {
   const {t} = useTranslation();
@@ -30,7 +30,7 @@ export function RouteMap({climb, isUnlocked, onLeg, onFinalTest, onBack}: RouteM
   const count = {reached: climb.standing.camps.length, total: LEGS.length};
 
   const stopsInView = screen.height / height;
-  const centeredOnHere = stops.length - here - (stopsInView - 1) / 2;
+  const centeredOnHere = stops.length - here + MARKER_DEPTH - stopsInView / 2;
   const firstInView = Math.max(0, Math.min(centeredOnHere, stops.length - stopsInView));
 
   function actionFor({leg}: Stop) {

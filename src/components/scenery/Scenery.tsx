@@ -8,12 +8,18 @@ import {sceneImages} from './sceneImages';
 
 interface SceneryProps {
   legIndex: number;
-  /** Darkens more of the sky, so that white words can stand on it. */
+  /** Melts into plain sky above, on which white words can stand. */
   hasTitle?: boolean;
 }
 
 /** A space flatter than this would crop the peaks off the phone scene. */
 const WIDE_ASPECT = 1.5;
+
+/** In a taller space the sky goes on above the scene. */
+const TALLEST_ASPECT = 0.92;
+
+/** How far the top of a scene, which is all sky, reaches up behind a title. */
+export const TITLE_OVERLAP = 40;
 
 /** A leg's scene, filling its parent and melting into the ground below it. */
 export const Scenery = memo(function Scenery({
@@ -33,14 +39,9 @@ export const Scenery = memo(function Scenery({
           <Image
             source={size.width > size.height * WIDE_ASPECT ? wide : phone}
             fadeDuration={0}
-            style={[styles.scene, {maxHeight: size.width}]}
+            style={[styles.scene, {maxHeight: size.width / TALLEST_ASPECT}]}
           />
-          <Fade
-            edge="top"
-            color={FIXED_COLORS.dim}
-            opacity={hasTitle ? 0.8 : 0.4}
-            height={hasTitle ? size.height : size.height / 3}
-          />
+          {hasTitle ? (<Fade edge="top" color={top} height={Math.min(TITLE_OVERLAP, size.height / 3)} />) : (<Fade edge="top" color={FIXED_COLORS.dim} opacity={0.4} height={size.height / 3} />)}
           <Fade edge="bottom" color={near} height={size.height / 10} />
         </>
       )}

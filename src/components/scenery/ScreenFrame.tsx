@@ -4,7 +4,7 @@ import {sceneColors} from '../../config/scenery';
 import {COLUMN_WIDTH, SPACE} from '../../config/spacing';
 import {useScreenEdges} from '../../hooks/useScreenEdges';
 import {useSizes} from '../../hooks/useSizes';
-import {Scenery} from './Scenery';
+import {Scenery, TITLE_OVERLAP} from './Scenery';
 
 interface ScreenFrameProps {
   legIndex: number;
@@ -30,19 +30,16 @@ export function ScreenFrame({
   children,
 }: ScreenFrameProps) {
   const edges = useScreenEdges();
-  const {isTight} = useSizes();
+  const {isTight, sizeClass} = useSizes();
   const sides = {paddingLeft: edges.left, paddingRight: edges.right};
-  const sky = {
-    paddingTop: edges.belowTopBar,
-    paddingBottom: isTight ? sceneHeight / 3 : sceneHeight,
-  };
+  const scene = {minHeight: sizeClass === 'landscape' || (isTight && !scrolls) ? sceneHeight / 3 : sceneHeight};
+ const skyReach = hero ? TITLE_OVERLAP : edges.belowTopBar;
   const ground = {paddingBottom: dock ? SPACE.cardGap : edges.bottom};
   const page = (
     <>
-      <View style={[sides, sky, scrolls && styles.grow]}>
-        <Scenery legIndex={legIndex} hasTitle={Boolean(hero)} />
-        <View style={styles.column}>{hero}</View>
-      </View>
+      <View style={[scrolls && styles.grow, {backgroundColor: sceneColors(legIndex).top}]}>
+<View style={[styles.hero, sides, {paddingTop: edges.belowTopBar}]}><View style={styles.column}>{hero}</View></View>
+<View style={[styles.grow, scene]}><View style={[StyleSheet.absoluteFill, {top: -skyReach}]}><Scenery legIndex={legIndex} hasTitle={Boolean(hero)} /></View></View></View>
       <View style={[sides, ground, !scrolls && styles.fill]}>
         <View style={[styles.column, !scrolls && styles.fill]}>{children}</View>
       </View>
@@ -68,6 +65,7 @@ export function ScreenFrame({
 
 const styles = StyleSheet.create({
   fill: {flex: 1},
+  hero: {zIndex: 1},
   grow: {flexGrow: 1},
   column: {
     width: '100%',

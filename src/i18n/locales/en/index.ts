@@ -11,6 +11,7 @@ import homework from './homework.json';
 import keypad from './keypad.json';
 import lesson from './lesson.json';
 import logbook from './logbook.json';
+import mistakeNames from './mistakeNames.json';
 import mistakes from './mistakes.json';
 import patches from './patches.json';
 import practice from './practice.json';
@@ -39,6 +40,7 @@ export const en = {
   keypad,
   lesson,
   logbook,
+  mistakeNames,
   mistakes,
   patches,
   practice,

@@ -1,0 +1,62 @@
+import {useTranslation} from 'react-i18next';
+import {accuracyOf, altitudeByDay, daysPracticed} from '../../climb/logbook';
+import type {Climb, DayLog, Miss} from '../../climb/types';
+import {LEGS, SKILLS} from '../../course/route';
+import {Button} from '../common/Button';
+import {MessageCard} from '../common/MessageCard';
+import {Pill} from '../common/Pill';
+import {TopBar} from '../common/TopBar';
+import {ScreenFrame} from '../scenery/ScreenFrame';
+import {AltitudeChart} from './AltitudeChart';
+import {Findings} from './Findings';
+import {LegAccuracy} from './LegAccuracy';
+import {RecentMisses} from './RecentMisses';
+import {Section} from './Section';
+import type {SkillActions} from './SkillLinks';
+import {Totals} from './Totals';
+
+interface LogbookProps extends SkillActions {
+  climb: Climb;
+  legIndex: number;
+  days: DayLog[];
+  onRetry(miss: Miss): void;
+  onContinue(): void;
+  onBack(): void;
+}
+
+export function Logbook({climb, legIndex, days, onRetry, onContinue, onBack, ...skillActions}: LogbookProps) {
+  const {t} = useTranslation();
+  const tally = accuracyOf(climb, SKILLS);
+  const legsTried = LEGS.filter(leg => accuracyOf(climb, leg.skills).answered > 0);
+  const topBar = (
+    <TopBar title={t('logbook.title')} onBack={onBack}>
+      <Pill icon="mountain" label={t('common.meters', {meters: climb.standing.altitudeM})} />
+    </TopBar>
+  );
+
+  if (tally.answered === 0) {
+    return (
+      <ScreenFrame legIndex={legIndex} topBar={topBar}>
+        <MessageCard title={t('logbook.emptyTitle')} message={t('logbook.emptyMessage')}>
+          <Button kind="onward" label={t('common.continueClimb')} iconAfter="trendingUp" onPress={onContinue} />
+        </MessageCard>
+      </ScreenFrame>
+    );
+  }
+
+  return (
+    <ScreenFrame legIndex={legIndex} topBar={topBar}>
+      <Totals days={daysPracticed(days)} tally={tally} />
+      <Section title={t('logbook.chartTitle')}>
+        <AltitudeChart days={altitudeByDay(days)} />
+      </Section>
+      <Findings climb={climb} {...skillActions} />
+      <Section title={t('logbook.byLeg')}>
+        {legsTried.map(leg => (
+          <LegAccuracy key={leg.index} climb={climb} leg={leg} {...skillActions} />
+        ))}
+      </Section>
+      {climb.misses.length > 0 && <RecentMisses misses={climb.misses} onRetry={onRetry} />}
+    </ScreenFrame>
+  );
+}
