@@ -8,11 +8,10 @@ const NORMAL = {
   reminders: createRecordingReminders().record,
   daysAhead: 0,
   textScale: 1,
-  failsReads: false,
-  failsWrites: false,
+  storage: 'working',
 };
 
-export type Conditions = typeof NORMAL;
-
 /** What the pretend device is like. It outlives a reload, as a device would. */
-export const conditions = createStore(persist(() => NORMAL, {name: 'upslope-dev-conditions'}));
+export const conditions = createStore(
+  persist(() => NORMAL, {name: 'upslope-dev-conditions'}),
+);

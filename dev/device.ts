@@ -15,7 +15,10 @@ function scriptStore({purchase, buy, store, approve}: Shortcuts) {
     billing.change({outcomes: [buy]});
   }
   if (store) {
-    billing.change({isUnreachable: store === 'unreachable', delayMs: store === 'slow' ? SLOW_STORE_MS : 0});
+    billing.change({
+      isUnreachable: store === 'unreachable',
+      delayMs: store === 'slow' ? SLOW_STORE_MS : 0,
+    });
   }
   if (approve !== undefined) {
     billing.approve();
@@ -26,7 +29,10 @@ function scriptReminders({reminders: answer}: Shortcuts) {
   if (answer === 'granted' || answer === 'blocked') {
     reminders.change({permission: answer});
   } else if (answer) {
-    reminders.change({permission: 'not-asked', willGrant: answer === 'will-allow'});
+    reminders.change({
+      permission: 'not-asked',
+      willGrant: answer === 'will-allow',
+    });
   }
 }
 
@@ -35,13 +41,15 @@ export function changeConditions(shortcuts: Shortcuts) {
   scriptStore(shortcuts);
   scriptReminders(shortcuts);
   if (date) {
-    conditions.setState({daysAhead: differenceInCalendarDays(parseISO(date), Date.now())});
+    conditions.setState({
+      daysAhead: differenceInCalendarDays(parseISO(date), Date.now()),
+    });
   }
   if (textScale) {
     conditions.setState({textScale});
   }
   if (health) {
-    conditions.setState({failsReads: health === 'failing-reads', failsWrites: health === 'failing-writes'});
+    conditions.setState({storage: health});
   }
 }
 
@@ -60,7 +68,9 @@ export async function prepareDevice(shortcuts: Shortcuts) {
     await resetDevice();
   }
   // Some demo climbers stand above camp 3.
-  changeConditions(demo === undefined ? shortcuts : {purchase: 'owned', ...shortcuts});
+  changeConditions(
+    demo === undefined ? shortcuts : {purchase: 'owned', ...shortcuts},
+  );
   if ((demo ?? climber ?? skill ?? example) !== undefined) {
     const {seedStorage} = await import('./seed');
     await seedStorage(shortcuts);

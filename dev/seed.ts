@@ -18,7 +18,11 @@ function writeOpenClimber(name: string) {
     if (!found) {
       throw new Error(`There is no climber named "${name}".`);
     }
-    saveDevice(records, 'snapshot', {climberId: found.climber.id, mode: 'practice', savedAt: clock.now()});
+    saveDevice(records, 'snapshot', {
+      climberId: found.climber.id,
+      mode: 'practice',
+      savedAt: clock.now(),
+    });
   });
 }
 

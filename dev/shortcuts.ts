@@ -31,7 +31,8 @@ const shortcutsSchema = z
 
 export type Shortcuts = z.infer<typeof shortcutsSchema>;
 
-export type ChoiceShortcut = 'tier' | 'purchase' | 'buy' | 'store' | 'reminders' | 'storage';
+export type ChoiceShortcut =
+  'tier' | 'purchase' | 'buy' | 'store' | 'reminders' | 'storage';
 
 export function choicesFor(name: ChoiceShortcut): string[] {
   return shortcutsSchema.shape[name].unwrap().options;

@@ -26,15 +26,36 @@ const worklets: Plugin = {
   },
 };
 
+const panelAddress: Plugin = {
+  name: 'panel-address',
+  configureServer(server) {
+    const {printUrls} = server;
+    server.printUrls = () => {
+      printUrls();
+      server.config.logger.info(
+        `  ➜  Dev panel: ${server.resolvedUrls?.local[0]}panel.html`,
+      );
+    };
+  },
+};
+
 export default defineConfig(({mode}) => ({
   root: import.meta.dirname,
   base: './',
-  plugins: [react(), worklets],
+  plugins: [react(), worklets, panelAddress],
   define: {__DEV__: mode !== 'production', global: 'globalThis'},
   resolve: {
     alias: [{find: /^react-native$/, replacement: 'react-native-web'}],
     extensions,
   },
   optimizeDeps: {rolldownOptions: {resolve: {extensions}}},
-  build: {outDir: '../out/preview', emptyOutDir: true},
+  build: {
+    outDir: '../out/preview',
+    emptyOutDir: true,
+    rolldownOptions: {
+      input: ['index.html', 'panel.html'].map(
+        page => `${import.meta.dirname}/${page}`,
+      ),
+    },
+  },
 }));

@@ -12,7 +12,9 @@ interface Tune {
   volume: number;
 }
 
-const [G4, A4, C5, E5, G5, A5, C6, E6] = [392, 440, 523, 659, 784, 880, 1047, 1319];
+const [G4, A4, C5, E5, G5, A5, C6, E6] = [
+  392, 440, 523, 659, 784, 880, 1047, 1319,
+];
 
 const TUNES: Record<SoundName, Tune> = {
   correct: {pitches: [G5, C6], gap: 0.09, ring: 0.36, volume: 0.2},
@@ -41,7 +43,10 @@ function samplesOf({pitches, gap, ring, volume}: Tune): number[] {
   const seconds = gap * (pitches.length - 1) + ring;
   return Array.from({length: Math.ceil(seconds * SAMPLE_RATE)}, (_, index) => {
     const time = index / SAMPLE_RATE;
-    const level = pitches.reduce((sum, pitch, place) => sum + note(pitch, time - place * gap, ring), 0);
+    const level = pitches.reduce(
+      (sum, pitch, place) => sum + note(pitch, time - place * gap, ring),
+      0,
+    );
     return Math.round(level * volume * FULL_SCALE);
   });
 }

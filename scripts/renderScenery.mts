@@ -27,4 +27,7 @@ for (const file of files.filter(name => name.startsWith('scene-'))) {
 
 // Home's mountain stays a drawing, because it is framed anew for each window.
 const svg = await readFile(path.join(ART, 'home-mountain.svg'), 'utf8');
-await writeFile('src/components/home/mountain.generated.json', JSON.stringify({svg: svg.replaceAll('\n', '')}));
+await writeFile(
+  'src/components/home/mountain.generated.json',
+  JSON.stringify({svg: svg.replaceAll('\n', '')}),
+);

@@ -1,7 +1,11 @@
 import type {Sounds} from '../../src/services';
 
 // Inlined, so that they play with the network off.
-const FILES = import.meta.glob<string>('../../assets/sounds/*.wav', {query: '?inline', import: 'default', eager: true});
+const FILES = import.meta.glob<string>('../../assets/sounds/*.wav', {
+  query: '?inline',
+  import: 'default',
+  eager: true,
+});
 
 export const sounds: Sounds = {
   play(name) {

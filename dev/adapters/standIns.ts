@@ -4,6 +4,10 @@ import {conditions} from '../conditions';
 
 const saved = conditions.getState();
 
-export const billing = createScriptedBilling(saved.billing, script => conditions.setState({billing: script}));
+export const billing = createScriptedBilling(saved.billing, script =>
+  conditions.setState({billing: script}),
+);
 
-export const reminders = createRecordingReminders(saved.reminders, record => conditions.setState({reminders: record}));
+export const reminders = createRecordingReminders(saved.reminders, record =>
+  conditions.setState({reminders: record}),
+);

@@ -12,14 +12,25 @@ export function DeviceControls({onChange}: {onChange(query: string): void}) {
   const answer = reminders.willGrant ? 'will-allow' : 'will-refuse';
 
   function choice(label: string, name: ChoiceShortcut, value: string) {
-    return <Choice label={label} value={value} options={choicesFor(name)} onChange={chosen => onChange(`${name}=${chosen}`)} />;
+    return (
+      <Choice
+        label={label}
+        value={value}
+        options={choicesFor(name)}
+        onChange={chosen => onChange(`${name}=${chosen}`)}
+      />
+    );
   }
 
   return (
     <>
       <fieldset>
         <legend>Store</legend>
-        {choice('Connection', 'store', billing.isUnreachable ? 'unreachable' : speed)}
+        {choice(
+          'Connection',
+          'store',
+          billing.isUnreachable ? 'unreachable' : speed,
+        )}
         {choice('Next Buy', 'buy', billing.outcomes[0] ?? 'purchased')}
         {choice('Purchase', 'purchase', billing.ownership)}
         <button onClick={() => onChange('approve')}>Approve pending</button>
@@ -29,12 +40,29 @@ export function DeviceControls({onChange}: {onChange(query: string): void}) {
         <legend>Device</legend>
         <label>
           Date
-          <input type="date" value={clock.today()} onChange={({target}) => target.value && onChange(`date=${target.value}`)} />
+          <input
+            type="date"
+            value={clock.today()}
+            onChange={({target}) =>
+              target.value && onChange(`date=${target.value}`)
+            }
+          />
         </label>
-        <Choice label="Text scale" value={String(textScale)} options={TEXT_SCALES} onChange={scale => onChange(`textScale=${scale}`)} />
+        <Choice
+          label="Text scale"
+          value={String(textScale)}
+          options={TEXT_SCALES}
+          onChange={scale => onChange(`textScale=${scale}`)}
+        />
         {choice('Storage', 'storage', storage)}
-        {choice('Reminders', 'reminders', reminders.permission === 'not-asked' ? answer : reminders.permission)}
-        {reminders.isScheduled && <output>A reminder is set for {reminders.times.at(-1)}.</output>}
+        {choice(
+          'Reminders',
+          'reminders',
+          reminders.permission === 'not-asked' ? answer : reminders.permission,
+        )}
+        {reminders.isScheduled && (
+          <output>A reminder is set for {reminders.times.at(-1)}.</output>
+        )}
       </fieldset>
     </>
   );

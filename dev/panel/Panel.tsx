@@ -4,7 +4,14 @@ import {DeviceControls} from './DeviceControls';
 import {ProblemControls} from './ProblemControls';
 
 const PHONE = '390 × 844';
-const SIZES = ['320 × 568', '360 × 640', PHONE, '844 × 390', '820 × 1180', '1180 × 820'];
+const SIZES = [
+  '320 × 568',
+  '360 × 640',
+  PHONE,
+  '844 × 390',
+  '820 × 1180',
+  '1180 × 820',
+];
 
 /** The app in a frame of a device's size, with the controls beside it. */
 export function Panel() {
@@ -12,8 +19,10 @@ export function Panel() {
   const [size, setSize] = useState(PHONE);
   const [width, height] = size.split(' × ');
 
-  const launch = (query: string) => frame.current?.contentWindow?.location.replace(`./?${query}`);
-  const change = (query: string) => frame.current?.contentWindow?.changeDevice(query);
+  const launch = (query: string) =>
+    frame.current?.contentWindow?.location.replace(`./?${query}`);
+  const change = (query: string) =>
+    frame.current?.contentWindow?.changeDevice(query);
 
   return (
     <>
@@ -21,15 +30,28 @@ export function Panel() {
         <h1>Upslope dev panel</h1>
         <fieldset>
           <legend>App</legend>
-          <Choice label="Screen" value={size} options={SIZES} onChange={setSize} />
+          <Choice
+            label="Screen"
+            value={size}
+            options={SIZES}
+            onChange={setSize}
+          />
           <button onClick={() => launch('demo')}>Load demo climbers</button>
           <button onClick={() => launch('')}>Relaunch</button>
-          <button onClick={() => launch('reset')}>Reset to a fresh install</button>
+          <button onClick={() => launch('reset')}>
+            Reset to a fresh install
+          </button>
         </fieldset>
         <ProblemControls onLaunch={launch} />
         <DeviceControls onChange={change} />
       </aside>
-      <iframe ref={frame} title="Upslope" src="./" width={width} height={height} />
+      <iframe
+        ref={frame}
+        title="Upslope"
+        src="./"
+        width={width}
+        height={height}
+      />
     </>
   );
 }

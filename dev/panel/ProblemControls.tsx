@@ -12,13 +12,30 @@ export function ProblemControls({onLaunch}: {onLaunch(query: string): void}) {
   return (
     <fieldset>
       <legend>Problem</legend>
-      <Choice label="Skill" value={skill} options={SKILL_IDS} onChange={setSkill} />
-      <Choice label="Tier" value={tier} options={choicesFor('tier')} onChange={setTier} />
+      <Choice
+        label="Skill"
+        value={skill}
+        options={SKILL_IDS}
+        onChange={setSkill}
+      />
+      <Choice
+        label="Tier"
+        value={tier}
+        options={choicesFor('tier')}
+        onChange={setTier}
+      />
       <label>
         Seed
-        <input type="number" value={seed} onChange={event => setSeed(event.target.value)} />
+        <input
+          type="number"
+          value={seed}
+          onChange={event => setSeed(event.target.value)}
+        />
       </label>
-      <button onClick={() => onLaunch(`skill=${skill}&tier=${tier}&seed=${seed}`)}>Open</button>
+      <button
+        onClick={() => onLaunch(`skill=${skill}&tier=${tier}&seed=${seed}`)}>
+        Open
+      </button>
       <button onClick={() => onLaunch('example=equation')}>2x + 3 = 11</button>
       <button onClick={() => onLaunch('example=graph')}>y = 2x − 3</button>
     </fieldset>

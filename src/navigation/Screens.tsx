@@ -4,6 +4,7 @@ import {ClimbersRoute} from './routes/ClimbersRoute';
 import {ClimberNameRoute} from './routes/ClimberNameRoute';
 import {HomeRoute} from './routes/HomeRoute';
 import {HomeworkRoute} from './routes/HomeworkRoute';
+import {LogbookRoute} from './routes/LogbookRoute';
 import {RouteMapRoute} from './routes/RouteMapRoute';
 import {LegRoute} from './routes/LegRoute';
 import {LessonRoute} from './routes/LessonRoute';
@@ -31,6 +32,7 @@ export function Screens() {
       <Stack.Screen name="Home" getComponent={() => HomeRoute} />
       <Stack.Screen name="RouteMap" getComponent={() => RouteMapRoute} />
       <Stack.Screen name="Leg" getComponent={() => LegRoute} />
+      <Stack.Screen name="Logbook" getComponent={() => LogbookRoute} />
       <Stack.Screen name="Lesson" getComponent={() => LessonRoute} />
       <Stack.Screen name="Practice" getComponent={() => PracticeRoute} options={NO_SWIPE_BACK} />
       <Stack.Screen name="Homework" getComponent={() => HomeworkRoute} options={NO_SWIPE_BACK} />

@@ -34,7 +34,11 @@ function inPlaceOfWork(
   );
   const mounted = state.routes.find(route => route.name === name);
   const top = mounted && !params ? mounted : {key: undefined, name, params};
-  const routes = [...below, top].map(({key, name, params}) => ({key, name, params}));
+  const routes = [...below, top].map(({key, name, params}) => ({
+    key,
+    name,
+    params,
+  }));
   return CommonActions.reset({routes});
 }
 

@@ -19,7 +19,13 @@ interface ClimberCardProps extends ClimberSummary {
   onManage(): void;
 }
 
-export function ClimberCard({climber, standing, isUnlocked, onOpen, onManage}: ClimberCardProps) {
+export function ClimberCard({
+  climber,
+  standing,
+  isUnlocked,
+  onOpen,
+  onManage,
+}: ClimberCardProps) {
   const {t} = useTranslation();
   const {isTight} = useSizes();
   const hasLargeText = useHasLargeText();
@@ -29,20 +35,36 @@ export function ClimberCard({climber, standing, isUnlocked, onOpen, onManage}: C
     <Card style={styles.card}>
       <Tappable onPress={onOpen} onLongPress={onManage} style={styles.open}>
         {!hasLargeText && (
-          <Image aria-hidden source={sceneImages(index).phone} resizeMethod="resize" style={[styles.scene, {width: side, height: side}]} />
+          <Image
+            aria-hidden
+            source={sceneImages(index).phone}
+            resizeMethod="resize"
+            style={[styles.scene, {width: side, height: side}]}
+          />
         )}
         <View style={styles.words}>
           <View style={styles.headline}>
-            <Label variant="heading" style={styles.name}>{climber.name}</Label>
+            <Label variant="heading" style={styles.name}>
+              {climber.name}
+            </Label>
             <Label variant="row" weight="bold" color="accent">
               {t('common.meters', {meters: standing.altitudeM})}
             </Label>
           </View>
-          <Label variant="caption" color="muted">{t('route.legAndTitle', {index, title})}</Label>
-          <SegmentedProgress segments={1} filled={standing.altitudeM / SUMMIT_M} style={styles.bar} />
+          <Label variant="caption" color="muted">
+            {t('route.legAndTitle', {index, title})}
+          </Label>
+          <SegmentedProgress
+            segments={1}
+            filled={standing.altitudeM / SUMMIT_M}
+            style={styles.bar}
+          />
         </View>
       </Tappable>
-      <Tappable aria-label={t('climbers.manage', {name: climber.name})} onPress={onManage} style={styles.manage}>
+      <Tappable
+        aria-label={t('climbers.manage', {name: climber.name})}
+        onPress={onManage}
+        style={styles.manage}>
         <Icon name="ellipsis" color="muted" />
       </Tappable>
     </Card>
@@ -51,11 +73,30 @@ export function ClimberCard({climber, standing, isUnlocked, onOpen, onManage}: C
 
 const styles = StyleSheet.create({
   card: {flexDirection: 'row', padding: 0},
-  open: {flex: 1, flexDirection: 'row', alignItems: 'center', gap: 14, padding: 13, paddingRight: 0, borderRadius: RADIUS.card},
+  open: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 14,
+    padding: 13,
+    paddingRight: 0,
+    borderRadius: RADIUS.card,
+  },
   scene: {borderRadius: RADIUS.chip},
   words: {flex: 1, gap: 2},
-  headline: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', columnGap: 8},
+  headline: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 8,
+  },
   name: {flexShrink: 1, maxWidth: '100%'},
   bar: {marginTop: 8},
-  manage: {width: 48, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.card},
+  manage: {
+    width: 48,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.card,
+  },
 });

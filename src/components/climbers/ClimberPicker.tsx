@@ -21,7 +21,15 @@ interface ClimberPickerProps {
   onBack?(): void;
 }
 
-export function ClimberPicker({climbers, isUnlocked, onAdd, onOpen, onRename, onDelete, onBack}: ClimberPickerProps) {
+export function ClimberPicker({
+  climbers,
+  isUnlocked,
+  onAdd,
+  onOpen,
+  onRename,
+  onDelete,
+  onBack,
+}: ClimberPickerProps) {
   const {t} = useTranslation();
   const [managed, setManaged] = useState<Climber>();
   const hasClimbers = climbers.length > 0;
@@ -32,9 +40,19 @@ export function ClimberPicker({climbers, isUnlocked, onAdd, onOpen, onRename, on
   }
 
   return (
-    <ScreenFrame legIndex={BRAND_SCENE} topBar={<TopBar onBack={onBack} />} hero={<Wordmark />} sceneHeight={240}>
+    <ScreenFrame
+      legIndex={BRAND_SCENE}
+      topBar={<TopBar onBack={onBack} />}
+      hero={<Wordmark />}
+      sceneHeight={240}>
       {hasClimbers && (
-        <Label variant="heading" color="white" role="heading" style={styles.heading}>{t('climbers.title')}</Label>
+        <Label
+          variant="heading"
+          color="white"
+          role="heading"
+          style={styles.heading}>
+          {t('climbers.title')}
+        </Label>
       )}
       {climbers.map(({climber, standing}) => (
         <ClimberCard
@@ -46,7 +64,12 @@ export function ClimberPicker({climbers, isUnlocked, onAdd, onOpen, onRename, on
           onManage={() => setManaged(climber)}
         />
       ))}
-      <Button kind={hasClimbers ? 'glass' : 'onward'} icon="plus" label={t('climbers.add')} onPress={onAdd} />
+      <Button
+        kind={hasClimbers ? 'glass' : 'onward'}
+        icon="plus"
+        label={t('climbers.add')}
+        onPress={onAdd}
+      />
       <Label variant="caption" color="mist" centered style={styles.note}>
         {t(hasClimbers ? 'climbers.holdHint' : 'climbers.welcome')}
       </Label>

@@ -12,7 +12,12 @@ interface ManageDialogProps {
   onDismiss(): void;
 }
 
-export function ManageDialog({name, onRename, onDelete, onDismiss}: ManageDialogProps) {
+export function ManageDialog({
+  name,
+  onRename,
+  onDelete,
+  onDismiss,
+}: ManageDialogProps) {
   const {t} = useTranslation();
   const [isConfirming, setConfirming] = useState(false);
   const question = t('climbers.confirmTitle', {name});
@@ -20,14 +25,38 @@ export function ManageDialog({name, onRename, onDelete, onDismiss}: ManageDialog
 
   // Keep takes the place and the focus of Delete, so a double tap deletes nobody.
   return isConfirming ? (
-    <Dialog title={question} message={t('climbers.confirmMessage')} onDismiss={onDismiss}>
-      <Button key="middle" kind="work" label={t('climbers.keep')} onPress={onDismiss} />
-      <TextButton icon="trash" color="wrong" label={t('climbers.confirmDelete')} onPress={onDelete} />
+    <Dialog
+      title={question}
+      message={t('climbers.confirmMessage')}
+      onDismiss={onDismiss}>
+      <Button
+        key="middle"
+        kind="work"
+        label={t('climbers.keep')}
+        onPress={onDismiss}
+      />
+      <TextButton
+        icon="trash"
+        color="wrong"
+        label={t('climbers.confirmDelete')}
+        onPress={onDelete}
+      />
     </Dialog>
   ) : (
     <Dialog title={name} onDismiss={onDismiss}>
-      <Button kind="chip" icon="pencil" label={t('climbers.rename')} onPress={onRename} />
-      <Button key="middle" kind="danger" icon="trash" label={t('climbers.delete')} onPress={() => setConfirming(true)} />
+      <Button
+        kind="chip"
+        icon="pencil"
+        label={t('climbers.rename')}
+        onPress={onRename}
+      />
+      <Button
+        key="middle"
+        kind="danger"
+        icon="trash"
+        label={t('climbers.delete')}
+        onPress={() => setConfirming(true)}
+      />
       <TextButton label={t('common.cancel')} onPress={onDismiss} />
     </Dialog>
   );

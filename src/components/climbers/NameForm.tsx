@@ -31,7 +31,10 @@ export function NameForm({presentName, onSave, onBack}: NameFormProps) {
   const [stage, setStage] = useState<'typing' | 'refused' | 'saved'>('typing');
   const fault = nameFault(name);
   const isFaultShown = fault === 'too-long' || stage === 'refused';
-  const error = fault && isFaultShown ? t(`climbers.faults.${fault}`, {most: MAX_NAME_LENGTH}) : undefined;
+  const error =
+    fault && isFaultShown
+      ? t(`climbers.faults.${fault}`, {most: MAX_NAME_LENGTH})
+      : undefined;
   useAnnouncement(error);
 
   function handleChange(text: string) {
@@ -46,14 +49,24 @@ export function NameForm({presentName, onSave, onBack}: NameFormProps) {
     }
   }
 
-  const title = t(presentName === undefined ? 'climbers.add' : 'climbers.renameTitle');
-  const colors = {color: palette.ink, borderColor: error ? palette.wrong : palette.accent};
+  const title = t(
+    presentName === undefined ? 'climbers.add' : 'climbers.renameTitle',
+  );
+  const colors = {
+    color: palette.ink,
+    borderColor: error ? palette.wrong : palette.accent,
+  };
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <ScreenFrame legIndex={BRAND_SCENE} topBar={<TopBar title={title} onBack={onBack} />} sceneHeight={0}>
+      <ScreenFrame
+        legIndex={BRAND_SCENE}
+        topBar={<TopBar title={title} onBack={onBack} />}
+        sceneHeight={0}>
         <Card style={styles.card}>
           <Label variant="heading">{t('climbers.name')}</Label>
-          <Label variant="caption" color={error ? 'wrong' : 'muted'}>{error ?? t('climbers.nameHelp')}</Label>
+          <Label variant="caption" color={error ? 'wrong' : 'muted'}>
+            {error ?? t('climbers.nameHelp')}
+          </Label>
           <View style={[styles.entry, hasTwoColumns && styles.sideBySide]}>
             <TextInput
               aria-label={t('climbers.name')}
@@ -68,9 +81,18 @@ export function NameForm({presentName, onSave, onBack}: NameFormProps) {
               disableFullscreenUI
               enterKeyHint="done"
               submitBehavior="submit"
-              style={[styles.field, colors, {fontFamily, fontSize, minHeight: buttonHeight}]}
+              style={[
+                styles.field,
+                colors,
+                {fontFamily, fontSize, minHeight: buttonHeight},
+              ]}
             />
-            <Button kind="onward" label={t('climbers.save')} onPress={handleSave} style={styles.save} />
+            <Button
+              kind="onward"
+              label={t('climbers.save')}
+              onPress={handleSave}
+              style={styles.save}
+            />
           </View>
         </Card>
       </ScreenFrame>
@@ -83,6 +105,11 @@ const styles = StyleSheet.create({
   card: {gap: 2},
   entry: {gap: 10, marginTop: 8},
   sideBySide: {flexDirection: 'row'},
-  field: {flexGrow: 1, paddingHorizontal: 14, borderWidth: 2, borderRadius: RADIUS.button},
+  field: {
+    flexGrow: 1,
+    paddingHorizontal: 14,
+    borderWidth: 2,
+    borderRadius: RADIUS.button,
+  },
   save: {minWidth: 140},
 });

@@ -9,11 +9,18 @@ export function Wordmark() {
     <View style={styles.block}>
       <View style={styles.name}>
         <BrandMark height={50} />
-        <Label variant="altitude" size={48} color="white" maxScale={1} role="heading">
+        <Label
+          variant="altitude"
+          size={48}
+          color="white"
+          maxScale={1}
+          role="heading">
           {t('common.appName')}
         </Label>
       </View>
-      <Label weight="medium" color="white" centered>{t('climbers.tagline')}</Label>
+      <Label weight="medium" color="white" centered>
+        {t('climbers.tagline')}
+      </Label>
     </View>
   );
 }

@@ -22,14 +22,28 @@ export function Badge({label, icon, tone = 'violet', isLarge}: BadgeProps) {
   const palette = usePalette();
   const {fill, ink} = TONES[tone];
   return (
-    <View style={[styles.badge, isLarge && styles.large, {backgroundColor: palette[fill]}]}>
+    <View
+      style={[
+        styles.badge,
+        isLarge && styles.large,
+        {backgroundColor: palette[fill]},
+      ]}>
       {icon && <Icon name={icon} color={ink} size={13} strokeWidth={2.6} />}
-      <Label variant={isLarge ? 'body' : 'tool'} weight="medium" color={ink}>{label}</Label>
+      <Label variant={isLarge ? 'body' : 'tool'} weight="medium" color={ink}>
+        {label}
+      </Label>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  badge: {flexDirection: 'row', alignItems: 'center', gap: 4, paddingHorizontal: 9, paddingVertical: 4, borderRadius: RADIUS.pill},
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    paddingHorizontal: 9,
+    paddingVertical: 4,
+    borderRadius: RADIUS.pill,
+  },
   large: {paddingHorizontal: 14, paddingVertical: 7},
 });

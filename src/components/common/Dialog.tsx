@@ -31,7 +31,11 @@ export function Dialog({title, message, onDismiss, children}: DialogProps) {
           styles.center,
           {paddingTop: top, paddingBottom: bottom},
         ]}>
-        <View style={styles.card} onAccessibilityEscape={onDismiss}><MessageCard title={title} message={message}>{children}</MessageCard></View>
+        <View style={styles.card} onAccessibilityEscape={onDismiss}>
+          <MessageCard title={title} message={message}>
+            {children}
+          </MessageCard>
+        </View>
       </ScrollView>
     </Modal>
   );

@@ -18,14 +18,22 @@ export function GlassNote({icon, text, children}: GlassNoteProps) {
   return (
     <View style={[styles.note, isRow && styles.row]}>
       <Icon name={icon} color="amber" />
-      <Label variant="caption" color="white" style={isRow && styles.text}>{text}</Label>
+      <Label variant="caption" color="white" style={isRow && styles.text}>
+        {text}
+      </Label>
       {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  note: {gap: 10, paddingHorizontal: 14, paddingVertical: 10, borderRadius: RADIUS.button, backgroundColor: FIXED_COLORS.glass},
+  note: {
+    gap: 10,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+    borderRadius: RADIUS.button,
+    backgroundColor: FIXED_COLORS.glass,
+  },
   row: {flexDirection: 'row', alignItems: 'center'},
   text: {flex: 1},
 });

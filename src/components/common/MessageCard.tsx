@@ -13,7 +13,9 @@ interface MessageCardProps {
 export function MessageCard({title, message, children}: MessageCardProps) {
   return (
     <Card style={styles.card}>
-      <Label variant="heading" role="heading">{title}</Label>
+      <Label variant="heading" role="heading">
+        {title}
+      </Label>
       {message !== undefined && <Label color="muted">{message}</Label>}
       <View style={styles.actions}>{children}</View>
     </Card>

@@ -10,17 +10,31 @@ interface AltimeterProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Altimeter({altitudeM, leg: {index, title}, style}: AltimeterProps) {
+export function Altimeter({
+  altitudeM,
+  leg: {index, title},
+  style,
+}: AltimeterProps) {
   const {t} = useTranslation();
   const {isTight} = useSizes();
   return (
     <View accessible style={style}>
-      <Label variant="overline" color="gold">{t('home.altitude')}</Label>
-      <Label variant="altitude" size={isTight ? 44 : undefined} color="white" role="heading">
-        {t('home.altitudeNumber', {meters: altitudeM})}
-        <Label variant="heading" color="white">{t('home.altitudeUnit')}</Label>
+      <Label variant="overline" color="gold">
+        {t('home.altitude')}
       </Label>
-      <Label variant={isTight ? 'caption' : 'body'} color="white">{t('route.legAndTitle', {index, title})}</Label>
+      <Label
+        variant="altitude"
+        size={isTight ? 44 : undefined}
+        color="white"
+        role="heading">
+        {t('home.altitudeNumber', {meters: altitudeM})}
+        <Label variant="heading" color="white">
+          {t('home.altitudeUnit')}
+        </Label>
+      </Label>
+      <Label variant={isTight ? 'caption' : 'body'} color="white">
+        {t('route.legAndTitle', {index, title})}
+      </Label>
     </View>
   );
 }

@@ -16,7 +16,13 @@ export function ClimberPin({altitudeM}: {altitudeM: number}) {
     <G transform={`translate(${x} ${y}) rotate(${lean})`}>
       <G transform={`translate(0 ${-HEAD_HEIGHT})`}>
         <Glow radius={46} />
-        <Path d="M0 27-7 17.7A19 19 0 1 1 7 17.7Z" fill={amber} stroke={white} strokeWidth={2.6} strokeLinejoin="round" />
+        <Path
+          d="M0 27-7 17.7A19 19 0 1 1 7 17.7Z"
+          fill={amber}
+          stroke={white}
+          strokeWidth={2.6}
+          strokeLinejoin="round"
+        />
         <G transform={`rotate(${-lean}) translate(-1.5 13) scale(0.84)`}>
           <ClimberShape packColor={white} />
         </G>

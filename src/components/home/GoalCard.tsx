@@ -13,7 +13,12 @@ interface GoalCardProps {
   onOffer(offer: Offer): void;
 }
 
-const OFFER_ICONS: Record<Offer['kind'], IconName> = {campTest: 'flag', finalTest: 'flag', unlock: 'lockOpen', certificate: 'award'};
+const OFFER_ICONS: Record<Offer['kind'], IconName> = {
+  campTest: 'flag',
+  finalTest: 'flag',
+  unlock: 'lockOpen',
+  certificate: 'award',
+};
 
 export function GoalCard({goal, onContinue, onOffer}: GoalCardProps) {
   const {t} = useTranslation();
@@ -22,10 +27,16 @@ export function GoalCard({goal, onContinue, onOffer}: GoalCardProps) {
     <Card style={styles.card}>
       <View style={styles.words}>
         <View accessible style={styles.name}>
-          <Label variant="overline" color="accent" style={styles.overline}>{overline}</Label>
-          <Label variant="heading" role="heading">{title}</Label>
+          <Label variant="overline" color="accent" style={styles.overline}>
+            {overline}
+          </Label>
+          <Label variant="heading" role="heading">
+            {title}
+          </Label>
         </View>
-        <Label variant="caption" color="muted" style={styles.remaining}>{remaining}</Label>
+        <Label variant="caption" color="muted" style={styles.remaining}>
+          {remaining}
+        </Label>
       </View>
       {progress && <SegmentedProgress {...progress} />}
       {offer && (
@@ -36,14 +47,24 @@ export function GoalCard({goal, onContinue, onOffer}: GoalCardProps) {
           onPress={() => onOffer(offer)}
         />
       )}
-      <Button kind="onward" label={t('common.continueClimb')} iconAfter="trendingUp" onPress={onContinue} />
+      <Button
+        kind="onward"
+        label={t('common.continueClimb')}
+        iconAfter="trendingUp"
+        onPress={onContinue}
+      />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: {gap: 10, paddingVertical: 14},
-  words: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', columnGap: 8},
+  words: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    columnGap: 8,
+  },
   name: {flexShrink: 1},
   // Written in capitals already, but for the m of meters.
   overline: {textTransform: 'none'},

@@ -23,16 +23,40 @@ interface HomeProps {
   onDismissTip(): void;
 }
 
-export function Home({climb, today, isUnlocked, onContinue, onOffer, onWindow, onOpen, onSwitch, onDismissTip}: HomeProps) {
+export function Home({
+  climb,
+  today,
+  isUnlocked,
+  onContinue,
+  onOffer,
+  onWindow,
+  onOpen,
+  onSwitch,
+  onDismissTip,
+}: HomeProps) {
   const {t} = useTranslation();
   const {climber, standing, streak} = climb;
   return (
     <HomeFrame
       standing={standing}
       leg={playingLeg(standing, isUnlocked)}
-      topBar={<HomeTopBar name={climber.name} streakDays={streakOn(streak, today)} onSwitch={onSwitch} />}>
-      <GoalCard goal={describeGoal(climb, isUnlocked, t)} onContinue={onContinue} onOffer={onOffer} />
-      <WindowCard status={windowStatus(climb, today, isUnlocked)} set={climb.window} onPress={onWindow} />
+      topBar={
+        <HomeTopBar
+          name={climber.name}
+          streakDays={streakOn(streak, today)}
+          onSwitch={onSwitch}
+        />
+      }>
+      <GoalCard
+        goal={describeGoal(climb, isUnlocked, t)}
+        onContinue={onContinue}
+        onOffer={onOffer}
+      />
+      <WindowCard
+        status={windowStatus(climb, today, isUnlocked)}
+        set={climb.window}
+        onPress={onWindow}
+      />
       {!climber.hasSeenTip && <FirstTip onDismiss={onDismissTip} />}
       <HomeLinks links={['RouteMap', 'Patches', 'Settings']} onOpen={onOpen} />
       <HomeLinks links={['Homework', 'Logbook']} onOpen={onOpen} />

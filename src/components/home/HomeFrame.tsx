@@ -9,6 +9,7 @@ import {useScreenEdges} from '../../hooks/useScreenEdges';
 import {useSizes} from '../../hooks/useSizes';
 import {useHasLargeText} from '../../hooks/useTextScale';
 import {Fade} from '../scenery/Fade';
+import {ScrollPage} from '../scenery/ScrollPage';
 import {Altimeter} from './Altimeter';
 import {Mountain} from './Mountain';
 
@@ -19,7 +20,7 @@ interface HomeFrameProps {
   children: ReactNode;
 }
 
-const GROUND = sceneColors(BRAND_SCENE).near;
+const {top: SKY, near: GROUND} = sceneColors(BRAND_SCENE);
 const LEAST_MOUNTAIN_HEIGHT = 270;
 const SIDEBAR_WIDTH = 400;
 
@@ -35,34 +36,55 @@ export function HomeFrame({standing, leg, topBar, children}: HomeFrameProps) {
       style={{
         marginTop: edges.belowTopBar + 4,
         marginLeft: edges.left + 8,
-        maxWidth: hasLargeText && !hasTwoColumns ? undefined : width / (hasTwoColumns ? 4 : 2),
+        maxWidth:
+          hasLargeText && !hasTwoColumns
+            ? undefined
+            : width / (hasTwoColumns ? 4 : 2),
       }}
     />
   );
 
   if (hasTwoColumns) {
     const sidebarWidth = Math.min(SIDEBAR_WIDTH, width * 0.46);
-    const place = {top: edges.belowTopBar, right: edges.right, width: sidebarWidth};
+    const place = {
+      top: edges.belowTopBar,
+      right: edges.right,
+      width: sidebarWidth,
+    };
     return (
       <View style={styles.screen}>
         {topBar}
-        <Mountain standing={standing} clearTop={edges.belowTopBar} clearRight={sidebarWidth + edges.right} />
+        <Mountain
+          standing={standing}
+          clearTop={edges.belowTopBar}
+          clearRight={sidebarWidth + edges.right}
+        />
         {altimeter}
-        <ScrollView style={[styles.sidebar, place]} contentContainerStyle={[styles.lowered, {paddingBottom: edges.bottom}]}>
+        <ScrollView
+          style={[styles.sidebar, place]}
+          contentContainerStyle={[
+            styles.lowered,
+            {paddingBottom: edges.bottom},
+          ]}>
           <View style={[styles.cards, styles.panel]}>{children}</View>
         </ScrollView>
       </View>
     );
   }
 
-  const margins = {paddingLeft: edges.left, paddingRight: edges.right, paddingBottom: edges.bottom};
+  const margins = {
+    paddingLeft: edges.left,
+    paddingRight: edges.right,
+    paddingBottom: edges.bottom,
+  };
   // Large words would cover the peak, so they get sky of their own above it.
   const clearTop = edges.belowTopBar + (hasLargeText ? 120 : 0);
   return (
     <View style={styles.screen}>
       {topBar}
-      <ScrollView bounces={false} contentContainerStyle={styles.grow}>
-        <View style={[styles.grow, {minHeight: clearTop + LEAST_MOUNTAIN_HEIGHT}]}>
+      <ScrollPage skyColor={SKY}>
+        <View
+          style={[styles.grow, {minHeight: clearTop + LEAST_MOUNTAIN_HEIGHT}]}>
           <Mountain standing={standing} clearTop={clearTop} clearRight={0} />
           <Fade edge="bottom" color={GROUND} height={12} />
           {altimeter}
@@ -70,7 +92,7 @@ export function HomeFrame({standing, leg, topBar, children}: HomeFrameProps) {
         <View style={margins}>
           <View style={styles.cards}>{children}</View>
         </View>
-      </ScrollView>
+      </ScrollPage>
     </View>
   );
 }
@@ -81,5 +103,9 @@ const styles = StyleSheet.create({
   cards: {width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center', gap: 8},
   sidebar: {position: 'absolute', bottom: 0},
   lowered: {flexGrow: 1, justifyContent: 'flex-end'},
-  panel: {padding: 8, borderRadius: RADIUS.dock + 2, backgroundColor: FIXED_COLORS.pill},
+  panel: {
+    padding: 8,
+    borderRadius: RADIUS.dock + 2,
+    backgroundColor: FIXED_COLORS.pill,
+  },
 });

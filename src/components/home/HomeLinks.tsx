@@ -38,7 +38,9 @@ export function HomeLinks({links, onOpen}: HomeLinksProps) {
           style={isRow && styles.share}
           faceStyle={isIconAbove ? styles.above : styles.beside}>
           <Icon name={LINK_ICONS[link]} color="white" size={21} />
-          <Label variant="caption" weight="medium" color="white">{t(`home.links.${link}`)}</Label>
+          <Label variant="caption" weight="medium" color="white">
+            {t(`home.links.${link}`)}
+          </Label>
         </Lipped>
       ))}
     </View>

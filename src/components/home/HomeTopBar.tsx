@@ -18,9 +18,19 @@ interface HomeTopBarProps {
 export function HomeTopBar({name, streakDays, onSwitch}: HomeTopBarProps) {
   const {t} = useTranslation();
   const switcher = (
-    <Tappable aria-label={t('home.switchClimber', {name})} onPress={onSwitch} style={styles.switcher}>
+    <Tappable
+      aria-label={t('home.switchClimber', {name})}
+      onPress={onSwitch}
+      style={styles.switcher}>
       <Avatar name={name} />
-      <Label variant="row" color="white" maxScale={PILL_TEXT_SCALE} numberOfLines={1} style={styles.name}>{name}</Label>
+      <Label
+        variant="row"
+        color="white"
+        maxScale={PILL_TEXT_SCALE}
+        numberOfLines={1}
+        style={styles.name}>
+        {name}
+      </Label>
       <Icon name="chevronDown" color="white" size={18} />
     </Tappable>
   );

@@ -17,14 +17,21 @@ export function WindowCard({status, set, onPress}: WindowCardProps) {
   const {t} = useTranslation();
   const {isTight} = useSizes();
   const isCrowded = useHasLargeText() || isTight;
-  const counts = {answered: set?.results.length ?? 0, right: set ? scoreOf(set) : 0};
+  const counts = {
+    answered: set?.results.length ?? 0,
+    right: set ? scoreOf(set) : 0,
+  };
   return (
     <RowCard
       icon={status === 'done' ? 'check' : 'cloudSun'}
       tone="amber"
       title={t('home.window.title')}
       detail={t(`home.window.detail.${status}`, counts)}
-      trailing={isCrowded ? undefined : <Badge isLarge label={t(`home.window.action.${status}`)} />}
+      trailing={
+        isCrowded ? undefined : (
+          <Badge isLarge label={t(`home.window.action.${status}`)} />
+        )
+      }
       onPress={onPress}
     />
   );

@@ -7,7 +7,9 @@ import type {Climb} from '../../climb/types';
 import {LEGS, type Leg} from '../../course/route';
 
 /** A way onward that Home offers beside Continue climb. */
-export type Offer = {kind: 'campTest' | 'finalTest'; legIndex: number} | {kind: 'unlock' | 'certificate'};
+export type Offer =
+  | {kind: 'campTest' | 'finalTest'; legIndex: number}
+  | {kind: 'unlock' | 'certificate'};
 
 export interface Goal {
   overline: string;
@@ -26,7 +28,11 @@ function campGoal(climb: Climb, leg: Leg, t: TFunction): Goal {
     progress: {segments, filled: fraction * segments},
   };
   if (skills === 0) {
-    return {...camp, remaining: t('home.onlyTest'), offer: {kind: 'campTest', legIndex: leg.index}};
+    return {
+      ...camp,
+      remaining: t('home.onlyTest'),
+      offer: {kind: 'campTest', legIndex: leg.index},
+    };
   }
   const remaining = t('home.remaining', {
     skills: t('home.skills', {count: skills}),
@@ -45,7 +51,11 @@ function finalGoal(t: TFunction): Goal {
 }
 
 /** What the climber is heading for, in words. */
-export function describeGoal(climb: Climb, isUnlocked: boolean, t: TFunction): Goal {
+export function describeGoal(
+  climb: Climb,
+  isUnlocked: boolean,
+  t: TFunction,
+): Goal {
   const {certificate, standing} = climb;
   if (certificate) {
     return {

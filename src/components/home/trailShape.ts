@@ -39,7 +39,10 @@ const BENDS = [
 ];
 const BEND_ALTITUDES = BENDS.map(bend => bend.altitudeM);
 
-const xAt = scaleLinear(BEND_ALTITUDES, BENDS.map(bend => bend.x));
+const xAt = scaleLinear(
+  BEND_ALTITUDES,
+  BENDS.map(bend => bend.x),
+);
 
 export function pointAt(altitudeM: number) {
   return {x: xAt(altitudeM), y: yAt(altitudeM)};
@@ -53,6 +56,8 @@ export function headingAt(altitudeM: number): number {
 /** An SVG path. */
 export function trailBetween(fromM: number, toM: number): string {
   const bends = BEND_ALTITUDES.filter(bend => bend > fromM && bend < toM);
-  const points = [fromM, ...bends, toM].map(meters => `${xAt(meters)},${yAt(meters)}`);
-  return `M${points.join("L")}`;
+  const points = [fromM, ...bends, toM].map(
+    meters => `${xAt(meters)},${yAt(meters)}`,
+  );
+  return `M${points.join('L')}`;
 }

@@ -16,9 +16,21 @@ export function CrashScreen({onRestart}: CrashScreenProps) {
   useAnnouncement(t('common.crashTitle'));
   return (
     <ScreenFrame legIndex={BRAND_SCENE}>
-      <MessageCard title={t('common.crashTitle')} message={t('common.crashMessage')}>
-        {hasClimber && <Button kind="onward" label={t('common.goHome')} onPress={() => onRestart('home')} />}
-        <Button kind="chip" label={t('common.chooseClimber')} onPress={() => onRestart('picker')} />
+      <MessageCard
+        title={t('common.crashTitle')}
+        message={t('common.crashMessage')}>
+        {hasClimber && (
+          <Button
+            kind="onward"
+            label={t('common.goHome')}
+            onPress={() => onRestart('home')}
+          />
+        )}
+        <Button
+          kind="chip"
+          label={t('common.chooseClimber')}
+          onPress={() => onRestart('picker')}
+        />
       </MessageCard>
     </ScreenFrame>
   );

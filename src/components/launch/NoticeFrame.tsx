@@ -1,7 +1,10 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {SafeAreaInsetsContext, useSafeAreaInsets} from 'react-native-safe-area-context';
+import {
+  SafeAreaInsetsContext,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 import {useActions} from '../../hooks/useActions';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useAppStore} from '../../hooks/useAppStore';
@@ -20,12 +23,25 @@ function NoticeBanner({notice}: {notice: Notice}) {
   const text = t(`storage.${notice}`);
   useAnnouncement(text);
   return (
-    <View style={[styles.banner, {paddingTop: top, paddingLeft: left, paddingRight: right}, {backgroundColor: palette.radio, borderColor: palette.amber}]}>
+    <View
+      style={[
+        styles.banner,
+        {paddingTop: top, paddingLeft: left, paddingRight: right},
+        {backgroundColor: palette.radio, borderColor: palette.amber},
+      ]}>
       <Icon name="warning" color="amber" />
-      <Label variant="caption" color="white" maxScale={PILL_TEXT_SCALE} style={styles.fill}>
+      <Label
+        variant="caption"
+        color="white"
+        maxScale={PILL_TEXT_SCALE}
+        style={styles.fill}>
         {text}
       </Label>
-      <PillButton icon="x" label={t('common.dismiss')} onPress={() => dismissNotice(notice)} />
+      <PillButton
+        icon="x"
+        label={t('common.dismiss')}
+        onPress={() => dismissNotice(notice)}
+      />
     </View>
   );
 }
@@ -37,12 +53,20 @@ export function NoticeFrame({children}: {children: ReactNode}) {
   return (
     <View style={styles.fill}>
       {notice && <NoticeBanner notice={notice} />}
-      <SafeAreaInsetsContext value={notice ? {...insets, top: 0} : insets}>{children}</SafeAreaInsetsContext>
+      <SafeAreaInsetsContext value={notice ? {...insets, top: 0} : insets}>
+        {children}
+      </SafeAreaInsetsContext>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   fill: {flex: 1},
-  banner: {flexDirection: 'row', alignItems: 'center', gap: 10, paddingBottom: 8, borderBottomWidth: 2},
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingBottom: 8,
+    borderBottomWidth: 2,
+  },
 });

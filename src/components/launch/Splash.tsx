@@ -11,5 +11,10 @@ export function Splash() {
 }
 
 const styles = StyleSheet.create({
-  splash: {flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: sceneColors(BRAND_SCENE).near},
+  splash: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: sceneColors(BRAND_SCENE).near,
+  },
 });

@@ -12,7 +12,9 @@ export function UnreadScreen({onRetry}: UnreadScreenProps) {
   const {t} = useTranslation();
   return (
     <ScreenFrame legIndex={BRAND_SCENE}>
-      <MessageCard title={t('common.unreadTitle')} message={t('storage.unread')}>
+      <MessageCard
+        title={t('common.unreadTitle')}
+        message={t('storage.unread')}>
         <Button kind="work" label={t('common.tryAgain')} onPress={onRetry} />
       </MessageCard>
     </ScreenFrame>

@@ -31,29 +31,72 @@ export function AltitudeChart({days}: {days: DayAltitude[]}) {
   const left = fontSize * 4.2;
   const right = (size?.width ?? 0) - MARGIN;
   const xAt = scaleTime([start, end], [left, right]);
-  const yAt = scaleLinear([0, Math.max(LEAST_RANGE_M, last.altitudeM)], [HEIGHT - 2 * fontSize, MARGIN]).nice(GRID_LINES);
+  const yAt = scaleLinear(
+    [0, Math.max(LEAST_RANGE_M, last.altitudeM)],
+    [HEIGHT - 2 * fontSize, MARGIN],
+  ).nice(GRID_LINES);
 
   // The first morning began at sea level, so even one day makes a slope.
-  const points = [{time: start, altitudeM: 0}, ...days.map(day => ({...day, time: endOfDay(parseISO(day.date))}))];
-  const slope = area<(typeof points)[number]>(point => xAt(point.time), yAt(0), point => yAt(point.altitudeM)).curve(curveMonotoneX);
+  const points = [
+    {time: start, altitudeM: 0},
+    ...days.map(day => ({...day, time: endOfDay(parseISO(day.date))})),
+  ];
+  const slope = area<(typeof points)[number]>(
+    point => xAt(point.time),
+    yAt(0),
+    point => yAt(point.altitudeM),
+  ).curve(curveMonotoneX);
 
   return (
-    <View accessible role="img" aria-label={t('logbook.chart', {from, to, meters: last.altitudeM})} onLayout={handleLayout} style={{height: HEIGHT}}>
+    <View
+      accessible
+      role="img"
+      aria-label={t('logbook.chart', {from, to, meters: last.altitudeM})}
+      onLayout={handleLayout}
+      style={{height: HEIGHT}}>
       {size && (
         <Svg {...size}>
-          <G fontFamily={FACES.regular} fontSize={fontSize} fill={palette.muted}>
+          <G
+            fontFamily={FACES.regular}
+            fontSize={fontSize}
+            fill={palette.muted}>
             {yAt.ticks(GRID_LINES).map(meters => (
               <G key={meters} transform={`translate(0 ${yAt(meters)})`}>
                 <Line x1={left} x2={right} stroke={palette.divider} />
-                <Text x={left - 6} y={fontSize / 3} textAnchor="end">{t('common.meters', {meters})}</Text>
+                <Text x={left - 6} y={fontSize / 3} textAnchor="end">
+                  {t('common.meters', {meters})}
+                </Text>
               </G>
             ))}
-            <Text x={left} y={HEIGHT - 5}>{from}</Text>
-            {to !== from && <Text x={right} y={HEIGHT - 5} textAnchor="end">{to}</Text>}
+            <Text x={left} y={HEIGHT - 5}>
+              {from}
+            </Text>
+            {to !== from && (
+              <Text x={right} y={HEIGHT - 5} textAnchor="end">
+                {to}
+              </Text>
+            )}
           </G>
-          <Path d={slope(points) ?? ''} fill={palette.primary} fillOpacity={0.2} />
-          <Path d={slope.lineY1()(points) ?? ''} fill="none" stroke={palette.accent} strokeWidth={3} strokeLinecap="round" />
-          <Circle cx={right} cy={yAt(last.altitudeM)} r={6} fill={palette.amber} stroke={palette.night} strokeWidth={2} />
+          <Path
+            d={slope(points) ?? ''}
+            fill={palette.primary}
+            fillOpacity={0.2}
+          />
+          <Path
+            d={slope.lineY1()(points) ?? ''}
+            fill="none"
+            stroke={palette.accent}
+            strokeWidth={3}
+            strokeLinecap="round"
+          />
+          <Circle
+            cx={right}
+            cy={yAt(last.altitudeM)}
+            r={6}
+            fill={palette.amber}
+            stroke={palette.night}
+            strokeWidth={2}
+          />
         </Svg>
       )}
     </View>

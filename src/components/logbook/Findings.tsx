@@ -17,14 +17,26 @@ export function Findings({climb, ...actions}: FindingsProps) {
       {weakest.length > 0 && (
         <Section title={t('logbook.weakest')}>
           {weakest.map(({skill, ...tally}) => (
-            <SkillLinks key={skill.id} skill={skill} title={skill.title} detail={t('logbook.tally', tally)} {...actions} />
+            <SkillLinks
+              key={skill.id}
+              skill={skill}
+              title={skill.title}
+              detail={t('logbook.tally', tally)}
+              {...actions}
+            />
           ))}
         </Section>
       )}
       {mistakes.length > 0 && (
         <Section title={t('logbook.mistakes')}>
           {mistakes.map(({mistake, count, skill}) => (
-            <SkillLinks key={mistake} skill={skill} title={t(`mistakeNames.${mistake}`)} detail={t('logbook.times', {count, skill: skill.title})} {...actions} />
+            <SkillLinks
+              key={mistake}
+              skill={skill}
+              title={t(`mistakeNames.${mistake}`)}
+              detail={t('logbook.times', {count, skill: skill.title})}
+              {...actions}
+            />
           ))}
         </Section>
       )}

@@ -23,21 +23,40 @@ export function LegAccuracy({climb, leg, ...actions}: LegAccuracyProps) {
   const {divider} = usePalette();
   const [isUnfolded, setUnfolded] = useState(false);
   const percent = percentRight(accuracyOf(climb, leg.skills));
-  const tried = leg.skills.map(skill => ({skill, ...accuracyOf(climb, [skill])})).filter(row => row.answered > 0);
+  const tried = leg.skills
+    .map(skill => ({skill, ...accuracyOf(climb, [skill])}))
+    .filter(row => row.answered > 0);
   return (
     <>
-      <Tappable aria-expanded={isUnfolded} onPress={() => setUnfolded(!isUnfolded)} style={styles.leg}>
+      <Tappable
+        aria-expanded={isUnfolded}
+        onPress={() => setUnfolded(!isUnfolded)}
+        style={styles.leg}>
         <View style={styles.headline}>
-          <Label variant="row" style={styles.title}>{t('route.numberAndTitle', {index: leg.index, title: leg.title})}</Label>
-          <Label variant="row" weight="bold" color="accent">{t('logbook.percent', {percent})}</Label>
-          <Icon name={isUnfolded ? 'chevronDown' : 'chevronRight'} color="muted" size={20} />
+          <Label variant="row" style={styles.title}>
+            {t('route.numberAndTitle', {index: leg.index, title: leg.title})}
+          </Label>
+          <Label variant="row" weight="bold" color="accent">
+            {t('logbook.percent', {percent})}
+          </Label>
+          <Icon
+            name={isUnfolded ? 'chevronDown' : 'chevronRight'}
+            color="muted"
+            size={20}
+          />
         </View>
         <SegmentedProgress segments={1} filled={percent / 100} />
       </Tappable>
       {isUnfolded && (
         <View style={[styles.skills, {borderColor: divider}]}>
           {tried.map(({skill, ...tally}) => (
-            <SkillLinks key={skill.id} skill={skill} title={skill.title} detail={t('logbook.tally', tally)} {...actions} />
+            <SkillLinks
+              key={skill.id}
+              skill={skill}
+              title={skill.title}
+              detail={t('logbook.tally', tally)}
+              {...actions}
+            />
           ))}
         </View>
       )}

@@ -24,21 +24,41 @@ interface LogbookProps extends SkillActions {
   onBack(): void;
 }
 
-export function Logbook({climb, legIndex, days, onRetry, onContinue, onBack, ...skillActions}: LogbookProps) {
+export function Logbook({
+  climb,
+  legIndex,
+  days,
+  onRetry,
+  onContinue,
+  onBack,
+  ...skillActions
+}: LogbookProps) {
   const {t} = useTranslation();
   const tally = accuracyOf(climb, SKILLS);
-  const legsTried = LEGS.filter(leg => accuracyOf(climb, leg.skills).answered > 0);
+  const legsTried = LEGS.filter(
+    leg => accuracyOf(climb, leg.skills).answered > 0,
+  );
   const topBar = (
     <TopBar title={t('logbook.title')} onBack={onBack}>
-      <Pill icon="mountain" label={t('common.meters', {meters: climb.standing.altitudeM})} />
+      <Pill
+        icon="mountain"
+        label={t('common.meters', {meters: climb.standing.altitudeM})}
+      />
     </TopBar>
   );
 
   if (tally.answered === 0) {
     return (
       <ScreenFrame legIndex={legIndex} topBar={topBar}>
-        <MessageCard title={t('logbook.emptyTitle')} message={t('logbook.emptyMessage')}>
-          <Button kind="onward" label={t('common.continueClimb')} iconAfter="trendingUp" onPress={onContinue} />
+        <MessageCard
+          title={t('logbook.emptyTitle')}
+          message={t('logbook.emptyMessage')}>
+          <Button
+            kind="onward"
+            label={t('common.continueClimb')}
+            iconAfter="trendingUp"
+            onPress={onContinue}
+          />
         </MessageCard>
       </ScreenFrame>
     );
@@ -53,10 +73,17 @@ export function Logbook({climb, legIndex, days, onRetry, onContinue, onBack, ...
       <Findings climb={climb} {...skillActions} />
       <Section title={t('logbook.byLeg')}>
         {legsTried.map(leg => (
-          <LegAccuracy key={leg.index} climb={climb} leg={leg} {...skillActions} />
+          <LegAccuracy
+            key={leg.index}
+            climb={climb}
+            leg={leg}
+            {...skillActions}
+          />
         ))}
       </Section>
-      {climb.misses.length > 0 && <RecentMisses misses={climb.misses} onRetry={onRetry} />}
+      {climb.misses.length > 0 && (
+        <RecentMisses misses={climb.misses} onRetry={onRetry} />
+      )}
     </ScreenFrame>
   );
 }

@@ -19,10 +19,15 @@ function MissRow({miss, onPress}: {miss: Miss; onPress(): void}) {
   const day = t('logbook.day', {date: parseISO(miss.date)});
   const sentence = miss.math ? `\`${miss.math}\`` : miss.title;
   return (
-    <Tappable aria-label={t('logbook.retry', {problem: speakSentence(sentence)})} onPress={onPress} style={[styles.row, {backgroundColor: tint}]}>
+    <Tappable
+      aria-label={t('logbook.retry', {problem: speakSentence(sentence)})}
+      onPress={onPress}
+      style={[styles.row, {backgroundColor: tint}]}>
       <View style={styles.words}>
         <SentenceView sentence={sentence} variant="row" />
-        <Label variant="caption" color="muted">{t('logbook.missedOn', {skill, day})}</Label>
+        <Label variant="caption" color="muted">
+          {t('logbook.missedOn', {skill, day})}
+        </Label>
       </View>
       <Icon name="rotateCcw" color="accent" />
     </Tappable>
@@ -38,7 +43,9 @@ export function RecentMisses({misses, onRetry}: RecentMissesProps) {
   const {t} = useTranslation();
   return (
     <Section title={t('logbook.misses')}>
-      <Label variant="caption" color="muted">{t('logbook.missesHelp')}</Label>
+      <Label variant="caption" color="muted">
+        {t('logbook.missesHelp')}
+      </Label>
       {misses.map((miss, index) => (
         <MissRow key={index} miss={miss} onPress={() => onRetry(miss)} />
       ))}
@@ -47,6 +54,13 @@ export function RecentMisses({misses, onRetry}: RecentMissesProps) {
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', gap: 10, paddingHorizontal: 12, paddingVertical: 8, borderRadius: RADIUS.chip},
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: 12,
+    paddingVertical: 8,
+    borderRadius: RADIUS.chip,
+  },
   words: {flex: 1, gap: 2},
 });

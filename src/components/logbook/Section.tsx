@@ -11,7 +11,9 @@ interface SectionProps {
 export function Section({title, children}: SectionProps) {
   return (
     <Card style={styles.card}>
-      <Label variant="overline" color="accent" role="heading">{title}</Label>
+      <Label variant="overline" color="accent" role="heading">
+        {title}
+      </Label>
       {children}
     </Card>
   );

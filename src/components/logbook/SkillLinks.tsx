@@ -17,17 +17,37 @@ interface SkillLinksProps extends SkillActions {
 }
 
 /** A finding about a skill, one tap from its lesson and from practice. */
-export function SkillLinks({skill, title, detail, onLesson, onPractice}: SkillLinksProps) {
+export function SkillLinks({
+  skill,
+  title,
+  detail,
+  onLesson,
+  onPractice,
+}: SkillLinksProps) {
   const {t} = useTranslation();
   const hasLargeText = useHasLargeText();
   return (
     <View style={styles.row}>
       <View accessible style={hasLargeText ? styles.ownLine : styles.words}>
         <Label variant="row">{title}</Label>
-        <Label variant="caption" color="muted">{detail}</Label>
+        <Label variant="caption" color="muted">
+          {detail}
+        </Label>
       </View>
-      <ToolButton kind="chip" icon="book" label={t('route.lesson')} aria-label={t('logbook.lessonFor', {title: skill.title})} onPress={() => onLesson(skill.id)} />
-      <ToolButton kind="chip" icon="pencil" label={t('logbook.practice')} aria-label={t('logbook.practiceSkill', {title: skill.title})} onPress={() => onPractice(skill.id)} />
+      <ToolButton
+        kind="chip"
+        icon="book"
+        label={t('route.lesson')}
+        aria-label={t('logbook.lessonFor', {title: skill.title})}
+        onPress={() => onLesson(skill.id)}
+      />
+      <ToolButton
+        kind="chip"
+        icon="pencil"
+        label={t('logbook.practice')}
+        aria-label={t('logbook.practiceSkill', {title: skill.title})}
+        onPress={() => onPractice(skill.id)}
+      />
     </View>
   );
 }

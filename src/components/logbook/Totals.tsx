@@ -19,7 +19,9 @@ function Total({icon, value, label}: TotalProps) {
         <Icon name={icon} color="accent" size={20} />
         <Label variant="heading">{value}</Label>
       </View>
-      <Label variant="caption" color="muted">{label}</Label>
+      <Label variant="caption" color="muted">
+        {label}
+      </Label>
     </View>
   );
 }
@@ -29,15 +31,32 @@ export function Totals({days, tally}: {days: number; tally: Tally}) {
   const {answered} = tally;
   return (
     <Card style={styles.card}>
-      <Total icon="flame" value={t('logbook.number', {value: days})} label={t('logbook.days', {count: days})} />
-      <Total icon="pencil" value={t('logbook.number', {value: answered})} label={t('logbook.answers', {count: answered})} />
-      <Total icon="check" value={t('logbook.percent', {percent: percentRight(tally)})} label={t('logbook.firstTry')} />
+      <Total
+        icon="flame"
+        value={t('logbook.number', {value: days})}
+        label={t('logbook.days', {count: days})}
+      />
+      <Total
+        icon="pencil"
+        value={t('logbook.number', {value: answered})}
+        label={t('logbook.answers', {count: answered})}
+      />
+      <Total
+        icon="check"
+        value={t('logbook.percent', {percent: percentRight(tally)})}
+        label={t('logbook.firstTry')}
+      />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-around', gap: 10},
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-around',
+    gap: 10,
+  },
   total: {alignItems: 'center'},
   value: {flexDirection: 'row', alignItems: 'center', gap: 5},
 });

@@ -32,30 +32,74 @@ function LegHeading({leg}: {leg: Leg}) {
   const from = index > 1 ? legAt(index - 1).campName : t('route.seaLevel');
   return (
     <View style={styles.heading}>
-      <Label variant="title" color="white" role="heading">{title}</Label>
-      <Label variant="caption" weight="medium" color="white">{t('route.span', {index, from, to: campName})}</Label>
+      <Label variant="title" color="white" role="heading">
+        {title}
+      </Label>
+      <Label variant="caption" weight="medium" color="white">
+        {t('route.span', {index, from, to: campName})}
+      </Label>
     </View>
   );
 }
 
-export function LegDetail({climb, leg, isOpen, onLesson, onTest, onContinue, onUnlock, onBack}: LegDetailProps) {
+export function LegDetail({
+  climb,
+  leg,
+  isOpen,
+  onLesson,
+  onTest,
+  onContinue,
+  onUnlock,
+  onBack,
+}: LegDetailProps) {
   const {t} = useTranslation();
   const score = climb.scores[leg.index];
   const isReached = climb.standing.camps.includes(leg.index);
   const taken = isReached ? 'route.campTestPassed' : 'route.campTestTried';
-  const testDetail = t(score === undefined ? 'route.campTestRules' : taken, {...testRules(leg.index), score});
-  const action = isOpen ? <Button kind="onward" label={t('common.continueClimb')} iconAfter="trendingUp" onPress={onContinue} /> : <Button kind="onward" icon="lockOpen" label={t('home.offers.unlock')} onPress={onUnlock} />;
+  const testDetail = t(score === undefined ? 'route.campTestRules' : taken, {
+    ...testRules(leg.index),
+    score,
+  });
+  const action = isOpen ? (
+    <Button
+      kind="onward"
+      label={t('common.continueClimb')}
+      iconAfter="trendingUp"
+      onPress={onContinue}
+    />
+  ) : (
+    <Button
+      kind="onward"
+      icon="lockOpen"
+      label={t('home.offers.unlock')}
+      onPress={onUnlock}
+    />
+  );
   const topBar = (
     <TopBar onBack={onBack}>
-      <Pill icon="mountain" label={t('common.meters', {meters: climb.standing.altitudeM})} />
+      <Pill
+        icon="mountain"
+        label={t('common.meters', {meters: climb.standing.altitudeM})}
+      />
     </TopBar>
   );
   return (
-    <ScreenFrame legIndex={leg.index} topBar={topBar} hero={<LegHeading leg={leg} />} dock={<Dock>{action}</Dock>} sceneHeight={110}>
+    <ScreenFrame
+      legIndex={leg.index}
+      topBar={topBar}
+      hero={<LegHeading leg={leg} />}
+      dock={<Dock>{action}</Dock>}
+      sceneHeight={110}>
       {!isOpen && <GlassNote icon="lock" text={t('route.readOnly')} />}
       <Card style={styles.skills}>
         {leg.skills.map(skill => (
-          <SkillRow key={skill.id} climb={climb} skill={skill} isOpen={isOpen} onLesson={onLesson} />
+          <SkillRow
+            key={skill.id}
+            climb={climb}
+            skill={skill}
+            isOpen={isOpen}
+            onLesson={onLesson}
+          />
         ))}
       </Card>
       <RowCard
@@ -66,7 +110,6 @@ export function LegDetail({climb, leg, isOpen, onLesson, onTest, onContinue, onU
         onPress={isOpen ? onTest : undefined}
       />
       {isReached && <GlassNote icon="tent" text={leg.campFact} />}
-      {isOpen && <Button kind="onward" label={t('common.continueClimb')} iconAfter="trendingUp" onPress={onContinue} />}
     </ScreenFrame>
   );
 }

@@ -4,10 +4,12 @@ import {nextCamp} from '../../climb/legs';
 import type {Climb} from '../../climb/types';
 import {FIXED_COLORS} from '../../config/palette';
 import {LEGS, type Leg} from '../../course/route';
+import {useScreenEdges} from '../../hooks/useScreenEdges';
 import {useSizes} from '../../hooks/useSizes';
 import {useTextScale} from '../../hooks/useTextScale';
 import {Pill} from '../common/Pill';
 import {TopBar} from '../common/TopBar';
+import {Fade} from '../scenery/Fade';
 import {currentPlace, stopsOf, type Stop} from './stops';
 import {MARKER_DEPTH, Stretch} from './Stretch';
 
@@ -21,8 +23,15 @@ interface RouteMapProps {
 
 const STRETCH_HEIGHT = 330;
 
-export function RouteMap({climb, isUnlocked, onLeg, onFinalTest, onBack}: RouteMapProps) {
+export function RouteMap({
+  climb,
+  isUnlocked,
+  onLeg,
+  onFinalTest,
+  onBack,
+}: RouteMapProps) {
   const {t} = useTranslation();
+  const {belowTopBar} = useScreenEdges();
   const screen = useSizes();
   const height = Math.round(STRETCH_HEIGHT * Math.max(1, useTextScale()));
   const stops = stopsOf(climb, isUnlocked).reverse();
@@ -31,7 +40,10 @@ export function RouteMap({climb, isUnlocked, onLeg, onFinalTest, onBack}: RouteM
 
   const stopsInView = screen.height / height;
   const centeredOnHere = stops.length - here + MARKER_DEPTH - stopsInView / 2;
-  const firstInView = Math.max(0, Math.min(centeredOnHere, stops.length - stopsInView));
+  const firstInView = Math.max(
+    0,
+    Math.min(centeredOnHere, stops.length - stopsInView),
+  );
 
   function actionFor({leg}: Stop) {
     if (leg) {
@@ -43,17 +55,34 @@ export function RouteMap({climb, isUnlocked, onLeg, onFinalTest, onBack}: RouteM
   return (
     <View style={styles.screen}>
       <TopBar title={t('route.title')} onBack={onBack}>
-        <Pill icon="tent" label={t('route.campCount', count)} role="img" aria-label={t('route.campsReached', count)} />
+        <Pill
+          icon="tent"
+          label={t('route.campCount', count)}
+          role="img"
+          aria-label={t('route.campsReached', count)}
+        />
       </TopBar>
       <FlatList
         data={stops}
         bounces={false}
         keyExtractor={stop => String(stop.place)}
-        getItemLayout={(_, index) => ({index, length: height, offset: index * height})}
+        getItemLayout={(_, index) => ({
+          index,
+          length: height,
+          offset: index * height,
+        })}
         initialScrollIndex={firstInView}
         initialNumToRender={Math.ceil(stopsInView) + 1}
-        renderItem={({item}) => <Stretch stop={item} currentPlace={here} height={height} onPress={actionFor(item)} />}
+        renderItem={({item}) => (
+          <Stretch
+            stop={item}
+            currentPlace={here}
+            height={height}
+            onPress={actionFor(item)}
+          />
+        )}
       />
+      <Fade edge="top" color={FIXED_COLORS.dim} height={belowTopBar * 1.6} />
     </View>
   );
 }

@@ -28,19 +28,35 @@ export function SkillRow({climb, skill, isOpen, onLesson}: SkillRowProps) {
   const left = answersToMaster(climb, skill.id);
   const isLearning = state === 'learning';
   return (
-    <Tappable disabled={!isOpen} onPress={() => onLesson(skill.id)} style={[styles.row, isLearning && {backgroundColor: palette.tint}]}>
+    <Tappable
+      disabled={!isOpen}
+      onPress={() => onLesson(skill.id)}
+      style={[styles.row, isLearning && {backgroundColor: palette.tint}]}>
       <MasteryPip state={state} size={25} />
       <View style={styles.words}>
         <Label variant="row">{skill.title}</Label>
-        <Label variant="caption" color={isLearning ? 'accent' : 'muted'} weight={isLearning ? 'medium' : 'regular'}>
+        <Label
+          variant="caption"
+          color={isLearning ? 'accent' : 'muted'}
+          weight={isLearning ? 'medium' : 'regular'}>
           {t(`route.states.${state}`, {left})}
         </Label>
-        {isLearning && <SegmentedProgress segments={MASTERY.right} filled={MASTERY.right - left} style={styles.progress} />}
+        {isLearning && (
+          <SegmentedProgress
+            segments={MASTERY.right}
+            filled={MASTERY.right - left}
+            style={styles.progress}
+          />
+        )}
       </View>
       {isOpen && (
         <View style={styles.lesson}>
           <Icon name="book" color="accent" size={21} />
-          {!hasLargeText && <Label variant="tool" color="accent">{t('route.lesson')}</Label>}
+          {!hasLargeText && (
+            <Label variant="tool" color="accent">
+              {t('route.lesson')}
+            </Label>
+          )}
         </View>
       )}
     </Tappable>
@@ -48,7 +64,13 @@ export function SkillRow({climb, skill, isOpen, onLesson}: SkillRowProps) {
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', gap: 12, padding: 10, borderRadius: RADIUS.button},
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    padding: 10,
+    borderRadius: RADIUS.button,
+  },
   words: {flex: 1},
   progress: {marginTop: 5},
   lesson: {alignItems: 'center'},

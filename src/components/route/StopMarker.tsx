@@ -1,5 +1,8 @@
 import {StyleSheet, View} from 'react-native';
-import Animated, {useReducedMotion, type CSSAnimationProperties} from 'react-native-reanimated';
+import Animated, {
+  useReducedMotion,
+  type CSSAnimationProperties,
+} from 'react-native-reanimated';
 import Svg, {Circle} from 'react-native-svg';
 import {DURATION} from '../../config/motion';
 import {FIXED_COLORS, LIGHT_PALETTE} from '../../config/palette';
@@ -53,10 +56,47 @@ export function StopMarker({stop}: {stop: Stop}) {
 }
 
 const styles = StyleSheet.create({
-  slot: {width: MARKER_SIZE, height: MARKER_SIZE, alignItems: 'center', justifyContent: 'center'},
-  halo: {position: 'absolute', width: HALO_SIZE, height: HALO_SIZE, pointerEvents: 'none'},
-  disc: {width: 56, height: 56, alignItems: 'center', justifyContent: 'center', borderRadius: MARKER_SIZE / 2, borderWidth: 2, borderColor: mist, backgroundColor: night},
-  here: {width: MARKER_SIZE, height: MARKER_SIZE, borderWidth: 4, borderColor: white, backgroundColor: amber},
-  passed: {borderWidth: 4, borderColor: white, backgroundColor: LIGHT_PALETTE.primary},
-  tick: {position: 'absolute', right: 2, bottom: 4, width: 24, height: 24, borderWidth: 0, backgroundColor: amber},
+  slot: {
+    width: MARKER_SIZE,
+    height: MARKER_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  halo: {
+    position: 'absolute',
+    width: HALO_SIZE,
+    height: HALO_SIZE,
+    pointerEvents: 'none',
+  },
+  disc: {
+    width: 56,
+    height: 56,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: MARKER_SIZE / 2,
+    borderWidth: 2,
+    borderColor: mist,
+    backgroundColor: night,
+  },
+  here: {
+    width: MARKER_SIZE,
+    height: MARKER_SIZE,
+    borderWidth: 4,
+    borderColor: white,
+    backgroundColor: amber,
+  },
+  passed: {
+    borderWidth: 4,
+    borderColor: white,
+    backgroundColor: LIGHT_PALETTE.primary,
+  },
+  tick: {
+    position: 'absolute',
+    right: 2,
+    bottom: 4,
+    width: 24,
+    height: 24,
+    borderWidth: 0,
+    backgroundColor: amber,
+  },
 });

@@ -20,20 +20,36 @@ export function StopSign({stop, isHere}: StopSignProps) {
   const {leg} = stop;
   const quietTone = isHere ? 'violet' : 'glass';
   return (
-    <View style={[styles.sign, {backgroundColor: isHere ? palette.card : palette.pill}, isHere && styles.raised]}>
+    <View
+      style={[
+        styles.sign,
+        {backgroundColor: isHere ? palette.card : palette.pill},
+        isHere && styles.raised,
+      ]}>
       {isHere ? (
         <>
-          <Label variant="overline" color="accent">{leg ? t('route.legHere', {index: leg.index}) : t('route.here')}</Label>
+          <Label variant="overline" color="accent">
+            {leg ? t('route.legHere', {index: leg.index}) : t('route.here')}
+          </Label>
           <Label variant="heading">{leg?.title ?? title}</Label>
         </>
       ) : (
-        <Label variant="row" color="white">{title}</Label>
+        <Label variant="row" color="white">
+          {title}
+        </Label>
       )}
-      <Label variant="caption" color={isHere ? 'muted' : 'mist'}>{detail}</Label>
+      <Label variant="caption" color={isHere ? 'muted' : 'mist'}>
+        {detail}
+      </Label>
       <View style={styles.footer}>
         <View style={styles.pips}>
           {stop.skills.map((state, index) => (
-            <MasteryPip key={index} state={state} size={13} isOnScenery={!isHere} />
+            <MasteryPip
+              key={index}
+              state={state}
+              size={13}
+              isOnScenery={!isHere}
+            />
           ))}
         </View>
         <Badge {...badge} tone={stop.isPassed ? 'amber' : quietTone} />
@@ -43,8 +59,21 @@ export function StopSign({stop, isHere}: StopSignProps) {
 }
 
 const styles = StyleSheet.create({
-  sign: {flexShrink: 1, gap: 1, paddingHorizontal: 13, paddingVertical: 10, borderRadius: RADIUS.button},
+  sign: {
+    flexShrink: 1,
+    gap: 1,
+    paddingHorizontal: 13,
+    paddingVertical: 10,
+    borderRadius: RADIUS.button,
+  },
   raised: {boxShadow: CARD_SHADOW},
-  footer: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', gap: 6, marginTop: 4},
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 6,
+    marginTop: 4,
+  },
   pips: {flexDirection: 'row', gap: 2},
 });

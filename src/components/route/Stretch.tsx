@@ -54,17 +54,38 @@ export function Stretch({stop, currentPlace, height, onPress}: StretchProps) {
   const onward = bend(marker, {x: otherX, y: marker.y - height});
 
   return (
-    <View style={[styles.stretch, {height, paddingTop: 2 * marker.y - height}, {backgroundColor: sceneColors(sceneIndex).near}]}>
-      <View style={styles.scene}><Scenery legIndex={sceneIndex} />{leg && <Fade edge="top" color={groundAbove} height={height / 6} />}</View>
-<Svg aria-hidden width={width} height={height} style={StyleSheet.absoluteFill}>
-        <TrailLine path={fromBelow} width={11} isWalked={place <= currentPlace} />
-        {leg && <TrailLine path={onward} width={11} isWalked={place < currentPlace} />}
+    <View
+      style={[
+        styles.stretch,
+        {height, paddingTop: 2 * marker.y - height},
+        {backgroundColor: sceneColors(sceneIndex).near},
+      ]}>
+      <View style={styles.scene}>
+        <Scenery legIndex={sceneIndex} />
+        {leg && <Fade edge="top" color={groundAbove} height={height / 6} />}
+      </View>
+      <Svg
+        aria-hidden
+        width={width}
+        height={height}
+        style={StyleSheet.absoluteFill}>
+        <TrailLine
+          path={fromBelow}
+          width={11}
+          isWalked={place <= currentPlace}
+        />
+        {leg && (
+          <TrailLine path={onward} width={11} isWalked={place < currentPlace} />
+        )}
       </Svg>
       <Tappable
         aria-label={speakStop(stop, isHere, t)}
         disabled={!onPress}
         onPress={onPress}
-        style={[styles.stop, {width: routeWidth, flexDirection: isOnLeft ? 'row' : 'row-reverse'}]}>
+        style={[
+          styles.stop,
+          {width: routeWidth, flexDirection: isOnLeft ? 'row' : 'row-reverse'},
+        ]}>
         {isHere ? <ClimberMarker /> : <StopMarker stop={stop} />}
         <StopSign stop={stop} isHere={isHere} />
       </Tappable>
@@ -73,6 +94,11 @@ export function Stretch({stop, currentPlace, height, onPress}: StretchProps) {
 }
 
 const styles = StyleSheet.create({
-  stretch: {alignItems: 'center', justifyContent: 'center', overflow: 'hidden', backgroundColor: sceneColors(LEGS.length).near},
+  stretch: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+  },
+  scene: {position: 'absolute', top: 0, width: '100%', height: '82%'},
   stop: {alignItems: 'center', gap: 12, borderRadius: RADIUS.card},
 });

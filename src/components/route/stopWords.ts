@@ -20,7 +20,11 @@ export function wordsFor(stop: Stop, t: TFunction) {
   const badge = badgeFor(stop, t);
   if (!leg) {
     const rules = t('route.testSize', testRules(stop.testIndex));
-    return {title: t('route.finalTest'), detail: stop.isLocked ? t('route.finalNeeds') : rules, badge};
+    return {
+      title: t('route.finalTest'),
+      detail: stop.isLocked ? t('route.finalNeeds') : rules,
+      badge,
+    };
   }
   return {
     title: t('route.numberAndTitle', {index: leg.index, title: leg.title}),

@@ -38,5 +38,7 @@ export function stopsOf(climb: Climb, isUnlocked: boolean): Stop[] {
 }
 
 export function currentPlace({standing}: Climb, isUnlocked: boolean): number {
-  return testAhead(standing, isUnlocked) === FINAL_TEST ? LEGS.length + 1 : playingLeg(standing, isUnlocked).index;
+  return testAhead(standing, isUnlocked) === FINAL_TEST
+    ? LEGS.length + 1
+    : playingLeg(standing, isUnlocked).index;
 }

@@ -41,7 +41,20 @@ export const Scenery = memo(function Scenery({
             fadeDuration={0}
             style={[styles.scene, {maxHeight: size.width / TALLEST_ASPECT}]}
           />
-          {hasTitle ? (<Fade edge="top" color={top} height={Math.min(TITLE_OVERLAP, size.height / 3)} />) : (<Fade edge="top" color={FIXED_COLORS.dim} opacity={0.4} height={size.height / 3} />)}
+          {hasTitle ? (
+            <Fade
+              edge="top"
+              color={top}
+              height={Math.min(TITLE_OVERLAP, size.height / 3)}
+            />
+          ) : (
+            <Fade
+              edge="top"
+              color={FIXED_COLORS.dim}
+              opacity={0.4}
+              height={size.height / 3}
+            />
+          )}
           <Fade edge="bottom" color={near} height={size.height / 10} />
         </>
       )}

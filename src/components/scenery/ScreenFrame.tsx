@@ -1,10 +1,11 @@
 import type {ReactNode} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {sceneColors} from '../../config/scenery';
 import {COLUMN_WIDTH, SPACE} from '../../config/spacing';
 import {useScreenEdges} from '../../hooks/useScreenEdges';
 import {useSizes} from '../../hooks/useSizes';
 import {Scenery, TITLE_OVERLAP} from './Scenery';
+import {ScrollPage} from './ScrollPage';
 
 interface ScreenFrameProps {
   legIndex: number;
@@ -31,33 +32,33 @@ export function ScreenFrame({
 }: ScreenFrameProps) {
   const edges = useScreenEdges();
   const {isTight, sizeClass} = useSizes();
+  const {top, near} = sceneColors(legIndex);
+  const isShort = sizeClass === 'landscape' || (isTight && !scrolls);
   const sides = {paddingLeft: edges.left, paddingRight: edges.right};
-  const scene = {minHeight: sizeClass === 'landscape' || (isTight && !scrolls) ? sceneHeight / 3 : sceneHeight};
- const skyReach = hero ? TITLE_OVERLAP : edges.belowTopBar;
+  const scene = {minHeight: isShort ? sceneHeight / 3 : sceneHeight};
+  const skyReach = hero ? TITLE_OVERLAP : edges.belowTopBar;
   const ground = {paddingBottom: dock ? SPACE.cardGap : edges.bottom};
   const page = (
     <>
-      <View style={[scrolls && styles.grow, {backgroundColor: sceneColors(legIndex).top}]}>
-<View style={[styles.hero, sides, {paddingTop: edges.belowTopBar}]}><View style={styles.column}>{hero}</View></View>
-<View style={[styles.grow, scene]}><View style={[StyleSheet.absoluteFill, {top: -skyReach}]}><Scenery legIndex={legIndex} hasTitle={Boolean(hero)} /></View></View></View>
+      <View style={[scrolls && styles.grow, {backgroundColor: top}]}>
+        <View style={[styles.hero, sides, {paddingTop: edges.belowTopBar}]}>
+          <View style={styles.column}>{hero}</View>
+        </View>
+        <View style={[styles.grow, scene]}>
+          <View style={[StyleSheet.absoluteFill, {top: -skyReach}]}>
+            <Scenery legIndex={legIndex} hasTitle={Boolean(hero)} />
+          </View>
+        </View>
+      </View>
       <View style={[sides, ground, !scrolls && styles.fill]}>
         <View style={[styles.column, !scrolls && styles.fill]}>{children}</View>
       </View>
     </>
   );
   return (
-    <View style={[styles.fill, {backgroundColor: sceneColors(legIndex).near}]}>
+    <View style={[styles.fill, {backgroundColor: near}]}>
       {topBar}
-      {scrolls ? (
-        <ScrollView
-          bounces={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.grow}>
-          {page}
-        </ScrollView>
-      ) : (
-        page
-      )}
+      {scrolls ? <ScrollPage skyColor={top}>{page}</ScrollPage> : page}
       {dock}
     </View>
   );

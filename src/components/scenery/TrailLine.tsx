@@ -16,7 +16,12 @@ export function TrailLine({path, width, isWalked}: TrailLineProps) {
       {isWalked ? (
         <Path d={path} stroke={amber} strokeWidth={width * 0.56} />
       ) : (
-        <Path d={path} stroke={white} strokeWidth={width * 0.34} strokeDasharray={[0.1, width * 0.8]} />
+        <Path
+          d={path}
+          stroke={white}
+          strokeWidth={width * 0.34}
+          strokeDasharray={[0.1, width * 0.8]}
+        />
       )}
     </G>
   );

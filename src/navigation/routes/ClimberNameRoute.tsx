@@ -4,11 +4,17 @@ import {useAppStore} from '../../hooks/useAppStore';
 import type {RouteProps} from '../types';
 import {useOpenClimber} from '../useOpenClimber';
 
-export function ClimberNameRoute({navigation, route}: RouteProps<'ClimberName'>) {
+export function ClimberNameRoute({
+  navigation,
+  route,
+}: RouteProps<'ClimberName'>) {
   const {renameClimber} = useActions();
   const {open, openNew} = useOpenClimber();
   const id = route.params?.climberId;
-  const presentName = useAppStore(state => state.climbers.find(({climber}) => climber.id === id)?.climber.name);
+  const presentName = useAppStore(
+    state =>
+      state.climbers.find(({climber}) => climber.id === id)?.climber.name,
+  );
 
   function handleSave(name: string) {
     if (id) {
@@ -19,5 +25,11 @@ export function ClimberNameRoute({navigation, route}: RouteProps<'ClimberName'>)
     }
   }
 
-  return <NameForm presentName={presentName} onSave={handleSave} onBack={navigation.goBack} />;
+  return (
+    <NameForm
+      presentName={presentName}
+      onSave={handleSave}
+      onBack={navigation.goBack}
+    />
+  );
 }

@@ -15,7 +15,11 @@ export function LogbookRoute({navigation}: RouteProps<'Logbook'>) {
   const isUnlocked = useAppStore(state => state.isUnlocked);
 
   function handleLesson(skillId: string) {
-    goTo(isSkillOpen(skillId, isUnlocked) ? {screen: 'lesson', skillId} : {screen: 'unlock'});
+    goTo(
+      isSkillOpen(skillId, isUnlocked)
+        ? {screen: 'lesson', skillId}
+        : {screen: 'unlock'},
+    );
   }
 
   return (

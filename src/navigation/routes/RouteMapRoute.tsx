@@ -26,6 +26,12 @@ export function RouteMapRoute({navigation}: RouteProps<'RouteMap'>) {
   };
 
   return (
-    <RouteMap climb={climb} isUnlocked={isUnlocked} onLeg={handleLeg} onFinalTest={() => goTo(startTest(FINAL_TEST))} onBack={navigation.goBack} />
+    <RouteMap
+      climb={climb}
+      isUnlocked={isUnlocked}
+      onLeg={handleLeg}
+      onFinalTest={() => goTo(startTest(FINAL_TEST))}
+      onBack={navigation.goBack}
+    />
   );
 }

@@ -2,7 +2,10 @@ import type {Page} from '@playwright/test';
 import type {Shortcuts} from '../../../dev/shortcuts';
 
 function queryOf(shortcuts: Shortcuts) {
-  const pairs = Object.entries(shortcuts).map(([name, value]) => [name, String(value)]);
+  const pairs = Object.entries(shortcuts).map(([name, value]) => [
+    name,
+    String(value),
+  ]);
   return new URLSearchParams(pairs).toString();
 }
 
@@ -23,7 +26,10 @@ export function button(page: Page, name: string | RegExp) {
 
 /** Text on the screen in view. Screens lower in the stack stay in the page. */
 export function shownText(page: Page, text: string | RegExp) {
-  return page.locator('#app, [role=dialog]').getByText(text, {exact: true}).filter({visible: true});
+  return page
+    .locator('#app, [role=dialog]')
+    .getByText(text, {exact: true})
+    .filter({visible: true});
 }
 
 /** From the picker to the new climber's Home. */

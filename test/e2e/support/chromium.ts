@@ -3,7 +3,9 @@ import which from 'which';
 const COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium(): string {
-  const path = process.env.CHROMIUM_PATH ?? COMMANDS.map(name => which.sync(name, {nothrow: true})).find(Boolean);
+  const path =
+    process.env.CHROMIUM_PATH ??
+    COMMANDS.map(name => which.sync(name, {nothrow: true})).find(Boolean);
   if (!path) {
     throw new Error('Put Chromium on PATH, or set CHROMIUM_PATH.');
   }

@@ -8,7 +8,9 @@ export async function watchForFaults(context: BrowserContext) {
       faults.push(`Console ${message.type()}: ${message.text()}`);
     }
   });
-  context.on('weberror', thrown => faults.push(`Uncaught: ${thrown.error().stack}`));
+  context.on('weberror', thrown =>
+    faults.push(`Uncaught: ${thrown.error().stack}`),
+  );
   await context.route(/^https?:\/\/(?!localhost[:/])/, route => {
     faults.push(`Outside request: ${route.request().url()}`);
     return route.abort();
