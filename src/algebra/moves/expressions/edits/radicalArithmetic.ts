@@ -34,7 +34,7 @@ const isRadicalTerm = (term: TermParts) =>
   );
 
 /** A term with some of the factors on its top swapped for `by`. */
-export function replacing(term: TermParts, old: Factor[], by: Expr): Expr {
+export function replacing(term: TermParts, old: Factor[], by = num(1)): Expr {
   const top = term.top.filter(factor => !old.includes(factor));
   return writeTerm(besides({...term, top}, partsOf(by)));
 }
