@@ -101,16 +101,20 @@ async function holdings(device) {
 /** These are rebuilt from the other records, so they cost nothing. */
 const REBUILT = ['roster', 'standing'];
 
+let whole;
+
+beforeAll(async () => {
+  whole = await holdings(await launchWith());
+});
+
 async function expectTheRestKept(device, kind) {
-  const [whole, kept] = await Promise.all(
-    [await launchWith(), device].map(holdings),
-  );
+  const kept = await holdings(device);
   const holder = kind === 'stroke' ? 'pad' : kind;
   const lost = REBUILT.includes(kind) ? {} : {[holder]: 'lost'};
   expect({...kept, ...lost}).toEqual({...whole, ...lost});
 }
 
-/** Writes every kind of record anew. */
+/** Plays in each mode, and expects the next launch to find it all. */
 async function playOn(device) {
   const {actions} = device;
   device.billing.change({isUnreachable: false});
@@ -126,14 +130,14 @@ async function playOn(device) {
     expect(start()).toEqual({screen: 'practice'});
     actions.updateDraft({choiceIndex: 0});
     actions.setStrokes([{points: [[0, 0]]}]);
-    device.play('-+');
+    device.check(false);
   }
   const {climb} = device;
   await device.relaunch();
   expect(device.climb).toEqual(climb);
 }
 
-describe.each([...ONE_OF_EACH_KIND])('a %s record', (kind, key) => {
+describe.each([...ONE_OF_EACH_KIND])('the %s record', (kind, key) => {
   const damages = DAMAGES.map(([name, damage]) => [name, damage(SAVED[key])]);
 
   test.each(damages.filter(([, text]) => text !== SAVED[key]))(
