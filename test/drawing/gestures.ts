@@ -37,12 +37,10 @@ function intervalGestures({x}: Grid, interval: Interval): Gesture[] {
 }
 
 function deepestCorner({x, y}: Grid, {through, inside}): Point {
-  const corners = [x.min + x.step, x.max - x.step].flatMap(
-    (across): Point[] => [
-      [across, y.min + y.step],
-      [across, y.max - y.step],
-    ],
-  );
+  const corners = [x.min, x.max].flatMap((across): Point[] => [
+    [across, y.min],
+    [across, y.max],
+  ]);
   const side = Math.sign(offsetFrom(through, inside));
   return cheapest(corners, corner => -side * offsetFrom(through, corner));
 }

@@ -1,5 +1,5 @@
-import {STROKE} from '../../config/drawing';
-import type {Grid, Point} from '../figure';
+import {STROKE, TOUCH} from '../../config/drawing';
+import type {Axis, Grid, Point} from '../figure';
 import {
   along,
   fillIn,
@@ -17,6 +17,7 @@ import {
   fromSquares,
   gridOf,
   isOnAxis,
+  isOnGrid,
   nearestGridPoint,
   toSquares,
 } from '../grid';
@@ -63,6 +64,17 @@ function evenOut(grid: Grid, path: Point[]): Point[] {
     .map(point => fromSquares(grid, point));
 }
 
+/** Ink past the board's edge would leave a handle out of reach. */
+function trimToGrid(grid: Grid, stroke: Point[]): Point[] {
+  const widen = ({min, max, step}: Axis): Axis => ({
+    min: min - TOUCH.settle * step,
+    max: max + TOUCH.settle * step,
+    step,
+  });
+  const reach = {x: widen(grid.x), y: widen(grid.y)};
+  return stroke.filter(point => isOnGrid(reach, point));
+}
+
 /** Lines, lines of fit, half-planes and parabolas. */
 export const curveEditor: Editor<DrawnCurve> = {
   grips: (_easel, part) => part.handles ?? [],
@@ -91,7 +103,8 @@ export const curveEditor: Editor<DrawnCurve> = {
   },
 
   sweep({key, target}, part, path) {
-    const stroke = evenOut(gridOf(key.board), path);
+    const grid = gridOf(key.board);
+    const stroke = trimToGrid(grid, evenOut(grid, path));
     const handles = settleStroke(key, target, stroke);
     const fresh = {kind: part.kind, ...(part.isDashed && {isDashed: true})};
     if (typeof handles !== 'string') {

@@ -67,6 +67,12 @@ describe('a line', () => {
     expect(part.handles[1]).toEqual([3, 1]);
   });
 
+  test('keeps its handles in reach when the finger runs off the board', () => {
+    const drawing = draw(key, touch([0, -3], [7.5, 12]));
+    expect(drawing[0].handles[1][1]).toBeLessThan(6.5);
+    expect(gradeDrawing(key, drawing)).toBe('correct');
+  });
+
   test('outlasts a stray tap or a slip of the finger', () => {
     const slips = [touch([-4, 4]), touch([-4, 4], [-3, 4])];
     expect(draw(key, swipe, ...slips)).toEqual(draw(key, swipe));
