@@ -19,7 +19,8 @@ export class Cursor {
 
   /** Past either end there is a token with no text. */
   peek(offset = 0): Token {
-    return this.tokens[this.index + offset] ?? END;
+    const at = this.index + offset;
+    return (at < this.tokens.length && this.tokens[at]) || END;
   }
 
   next(): Token {

@@ -70,21 +70,22 @@ function readLetterOrCall(cursor: Cursor): Expr {
 
 /** atom := number | letter | call | ▢ | root atom | "|" sum "|" | "(" sum ")" */
 function readAtom(cursor: Cursor): Expr {
-  const {kind} = cursor.peek();
+  const {kind, text} = cursor.peek();
   if (kind === 'number') return {kind, digits: cursor.next().text};
   if (kind === 'letter') return readLetterOrCall(cursor);
+  if (CLOSERS.has(text)) {
+    // A fraction gets its parentheses back wherever they have to show.
+    const inner = readBracketed(cursor);
+    return isStacked(inner) ? inner : group(inner);
+  }
   if (cursor.take('▢')) return BLANK;
   if (cursor.take('sqrt')) return root(undelimited(cursor.nested(readAtom)));
   if (cursor.take('cbrt')) return root(undelimited(cursor.nested(readAtom)), 3);
   if (cursor.take('abs')) return abs(readBracketed(cursor));
-  if (cursor.take('|')) {
-    const between = cursor.nested(() => readSum(cursor, true));
-    if (!cursor.take('|')) throw new Unreadable('unclosedBar');
-    return abs(between);
-  }
-  // A fraction gets its parentheses back wherever they have to show.
-  const inner = readBracketed(cursor);
-  return isStacked(inner) ? inner : group(inner);
+  if (!cursor.take('|')) throw missingOperand(cursor);
+  const between = cursor.nested(() => readSum(cursor, true));
+  if (!cursor.take('|')) throw new Unreadable('unclosedBar');
+  return abs(between);
 }
 
 function withSuffixes(cursor: Cursor, atom: Expr): Expr {

@@ -16,7 +16,7 @@ const PHRASES: [RegExp, Phrase['phrase']][] = [
   [/^infinite(lymany)?(solutions?)?$/, 'infinitely-many'],
   [/^(undefined|not(a)?real(number)?)$/, 'undefined'],
 ];
-const MAY_BE_PHRASE = /[a-z]{4}|[∅ℝ]|\{\s*\}/i;
+const MAY_BE_PHRASE = /^\s*([a-z][a-z ]{3}|[∅ℝ{])/i;
 
 export function readPhrase(text: string): Phrase | undefined {
   if (!MAY_BE_PHRASE.test(text)) return undefined;

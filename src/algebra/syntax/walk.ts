@@ -135,11 +135,13 @@ export function letters(...lines: Line[]): string[] {
 
 /** Puts a `group` around each child that needs parentheses. */
 export function groupChildren(expr: Expr): Expr {
-  const isNeeded = (_: Expr, index: number) => needsParentheses(expr, index);
-  if (!children(expr).some(isNeeded)) return expr;
-  return mapChildren(expr, (inner, index) =>
-    isNeeded(inner, index) ? {kind: 'group', inner} : inner,
-  );
+  for (let index = children(expr).length - 1; index >= 0; index--) {
+    if (!needsParentheses(expr, index)) continue;
+    return mapChildren(expr, (inner, at) =>
+      needsParentheses(expr, at) ? {kind: 'group', inner} : inner,
+    );
+  }
+  return expr;
 }
 
 type Values = Readonly<Record<string, Expr>>;

@@ -13,7 +13,7 @@ import {
   settle,
   UNIT,
 } from './polynomial';
-import {ONE} from './rational';
+import {bounded, ONE} from './rational';
 import type {Monomial, Polynomial, Power, Value} from './types';
 
 export const fromPolynomial = (top: Polynomial): Value => ({top, bottom: UNIT});
@@ -91,7 +91,11 @@ export function multiply(a: Value, b: Value): Value {
 
 /** Nothing, where `b` is zero. */
 export function divide(a: Value, b: Value): Value | undefined {
-  return isZero(b) ? undefined : multiply(a, {top: b.bottom, bottom: b.top});
+  if (isZero(b)) return undefined;
+  const top = asRational(a);
+  const bottom = top && asRational(b);
+  if (bottom) return fromRational(bounded(top.div(bottom)));
+  return multiply(a, {top: b.bottom, bottom: b.top});
 }
 
 /** Does to the top and the bottom what passes through a quotient. */

@@ -1,15 +1,17 @@
 import Fraction from 'fraction.js';
 import {BOUNDS} from '../../config/bounds';
 import {Unreadable} from '../syntax/unreadable';
+import {factorOfBinomial, rootOfTerm} from './binomial';
 import {
   collect,
   degreeOf,
   discriminantOf,
   divideExactly,
+  isPlain,
   lettersIn,
   splitCommonFactor,
 } from './coefficients';
-import {exactRoot, primeFactors} from './integers';
+import {primeFactors} from './integers';
 import {
   addPolynomials,
   constant,
@@ -23,8 +25,7 @@ import {
   UNIT,
   variable,
 } from './polynomial';
-import {isNegative} from './rational';
-import type {Monomial, Polynomial} from './types';
+import type {Polynomial} from './types';
 
 export interface Factorization {
   coefficient: Fraction;
@@ -34,22 +35,6 @@ export interface Factorization {
 
 interface Budget {
   steps: number;
-}
-
-/** The square or cube root of a plain term, if that is a plain term too. */
-export function rootOfTerm(
-  {coefficient, powers}: Monomial,
-  index: number,
-): Monomial | undefined {
-  if (index % 2 === 0 && isNegative(coefficient)) return undefined;
-  if (powers.some(({whole}) => whole % index !== 0)) return undefined;
-  const top = exactRoot(coefficient.n, index);
-  const bottom = exactRoot(coefficient.d, index);
-  if (!top || !bottom) return undefined;
-  return {
-    coefficient: new Fraction(coefficient.s * top, bottom),
-    powers: powers.map(power => ({...power, whole: power.whole / index})),
-  };
 }
 
 function spend(budget: Budget, steps: number): void {
@@ -153,6 +138,8 @@ function findFactor(
 ): Polynomial | undefined {
   const degree = degreeOf(polynomial);
   if (degree < 2) return undefined;
+  const [first, second, third] = polynomial;
+  if (first && second && !third) return factorOfBinomial(first, second);
   if (degree > BOUNDS.degree) throw new Unreadable('tooBig');
   const name = lettersIn(polynomial).reduce((best, other) =>
     degreeOf(polynomial, other) < degreeOf(polynomial, best) ? other : best,

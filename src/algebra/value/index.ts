@@ -1,8 +1,9 @@
 export {absolute} from './absolute';
 export * from './arithmetic';
+export {rootOfTerm} from './binomial';
 export * from './coefficients';
 export * from './evaluate';
-export {canSplit, factorize, rootOfTerm} from './factorize';
+export {canSplit, factorize} from './factorize';
 export {exactRoot, primeFactors} from './integers';
 export {compareTerms, degreeOfTerm, exponentIn, exponentOf} from './monomial';
 export {compareValues, roundedDigits, sameValue, signOf} from './order';

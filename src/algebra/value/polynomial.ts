@@ -2,7 +2,15 @@ import type Fraction from 'fraction.js';
 import {BOUNDS} from '../../config/bounds';
 import {Unreadable} from '../syntax/unreadable';
 import {compareTerms, mergePowers} from './monomial';
-import {bounded, MINUS_ONE, ONE, times, wholePower, ZERO} from './rational';
+import {
+  added,
+  MINUS_ONE,
+  negated,
+  ONE,
+  times,
+  wholePower,
+  ZERO,
+} from './rational';
 import type {Base, Monomial, Polynomial, Power} from './types';
 
 export const UNIT: Polynomial = [{coefficient: ONE, powers: []}];
@@ -54,7 +62,7 @@ export function addPolynomials(a: Polynomial, b: Polynomial): Polynomial {
       total.push(theirs);
     }
     if (theirs && order === 0) {
-      const coefficient = bounded(mine.coefficient.add(theirs.coefficient));
+      const coefficient = added(mine.coefficient, theirs.coefficient);
       if (coefficient.n !== 0n) total.push({coefficient, powers: mine.powers});
       index++;
     } else {
@@ -67,7 +75,7 @@ export function addPolynomials(a: Polynomial, b: Polynomial): Polynomial {
 
 export function negatePolynomial(polynomial: Polynomial): Polynomial {
   return polynomial.map(({coefficient, powers}) => ({
-    coefficient: coefficient === ONE ? MINUS_ONE : coefficient.neg(),
+    coefficient: negated(coefficient),
     powers,
   }));
 }

@@ -7,10 +7,22 @@ export const ONE = new Fraction(1);
 export const MINUS_ONE = new Fraction(-1);
 export const HALF = new Fraction(1, 2);
 
-/** Most numbers in algebra are small, and making a BigInt is slow on Hermes. */
-const SMALL_NUMBERS = Array.from({length: 100}, (_, n) =>
-  n === 1 ? ONE : new Fraction(n),
+/** Most numbers in algebra are small, and making a fraction is slow on Hermes. */
+const SMALL = 128;
+const SMALL_INTEGERS = Array.from({length: 2 * SMALL + 1}, (_, index) =>
+  index === SMALL + 1 ? ONE : new Fraction(index - SMALL),
 );
+
+function smallInteger(value: number): Fraction | undefined {
+  return Math.abs(value) <= SMALL ? SMALL_INTEGERS[value + SMALL] : undefined;
+}
+
+/** A small integer as a plain number. Anything else is NaN, which no sum or product makes small. */
+function plainInteger({s, n, d}: Fraction): number {
+  const size = d === 1n ? Number(n) : NaN;
+  if (size > SMALL) return NaN;
+  return s === 1n ? size : -size;
+}
 
 const TOO_BIG = BigInt(`1${'0'.repeat(BOUNDS.digits)}`);
 
@@ -27,7 +39,8 @@ export function bounded(rational: Fraction): Fraction {
 }
 
 export function fromDigits(digits: string): Fraction {
-  const small = digits.length <= 2 && SMALL_NUMBERS[Number(digits)];
+  const small =
+    digits.length <= 3 && !digits.includes('.') && smallInteger(Number(digits));
   if (small) return small;
   if (digits.length > BOUNDS.digits) throw new Unreadable('tooBig');
   const point = digits.indexOf('.');
@@ -38,7 +51,16 @@ export function fromDigits(digits: string): Fraction {
 
 export function times(a: Fraction, b: Fraction): Fraction {
   if (a === ONE) return b;
-  return b === ONE ? a : bounded(a.mul(b));
+  if (b === ONE) return a;
+  return smallInteger(plainInteger(a) * plainInteger(b)) ?? bounded(a.mul(b));
+}
+
+export function added(a: Fraction, b: Fraction): Fraction {
+  return smallInteger(plainInteger(a) + plainInteger(b)) ?? bounded(a.add(b));
+}
+
+export function negated(rational: Fraction): Fraction {
+  return smallInteger(-plainInteger(rational)) ?? rational.neg();
 }
 
 export function wholePower(base: Fraction, exponent: number): Fraction {

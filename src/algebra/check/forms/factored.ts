@@ -4,6 +4,8 @@ import {
   commonFactor,
   polynomialOf,
   splitCommonFactor,
+  valueOf,
+  type Monomial,
   type Polynomial,
 } from '../../value';
 import {isLongSum} from './factors';
@@ -11,13 +13,22 @@ import {firstFault, type Fault} from './fault';
 import {simplifiedFault} from './simplified';
 import {writtenTerm} from './term';
 
-const isOverIntegers = (terms: Polynomial | undefined) =>
-  terms?.every(({coefficient}) => coefficient.d === 1n) ?? false;
+const isFractional = ({coefficient, powers}: Monomial) =>
+  coefficient.d !== 1n ||
+  powers.some(
+    ({base, whole, part}) => base.kind !== 'prime' && (whole < 0 || part),
+  );
+
+const hasFraction = (terms: Polynomial | undefined) =>
+  terms?.some(isFractional) ?? true;
 
 function sumFault(sum: Expr, whole: Expr): Fault | undefined {
   const terms = polynomialOf(sum);
-  // Fractions and roots belong in a factor only where the problem has them.
-  if (!isOverIntegers(terms) && isOverIntegers(polynomialOf(whole)))
+  // Otherwise `6(x + 2.5)` would pass without the common factor being found.
+  if (
+    hasFraction(terms ?? valueOf(sum)?.top) &&
+    !hasFraction(polynomialOf(whole))
+  )
     return 'wholeFactors';
   if (simplifiedFault(sum)) return 'tidyFactor';
   if (!terms) return undefined;

@@ -13,7 +13,7 @@ import {
 import {factoredFault} from './factored';
 import {describeFault, firstFault, type Fault} from './fault';
 import {simplifiedFault} from './simplified';
-import {valuesFault} from './solved';
+import {overlapFault, valuesFault} from './solved';
 
 /** The decimal places that a rounded form asks for. */
 export function placesOf(form: Form): number | undefined {
@@ -41,7 +41,7 @@ export function formFault(
     // A number is simplified exactly when it is in lowest terms.
     case 'lowest-terms':
     case 'simplified':
-      return valuesFault(line, unknown, simplifiedFault);
+      return valuesFault(line, unknown, simplifiedFault) ?? overlapFault(line);
     case 'scientific':
       return valuesFault(line, unknown, scientificFault);
     case 'factored':

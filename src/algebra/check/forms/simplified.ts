@@ -148,6 +148,7 @@ const isEnclosedNumber = (node: Line) =>
   node.kind === 'group' && node.inner.kind === 'number';
 
 function termFault(expr: Expr): Fault | undefined {
+  if (expr.kind === 'number' || expr.kind === 'letter') return undefined;
   const term = writtenTerm(expr);
   if (isNumberOnly(term)) {
     return (

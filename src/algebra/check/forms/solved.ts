@@ -1,6 +1,7 @@
+import {linksOf} from '../../syntax/relations';
 import type {Expr, Line, Relation} from '../../syntax/tree';
 import {letters, ungroup} from '../../syntax/walk';
-import {expandPlusMinus} from '../../value';
+import {expandPlusMinus, solutionsOf} from '../../value';
 import {firstFault, type Fault} from './fault';
 
 /** What a letter standing alone is compared with: the 1 and 4 of `1 < x < 4`. */
@@ -48,4 +49,19 @@ export function valuesFault(
     default:
       return firstFault(expandPlusMinus(line), faultOf);
   }
+}
+
+const statementsIn = (line: Line): Line[] =>
+  line.kind === 'joined' ? line.parts.flatMap(statementsIn) : [line];
+
+/** `x < 3 or x < 5` names a number at which its solutions do not end. */
+export function overlapFault(line: Line): Fault | undefined {
+  if (line.kind !== 'relation' && line.kind !== 'joined') return undefined;
+  const links = statementsIn(line).flatMap(linksOf);
+  if (links.length < 2 || links.every(({sign}) => sign === '=' || sign === '≈'))
+    return undefined;
+  const ends = solutionsOf(line)?.flatMap(({from, to}) =>
+    [from, to].filter(Boolean),
+  );
+  return ends && ends.length < links.length ? 'overlap' : undefined;
 }

@@ -8,6 +8,7 @@ import {sameValue} from '../order';
 import {casesOf, isEquality, type Cases} from './cases';
 import {sameGraph, sameSet} from './graphs';
 import {intervalsOf, sameIntervals} from './intervals';
+import {sameLinear} from './linear';
 import {sameSystem, solveSystem} from './systems';
 import {allFound} from './zeros';
 
@@ -103,7 +104,8 @@ function sameStatement(a: Line, b: Line, unknown?: string): boolean {
 
 /** As `areEquivalent`, but it throws `Unreadable` past a bound. */
 export function compareLines(a: Line, b: Line, unknown?: string): boolean {
-  const isSame = isExpr(a) && isExpr(b) ? sameExpression(a, b) : undefined;
+  const isSame =
+    isExpr(a) && isExpr(b) ? sameExpression(a, b) : sameLinear(a, b);
   if (isSame !== undefined) return isSame;
   if (a.kind === 'phrase' && b.kind === 'phrase') return a.phrase === b.phrase;
   if (has(a, 'blank') || has(b, 'blank')) return false;

@@ -28,18 +28,22 @@ export interface Interval {
   to?: End;
 }
 
+function guardedPart(expr: Expr): Expr | undefined {
+  if (expr.kind === 'quotient') return expr.bottom;
+  if (expr.kind === 'root' || expr.kind === 'abs') return expr.inner;
+  if (expr.kind !== 'power') return undefined;
+  const {exponent} = expr;
+  const isCounting =
+    exponent.kind === 'number' && /^[1-9]\d*$/.test(exponent.digits);
+  return isCounting ? undefined : expr.base;
+}
+
 /** The parts whose sign decides whether an expression has a value, or which. */
-function guardedParts(expr: Expr): Expr[] {
-  const inner = children(expr).flatMap(guardedParts);
-  if (expr.kind === 'quotient') inner.push(expr.bottom);
-  if (expr.kind === 'root' || expr.kind === 'abs') inner.push(expr.inner);
-  if (expr.kind === 'power') {
-    const isCounting =
-      expr.exponent.kind === 'number' &&
-      /^[1-9]\d*$/.test(expr.exponent.digits);
-    if (!isCounting) inner.push(expr.base);
-  }
-  return inner.filter(part => part.kind !== 'number');
+export function guardedParts(expr: Expr, found: Expr[] = []): Expr[] {
+  const part = guardedPart(expr);
+  if (part && part.kind !== 'number') found.push(part);
+  for (const child of children(expr)) guardedParts(child, found);
+  return found;
 }
 
 /** Every number at which a link could turn from true to false. */

@@ -20,7 +20,12 @@ import type {Polynomial, Value} from '../types';
 export function allFound<Item>(
   lists: (Item[] | undefined)[],
 ): Item[] | undefined {
-  return lists.every(list => list !== undefined) ? lists.flat() : undefined;
+  const found: Item[] = [];
+  for (const list of lists) {
+    if (!list) return undefined;
+    found.push(...list);
+  }
+  return found;
 }
 
 /** The numbers that could give this value when raised to an exponent. */

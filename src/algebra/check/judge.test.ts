@@ -1,0 +1,118 @@
+import {createRandom} from '../../course/random';
+import {say} from '../../i18n';
+import {judge} from './judge';
+
+const verdictOf = (key, typed) =>
+  judge({form: 'lowest-terms', ...key}, typed).kind;
+
+describe.each([
+  [
+    {answer: '4', unknown: 'x'},
+    ['4', 'x = 4', '4 = x', '+4', '4.0', ' X=4 ', '= 4', 'f(2) = 4'],
+  ],
+  [{answer: '1/2'}, ['.5', '0.50', '½', '((1)/(2))']],
+  [{answer: '-3/2'}, ['−1.5', '- 3 / 2', '(-3)/2', '3/-2', '-1 1/2']],
+  [{answer: '5/2'}, ['2 1/2']],
+  [{answer: '1200'}, ['1,200', '$1,200.00']],
+  [{answer: '1, 200'}, ['1,200', '200,1']],
+  [{answer: '(1, 200)'}, ['(1,200)', 'y = 200, x = 1', '(x, y) = (1, 200)']],
+  [
+    {answer: '2, 3', unknown: 'x'},
+    ['3,2', 'x = 2 or x = 3', 'x = 3, 2', '2 and 3', '{2, 3}'],
+  ],
+  [{answer: '-5, 5'}, ['±5', 'x = +-5', '+/-5']],
+  [{answer: 'x < 3', form: 'simplified'}, ['3 > x', 'X<3']],
+  [{answer: '6x', form: 'simplified'}, ['6×x', '6·x', '6*X', 'x*6']],
+  [{answer: 't = d/r', form: 'solved-for'}, ['d/r = t', 'd/r', 't = (1/r)d']],
+  [{answer: 'y = 2x', form: 'slope-intercept'}, ['f(x) = 2x', 'Y=2X']],
+  [{answer: '3 < x < 7', anyEndpoints: true}, ['3 ≤ x ≤ 7', '7 > x ≥ 3']],
+  [
+    {answer: '-2.83, 2.83', form: 'rounded-2', exact: '±2sqrt(2)'},
+    ['±2.83', '±√8', '2√2, -2√2'],
+  ],
+  [{answer: '2.50', form: 'rounded-2'}, ['2.5', '2.50']],
+])('the answer %j', (key, spellings) => {
+  test.each(spellings)('may be typed as %s', typed => {
+    expect(verdictOf(key, typed)).toBe('correct');
+  });
+});
+
+test.each([
+  [{answer: '1/3'}, '0.3333333333333333'],
+  [{answer: '1'}, '2 1/2'],
+  [{answer: '2, 3'}, '2'],
+  [{answer: '0'}, '1/0'],
+  [{answer: 'no solution'}, '0'],
+  [{answer: '3 < x < 7'}, '3 ≤ x ≤ 7'],
+  [{answer: 'A = ab', form: 'any'}, 'a = Ab'],
+  [{answer: '2.65', form: 'rounded-2'}, '2.64'],
+  [{answer: '(3x - 2)(3x + 2)', form: 'factored'}, '(3x + 2)(3x + 2)'],
+])('for %j, %s is wrong', (key, typed) => {
+  expect(verdictOf(key, typed)).toBe('wrong');
+});
+
+test.each([
+  [{answer: '4', unknown: 'n'}, 'x = 4', '`n`'],
+  [{answer: '12'}, '12%', 'percent sign'],
+  [{answer: 'all real numbers'}, 'infinitely many', 'which numbers'],
+  [{answer: '2.65', form: 'rounded-2'}, '2.6458', 'to 2 places'],
+  [{answer: '3', form: 'rounded-0'}, '2.6', 'whole number'],
+  [{answer: '1.2', form: 'rounded-1', exact: '1.1^2'}, '1.1^2', 'one place'],
+  [
+    {answer: '2x + 2', form: 'any', question: '2(x + 1)'},
+    '2×(x+1)',
+    'question itself',
+  ],
+])('for %j, %s is told what to fix', (key, typed, words) => {
+  const verdict = judge({form: 'lowest-terms', ...key}, typed);
+  expect(verdict.kind).toBe('wrong-form');
+  expect(say(verdict.fix)).toContain(words);
+});
+
+test('a polynomial scores only once it is fully factored', () => {
+  const key = {
+    answer: '2(x + 2)(x + 3)',
+    form: 'factored',
+    question: '2x^2 + 10x + 12',
+  };
+  expect(verdictOf(key, '2x² + 10x + 12')).toBe('wrong-form');
+  expect(verdictOf(key, '(2x + 4)(x + 3)')).toBe('wrong-form');
+  expect(verdictOf(key, '2(x + 3)(x + 2)')).toBe('correct');
+});
+
+test('a prime polynomial is its own answer', () => {
+  const key = {answer: 'x^2 + 9', form: 'factored', question: 'x^2 + 9'};
+  expect(verdictOf(key, 'x^2 + 9')).toBe('correct');
+});
+
+test.each([
+  '5 +',
+  'x = ▢',
+  '9^9^9^9',
+  '(x+1)^9999',
+  '(x+y+z)^60',
+  '9'.repeat(500),
+  '2^x = 32',
+])('input %# is refused at no cost', typed =>
+  expect(verdictOf({answer: '5'}, typed)).toBe('unreadable'),
+);
+
+test('random key presses always get a verdict, with its words in place', () => {
+  const random = createRandom(7);
+  const keys = [...'xy0129.+-×/÷^()|=<,;±% ', 'sqrt(', ' or '];
+  const forms = [
+    'simplified',
+    'factored',
+    'standard',
+    'vertex',
+    'scientific',
+    'rounded-1',
+  ];
+  for (let round = 0; round < 3000; round++) {
+    const typed = Array.from({length: 1 + (round % 7)}, () =>
+      random.pick(keys),
+    ).join('');
+    const {kind, fix} = judge({answer: '2', form: random.pick(forms)}, typed);
+    expect(fix ? say(fix) : kind).not.toMatch(/answers\.|\{\{/);
+  }
+});
