@@ -14,7 +14,7 @@ import {
   spotsIn,
   type Spot,
 } from '../shape/spot';
-import {isSystem} from '../shape/system';
+import {isForGraphing, isSystem} from '../shape/system';
 import {isMonomial} from '../side/addend';
 import {firstOf, OPENING, planTidySides, without, type Plan} from './basics';
 import {planStandardForm} from './lineForms';
@@ -71,9 +71,7 @@ function answer(line: Line, goal: Goal): Line | undefined {
     const isBackward = isEquation(line) && sidesWithUnknown(first)[0] === 1;
     return isBackward ? turnAround(line) : line;
   }
-  const isForGraphing =
-    goal.form === 'solved-for' || goal.form === 'slope-intercept';
-  return isForGraphing || letters(line).length === 1 ? line : undefined;
+  return isForGraphing(goal) || letters(line).length === 1 ? line : undefined;
 }
 
 export const SOLVING_PLANNER: Planner = {plan, answer};

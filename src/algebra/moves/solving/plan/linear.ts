@@ -9,11 +9,13 @@ import {
   type Spot,
 } from '../shape/spot';
 import {
+  areAlike,
   hasFraction,
   isMonomial,
   isUnit,
   multiplierOf,
   soleItem,
+  type Addend,
   type Side,
 } from '../side/addend';
 import {
@@ -34,6 +36,10 @@ function homeOf(spot: Spot): number {
   const only = soleItem(sidesWithUnknown(spot));
   if (only !== undefined) return only;
   if (isInequality(spot.relation)) return 0;
+  if (spot.unknowns.length > 2) {
+    const onTheLeft = sideAt(spot, 0).length - bystandersOn(spot, 0).length;
+    return 2 * onTheLeft >= spot.unknowns.length ? 0 : 1;
+  }
   const clear = [0, 1].filter(index => bystandersOn(spot, index).length === 0);
   const [left = ZERO, right = ZERO] = spot.unknowns.map(
     ({coefficient}) => coefficient,
@@ -44,6 +50,26 @@ function homeOf(spot: Spot): number {
 export function* planRemoving(spot: Spot, addends: Side): Plan {
   for (const addend of addends) yield removing(spot, addend);
 }
+
+/** Takes away the terms that both sides have. */
+export function* planRemovingTwins(spot: Spot): Plan {
+  const hasTwin = (addend: Addend) =>
+    sideAt(spot, 1).some(
+      other =>
+        areAlike(addend, other) && addend.coefficient.equals(other.coefficient),
+    );
+  yield* planRemoving(spot, sideAt(spot, 0).filter(hasTwin));
+}
+
+function* planLifting(spot: Spot): Plan {
+  const isLone = spot.unknowns.length === 1;
+  const beside = isLone ? bystandersOn(spot, homeOf(spot)) : [];
+  yield* firstOf(planRemoving(spot, beside), [clearing(spot)]);
+}
+
+/** An equation with the unknown in a denominator, such as the proportion `6/x = 3/4`. */
+export const planBelowBar = (spot: Spot) =>
+  firstOf(planRemovingTwins(spot), planLifting(spot));
 
 /** Gets the unknown alone, or the bracket, the bars or the square around it. */
 export function* planIsolating(spot: Spot): Plan {

@@ -31,7 +31,7 @@ import {
   without,
   type Plan,
 } from './basics';
-import {planIsolating, planRemoving} from './linear';
+import {planIsolating, planRemoving, planRemovingTwins} from './linear';
 
 /** The side to gather on: the only one with the unknown, or where it leads positive. */
 function homeOf(spot: Spot): number {
@@ -91,7 +91,7 @@ function* planMultipliedOut(spot: Spot): Plan {
   const coefficients = coefficientsOn(differenceOf(spot), spot.unknown);
   if (!coefficients) return;
   const squaresCancel = coefficients.length < 3;
-  if (squaresCancel) return yield* planIsolating(spot);
+  if (squaresCancel) return yield* planRemovingTwins(spot);
 
   const home = homeOf(spot);
   const method = methodFor(spot);

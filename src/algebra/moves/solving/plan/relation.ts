@@ -1,10 +1,15 @@
+import {BOUNDS} from '../../../../config/bounds';
 import {hasPlusMinus} from '../../../syntax/plusMinus';
 import type {Expr, Line} from '../../../syntax/tree';
 import {letters, someNode} from '../../../syntax/walk';
 import {rationalOf} from '../../../value';
 import {isRounding, planTidying} from '../../expressions';
 import type {MoveId} from '../../ids';
-import {hasUnknownBelowBar, writtenDegree} from '../shape/degree';
+import {
+  hasRestrictions,
+  hasUnknownBelowBar,
+  writtenDegree,
+} from '../shape/degree';
 import {filledInFormula} from '../shape/formula';
 import {soleCore} from '../shape/quadratic';
 import {
@@ -18,7 +23,6 @@ import {barsIn, joinerFor, splitBars} from '../shape/split';
 import {verdictOn} from '../shape/verdict';
 import {soleItem} from '../side/addend';
 import {
-  clearing,
   firstOf,
   OPENING,
   planTidySides,
@@ -26,7 +30,12 @@ import {
   without,
   type Plan,
 } from './basics';
-import {planIsolating, planLinear} from './linear';
+import {
+  planBelowBar,
+  planIsolating,
+  planLinear,
+  planRemovingTwins,
+} from './linear';
 import {planQuadratic} from './quadratic';
 
 /** Effort that is wasted on a root which is about to be rounded. */
@@ -113,12 +122,16 @@ function* planUnsolved(spot: Spot): Plan {
   const degree = writtenDegree(relation.sides, unknown);
   if (degree === 1) return yield* planLinear(spot);
   if (verdictOn(spot)) return yield {id: 'conclude', target: path};
-  if (degree < Infinity) {
-    yield* isEquation(relation) ? planQuadratic(spot) : planTidySides(spot);
-  } else if (hasUnknownBelowBar(spot)) {
-    yield clearing(spot);
+  if (degree <= BOUNDS.degree) {
+    yield* isEquation(relation)
+      ? planQuadratic(spot)
+      : firstOf(planTidySides(spot), planRemovingTwins(spot));
   } else if (spot.unknowns.some(addend => barsIn(addend, unknown))) {
-    yield* firstOf(without(OPENING, planTidySides(spot)), planAbsolute(spot));
+    yield* firstOf(
+      without(OPENING, planTidySides(spot)),
+      planRemovingTwins(spot),
+      planAbsolute(spot),
+    );
   }
 }
 
@@ -133,10 +146,12 @@ export function* planGivens({line, path, goal, relation}: Spot): Plan {
 
 /** Solves one relation for its unknown. */
 export function planRelation(spot: Spot): Plan {
-  if (spot.unknowns.length === 0) {
-    const isHidden = hasUnknownBelowBar(spot);
-    return isHidden ? [] : firstOf(planTidySides(spot), planConcluding(spot));
+  if (hasRestrictions(spot.relation)) {
+    if (hasUnknownBelowBar(spot)) return planBelowBar(spot);
+    if (!isFormula(spot)) return [];
   }
+  if (spot.unknowns.length === 0)
+    return firstOf(planTidySides(spot), planConcluding(spot));
   if (hasPlusMinus(spot.relation)) {
     return firstOf(
       planConcluding(spot),

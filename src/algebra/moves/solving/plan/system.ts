@@ -5,6 +5,7 @@ import {letters} from '../../../syntax/walk';
 import {fractionExpr} from '../../../value';
 import {isOne} from '../../../value/rational';
 import type {Goal, Move} from '../../types';
+import {hasRestrictions} from '../shape/degree';
 import {isIsolated, solvedFor, spotsIn, type Spot} from '../shape/spot';
 import {
   cheapest,
@@ -15,9 +16,10 @@ import {
   multipliersFor,
   usesElimination,
 } from '../shape/system';
+import {verdictOn} from '../shape/verdict';
 import {soleItem} from '../side/addend';
 import {clearing, firstOf, planTidySides, type Plan} from './basics';
-import {planIsolating} from './linear';
+import {planIsolating, planRemovingTwins} from './linear';
 import {planLiningUp} from './lineForms';
 import {planRelation} from './relation';
 
@@ -109,16 +111,33 @@ function* planOtherLetter(spots: Spot[]): Plan {
   yield* firstOf(preparing, [substitutingInto(other)]);
 }
 
+const isTruism = (spot: Spot) =>
+  spot.unknowns.length === 0 && verdictOn(spot)?.isTrue === true;
+
+/** An equation that is always true leaves as many solutions as the other one has. */
+function* planEndless(truism: Spot, mixed: Spot[]): Plan {
+  if (mixed.every(spot => isLinear(spot) || hasLetterAlone(spot))) {
+    yield* planRelation(truism);
+  }
+}
+
+function* planTogether(line: Line, goal: Goal, spots: Spot[]): Plan {
+  const truism = spots.find(isTruism);
+  if (truism) yield* planEndless(truism, spots.filter(hasBothLetters));
+  else if (spots.every(hasBothLetters))
+    yield* planLosingALetter(line, goal, spots);
+  else yield* planOtherLetter(spots);
+}
+
 export function planSystem(line: Line, goal: Goal): Plan {
-  if (letters(line).length > 2) return [];
+  if (letters(line).length > 2 || hasRestrictions(line)) return [];
   const spots = spotsIn(line, goal);
   const mixed = spots.filter(hasBothLetters);
-  const single = spots.filter(spot => !mixed.includes(spot));
+  const single = spots.filter(spot => !mixed.includes(spot) && !isTruism(spot));
   return firstOf(
     planEach(mixed, planTidySides),
+    planEach(mixed, planRemovingTwins),
     planEach(single, planRelation),
-    single.length > 0
-      ? planOtherLetter(spots)
-      : planLosingALetter(line, goal, spots),
+    planTogether(line, goal, spots),
   );
 }

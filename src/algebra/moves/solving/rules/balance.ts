@@ -2,11 +2,11 @@ import {group, product, quotient, sum} from '../../../syntax/build';
 import {print} from '../../../syntax/print';
 import {mirror} from '../../../syntax/relations';
 import type {Expr} from '../../../syntax/tree';
-import {letters, termsOf, ungroup} from '../../../syntax/walk';
+import {letters, nodeAt, termsOf, ungroup} from '../../../syntax/walk';
 import {areEquivalent, rationalOf} from '../../../value';
 import {isNegative, isOne} from '../../../value/rational';
 import type {Move, Refusal, Rewrite, Rule} from '../../types';
-import {hasUnknownBelowBar} from '../shape/degree';
+import {hasRestrictions, hasUnknownBelowBar} from '../shape/degree';
 import {isFormula, isInequality, spotAt, type Spot} from '../shape/spot';
 import {
   hasFraction,
@@ -116,14 +116,16 @@ function scale(spot: Spot, move: Move, operand: Expr): Rewrite | Refusal {
     : relation.signs;
   const sides = scaleSides(spot, isDividing ? reciprocal(by) : by);
   const result = {...relation, sides, signs};
-  const mayGainSolutions = holds(by, spot.unknown) && !isFormula(spot);
-  if (mayGainSolutions && !areEquivalent(relation, result)) {
-    return refuse('multiplyByUnknown', {operand: print(operand)});
-  }
   const unworked = isDividing
     ? relation.sides.map(side => quotient(ungroup(side), operand))
     : relation.sides.map(side => product([operand, group(ungroup(side))]));
   return rewriteAt(spot, result, {...result, sides: unworked});
+}
+
+/** `x/(x - 2) = 2/(x - 2)` has no solution, though `x = 2` has. */
+function gainsSolutions(spot: Spot, {result}: Rewrite): boolean {
+  if (!hasRestrictions(spot.relation) || isFormula(spot)) return false;
+  return !areEquivalent(spot.relation, nodeAt(result, spot.path));
 }
 
 export function balanceRule(id: BalanceId): Rule {
@@ -136,7 +138,10 @@ export function balanceRule(id: BalanceId): Rule {
       const operand = operandOf(move);
       if (!operand) return refuse('needsNumber');
       const spot = spotAt(line, move.target, goal);
-      return (isShift ? shift : scale)(spot, move, ungroup(operand));
+      const outcome = (isShift ? shift : scale)(spot, move, ungroup(operand));
+      return outcome.kind === 'rewrite' && gainsSolutions(spot, outcome)
+        ? refuse('falseSolution')
+        : outcome;
     },
     describe: (line, move, goal) =>
       describeBalance(spotAt(line, move.target, goal), id, move),

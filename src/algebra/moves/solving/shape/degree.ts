@@ -1,7 +1,12 @@
-import type {Expr} from '../../../syntax/tree';
-import {children, someNode} from '../../../syntax/walk';
+import type {Expr, Line} from '../../../syntax/tree';
+import {children, letters, someNode} from '../../../syntax/walk';
 import {mentions} from '../side/addend';
 import type {Spot} from './spot';
+
+function countOf(exponent: Expr): number | undefined {
+  const times = exponent.kind === 'number' ? Number(exponent.digits) : 0;
+  return Number.isInteger(times) && times > 0 ? times : undefined;
+}
 
 function degreeIn(expr: Expr, name: string): number {
   if (expr.kind === 'number') return 0;
@@ -18,11 +23,8 @@ function degreeIn(expr: Expr, name: string): number {
       return degrees.reduce((total, degree) => total + degree);
     case 'quotient':
       return second === 0 ? first : Infinity;
-    case 'power': {
-      const {exponent} = expr;
-      const times = exponent.kind === 'number' ? Number(exponent.digits) : 0;
-      return Number.isInteger(times) && times > 0 ? first * times : Infinity;
-    }
+    case 'power':
+      return first * (countOf(expr.exponent) ?? Infinity);
     default:
       return Infinity;
   }
@@ -38,3 +40,13 @@ export const hasUnknownBelowBar = ({relation, unknown}: Spot) =>
     relation,
     node => node.kind === 'quotient' && mentions(node.bottom, unknown),
   );
+
+function restricts(node: Line): boolean {
+  if (node.kind === 'quotient') return letters(node.bottom).length > 0;
+  const isRootLike =
+    node.kind === 'root' || (node.kind === 'power' && !countOf(node.exponent));
+  return isRootLike && letters(node).length > 0;
+}
+
+/** Whether a bar or a root may rule out some values, which canceling it would let back in. */
+export const hasRestrictions = (line: Line) => someNode(line, restricts);

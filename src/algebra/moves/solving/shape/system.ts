@@ -19,11 +19,13 @@ import {
 const FRACTION_COST = 3;
 const GATHERING_COST = 10;
 
+export const isForGraphing = ({form}: Goal) =>
+  form === 'solved-for' || form === 'slope-intercept';
+
 /** Two equations to be solved together, as against rearranged for graphing. */
 export function isSystem(line: Line, goal: Goal): boolean {
   if (line.kind !== 'joined' || line.by !== 'system') return false;
-  if (goal.form === 'solved-for' || goal.form === 'slope-intercept')
-    return false;
+  if (isForGraphing(goal)) return false;
   const isInequality = (part: Line) =>
     part.kind === 'relation' && !isEquation(part);
   return line.parts.length === 2 && !line.parts.some(isInequality);
