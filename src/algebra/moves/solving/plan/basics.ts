@@ -1,8 +1,9 @@
+import {hasOuterSign, isStacked} from '../../../syntax/precedence';
 import type {Expr} from '../../../syntax/tree';
-
+import {factorsOf, termsOf} from '../../../syntax/walk';
 import {isNegative} from '../../../value/rational';
 import {planTidying} from '../../expressions';
-import {isPlainTerm} from '../../expressions/terms/write';
+import {isDigits, isPlainTerm} from '../../expressions/terms/write';
 import type {MoveId} from '../../ids';
 import type {Move} from '../../types';
 import {isInequality, sideAt, type Spot} from '../shape/spot';
@@ -72,15 +73,32 @@ export function undoing(spot: Spot, multiplier: Addend): Move {
     : clearing(spot, [multiplier]);
 }
 
+/** `3x²`, `2/3` or `(2/3)x`, with any fraction in lowest terms. */
+function isPlainAddend({written, coefficient}: Addend): boolean {
+  if (!written || isPlainTerm(written.expr)) return true;
+  const [lead, letter, extra] = factorsOf(written.expr);
+  if (
+    lead?.kind !== 'quotient' ||
+    !isStacked(lead) ||
+    hasOuterSign(written.expr)
+  )
+    return false;
+  const isLowest =
+    coefficient.d > 1n &&
+    isDigits(lead.top, String(coefficient.n)) &&
+    isDigits(lead.bottom, String(coefficient.d));
+  return isLowest && !extra && (!letter || letter.kind === 'letter');
+}
+
 /** Most sides are like `3x² - x + 4`, and need no search for something to tidy. */
 function isPlainlyTidy(expr: Expr, side: Side): boolean {
-  if (expr.kind !== 'sum') return isPlainTerm(expr);
-  const isFirstOfItsKind = (addend: Addend) =>
-    side.find(other => areAlike(addend, other)) === addend;
-  return (
-    side.length === expr.terms.length &&
-    expr.terms.every(term => isPlainTerm(term.expr)) &&
-    side.every(isFirstOfItsKind)
+  if (expr.kind === 'number' || expr.kind === 'letter') return true;
+  if (expr.kind === 'group' || side.length !== termsOf(expr).length)
+    return false;
+  return side.every(
+    addend =>
+      isPlainAddend(addend) &&
+      side.find(other => areAlike(addend, other)) === addend,
   );
 }
 

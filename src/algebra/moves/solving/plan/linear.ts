@@ -15,7 +15,6 @@ import {
   isUnit,
   multiplierOf,
   soleItem,
-  type Addend,
   type Side,
 } from '../side/addend';
 import {
@@ -53,12 +52,11 @@ export function* planRemoving(spot: Spot, addends: Side): Plan {
 
 /** Takes away the terms that both sides have. */
 export function* planRemovingTwins(spot: Spot): Plan {
-  const hasTwin = (addend: Addend) =>
-    sideAt(spot, 1).some(
-      other =>
-        areAlike(addend, other) && addend.coefficient.equals(other.coefficient),
-    );
-  yield* planRemoving(spot, sideAt(spot, 0).filter(hasTwin));
+  for (const addend of sideAt(spot, 0)) {
+    const like = sideAt(spot, 1).find(other => areAlike(addend, other));
+    if (like?.coefficient.equals(addend.coefficient))
+      yield removing(spot, addend);
+  }
 }
 
 function* planLifting(spot: Spot): Plan {

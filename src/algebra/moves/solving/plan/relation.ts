@@ -1,7 +1,7 @@
 import {BOUNDS} from '../../../../config/bounds';
 import {hasPlusMinus} from '../../../syntax/plusMinus';
 import type {Expr, Line} from '../../../syntax/tree';
-import {letters, someNode} from '../../../syntax/walk';
+import {someNode} from '../../../syntax/walk';
 import {rationalOf} from '../../../value';
 import {isRounding, planTidying} from '../../expressions';
 import type {MoveId} from '../../ids';
@@ -48,8 +48,8 @@ function* planConcluding(spot: Spot): Plan {
 }
 
 /** The formula's products, and the last sum of a case, are not worth a line each. */
-function isRoutine({path, relation}: Spot, side: Expr): boolean {
-  if (letters(relation).length > 1) return false;
+function isRoutine({path, names}: Spot, side: Expr): boolean {
+  if (names.length > 1) return false;
   if (filledInFormula(side)) return true;
   return path.length > 0 && !hasRoot(side) && rationalOf(side) !== undefined;
 }

@@ -103,9 +103,7 @@ function* planOtherLetter(spots: Spot[]): Plan {
       ? substitutingInto(second)
       : {id: 'conclude', target: []};
   }
-  const name = soleItem(
-    letters(other.relation).filter(each => each !== first.unknown),
-  );
+  const name = soleItem(other.names.filter(each => each !== first.unknown));
   // Several values are put in at once, which takes the other letter alone.
   const preparing = second && name ? planRelation(solvedFor(other, name)) : [];
   yield* firstOf(preparing, [substitutingInto(other)]);

@@ -86,11 +86,11 @@ export const addEquations: Rule = {
 };
 
 /** What the system's other part says about a letter of this equation. */
-function definitionsFor({line, goal, path, relation}: Spot): Definition[] {
+function definitionsFor({line, goal, path, names}: Spot): Definition[] {
   const others = spotsIn(line, goal).filter(spot => spot.path[0] !== path[0]);
   const found = others.flatMap(spot => definitionIn(spot) ?? []);
-  const isUsable = ({name}: Definition) => letters(relation).includes(name);
-  return found.length === others.length && found.every(isUsable) ? found : [];
+  const areUsable = found.every(({name}) => names.includes(name));
+  return found.length === others.length && areUsable ? found : [];
 }
 
 /** Several values of one letter go into `y = …` together, and each makes a point. */

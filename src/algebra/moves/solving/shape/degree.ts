@@ -11,20 +11,22 @@ function countOf(exponent: Expr): number | undefined {
 function degreeIn(expr: Expr, name: string): number {
   if (expr.kind === 'number') return 0;
   if (expr.kind === 'letter') return expr.name === name ? 1 : 0;
-  const degrees = children(expr).map(child => degreeIn(child, name));
-  const [first = 0, second = 0] = degrees;
-  const highest = Math.max(0, ...degrees);
-  if (highest === 0) return 0;
+  let highest = 0;
+  let total = 0;
+  for (const child of children(expr)) {
+    const degree = degreeIn(child, name);
+    highest = Math.max(highest, degree);
+    total += degree;
+  }
+  if (highest === 0 || expr.kind === 'sum' || expr.kind === 'group')
+    return highest;
   switch (expr.kind) {
-    case 'sum':
-    case 'group':
-      return highest;
     case 'product':
-      return degrees.reduce((total, degree) => total + degree);
+      return total;
     case 'quotient':
-      return second === 0 ? first : Infinity;
+      return mentions(expr.bottom, name) ? Infinity : total;
     case 'power':
-      return first * (countOf(expr.exponent) ?? Infinity);
+      return total * (countOf(expr.exponent) ?? Infinity);
     default:
       return Infinity;
   }

@@ -18,6 +18,8 @@ export interface Spot {
   path: Path;
   goal: Goal;
   relation: Relation;
+  /** The relation's letters, in alphabetical order. */
+  names: string[];
   unknown: string;
   sides: readonly Side[];
   /** The addends that hold the unknown, on any side. */
@@ -25,24 +27,24 @@ export interface Spot {
 }
 
 /** Unless the goal names one: y in the equation of a graph, else x, else the first. */
-function unknownOf(relation: Relation, line: Line, goal: Goal): string {
-  if (goal.unknown && line === relation) return goal.unknown;
-  const names = letters(relation);
+function usualUnknown(names: string[], goal: Goal): string {
   const usual = [goal.unknown, 'y', 'x'].find(
     name => name && names.includes(name),
   );
   return usual ?? names[0] ?? 'x';
 }
 
-export function solvedFor(
-  spot: Omit<Spot, 'unknown' | 'unknowns'>,
-  unknown: string,
-): Spot {
-  const unknowns = spot.sides.flatMap(side =>
-    side.filter(addend => holds(addend, unknown)),
-  );
-  const {line, path, goal, relation, sides} = spot;
-  return {line, path, goal, relation, sides, unknown, unknowns};
+function addendsWith(sides: readonly Side[], name: string): Addend[] {
+  const found: Addend[] = [];
+  for (const side of sides) {
+    for (const addend of side) if (holds(addend, name)) found.push(addend);
+  }
+  return found;
+}
+
+export function solvedFor(spot: Spot, unknown: string): Spot {
+  if (unknown === spot.unknown) return spot;
+  return {...spot, unknown, unknowns: addendsWith(spot.sides, unknown)};
 }
 
 export function spotAt(line: Line, path: Path, goal: Goal): Spot {
@@ -50,9 +52,12 @@ export function spotAt(line: Line, path: Path, goal: Goal): Spot {
   if (relation.kind !== 'relation') {
     throw new Error(`A ${relation.kind} has no sides to work on`);
   }
+  const names = letters(relation);
+  const unknown =
+    (line === relation && goal.unknown) || usualUnknown(names, goal);
   const sides = relation.sides.map(readSide);
-  const unknown = unknownOf(relation, line, goal);
-  return solvedFor({line, path, goal, relation, sides}, unknown);
+  const unknowns = addendsWith(sides, unknown);
+  return {line, path, goal, relation, names, unknown, sides, unknowns};
 }
 
 /** Every relation at or under a path, in reading order. */
@@ -80,9 +85,11 @@ export const addendsAcross = ({sides}: Spot, index: number): Side =>
 
 /** The indexes of the sides that hold the unknown. */
 export function sidesWithUnknown({sides, unknowns}: Spot): number[] {
-  return sides.flatMap((side, index) =>
-    side.some(addend => unknowns.includes(addend)) ? index : [],
-  );
+  const indexes: number[] = [];
+  sides.forEach((side, index) => {
+    if (side.some(addend => unknowns.includes(addend))) indexes.push(index);
+  });
+  return indexes;
 }
 
 /** Whether the unknown stands alone on one side, and on no other. */
@@ -93,9 +100,8 @@ export function isIsolated({relation, unknown, unknowns}: Spot): boolean {
 }
 
 /** Whether its other letters stand for fixed amounts, as in `d = rt`. */
-export function isFormula({line, relation, goal}: Spot): boolean {
+export function isFormula({line, relation, names, goal}: Spot): boolean {
   if (line !== relation) return false;
-  const names = letters(relation);
   if (names.length < 2 || GRAPH_FORMS.includes(goal.form)) return false;
   return goal.form === 'any' || names.join() !== 'x,y';
 }

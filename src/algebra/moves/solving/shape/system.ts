@@ -1,7 +1,6 @@
 import type Fraction from 'fraction.js';
 import {hasPlusMinus} from '../../../syntax/plusMinus';
 import type {Expr, Line} from '../../../syntax/tree';
-import {letters} from '../../../syntax/walk';
 import {isOne} from '../../../value/rational';
 import type {Goal} from '../../types';
 import {mentions, soleItem} from '../side/addend';
@@ -31,14 +30,11 @@ export function isSystem(line: Line, goal: Goal): boolean {
   return line.parts.length === 2 && !line.parts.some(isInequality);
 }
 
-export const hasBothLetters = ({relation}: Spot) =>
-  letters(relation).length > 1;
+export const hasBothLetters = ({names}: Spot) => names.length > 1;
 
 /** An equation read for each of its letters in turn, y before x. */
 const readingsOf = (spot: Spot) =>
-  letters(spot.relation)
-    .map(name => solvedFor(spot, name))
-    .reverse();
+  spot.names.map(name => solvedFor(spot, name)).reverse();
 
 export interface Definition {
   name: string;
@@ -64,11 +60,9 @@ export function definitionIn(
 export const hasLetterAlone = (spot: Spot) => definitionIn(spot) !== undefined;
 
 export function isLinear(spot: Spot): boolean {
-  const isFirstDegree = (name: string) =>
-    writtenDegree(spot.relation.sides, name) === 1;
   return (
-    letters(spot.relation).every(isFirstDegree) &&
-    spot.sides.flat().every(({factors}) => factors.length < 2)
+    spot.names.every(name => writtenDegree(spot.relation.sides, name) === 1) &&
+    spot.sides.every(side => side.every(({factors}) => factors.length < 2))
   );
 }
 

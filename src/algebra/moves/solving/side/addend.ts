@@ -1,7 +1,7 @@
 import Fraction from 'fraction.js';
 import type {Expr, Notation, Term} from '../../../syntax/tree';
-import {someNode} from '../../../syntax/walk';
-import {isNegative, isOne} from '../../../value/rational';
+import {children} from '../../../syntax/walk';
+import {isOne} from '../../../value/rational';
 
 /** A letter, a bracket, a root or a pair of bars, with nothing multiplied out. */
 export interface Factor {
@@ -49,9 +49,10 @@ export function reciprocal(addend: Addend): Addend {
 
 export function areAlike(a: Addend, b: Addend): boolean {
   if (a.isEitherSign || b.isEitherSign) return false;
-  const isShared = ({name, exponent}: Factor) =>
-    b.factors.some(other => other.name === name && other.exponent === exponent);
-  return a.factors.length === b.factors.length && a.factors.every(isShared);
+  if (a.factors.length !== b.factors.length) return false;
+  return a.factors.every(({name, exponent}) =>
+    b.factors.some(other => other.name === name && other.exponent === exponent),
+  );
 }
 
 export const isNumber = (addend: Addend) =>
@@ -67,8 +68,10 @@ export const isMonomial = ({factors}: Addend) =>
 export const hasFraction = ({coefficient, isDecimal}: Addend) =>
   coefficient.d !== 1n && !isDecimal;
 
-export const mentions = (expr: Expr, name: string) =>
-  someNode(expr, node => node.kind === 'letter' && node.name === name);
+export function mentions(expr: Expr, name: string): boolean {
+  if (expr.kind === 'letter') return expr.name === name;
+  return children(expr).some(child => mentions(child, name));
+}
 
 export const holds = ({factors}: Addend, name: string) =>
   factors.some(({base}) => mentions(base, name));

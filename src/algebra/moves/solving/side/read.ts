@@ -11,7 +11,7 @@ import type {Addend, Factor, Side} from './addend';
 import {includeFactor} from './arithmetic';
 
 /** A side is read at every step, and many steps leave one side as it was. */
-const READ_SIDES = new WeakMap<Expr, Side>();
+export const READ_SIDES = new WeakMap<Expr, Side>();
 
 /** Only a counting exponent is taken apart from its base. */
 function factorsFrom(written: TermParts['top'], direction: 1 | -1): Factor[] {

@@ -5,7 +5,8 @@ import {ungroup} from '../../../syntax/walk';
 import {ONE} from '../../../value/rational';
 import {UNIT_TERM} from '../../expressions/terms/parts';
 import {toTerm} from '../../expressions/terms/write';
-import type {Addend, Factor, Side} from './addend';
+import {isMonomial, type Addend, type Factor, type Side} from './addend';
+import {READ_SIDES} from './read';
 
 /** The factors on one side of the bar, with letters before brackets: `h(a + b)`. */
 function factorsToward(factors: readonly Factor[], direction: 1 | -1) {
@@ -39,10 +40,20 @@ function writeAfresh(addend: Addend): Term {
   });
 }
 
-export const writeSide = (side: Side): Expr =>
-  ungroup(sum(side.map(addend => addend.written ?? writeAfresh(addend))));
+export function writeSide(side: Side): Expr {
+  const addends = side.map(addend => ({
+    ...addend,
+    isDecimal: addend.isDecimal && addend.coefficient.d !== 1n,
+    written: addend.written ?? writeAfresh(addend),
+  }));
+  const expr = ungroup(sum(addends.map(({written}) => written)));
+  // The next step need not work out again the numbers that this one just wrote.
+  if (side.every(isMonomial)) READ_SIDES.set(expr, addends);
+  return expr;
+}
 
-export const writeAddend = (addend: Addend) => writeSide([addend]);
+export const writeAddend = (addend: Addend) =>
+  ungroup(sum([writeAfresh(addend)]));
 
 export const writeUnsigned = (addend: Addend) =>
   ungroup(writeAfresh(addend).expr);
