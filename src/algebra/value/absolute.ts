@@ -1,6 +1,6 @@
 import {fromPolynomial, negate, onBoth} from './arithmetic';
 import {isNumericBase, splitCommonFactor} from './coefficients';
-import {factorize, isQuickToFactor} from './factorize';
+import {factorize, isQuickToFactor} from './factors/factorize';
 import {sharedSign, signOf} from './order';
 import {
   constant,

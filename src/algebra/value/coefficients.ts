@@ -140,10 +140,11 @@ export function divideExactly(
 ): Polynomial | undefined {
   const lead = bottom[0];
   if (!lead) return undefined;
+  const degree = degreeOf(top) - degreeOf(bottom);
   const result: Monomial[] = [];
   for (let rest = top; rest[0];) {
     const next = divideTerm(rest[0], lead);
-    if (!isPlainTerm(next)) return undefined;
+    if (!isPlainTerm(next) || degreeOfTerm(next) > degree) return undefined;
     if (result.push(next) * bottom.length > BOUNDS.expansion)
       throw new Unreadable('tooBig');
     rest = subtractPolynomials(rest, multiplyPolynomials([next], bottom));

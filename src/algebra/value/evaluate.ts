@@ -12,6 +12,7 @@ import {
   negate,
 } from './arithmetic';
 import {collect, isPlain} from './coefficients';
+import {revealZero} from './order';
 import {asConstant, fromBase, idOf, variable} from './polynomial';
 import {raise, raiseToRational, raiseToWhole} from './powers';
 import {fromDigits, HALF} from './rational';
@@ -56,8 +57,9 @@ function powerValue(
   power: NodeOf<'power'>,
   given?: Assignment,
 ): Value | undefined {
-  const base = valueOf(power.base, given);
-  if (!base) return undefined;
+  const written = valueOf(power.base, given);
+  if (!written) return undefined;
+  const base = revealZero(written);
   if (
     power.exponent.kind === 'number' &&
     !power.exponent.digits.includes('.')
@@ -110,7 +112,7 @@ export function valueOf(expr: Expr, given?: Assignment): Value | undefined {
     case 'quotient': {
       const top = valueOf(expr.top, given);
       const bottom = valueOf(expr.bottom, given);
-      return top && bottom && divide(top, bottom);
+      return top && bottom && divide(top, revealZero(bottom));
     }
     case 'mixed': {
       const part = divide(numberValue(expr.top), numberValue(expr.bottom));

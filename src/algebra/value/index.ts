@@ -1,9 +1,9 @@
 export {absolute} from './absolute';
 export * from './arithmetic';
-export {rootOfTerm} from './binomial';
+export {rootOfTerm} from './factors/binomial';
 export * from './coefficients';
 export * from './evaluate';
-export {canSplit, factorize} from './factorize';
+export {canSplit, factorize} from './factors/factorize';
 export {exactRoot, primeFactors} from './integers';
 export {compareTerms, degreeOfTerm, exponentIn, exponentOf} from './monomial';
 export {compareValues, roundedDigits, sameValue, signOf} from './order';

@@ -12,7 +12,7 @@ import {isNumeric} from './coefficients';
 import {normOf, splitAtRoot} from './conjugate';
 import {integerRoot} from './integers';
 import {samePolynomial} from './polynomial';
-import {isNegative, tenTo, withPoint} from './rational';
+import {isNegative, tenTo, withPoint, ZERO} from './rational';
 import type {Monomial, Polynomial, Power, Value} from './types';
 
 /** Whole numbers that a value lies between, once it is multiplied by a scale. */
@@ -84,10 +84,19 @@ export function signOf({top, bottom}: Value): number | undefined {
 
 export const compareValues = (a: Value, b: Value) => signOf(subtract(a, b));
 
-const hasBase = ({top, bottom}: Value, kind: Power['base']['kind']) =>
-  [top, bottom].some(terms =>
-    terms.some(({powers}) => powers.some(({base}) => base.kind === kind)),
-  );
+const hasRadicand = (terms: Polynomial) =>
+  terms.some(({powers}) => powers.some(({base}) => base.kind === 'radicand'));
+
+/** Only roots of sums can write one value in two ways. */
+const hasRootOfSum = ({top, bottom}: Value) =>
+  hasRadicand(top) || hasRadicand(bottom);
+
+/** `√(3 + 2√2) - √2 - 1` is zero without looking it, and must not be divided by. */
+export function revealZero(value: Value): Value {
+  return hasRootOfSum(value) && signOf(value) === 0
+    ? fromRational(ZERO)
+    : value;
+}
 
 /** `√a·√b` and `√(ab)` have different bases, but the same sign and square. */
 function haveSameSquare(a: Value, b: Value): boolean {
@@ -103,8 +112,7 @@ export function sameValue(a: Value, b: Value): boolean {
     a.bottom === b.bottom
       ? samePolynomial(a.top, b.top)
       : isZero(subtract(a, b));
-  if (isSame || !(hasBase(a, 'radicand') || hasBase(b, 'radicand')))
-    return isSame;
+  if (isSame || !(hasRootOfSum(a) || hasRootOfSum(b))) return isSame;
   const order = compareValues(a, b);
   return order === undefined ? haveSameSquare(a, b) : order === 0;
 }

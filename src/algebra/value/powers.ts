@@ -11,7 +11,7 @@ import {
   onBoth,
 } from './arithmetic';
 import {splitCommonFactor} from './coefficients';
-import {factorize, isQuickToFactor} from './factorize';
+import {factorize, isQuickToFactor} from './factors/factorize';
 import {primeFactors} from './integers';
 import {boundedExponent, exponentOf, powerOf} from './monomial';
 import {sharedSign, signOf} from './order';

@@ -3,7 +3,7 @@ import {steadySign} from '../absolute';
 import {fromPolynomial, isZero, multiply} from '../arithmetic';
 import {isNumericBase, isPlain, lettersBelow, lettersIn} from '../coefficients';
 import {normOf, splitAtRoot} from '../conjugate';
-import {factorize} from '../factorize';
+import {factorize} from '../factors/factorize';
 import {compareTerms} from '../monomial';
 import {signOf} from '../order';
 import {multiplyPolynomials, samePolynomial, UNIT} from '../polynomial';

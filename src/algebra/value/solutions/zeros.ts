@@ -9,7 +9,7 @@ import {
   lettersBelow,
 } from '../coefficients';
 import {normOf, splitAtRoot} from '../conjugate';
-import {factorize} from '../factorize';
+import {factorize} from '../factors/factorize';
 import {exponentOf, powerOf} from '../monomial';
 import {addPolynomials, multiplyPolynomials} from '../polynomial';
 import {raiseToRational} from '../powers';

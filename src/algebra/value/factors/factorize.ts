@@ -1,7 +1,6 @@
 import Fraction from 'fraction.js';
-import {BOUNDS} from '../../config/bounds';
-import {Unreadable} from '../syntax/unreadable';
-import {factorOfBinomial, rootOfTerm} from './binomial';
+import {BOUNDS} from '../../../config/bounds';
+import {Unreadable} from '../../syntax/unreadable';
 import {
   collect,
   degreeOf,
@@ -10,36 +9,26 @@ import {
   isPlain,
   lettersIn,
   splitCommonFactor,
-} from './coefficients';
-import {primeFactors} from './integers';
+} from '../coefficients';
+import {primeFactors} from '../integers';
 import {
   addPolynomials,
   constant,
   fromBase,
   multiplyPolynomials,
-  negatePolynomial,
   raisePolynomial,
   samePolynomial,
-  scalePolynomial,
-  subtractPolynomials,
   UNIT,
   variable,
-} from './polynomial';
-import type {Polynomial} from './types';
+} from '../polynomial';
+import type {Polynomial} from '../types';
+import {factorOfBinomial, rootOfTerm} from './binomial';
+import {searchFactor, spend, type Budget} from './search';
 
 export interface Factorization {
   coefficient: Fraction;
   /** Each is prime, with coprime whole coefficients and a positive first term. */
   factors: {factor: Polynomial; count: number}[];
-}
-
-interface Budget {
-  steps: number;
-}
-
-function spend(budget: Budget, steps: number): void {
-  budget.steps -= steps;
-  if (budget.steps < 0) throw new Unreadable('tooBig');
 }
 
 /** Every divisor over the integers, up to its sign. */
@@ -60,64 +49,6 @@ function divisorsOf(polynomial: Polynomial, budget: Budget): Polynomial[] {
     );
   }
   return divisors;
-}
-
-/** 0, 1, -1, 2, -2 and so on. */
-const nodeAt = (index: number) =>
-  new Fraction(index % 2 === 0 ? -index / 2 : (index + 1) / 2);
-
-const valueAt = (polynomial: Polynomial, name: string, node: Fraction) =>
-  collect(polynomial, name).reduceRight((total, column) =>
-    addPolynomials(scalePolynomial(total, node), column),
-  );
-
-/**
- * Kronecker's method: at each whole number, a factor's value divides the
- * polynomial's. So fit a curve through every choice of divisors, and try it.
- */
-function searchFactor(
-  polynomial: Polynomial,
-  name: string,
-  budget: Budget,
-): Polynomial | undefined {
-  const leads = divisorsOf(collect(polynomial, name).pop() ?? UNIT, budget);
-  const degree = degreeOf(polynomial, name);
-  let fits: Polynomial[] = [[]];
-  let vanishing = UNIT;
-  for (let index = 0; 2 * (index + 1) <= degree; index++) {
-    const node = nodeAt(index);
-    const throughNode = subtractPolynomials(variable(name), constant(node));
-    const value = valueAt(polynomial, name, node);
-    if (value.length === 0) return throughNode;
-
-    const targets = divisorsOf(value, budget).flatMap(d => [
-      d,
-      negatePolynomial(d),
-    ]);
-    spend(
-      budget,
-      fits.length * targets.length * leads.length * degree * (index + 1),
-    );
-    const bump = divideExactly(vanishing, valueAt(vanishing, name, node)) ?? [];
-    fits = fits
-      .flatMap(fit => {
-        const gaps = targets.map(target =>
-          subtractPolynomials(target, valueAt(fit, name, node)),
-        );
-        return gaps.map(gap =>
-          addPolynomials(fit, multiplyPolynomials(gap, bump)),
-        );
-      })
-      .filter(fit => fit.every(term => term.coefficient.d === 1n));
-
-    vanishing = multiplyPolynomials(vanishing, throughNode);
-    const tops = leads.map(lead => multiplyPolynomials(lead, vanishing));
-    const found = tops
-      .flatMap(top => fits.map(fit => addPolynomials(top, fit)))
-      .find(candidate => divideExactly(polynomial, candidate));
-    if (found) return found;
-  }
-  return undefined;
 }
 
 /** A factor that lacks the letter, and so divides each of its coefficients. */
@@ -146,22 +77,27 @@ function findFactor(
   );
   const columns = collect(polynomial, name);
   const shared = sharedFactor(columns, budget);
-  const [c = [], b = [], a] = columns;
-  if (shared || !a) return shared;
-  if (columns.length > 3) return searchFactor(polynomial, name, budget);
+  if (shared || columns.length < 3) return shared;
 
+  const search = () => searchFactor(polynomial, name, budget, divisorsOf);
+  const half = (columns.length - 1) / 2;
+  const [c = [], b = [], a = []] = [0, half, 2 * half].map(
+    index => columns[index],
+  );
+  if (a.length + b.length + c.length < polynomial.length) return search();
+  // As a quadratic in u = x^half it is (2au + b + √D)(2au + b - √D) over 4a.
   const discriminant = discriminantOf(a, b, c);
-  if (discriminant.length > 1) return searchFactor(polynomial, name, budget);
+  if (discriminant.length > 1) return search();
   const root = discriminant.flatMap(term => rootOfTerm(term, 2) ?? []);
-  if (root.length < discriminant.length) return undefined;
-  const multiple = [
-    multiplyPolynomials(addPolynomials(a, a), variable(name)),
-    b,
-    root,
-  ].reduce(addPolynomials);
-  return factorize(multiple, budget).factors.find(
-    ({factor}) => degreeOf(factor, name) > 0,
-  )?.factor;
+  if (root.length < discriminant.length || !Number.isInteger(half)) {
+    return half === 1 ? undefined : search();
+  }
+  const lead = multiplyPolynomials(
+    addPolynomials(a, a),
+    raisePolynomial(variable(name), half),
+  );
+  const {factors} = factorize([lead, b, root].reduce(addPolynomials), budget);
+  return factors.find(({factor}) => degreeOf(factor, name) > 0)?.factor;
 }
 
 /** Splits a plain polynomial, other than zero, as far as the integers allow. */

@@ -1,9 +1,9 @@
 import Fraction from 'fraction.js';
-import {degreeOf} from './coefficients';
-import {exactRoot} from './integers';
-import {addPolynomials, multiplyPolynomials} from './polynomial';
-import {isNegative} from './rational';
-import type {Monomial, Polynomial} from './types';
+import {degreeOf} from '../coefficients';
+import {exactRoot} from '../integers';
+import {addPolynomials, multiplyPolynomials} from '../polynomial';
+import {isNegative} from '../rational';
+import type {Monomial, Polynomial} from '../types';
 
 /** A root of a plain term, if that is a plain term too. */
 export function rootOfTerm(
