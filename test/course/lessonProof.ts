@@ -3,7 +3,7 @@ import {parse} from '../../src/algebra/syntax/parse';
 import {print} from '../../src/algebra/syntax/print';
 import {isExpr, letters} from '../../src/algebra/syntax/walk';
 import {areEquivalent} from '../../src/algebra/value';
-import {followsFrom} from '../../src/course/followsFrom';
+import {followsFrom} from '../../src/algebra/solver/followsFrom';
 import {parseGivens} from '../../src/course/stage';
 import {fitsItsAxes} from '../../src/drawing/fits';
 import {expectTidySentence} from './wording';

@@ -2,7 +2,7 @@ import {MOVE_IDS} from '../../algebra/moves/ids';
 import {solve} from '../../algebra/solver';
 import {read} from '../../algebra/syntax/parse';
 import {print} from '../../algebra/syntax/print';
-import type {Line} from '../../algebra/syntax/tree';
+import type {Line, Notation} from '../../algebra/syntax/tree';
 import {someNode} from '../../algebra/syntax/walk';
 import {completeSketch} from '../../course/complete';
 import {exercise} from '../../course/kit';
@@ -24,6 +24,7 @@ interface Plan {
   choice: HomeworkChoice;
   problem: Problem;
   legIndex: number;
+  answer: Notation;
   hasSteps: boolean;
 }
 
@@ -40,19 +41,26 @@ function extraKeysFor(line: Line, {task, form}: HomeworkChoice): ExtraKey[] {
 function plan({line, givens}: Question, choice: HomeworkChoice): Plan[] {
   const solution = solve(line, {...choice, givens, moves: MOVE_IDS});
   if (solution.kind === 'unsupported') return [];
-  const values = givens.map(print);
+  const answer = print(solution.answer);
   const sketch = exercise({
     ...choice,
     start: print(line),
-    answer: print(solution.answer),
-    givens: values,
+    answer,
+    givens: givens.map(print),
   });
   const problem = completeSketch(sketch, {
     allowedMoves: [...MOVE_IDS],
     extraKeys: extraKeysFor(line, choice),
   });
   const legIndex = legOfTopic({...solution, task: choice.task, start: line});
-  return [{choice, problem, legIndex, hasSteps: solution.steps.length > 0}];
+  return [
+    {choice, problem, legIndex, answer, hasSteps: solution.steps.length > 0},
+  ];
+}
+
+/** Factoring `2(3x - 1) + 5x` ends where simplifying it does: no choice there. */
+function endsAnew({answer}: Plan, index: number, plans: Plan[]): boolean {
+  return plans.findIndex(other => other.answer === answer) === index;
 }
 
 function refusal(key: WordKey): HomeworkReading {
@@ -74,7 +82,7 @@ export function readHomework(
   );
   if (plans.length === 0) return refusal('radio.homework.unsupported');
 
-  const workable = plans.filter(({hasSteps}) => hasSteps);
+  const workable = plans.filter(({hasSteps}) => hasSteps).filter(endsAnew);
   const [only, another] = workable;
   if (!only) return refusal('radio.homework.finished');
   if (!another) {

@@ -1,4 +1,4 @@
-import {followsFrom} from '../../course/followsFrom';
+import {followsFrom} from '../../algebra/solver/followsFrom';
 import {solve} from '../../algebra/solver';
 import {print} from '../../algebra/syntax/print';
 import {say, type Sentence} from '../../i18n';

@@ -8,7 +8,7 @@ test.each([
   [[0, 1, 0], 'x'],
   [[0, 0, 0], '0'],
   [[2, new Fraction(-3, 4), 1], '2x^2 - (3/4)x + 1'],
-])('coefficients %j print as %s', ([a, b, c], printed) => {
+])('coefficients print tidily, case %#', ([a, b, c], printed) => {
   expect(math`${a}x^2 + ${b}x + ${c}`).toBe(printed);
 });
 
