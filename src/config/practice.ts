@@ -27,6 +27,9 @@ export const BOARD_HEIGHT = {
   numberLine: {least: 200, best: 220},
 };
 
+/** Values for `flexShrink`, far enough apart that parts give up height in turn. */
+export const GIVES_WAY = {first: 100_000, second: 500};
+
 export const SIDEBAR_WIDTH = 256;
 export const INPUT_PANEL_WIDTH = 412;
 

@@ -34,8 +34,16 @@ export function Screens() {
       <Stack.Screen name="Leg" getComponent={() => LegRoute} />
       <Stack.Screen name="Logbook" getComponent={() => LogbookRoute} />
       <Stack.Screen name="Lesson" getComponent={() => LessonRoute} />
-      <Stack.Screen name="Practice" getComponent={() => PracticeRoute} options={NO_SWIPE_BACK} />
-      <Stack.Screen name="Homework" getComponent={() => HomeworkRoute} options={NO_SWIPE_BACK} />
+      <Stack.Screen
+        name="Practice"
+        getComponent={() => PracticeRoute}
+        options={NO_SWIPE_BACK}
+      />
+      <Stack.Screen
+        name="Homework"
+        getComponent={() => HomeworkRoute}
+        options={NO_SWIPE_BACK}
+      />
       <Stack.Screen name="TestResult" getComponent={() => TestResultRoute} />
       <Stack.Screen
         name="WindowSummary"

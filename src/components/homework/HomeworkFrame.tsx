@@ -25,7 +25,12 @@ interface HomeworkFrameProps {
 const StillTopBar = memo(TopBar);
 
 /** A card over the keypad, or beside it where a phone lies on its side. */
-export function HomeworkFrame({input, buttons, onBack, children}: HomeworkFrameProps) {
+export function HomeworkFrame({
+  input,
+  buttons,
+  onBack,
+  children,
+}: HomeworkFrameProps) {
   const {t} = useTranslation();
   const {sizeClass, gutter} = useSizes();
   const {belowTopBar, left, right, bottom} = useScreenEdges();
@@ -39,7 +44,12 @@ export function HomeworkFrame({input, buttons, onBack, children}: HomeworkFrameP
     paddingBottom: isSideways ? bottom : gutter,
   };
   return (
-    <View style={[styles.fill, isSideways && styles.sideways, {backgroundColor: sceneColors(legIndex).near}]}>
+    <View
+      style={[
+        styles.fill,
+        isSideways && styles.sideways,
+        {backgroundColor: sceneColors(legIndex).near},
+      ]}>
       <StillTopBar title={t('homework.title')} onBack={onBack} />
       <View style={styles.fill}>
         <View style={[styles.sky, {minHeight: belowTopBar}]}>
@@ -55,7 +65,10 @@ export function HomeworkFrame({input, buttons, onBack, children}: HomeworkFrameP
         </View>
       </View>
       {isSideways ? (
-        <InputPanel style={[styles.panel, {marginRight: right, marginBottom: bottom}]}>{input}</InputPanel>
+        <InputPanel
+          style={[styles.panel, {marginRight: right, marginBottom: bottom}]}>
+          {input}
+        </InputPanel>
       ) : (
         <Dock>
           {input}

@@ -12,9 +12,14 @@ interface HomeworkIntroProps {
   onResume(): void;
 }
 
-export const HomeworkIntro = memo(function HomeworkIntro({onResume}: HomeworkIntroProps) {
+export const HomeworkIntro = memo(function HomeworkIntro({
+  onResume,
+}: HomeworkIntroProps) {
   const {t} = useTranslation();
-  const unfinished = useAppStore(({climb, isUnlocked}) => climb && waitingProblem(climb, 'homework', isUnlocked)?.work.problem.math);
+  const unfinished = useAppStore(
+    ({climb, isUnlocked}) =>
+      climb && waitingProblem(climb, 'homework', isUnlocked)?.work.problem.math,
+  );
   return (
     <>
       {unfinished !== undefined && (
@@ -23,7 +28,11 @@ export const HomeworkIntro = memo(function HomeworkIntro({onResume}: HomeworkInt
             {t('homework.unfinished')}
           </Label>
           <MathView math={unfinished} size={22} fit />
-          <TextButton icon="arrowRight" label={t('homework.resume')} onPress={onResume} />
+          <TextButton
+            icon="arrowRight"
+            label={t('homework.resume')}
+            onPress={onResume}
+          />
           <Divider />
         </>
       )}
@@ -31,7 +40,11 @@ export const HomeworkIntro = memo(function HomeworkIntro({onResume}: HomeworkInt
         {t('homework.heading')}
       </Label>
       {unfinished === undefined && <Label>{t('homework.promise')}</Label>}
-      <SentenceView sentence={t('homework.tip')} variant="caption" color="muted" />
+      <SentenceView
+        sentence={t('homework.tip')}
+        variant="caption"
+        color="muted"
+      />
     </>
   );
 });

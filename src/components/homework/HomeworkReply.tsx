@@ -31,24 +31,40 @@ function headline(reading: HomeworkReading): Sentence {
 }
 
 /** What stands between the typed problem and the work on it. */
-export function HomeworkReply({reading, onChoose, onUnlock}: HomeworkReplyProps) {
+export function HomeworkReply({
+  reading,
+  onChoose,
+  onUnlock,
+}: HomeworkReplyProps) {
   const {t} = useTranslation();
   const sentence = headline(reading);
   useAnnouncement(speakSentence(sentence));
   return (
     <>
-      <SentenceView sentence={sentence} variant={reading.kind === 'refused' ? 'row' : 'button'} />
+      <SentenceView
+        sentence={sentence}
+        variant={reading.kind === 'refused' ? 'row' : 'button'}
+      />
       {reading.kind === 'choose' && (
         <View style={styles.choices}>
           {reading.choices.map(({choice, label}, place) => (
-            <MoveChip key={place} label={label} onPress={() => onChoose(choice)} />
+            <MoveChip
+              key={place}
+              label={label}
+              onPress={() => onChoose(choice)}
+            />
           ))}
         </View>
       )}
       {reading.kind === 'problem' && (
         <>
           <Label color="muted">{t('homework.lockedBody')}</Label>
-          <Button kind="onward" icon="lockOpen" label={t('homework.unlock')} onPress={onUnlock} />
+          <Button
+            kind="onward"
+            icon="lockOpen"
+            label={t('homework.unlock')}
+            onPress={onUnlock}
+          />
         </>
       )}
     </>

@@ -36,38 +36,85 @@ export function HomeworkScreen({onGo, onBack}: HomeworkScreenProps) {
   const [isLeaving, setIsLeaving] = useState(false);
   const isEmpty = entry.row.length === 0;
 
-  const handleKey = useCallback((key: Key) => edit(typed => pressKey(typed, key)), [edit]);
-  const handleResume = useCallback(() => onGo(resumeHomework()), [onGo, resumeHomework]);
+  const handleKey = useCallback(
+    (key: Key) => edit(typed => pressKey(typed, key)),
+    [edit],
+  );
+  const handleResume = useCallback(
+    () => onGo(resumeHomework()),
+    [onGo, resumeHomework],
+  );
   const handleStart = () => start();
   const handleStay = () => setIsLeaving(false);
   useBackOverride(isEmpty ? undefined : () => setIsLeaving(true));
 
   return (
-    <KeyboardScope scene={`${isEmpty} ${isLeaving}`} onEdit={edit} onEnter={handleStart}>
+    <KeyboardScope
+      scene={`${isEmpty} ${isLeaving}`}
+      onEdit={edit}
+      onEnter={handleStart}>
       <HomeworkFrame
         onBack={onBack}
         input={
           <>
-            <EntryField name={t('homework.field')} entry={entry} placeholder={t('homework.placeholder')} tone={reading?.kind === 'refused' ? 'fix' : undefined} hasCaret />
-            <Keypad letters={LETTERS} extraKeys={isTight ? ONE_ROW : TWO_ROWS} isOpen onKey={handleKey} />
+            <EntryField
+              name={t('homework.field')}
+              entry={entry}
+              placeholder={t('homework.placeholder')}
+              tone={reading?.kind === 'refused' ? 'fix' : undefined}
+              hasCaret
+            />
+            <Keypad
+              letters={LETTERS}
+              extraKeys={isTight ? ONE_ROW : TWO_ROWS}
+              isOpen
+              onKey={handleKey}
+            />
           </>
         }
         buttons={
           <View style={styles.buttons}>
-            <ToolButton icon="eraser" label={t('homework.clear')} disabled={isEmpty} onPress={clear} style={styles.clear} />
-            <Button kind="work" label={t('homework.start')} disabled={isEmpty} onPress={handleStart} style={styles.start} />
+            <ToolButton
+              icon="eraser"
+              label={t('homework.clear')}
+              disabled={isEmpty}
+              onPress={clear}
+              style={styles.clear}
+            />
+            <Button
+              kind="work"
+              label={t('homework.start')}
+              disabled={isEmpty}
+              onPress={handleStart}
+              style={styles.start}
+            />
           </View>
         }>
         {reading ? (
-          <HomeworkReply reading={reading} onChoose={start} onUnlock={() => onGo({screen: 'unlock'})} />
+          <HomeworkReply
+            reading={reading}
+            onChoose={start}
+            onUnlock={() => onGo({screen: 'unlock'})}
+          />
         ) : (
           <HomeworkIntro onResume={handleResume} />
         )}
       </HomeworkFrame>
       {isLeaving && (
-        <Dialog title={t('homework.leave.title')} message={t('homework.leave.message')} onDismiss={handleStay}>
-          <Button kind="work" label={t('homework.leave.stay')} onPress={handleStay} />
-          <Button kind="danger" label={t('homework.leave.confirm')} onPress={() => onGo({screen: 'home'})} />
+        <Dialog
+          title={t('homework.leave.title')}
+          message={t('homework.leave.message')}
+          onDismiss={handleStay}>
+          <Button
+            kind="work"
+            label={t('homework.leave.stay')}
+            onPress={handleStay}
+          />
+          <Button
+            kind="danger"
+            label={t('homework.leave.confirm')}
+            onPress={() => onGo({screen: 'home'})}
+          />
         </Dialog>
       )}
     </KeyboardScope>

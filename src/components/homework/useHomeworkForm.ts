@@ -1,5 +1,9 @@
 import {useCallback, useState} from 'react';
-import {readHomework, type HomeworkChoice, type HomeworkReading} from '../../climb/homework/read';
+import {
+  readHomework,
+  type HomeworkChoice,
+  type HomeworkReading,
+} from '../../climb/homework/read';
 import {isLegOpen} from '../../climb/legs';
 import type {Destination} from '../../climb/types';
 import {useActions} from '../../hooks/useActions';
@@ -27,7 +31,10 @@ export function useHomeworkForm(onGo: (destination: Destination) => void) {
   const edit = useCallback((editor: Editor) => {
     setForm(form => {
       const {refusal, ...edited} = editor(form.entry);
-      return {...edited, reading: refusal && {kind: 'refused', reason: say(refusal)}};
+      return {
+        ...edited,
+        reading: refusal && {kind: 'refused', reason: say(refusal)},
+      };
     });
   }, []);
 
@@ -42,5 +49,11 @@ export function useHomeworkForm(onGo: (destination: Destination) => void) {
   }
 
   const wasJustUnlocked = reading?.kind === 'problem' && isUnlocked;
-  return {entry, reading: wasJustUnlocked ? undefined : reading, edit, start, clear};
+  return {
+    entry,
+    reading: wasJustUnlocked ? undefined : reading,
+    edit,
+    start,
+    clear,
+  };
 }

@@ -88,7 +88,7 @@ const styles = StyleSheet.create({
   field: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 4,
+    gap: 6,
     paddingHorizontal: 14,
     paddingVertical: 3,
     borderWidth: 2,

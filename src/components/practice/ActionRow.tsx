@@ -34,16 +34,34 @@ function MainButton({problem, isOpen, field}: MainButtonProps) {
   const {check, next} = useControls();
   const hasLargeText = useHasLargeText();
   const isEmpty = useDraft(draft =>
-    field === 'answer' ? !responseFrom(problem, draft) : !draft[field]?.row.length,
+    field === 'answer'
+      ? !responseFrom(problem, draft)
+      : !draft[field]?.row.length,
   );
   return isOpen ? (
-    <Button kind="work" label={t('practice.check')} disabled={isEmpty} onPress={check} />
+    <Button
+      kind="work"
+      label={t('practice.check')}
+      disabled={isEmpty}
+      onPress={check}
+    />
   ) : (
-    <Button kind="onward" label={t('practice.next')} iconAfter={hasLargeText ? undefined : 'arrowRight'} onPress={next} />
+    <Button
+      kind="onward"
+      label={t('practice.next')}
+      iconAfter={hasLargeText ? undefined : 'arrowRight'}
+      onPress={next}
+    />
   );
 }
 
-export const ActionRow = memo(function ActionRow({id, mode, isRadioOn, isWhyOn, ...main}: ActionRowProps) {
+export const ActionRow = memo(function ActionRow({
+  id,
+  mode,
+  isRadioOn,
+  isWhyOn,
+  ...main
+}: ActionRowProps) {
   const {t} = useTranslation();
   const controls = useControls();
   const {gutter} = useSizes();
@@ -51,15 +69,40 @@ export const ActionRow = memo(function ActionRow({id, mode, isRadioOn, isWhyOn, 
     <View style={[styles.row, {gap: gutter / 2}]}>
       {mode === 'test' ? (
         <TapGuard scene={id}>
-          <Tool icon="skip" label={t('practice.skip')} disabled={!main.isOpen} onPress={controls.skip} style={styles.tool} />
+          <Tool
+            icon="skip"
+            label={t('practice.skip')}
+            disabled={!main.isOpen}
+            onPress={controls.skip}
+            style={styles.tool}
+          />
         </TapGuard>
       ) : (
         <>
-          <Tool icon="radio" kind={isRadioOn ? 'toolOn' : 'tool'} label={t('practice.radio')} aria-expanded={isRadioOn} disabled={!main.isOpen} onPress={controls.callRadio} style={styles.tool} />
-          <Tool icon="why" kind={isWhyOn ? 'toolOn' : 'tool'} label={t('practice.why')} aria-expanded={isWhyOn} onPress={controls.toggleWhy} style={styles.tool} />
+          <Tool
+            icon="radio"
+            kind={isRadioOn ? 'toolOn' : 'tool'}
+            label={t('practice.radio')}
+            aria-expanded={isRadioOn}
+            disabled={!main.isOpen}
+            onPress={controls.callRadio}
+            style={styles.tool}
+          />
+          <Tool
+            icon="why"
+            kind={isWhyOn ? 'toolOn' : 'tool'}
+            label={t('practice.why')}
+            aria-expanded={isWhyOn}
+            onPress={controls.toggleWhy}
+            style={styles.tool}
+          />
         </>
       )}
-      <Tool icon="pencil" label={t('practice.scratchpad')} onPress={controls.openScratchpad} />
+      <Tool
+        icon="pencil"
+        label={t('practice.scratchpad')}
+        onPress={controls.openScratchpad}
+      />
       <TapGuard scene={`${id} ${main.isOpen}`} style={styles.main}>
         <MainButton {...main} />
       </TapGuard>

@@ -12,10 +12,17 @@ interface ControlsProviderProps {
   children: ReactNode;
 }
 
-export function ControlsProvider({onGo, onOpenLesson, children}: ControlsProviderProps) {
+export function ControlsProvider({
+  onGo,
+  onOpenLesson,
+  children,
+}: ControlsProviderProps) {
   const {actions, subscribe} = useStoreHandle();
   const play = usePlaySound();
-  const controls = useMemo(() => createControls({actions, play, goTo: onGo, openLesson: onOpenLesson}), [actions, play, onGo, onOpenLesson]);
+  const controls = useMemo(
+    () => createControls({actions, play, goTo: onGo, openLesson: onOpenLesson}),
+    [actions, play, onGo, onOpenLesson],
+  );
   useEffect(
     () =>
       subscribe((state, before) => {

@@ -19,5 +19,10 @@ export function CornerButton({label, color, onPress}: CornerButtonProps) {
 }
 
 const styles = StyleSheet.create({
-  button: {alignItems: 'center', justifyContent: 'center', marginVertical: -8, marginRight: -10},
+  button: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginVertical: -8,
+    marginRight: -10,
+  },
 });

@@ -1,5 +1,11 @@
 import {useRef, useState, type ReactNode} from 'react';
-import {ScrollView, StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import type {ColorName} from '../../config/palette';
 import {usePalette} from '../../hooks/usePalette';
 import {Fade} from '../scenery/Fade';
@@ -19,7 +25,13 @@ const FADE_HEIGHT = 18;
 const SLACK = 2;
 
 /** Takes its content's height, and scrolls when it is given less. */
-export function Overflow({ground, followsEnd, onOverflow, style, children}: OverflowProps) {
+export function Overflow({
+  ground,
+  followsEnd,
+  onOverflow,
+  style,
+  children,
+}: OverflowProps) {
   const palette = usePalette();
   const scroller = useRef<ScrollView>(null);
   const measures = useRef({room: 0, content: 0, scrolled: 0});
@@ -43,10 +55,10 @@ export function Overflow({ground, followsEnd, onOverflow, style, children}: Over
     }
   }
 
-  // Content and room report apart, so they are compared a frame later.
+  // Content and room report apart, so they are compared once both are in.
   function handleResize(change: Partial<typeof measures.current>) {
     Object.assign(measures.current, change);
-    requestAnimationFrame(settle);
+    setTimeout(settle);
   }
 
   return (
@@ -58,14 +70,22 @@ export function Overflow({ground, followsEnd, onOverflow, style, children}: Over
         keyboardShouldPersistTaps="always"
         tabIndex={isCutAbove || isCutBelow ? 0 : -1}
         scrollEventThrottle={32}
-        onScroll={event => measure({scrolled: event.nativeEvent.contentOffset.y})}
-        onLayout={event => handleResize({room: event.nativeEvent.layout.height})}
+        onScroll={event =>
+          measure({scrolled: event.nativeEvent.contentOffset.y})
+        }
+        onLayout={event =>
+          handleResize({room: event.nativeEvent.layout.height})
+        }
         onContentSizeChange={(_, content) => handleResize({content})}
         style={styles.shrinking}>
         {children}
       </ScrollView>
-      {isCutAbove && <Fade edge="top" color={palette[ground]} height={FADE_HEIGHT} />}
-      {isCutBelow && <Fade edge="bottom" color={palette[ground]} height={FADE_HEIGHT} />}
+      {isCutAbove && (
+        <Fade edge="top" color={palette[ground]} height={FADE_HEIGHT} />
+      )}
+      {isCutBelow && (
+        <Fade edge="bottom" color={palette[ground]} height={FADE_HEIGHT} />
+      )}
     </View>
   );
 }

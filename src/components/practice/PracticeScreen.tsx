@@ -17,5 +17,9 @@ export function PracticeScreen({onGo, onOpenLesson}: PracticeScreenProps) {
   if (pause) {
     return <PauseView pause={pause} onGo={onGo} />;
   }
-  return <ControlsProvider onGo={onGo} onOpenLesson={onOpenLesson}>{open && <ProblemView open={open} />}</ControlsProvider>;
+  return (
+    <ControlsProvider onGo={onGo} onOpenLesson={onOpenLesson}>
+      {open && <ProblemView open={open} />}
+    </ControlsProvider>
+  );
 }

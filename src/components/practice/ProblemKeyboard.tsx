@@ -12,7 +12,11 @@ interface ProblemKeyboardProps {
 }
 
 /** A hardware keyboard types into the field in hand, and Enter is Check, then Next. */
-export function ProblemKeyboard({open: {id, work}, field, children}: ProblemKeyboardProps) {
+export function ProblemKeyboard({
+  open: {id, work},
+  field,
+  children,
+}: ProblemKeyboardProps) {
   const controls = useControls();
   const isSettled = useIsSettled(`${id} ${work.status}`);
 
@@ -25,7 +29,10 @@ export function ProblemKeyboard({open: {id, work}, field, children}: ProblemKeyb
   }
 
   return (
-    <KeyboardScope scene={`${id} ${work.steps.length} ${field}`} onEdit={controls.edit} onEnter={handleEnter}>
+    <KeyboardScope
+      scene={`${id} ${work.steps.length} ${field}`}
+      onEdit={controls.edit}
+      onEnter={handleEnter}>
       {children}
     </KeyboardScope>
   );

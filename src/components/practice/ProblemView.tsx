@@ -55,7 +55,9 @@ export function ProblemView({open}: ProblemViewProps) {
     if (shown.radio || shown.why) {
       return controls.closeHelp;
     }
-    return view.asking || view.field !== 'answer' ? controls.backToAnswer : undefined;
+    return view.asking || view.field !== 'answer'
+      ? controls.backToAnswer
+      : undefined;
   }
 
   useScreenAwake();
@@ -66,14 +68,74 @@ export function ProblemView({open}: ProblemViewProps) {
     <ProblemKeyboard open={open} field={view.field}>
       <Layout
         open={open}
-        page={<WorkPage id={id} work={work} shown={shown} isBrief={!fitsAll && (shown.keypad || shown.board || view.isScratching)} />}
-        moves={shown.moves && <MovesPanel open={open} offers={offers} view={view} hasOwnLines={help.ownLines} />}
-        board={shown.board && problem.expected.kind === 'drawn' && <Board key={id} drawingKey={problem.expected} isChecked={status !== 'open'} />}
-        help={(shown.radio && <RadioBubble work={work} />) || (shown.why && <WhyNote work={work} />)}
-        answer={<AnswerArea work={work} view={view} shown={shown} hasOffers={hasOffers} />}
-        note={<FeedbackNote open={open} view={view} offersSolution={help.showMeHow && !(isTight && shown.keypad)} />}
-        keypad={<ProblemKeypad problem={problem} field={view.field} isOpen={shown.keypad} canHide={!fitsAll} />}
-        actions={<ActionRow id={id} problem={problem} mode={work.mode} isOpen={status === 'open'} field={view.field} isRadioOn={shown.radio} isWhyOn={shown.why} />}
+        page={
+          <WorkPage
+            id={id}
+            work={work}
+            shown={shown}
+            isBrief={
+              !fitsAll && (shown.keypad || shown.board || view.isScratching)
+            }
+          />
+        }
+        moves={
+          shown.moves && (
+            <MovesPanel
+              open={open}
+              offers={offers}
+              view={view}
+              hasOwnLines={help.ownLines}
+            />
+          )
+        }
+        board={
+          shown.board &&
+          problem.expected.kind === 'drawn' && (
+            <Board
+              key={id}
+              drawingKey={problem.expected}
+              isChecked={status !== 'open'}
+            />
+          )
+        }
+        help={
+          (shown.radio && <RadioBubble work={work} />) ||
+          (shown.why && <WhyNote work={work} />)
+        }
+        answer={
+          <AnswerArea
+            work={work}
+            view={view}
+            shown={shown}
+            hasOffers={hasOffers}
+          />
+        }
+        note={
+          <FeedbackNote
+            open={open}
+            view={view}
+            offersSolution={help.showMeHow && !(isTight && shown.keypad)}
+          />
+        }
+        keypad={
+          <ProblemKeypad
+            problem={problem}
+            field={view.field}
+            isOpen={shown.keypad}
+            canHide={!fitsAll}
+          />
+        }
+        actions={
+          <ActionRow
+            id={id}
+            problem={problem}
+            mode={work.mode}
+            isOpen={status === 'open'}
+            field={view.field}
+            isRadioOn={shown.radio}
+            isWhyOn={shown.why}
+          />
+        }
         scratchpad={view.isScratching && <ProblemScratchpad />}
       />
     </ProblemKeyboard>

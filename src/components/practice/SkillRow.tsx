@@ -14,13 +14,28 @@ interface SkillRowProps {
   isCurrent?: boolean;
 }
 
-export const SkillRow = memo(function SkillRow({title, state, isOnScenery, isCurrent}: SkillRowProps) {
+export const SkillRow = memo(function SkillRow({
+  title,
+  state,
+  isOnScenery,
+  isCurrent,
+}: SkillRowProps) {
   const {t} = useTranslation();
   return (
-    <View accessible role="listitem" style={[styles.row, isCurrent && styles.current]}>
-      <MasteryPip state={state} size={isOnScenery ? 15 : 26} isOnScenery={isOnScenery} />
+    <View
+      accessible
+      role="listitem"
+      style={[styles.row, isCurrent && styles.current]}>
+      <MasteryPip
+        state={state}
+        size={isOnScenery ? 15 : 26}
+        isOnScenery={isOnScenery}
+      />
       <View style={styles.words}>
-        <Label variant={isOnScenery ? 'body' : 'row'} weight="medium" color={isOnScenery ? 'white' : 'ink'}>
+        <Label
+          variant={isOnScenery ? 'body' : 'row'}
+          weight="medium"
+          color={isOnScenery ? 'white' : 'ink'}>
           {title}
         </Label>
         <Label variant="caption" color={isOnScenery ? 'mist' : 'muted'}>
@@ -32,7 +47,14 @@ export const SkillRow = memo(function SkillRow({title, state, isOnScenery, isCur
 });
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: 10, paddingVertical: 7, borderRadius: RADIUS.chip},
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: 10,
+    paddingVertical: 7,
+    borderRadius: RADIUS.chip,
+  },
   current: {backgroundColor: FIXED_COLORS.glass},
   words: {flex: 1},
 });

@@ -18,7 +18,12 @@ interface SpringInProps extends ViewProps {
 const FADE = {duration: DURATION.reducedFade, reduceMotion: ReduceMotion.Never};
 
 /** Springs to its size as it appears, or fades in where motion is reduced. */
-export function SpringIn({spring, fromScale, style, ...viewProps}: SpringInProps) {
+export function SpringIn({
+  spring,
+  fromScale,
+  style,
+  ...viewProps
+}: SpringInProps) {
   const isStill = useReducedMotion();
   const arrival = useSharedValue(0);
   useEffect(() => {

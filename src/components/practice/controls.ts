@@ -25,7 +25,12 @@ const BACK_TO_ANSWER = {
 } satisfies Partial<PracticeView>;
 
 /** All that the climber can do on the screen. These never change, so memoized parts stay still. */
-export function createControls({actions, play, goTo, openLesson}: Surroundings) {
+export function createControls({
+  actions,
+  play,
+  goTo,
+  openLesson,
+}: Surroundings) {
   const readWork = () => actions.readProblem()?.work;
   const firstView = () => restoredView(readWork(), actions.readDraft());
   const view = createStore(firstView);
@@ -48,7 +53,8 @@ export function createControls({actions, play, goTo, openLesson}: Surroundings) 
   function edit(editor: Editor) {
     const work = readWork();
     const {field, isScratching, panel, keyRefusal} = view.getState();
-    const takesKeys = field !== 'answer' || work?.problem.expected.kind === 'typed';
+    const takesKeys =
+      field !== 'answer' || work?.problem.expected.kind === 'typed';
     if (work?.status !== 'open' || isScratching || !takesKeys) {
       return;
     }
@@ -84,7 +90,9 @@ export function createControls({actions, play, goTo, openLesson}: Surroundings) 
   function checkLine(field: Field, offer?: Offer) {
     const entry = actions.readDraft()[field] ?? EMPTY_ENTRY;
     const text = entryToNotation(entry);
-    const action: WorkAction = offer ? {type: 'move', offer, reply: text} : {type: 'own-line', text};
+    const action: WorkAction = offer
+      ? {type: 'move', offer, reply: text}
+      : {type: 'own-line', text};
     const work = text === '' ? undefined : act(action);
     if (!work) {
       return;
@@ -138,7 +146,8 @@ export function createControls({actions, play, goTo, openLesson}: Surroundings) 
       const {field, asking} = view.getState();
       return field === 'answer' ? checkAnswerField() : checkLine(field, asking);
     },
-    chooseOption: (offer: Offer, reply: string) => act({type: 'move', offer, reply}),
+    chooseOption: (offer: Offer, reply: string) =>
+      act({type: 'move', offer, reply}),
     undo: () => act({type: 'undo'}),
     showMeHow: () => act({type: 'give-up'}),
     skip() {
@@ -151,7 +160,8 @@ export function createControls({actions, play, goTo, openLesson}: Surroundings) 
     showMoves: () => view.setState({...BACK_TO_ANSWER, panel: 'moves'}),
     closeHelp: () => show(undefined),
     toggleWhy: () => show(view.getState().panel === 'why' ? undefined : 'why'),
-    writeOwnLine: () => view.setState({field: 'ownLine', asking: undefined, panel: 'input'}),
+    writeOwnLine: () =>
+      view.setState({field: 'ownLine', asking: undefined, panel: 'input'}),
     backToAnswer: () => view.setState(BACK_TO_ANSWER),
     openScratchpad: () => view.setState({isScratching: true}),
     closeScratchpad: () => view.setState({isScratching: false}),

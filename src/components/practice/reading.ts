@@ -13,7 +13,9 @@ export function responseFrom(
 ): Response | undefined {
   switch (kind) {
     case 'typed':
-      return answer?.row.length ? {kind, text: entryToNotation(answer)} : undefined;
+      return answer?.row.length
+        ? {kind, text: entryToNotation(answer)}
+        : undefined;
     case 'choice':
       return choiceIndex === undefined ? undefined : {kind, index: choiceIndex};
     case 'drawn':
@@ -22,14 +24,21 @@ export function responseFrom(
 }
 
 /** A problem opens as it was left: a wrong answer marked, a half-written line in hand. */
-export function restoredView(work: Work | undefined, draft: Draft): PracticeView {
+export function restoredView(
+  work: Work | undefined,
+  draft: Draft,
+): PracticeView {
   const isOpen = work?.status === 'open';
-  const isWriting = isOpen && Boolean(draft.ownLine?.row.length) && !draft.answer?.row.length;
+  const isWriting =
+    isOpen && Boolean(draft.ownLine?.row.length) && !draft.answer?.row.length;
   const missed = isOpen ? work.grade?.response : undefined;
   return {
     field: isWriting ? 'ownLine' : 'answer',
     panel: isWriting ? 'input' : undefined,
-    rejections: missed?.kind === 'typed' ? {answer: {text: missed.text, mark: 'wrong'}} : {},
+    rejections:
+      missed?.kind === 'typed'
+        ? {answer: {text: missed.text, mark: 'wrong'}}
+        : {},
     isScratching: false,
   };
 }
@@ -41,6 +50,7 @@ export function soundOf(before: Work, after: Work): SoundName | undefined {
   if (after.hintsUsed > before.hintsUsed) {
     return 'radio';
   }
-  const verdict = after.feedback === before.feedback ? undefined : after.feedback?.kind;
+  const verdict =
+    after.feedback === before.feedback ? undefined : after.feedback?.kind;
   return verdict === 'correct' || verdict === 'wrong' ? verdict : undefined;
 }

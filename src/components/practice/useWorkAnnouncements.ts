@@ -13,7 +13,11 @@ function latestNews({work, gainM}: OpenProblem): (Sentence | undefined)[] {
   }
   if (feedback?.kind === 'correct' || feedback?.kind === 'wrong') {
     const gain = say({key: 'practice.sky.gainSpoken', values: {meters: gainM}});
-    return [say({key: `practice.marks.${feedback.kind}`}), feedback.text, gainM > 0 ? gain : undefined];
+    return [
+      say({key: `practice.marks.${feedback.kind}`}),
+      feedback.text,
+      gainM > 0 ? gain : undefined,
+    ];
   }
   if (feedback) {
     return [feedback.text];
@@ -26,6 +30,9 @@ function latestNews({work, gainM}: OpenProblem): (Sentence | undefined)[] {
 
 /** Has a screen reader say each new problem, line and verdict. */
 export function useWorkAnnouncements(open: OpenProblem): void {
-  const news = useMemo(() => speakSentence(latestNews(open).filter(Boolean).join('. ')), [open]);
+  const news = useMemo(
+    () => speakSentence(latestNews(open).filter(Boolean).join('. ')),
+    [open],
+  );
   useAnnouncement(news);
 }

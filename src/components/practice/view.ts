@@ -46,17 +46,21 @@ export function shownParts(
   const isOpen = work.status === 'open';
   // On a small phone the keypad would leave a diagnosis no room.
   const needsRoom = isTight && work.feedback?.kind === 'wrong';
-  const hasMovesFirst = hasOffers && (kind !== 'drawn' || work.steps.length > 0);
-  const leadsWithMoves = view.field === 'answer' && (hasMovesFirst || needsRoom);
+  const hasMovesFirst =
+    hasOffers && (kind !== 'drawn' || work.steps.length > 0);
+  const leadsWithMoves =
+    view.field === 'answer' && (hasMovesFirst || needsRoom);
   const panel = view.panel ?? (leadsWithMoves ? 'moves' : 'input');
   const sharesWithBoard = kind === 'drawn' && panel === 'input' && !isTight;
   const moves = hasOffers && (fitsAll || panel === 'moves' || sharesWithBoard);
   const isClear = !view.isScratching;
+  const radio = isOpen && panel === 'radio' && work.hintLevel > 0;
+  const isHelping = radio || panel === 'why';
   return {
     moves: isClear && moves,
     keypad: kind === 'typed' && (fitsAll || (isOpen && panel === 'input')),
-    board: isClear && kind === 'drawn' && !(isTight && moves),
-    radio: isClear && isOpen && panel === 'radio' && work.hintLevel > 0,
+    board: isClear && kind === 'drawn' && !(isTight && (moves || isHelping)),
+    radio: isClear && radio,
     why: isClear && panel === 'why',
   };
 }

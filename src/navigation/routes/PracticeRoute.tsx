@@ -28,6 +28,9 @@ export function PracticeRoute({navigation}: RouteProps<'Practice'>) {
     [goTo],
   );
   // Over the problem and not in its place, so that closing the lesson returns to it.
-  const handleOpenLesson = useCallback((skillId: string) => navigation.navigate('Lesson', {skillId}), [navigation]);
+  const handleOpenLesson = useCallback(
+    (skillId: string) => navigation.navigate('Lesson', {skillId}),
+    [navigation],
+  );
   return <PracticeScreen onGo={handleGo} onOpenLesson={handleOpenLesson} />;
 }

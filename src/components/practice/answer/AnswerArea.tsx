@@ -26,8 +26,18 @@ export function AnswerArea({work, view, shown, hasOffers}: AnswerAreaProps) {
   }
   return (
     <>
-      {!isAnswer && <Ask sentence={asking?.question?.ask ?? t('practice.fields.askOwnLine')} />}
-      <AnswerField field={field} lead={isAnswer ? lead : undefined} status={work.status} rejection={rejections[field]} hasKeypad={shown.keypad} />
+      {!isAnswer && (
+        <Ask
+          sentence={asking?.question?.ask ?? t('practice.fields.askOwnLine')}
+        />
+      )}
+      <AnswerField
+        field={field}
+        lead={isAnswer ? lead : undefined}
+        status={work.status}
+        rejection={rejections[field]}
+        hasKeypad={shown.keypad}
+      />
     </>
   );
 }

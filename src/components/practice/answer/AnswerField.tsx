@@ -21,12 +21,19 @@ interface AnswerFieldProps {
 }
 
 /** The only part of the screen that a key press redraws. */
-export const AnswerField = memo(function AnswerField({field, lead, status, rejection, hasKeypad}: AnswerFieldProps) {
+export const AnswerField = memo(function AnswerField({
+  field,
+  lead,
+  status,
+  rejection,
+  hasKeypad,
+}: AnswerFieldProps) {
   const {t} = useTranslation();
   const {showInput} = useControls();
   const entry = useDraft(draft => draft[field] ?? EMPTY_ENTRY);
   const isOpen = status === 'open';
-  const keptMark = rejection?.text === entryToNotation(entry) ? rejection.mark : undefined;
+  const keptMark =
+    rejection?.text === entryToNotation(entry) ? rejection.mark : undefined;
   const mark = status === 'correct' || status === 'wrong' ? status : keptMark;
   const isResting = isOpen && !hasKeypad;
   return (
@@ -40,7 +47,11 @@ export const AnswerField = memo(function AnswerField({field, lead, status, rejec
         hasCaret={isOpen && hasKeypad}
         tone={mark}
         onPress={isOpen ? showInput : undefined}>
-        {mark ? <VerdictMark mark={mark} /> : isResting && <Icon name="keyboard" color="muted" />}
+        {mark ? (
+          <VerdictMark mark={mark} />
+        ) : (
+          isResting && <Icon name="keyboard" color="muted" />
+        )}
       </EntryField>
     </Nudge>
   );

@@ -1,6 +1,6 @@
 import {memo, useCallback, useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {BOARD_HEIGHT} from '../../../config/practice';
+import {BOARD_HEIGHT, GIVES_WAY} from '../../../config/practice';
 import {emptyDrawing} from '../../../drawing/drawings';
 import type {Drawing, DrawingKey} from '../../../drawing/types';
 import {useActions} from '../../../hooks/useActions';
@@ -18,15 +18,28 @@ export const Board = memo(function Board({drawingKey, isChecked}: BoardProps) {
   const {hasTwoColumns} = useSizes();
   const blank = useMemo(() => emptyDrawing(drawingKey), [drawingKey]);
   const drawing = useDraft(draft => draft.drawing) ?? blank;
-  const handleChange = useCallback((changed: Drawing) => updateDraft({drawing: changed}), [updateDraft]);
-  const {least, best} = BOARD_HEIGHT[drawingKey.board.kind === 'graph' ? 'graph' : 'numberLine'];
+  const handleChange = useCallback(
+    (changed: Drawing) => updateDraft({drawing: changed}),
+    [updateDraft],
+  );
+  const {least, best} =
+    BOARD_HEIGHT[drawingKey.board.kind === 'graph' ? 'graph' : 'numberLine'];
   return (
-    <View style={[styles.board, !hasTwoColumns && {height: best, minHeight: least}]}>
-      <DrawingBoard drawingKey={drawingKey} drawing={drawing} onChange={handleChange} isChecked={isChecked} />
+    <View
+      style={[
+        styles.board,
+        !hasTwoColumns && {height: best, minHeight: least},
+      ]}>
+      <DrawingBoard
+        drawingKey={drawingKey}
+        drawing={drawing}
+        onChange={handleChange}
+        isChecked={isChecked}
+      />
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  board: {flexGrow: 1, flexShrink: 1},
+  board: {flexGrow: 1, flexShrink: GIVES_WAY.first, marginTop: 4},
 });

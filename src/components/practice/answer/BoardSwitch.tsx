@@ -13,7 +13,22 @@ export function BoardSwitch({shown, hasOffers}: BoardSwitchProps) {
   const {t} = useTranslation();
   const {showInput, showMoves} = useControls();
   if (!shown.board) {
-    return <TextButton icon="pencil" label={t('practice.moves.draw')} onPress={showInput} />;
+    return (
+      <TextButton
+        icon="pencil"
+        label={t('practice.moves.draw')}
+        onPress={showInput}
+      />
+    );
   }
-  return hasOffers && !shown.moves && <TextButton icon="arrowDown" label={t('practice.moves.workFirst')} onPress={showMoves} />;
+  return (
+    hasOffers &&
+    !shown.moves && (
+      <TextButton
+        icon="arrowDown"
+        label={t('practice.moves.workFirst')}
+        onPress={showMoves}
+      />
+    )
+  );
 }

@@ -29,19 +29,29 @@ function toneOf(isChosen: boolean, isRight?: boolean) {
   return isRight === false ? FIELD_TONES.wrong : FIELD_TONES.active;
 }
 
-export function ChoiceButton({option, isChosen, isRight, onPress}: ChoiceButtonProps) {
+export function ChoiceButton({
+  option,
+  isChosen,
+  isRight,
+  onPress,
+}: ChoiceButtonProps) {
   const {t} = useTranslation();
   const palette = usePalette();
   const {border, fill} = toneOf(isChosen, isRight);
   const isChecked = isRight !== undefined;
   const standsOut = isChosen || isRight;
   const spoken = speakSentence(describeOption(option));
-  const look = {borderColor: palette[standsOut ? border : 'divider'], backgroundColor: palette[fill]};
+  const look = {
+    borderColor: palette[standsOut ? border : 'divider'],
+    backgroundColor: palette[fill],
+  };
   return (
     <Tappable
       role="radio"
       aria-checked={isChosen}
-      aria-label={isRight ? t('practice.rightChoice', {option: spoken}) : spoken}
+      aria-label={
+        isRight ? t('practice.rightChoice', {option: spoken}) : spoken
+      }
       disabled={isChecked}
       onPress={onPress}
       style={[styles.option, option.figure ? styles.tile : styles.row, look]}>
@@ -49,19 +59,40 @@ export function ChoiceButton({option, isChosen, isRight, onPress}: ChoiceButtonP
         {isChecked && standsOut ? (
           <ResultMark isRight={isRight} size={22} isDecorative />
         ) : (
-          <View style={[styles.dot, isChosen && styles.chosenDot, {borderColor: palette[border], backgroundColor: palette.card}]} />
+          <View
+            style={[
+              styles.dot,
+              isChosen && styles.chosenDot,
+              {borderColor: palette[border], backgroundColor: palette.card},
+            ]}
+          />
         )}
       </View>
       {option.figure && <FigureView figure={option.figure} isCompact />}
-      {option.text !== undefined && <SentenceView sentence={option.text} size={17} />}
+      {option.text !== undefined && (
+        <SentenceView sentence={option.text} size={17} />
+      )}
     </Tappable>
   );
 }
 
 const styles = StyleSheet.create({
   option: {flexGrow: 1, borderWidth: 2, borderRadius: RADIUS.chip},
-  row: {flexDirection: 'row', alignItems: 'center', gap: 10, width: '100%', minHeight: 48, paddingHorizontal: 12, paddingVertical: 5},
-  tile: {flexBasis: '45%', maxWidth: '50%', justifyContent: 'center', padding: 6},
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    width: '100%',
+    minHeight: 48,
+    paddingHorizontal: 12,
+    paddingVertical: 5,
+  },
+  tile: {
+    flexBasis: '45%',
+    maxWidth: '50%',
+    justifyContent: 'center',
+    padding: 6,
+  },
   bullet: {width: 22},
   corner: {position: 'absolute', top: 6, left: 6, zIndex: 1},
   dot: {width: 20, height: 20, borderRadius: 10, borderWidth: 2},

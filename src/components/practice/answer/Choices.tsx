@@ -13,13 +13,20 @@ interface ChoicesProps {
   isOpen: boolean;
 }
 
-export const Choices = memo(function Choices({options, rightIndex, isOpen}: ChoicesProps) {
+export const Choices = memo(function Choices({
+  options,
+  rightIndex,
+  isOpen,
+}: ChoicesProps) {
   const {t} = useTranslation();
   const {updateDraft} = useActions();
   const chosenIndex = useDraft(draft => draft.choiceIndex);
   return (
     <Overflow ground="dock">
-      <View role="radiogroup" aria-label={t('practice.choices')} style={styles.options}>
+      <View
+        role="radiogroup"
+        aria-label={t('practice.choices')}
+        style={styles.options}>
         {options.map((option, choiceIndex) => (
           <ChoiceButton
             key={choiceIndex}

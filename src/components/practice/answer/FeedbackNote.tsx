@@ -20,21 +20,34 @@ interface FeedbackNoteProps {
   offersSolution: boolean;
 }
 
+const UNFRAMED = {border: 'dock', fill: 'dock'} as const;
+
 export function FeedbackNote({open, view, offersSolution}: FeedbackNoteProps) {
   const {t} = useTranslation();
   const palette = usePalette();
   const {showMeHow} = useControls();
   const nextTest = useAppStore(({climb, isUnlocked}) =>
-    climb && !climb.certificate ? testAhead(climb.standing, isUnlocked) : undefined,
+    climb && !climb.certificate
+      ? testAhead(climb.standing, isUnlocked)
+      : undefined,
   );
   const {problem, status} = open.work;
   const note = noteFor(open, view, nextTest);
 
   // A choice or a drawing has no field to carry its verdict.
-  if (problem.expected.kind !== 'typed' && (status === 'correct' || status === 'wrong')) {
-    const {border, fill} = FIELD_TONES[status];
+  if (
+    problem.expected.kind !== 'typed' &&
+    (status === 'correct' || status === 'wrong')
+  ) {
+    // Under options, a frame would look like one more of them.
+    const {border, fill} =
+      problem.expected.kind === 'choice' ? UNFRAMED : FIELD_TONES[status];
     return (
-      <View style={[styles.banner, {borderColor: palette[border], backgroundColor: palette[fill]}]}>
+      <View
+        style={[
+          styles.banner,
+          {borderColor: palette[border], backgroundColor: palette[fill]},
+        ]}>
         <Overflow ground={fill} style={styles.bannerWords}>
           <SentenceView sentence={note} size={15} />
         </Overflow>
@@ -49,13 +62,28 @@ export function FeedbackNote({open, view, offersSolution}: FeedbackNoteProps) {
           <SentenceView sentence={note} />
         </Overflow>
       )}
-      {offersSolution && <TextButton icon="lightbulb" label={t('practice.showMeHow')} onPress={showMeHow} />}
+      {offersSolution && (
+        <TextButton
+          icon="lightbulb"
+          label={t('practice.showMeHow')}
+          onPress={showMeHow}
+        />
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: {flexDirection: 'row', flexShrink: 1, gap: 10, minHeight: 52, paddingHorizontal: 14, paddingVertical: 6, borderWidth: 2, borderRadius: RADIUS.button},
-  bannerWords: {flex: 1, justifyContent: 'center'},
+  banner: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    gap: 10,
+    minHeight: 52,
+    paddingHorizontal: 14,
+    paddingVertical: 6,
+    borderWidth: 2,
+    borderRadius: RADIUS.button,
+  },
+  bannerWords: {flexGrow: 1, flexBasis: 0, justifyContent: 'center'},
   note: {minHeight: 20, paddingHorizontal: 6},
 });

@@ -23,6 +23,8 @@ export function Nudge({cause, children}: NudgeProps) {
       shift.set(withSequence(...SWINGS.map(to => withTiming(to, {duration}))));
     }
   }, [cause, shift]);
-  const style = useAnimatedStyle(() => ({transform: [{translateX: shift.get()}]}));
+  const style = useAnimatedStyle(() => ({
+    transform: [{translateX: shift.get()}],
+  }));
   return <Animated.View style={style}>{children}</Animated.View>;
 }

@@ -11,9 +11,25 @@ interface ProblemKeypadProps {
   canHide: boolean;
 }
 
-export const ProblemKeypad = memo(function ProblemKeypad({problem, field, isOpen, canHide}: ProblemKeypadProps) {
+export const ProblemKeypad = memo(function ProblemKeypad({
+  problem,
+  field,
+  isOpen,
+  canHide,
+}: ProblemKeypadProps) {
   const {pressKey, showMoves} = useControls();
   // A move may ask for a pair of numbers, whatever the skill's answers need.
-  const extraKeys = useMemo(() => (field === 'reply' ? [...problem.extraKeys, ','] : problem.extraKeys), [field, problem.extraKeys]);
-  return <Keypad letters={problem.letters} extraKeys={extraKeys} isOpen={isOpen} onKey={pressKey} onHide={canHide ? showMoves : undefined} />;
+  const extraKeys = useMemo(
+    () => (field === 'reply' ? [...problem.extraKeys, ','] : problem.extraKeys),
+    [field, problem.extraKeys],
+  );
+  return (
+    <Keypad
+      letters={problem.letters}
+      extraKeys={extraKeys}
+      isOpen={isOpen}
+      onKey={pressKey}
+      onHide={canHide ? showMoves : undefined}
+    />
+  );
 });

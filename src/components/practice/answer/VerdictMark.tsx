@@ -18,7 +18,11 @@ export function VerdictMark({mark}: VerdictMarkProps) {
       <Label variant="row" weight="bold" color={color} maxScale={1.2}>
         {t(`practice.marks.${mark}`)}
       </Label>
-      {mark === 'fix' ? <Icon name="pencil" color={color} /> : <ResultMark isRight={mark === 'correct'} isDecorative />}
+      {mark === 'fix' ? (
+        <Icon name="pencil" color={color} />
+      ) : (
+        <ResultMark isRight={mark === 'correct'} isDecorative />
+      )}
     </View>
   );
 }

@@ -26,16 +26,25 @@ function praise({grade, hintsUsed, steps, mode}: Work): Sentence | undefined {
 }
 
 /** At the leg's cap, a right answer names the test that leads on, if it is open. */
-function wayUp({work, gainM}: OpenProblem, testAhead?: number): Sentence | undefined {
+function wayUp(
+  {work, gainM}: OpenProblem,
+  testAhead?: number,
+): Sentence | undefined {
   if (gainM > 0 || work.mode !== 'practice' || testAhead === undefined) {
     return undefined;
   }
   const isFinal = testAhead === FINAL_TEST;
-  return say({key: isFinal ? 'practice.result.wayToCertificate' : 'practice.result.wayUp'});
+  return say({
+    key: isFinal ? 'practice.result.wayToCertificate' : 'practice.result.wayUp',
+  });
 }
 
 /** What the tutor says under the field in hand. */
-export function noteFor(open: OpenProblem, view: PracticeView, testAhead?: number): Sentence {
+export function noteFor(
+  open: OpenProblem,
+  view: PracticeView,
+  testAhead?: number,
+): Sentence {
   const {feedback, status, mode} = open.work;
   if (status === 'correct') {
     const said = [feedback?.text ?? praise(open.work), wayUp(open, testAhead)];

@@ -19,15 +19,28 @@ interface BothSidesProps {
 const SIGN_ROOM = 1.3;
 
 /** An operation written under each side of a line, as on paper. */
-export function BothSides({operation, math, size, axis, width}: BothSidesProps) {
+export function BothSides({
+  operation,
+  math,
+  size,
+  axis,
+  width,
+}: BothSidesProps) {
   const fontScale = useMathScale();
   const fitted = fitMath(math, size, {width, fontScale, axis});
   const {relationX, width: lineWidth} = fitted.outline;
   if (relationX === undefined) {
     return null;
   }
-  const left = fitted.shift + ((relationX - lineWidth / 2) * fitted.size) / UNITS_PER_EM;
-  const written = <OperationView operation={operation} size={fitted.size / fontScale} color="accent" />;
+  const left =
+    fitted.shift + ((relationX - lineWidth / 2) * fitted.size) / UNITS_PER_EM;
+  const written = (
+    <OperationView
+      operation={operation}
+      size={fitted.size / fontScale}
+      color="accent"
+    />
+  );
   return (
     <View style={[styles.sides, {left, gap: fitted.size * SIGN_ROOM}]}>
       <View style={styles.leftSide}>{written}</View>

@@ -18,7 +18,11 @@ interface CardHeaderProps {
   canUndo: boolean;
 }
 
-export const CardHeader = memo(function CardHeader({problem, topic, canUndo}: CardHeaderProps) {
+export const CardHeader = memo(function CardHeader({
+  problem,
+  topic,
+  canUndo,
+}: CardHeaderProps) {
   const {t} = useTranslation();
   const {tint} = usePalette();
   const {isTight} = useSizes();
@@ -33,7 +37,13 @@ export const CardHeader = memo(function CardHeader({problem, topic, canUndo}: Ca
           </Label>
         )}
         <View style={styles.task}>
-          <SentenceView role="heading" sentence={problem.title} variant="heading" size={isTight ? 19 : undefined} maxScale={1.5} />
+          <SentenceView
+            role="heading"
+            sentence={problem.title}
+            variant="heading"
+            size={isTight ? 19 : undefined}
+            maxScale={1.5}
+          />
           {form !== undefined && (
             <Label variant="caption" color="muted" maxScale={1.3}>
               {form}
@@ -42,7 +52,10 @@ export const CardHeader = memo(function CardHeader({problem, topic, canUndo}: Ca
         </View>
       </View>
       {canUndo && (
-        <Tappable aria-label={t('practice.undo')} onPress={undo} style={[styles.undo, {backgroundColor: tint}]}>
+        <Tappable
+          aria-label={t('practice.undo')}
+          onPress={undo}
+          style={[styles.undo, {backgroundColor: tint}]}>
           <Icon name="undo" color="muted" size={20} />
         </Tappable>
       )}
@@ -51,8 +64,23 @@ export const CardHeader = memo(function CardHeader({problem, topic, canUndo}: Ca
 });
 
 const styles = StyleSheet.create({
-  header: {flexDirection: 'row', alignItems: 'center', gap: 10, marginBottom: 4},
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    marginBottom: 4,
+  },
   words: {flex: 1},
-  task: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', columnGap: 10},
-  undo: {alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.chip},
+  task: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 10,
+  },
+  undo: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.chip,
+  },
 });

@@ -19,12 +19,25 @@ export function LookAhead({skillId}: LookAheadProps) {
       <Label variant="caption" color="amberInk" style={styles.words}>
         {t('practice.card.lookAhead')}
       </Label>
-      <TextButton icon="book" color="amberInk" label={t('practice.card.lesson')} onPress={() => openLesson(skillId)} />
+      <TextButton
+        icon="book"
+        color="amberInk"
+        label={t('practice.card.lesson')}
+        onPress={() => openLesson(skillId)}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  note: {flexDirection: 'row', alignItems: 'center', gap: 6, marginBottom: 8, paddingLeft: 12, paddingRight: 6, borderRadius: RADIUS.key},
+  note: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    marginBottom: 8,
+    paddingLeft: 12,
+    paddingRight: 6,
+    borderRadius: RADIUS.key,
+  },
   words: {flex: 1, paddingVertical: 4},
 });

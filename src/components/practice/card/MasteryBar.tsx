@@ -15,9 +15,15 @@ export function MasteryBar({skillId}: MasteryBarProps) {
   const count = answersToMaster(useClimb(), skillId);
   return (
     <View style={styles.row}>
-      <SegmentedProgress segments={MASTERY.right} filled={MASTERY.right - count} style={styles.bar} />
+      <SegmentedProgress
+        segments={MASTERY.right}
+        filled={MASTERY.right - count}
+        style={styles.bar}
+      />
       <Label variant="caption" weight="medium" color="accent" maxScale={1.5}>
-        {count > 0 ? t('practice.card.toMaster', {count}) : t('practice.card.mastered')}
+        {count > 0
+          ? t('practice.card.toMaster', {count})
+          : t('practice.card.mastered')}
       </Label>
     </View>
   );

@@ -16,8 +16,8 @@ import {linesOf, operationUnder, type PageLine} from './lines';
 
 interface StepListProps {
   work: Work;
-  /** Short of room, only the problem and the newest line show. */
-  isFolded: boolean;
+  /** How many steps there is room for. The problem and the newest line always show. */
+  capacity: number;
   onUnfold(): void;
 }
 
@@ -25,21 +25,30 @@ const SLIDE_IN = FadeInUp.duration(DURATION.move);
 const NOTE_SIZE = 17;
 
 /** The lines of work, aligned on their relation sign, with each move named between them. */
-export function StepList({work, isFolded, onUnfold}: StepListProps) {
+export function StepList({work, capacity, onUnfold}: StepListProps) {
   const {t} = useTranslation();
-  const sizes = MATH_SIZE[useSizes().isTight ? 'tight' : 'regular'];
+  const fit = useSizes().isTight ? 'tight' : 'regular';
+  const sizes = MATH_SIZE[fit];
   const [room, handleLayout] = useMeasuredSize();
   const count = work.steps.length;
-  const hidesMoves = isFolded && count > 1;
-  const lines = linesOf(work).filter(({place}) => !hidesMoves || place === 0 || place === count);
-  const sizeOf = ({place}: PageLine) => (place === count ? sizes.newest : sizes.earlier);
-  const {left, right} = sharedAxis(lines.map(line => ({math: line.math, size: sizeOf(line)})));
+  const firstShown = Math.max(1, count - capacity + 1);
+  const lines = linesOf(work).filter(
+    ({place}) => place === 0 || place >= firstShown,
+  );
+  const sizeOf = ({place}: PageLine) =>
+    place === count ? sizes.newest : sizes.earlier;
+  const {left, right} = sharedAxis(
+    lines.map(line => ({math: line.math, size: sizeOf(line)})),
+  );
   const axis = useMemo(() => ({left, right}), [left, right]);
 
-  function renderLabel(label: string) {
-    return hidesMoves ? (
+  function renderLabel(label: string, place: number) {
+    return place === firstShown && place > 1 ? (
       <Tappable onPress={onUnfold} style={styles.unfold}>
-        <MoveLabel icon="chevronsUpDown" label={t('practice.card.showMoves', {count})} />
+        <MoveLabel
+          icon="chevronsUpDown"
+          label={t('practice.card.showMoves', {count: place})}
+        />
       </Tappable>
     ) : (
       <MoveLabel label={label} />
@@ -49,13 +58,21 @@ export function StepList({work, isFolded, onUnfold}: StepListProps) {
   function renderLine(line: PageLine) {
     const {place, math, label, note} = line;
     const drawn = {math, axis, size: sizeOf(line)};
-    const operation = !isFolded && place === count - 1 && operationUnder(math, work);
+    const operation =
+      count < capacity && place === count - 1 && operationUnder(math, work);
     return (
-      <Animated.View key={place} entering={place > 0 ? SLIDE_IN : undefined} style={styles.step}>
-        {label !== undefined && renderLabel(label)}
-        {note !== undefined && <MathView math={note} size={NOTE_SIZE} color="accent" fit />}
+      <Animated.View
+        key={place}
+        entering={place > 0 ? SLIDE_IN : undefined}
+        style={styles[fit]}>
+        {label !== undefined && renderLabel(label, place)}
+        {note !== undefined && (
+          <MathView math={note} size={NOTE_SIZE} color="accent" fit />
+        )}
         <MathView {...drawn} color={place === count ? 'ink' : 'muted'} />
-        {operation && room && <BothSides {...drawn} operation={operation} width={room.width} />}
+        {operation && room && (
+          <BothSides {...drawn} operation={operation} width={room.width} />
+        )}
       </Animated.View>
     );
   }
@@ -70,5 +87,6 @@ export function StepList({work, isFolded, onUnfold}: StepListProps) {
 
 const styles = StyleSheet.create({
   unfold: {justifyContent: 'center', marginVertical: -9},
-  step: {gap: 4, paddingVertical: 2},
+  tight: {gap: 4, paddingVertical: 2},
+  regular: {gap: 8, paddingVertical: 4},
 });

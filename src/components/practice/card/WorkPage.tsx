@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {isLookAhead, progressOf} from '../../../climb/skills';
 import type {Work} from '../../../climb/work/types';
+import {GIVES_WAY} from '../../../config/practice';
 import {skillById} from '../../../course/route';
 import {useClimb} from '../../../hooks/useClimb';
 import {useSizes} from '../../../hooks/useSizes';
@@ -37,36 +38,70 @@ export function WorkPage({id, work, shown, isBrief}: WorkPageProps) {
   const {height, isTight} = useSizes();
   const {problem, steps, status, mode} = work;
   const room = [id, height, status, isBrief, ...Object.values(shown)].join();
-  const {isFolded, fold, unfold} = useFolding(room, steps.length);
+  const {capacity, fold, unfold} = useFolding(room, steps.length);
   const skill = problem.origin && skillById(problem.origin.skillId);
-  const isReview = skill && mode === 'practice' && !climb.guide.pause && progressOf(climb, skill.id).isMastered;
-  const topic = isReview ? t('practice.card.review', {skill: skill.title}) : skill?.title;
+  const isReview =
+    skill &&
+    mode === 'practice' &&
+    !climb.guide.pause &&
+    progressOf(climb, skill.id).isMastered;
+  const topic = isReview
+    ? t('practice.card.review', {skill: skill.title})
+    : skill?.title;
   const isSolutionShown = showsSolution(work);
-  const isAlone = problem.math !== undefined && steps.length === 0 && !shown.board && !isTight;
+  const isAlone =
+    problem.math !== undefined &&
+    steps.length === 0 &&
+    !shown.board &&
+    !isTight;
   return (
     <>
-      <CardHeader problem={problem} topic={isBrief ? undefined : topic} canUndo={status === 'open' && steps.length > 0 && !(isBrief && isTight)} />
-      <Overflow key={id} ground="card" followsEnd={steps.length > 0 && !isSolutionShown} onOverflow={fold} style={[styles.page, !shown.board && styles.yielding]}>
-        {skill && mode === 'window' && isLookAhead(climb, skill.id) && <LookAhead skillId={skill.id} />}
-        {problem.text !== undefined && <SentenceView sentence={problem.text} size={isTight ? 16 : 17} style={styles.given} />}
+      <CardHeader
+        problem={problem}
+        topic={isBrief ? undefined : topic}
+        canUndo={status === 'open' && steps.length > 0 && !(isBrief && isTight)}
+      />
+      <Overflow
+        key={id}
+        ground="card"
+        followsEnd={steps.length > 0 && !isSolutionShown}
+        onOverflow={fold}
+        style={styles.page}>
+        {skill && mode === 'window' && isLookAhead(climb, skill.id) && (
+          <LookAhead skillId={skill.id} />
+        )}
+        {problem.text !== undefined && (
+          <SentenceView
+            sentence={problem.text}
+            size={isTight ? 16 : 17}
+            style={styles.given}
+          />
+        )}
         {problem.figure && (
           <View style={styles.given}>
             <FigureView figure={problem.figure} />
           </View>
         )}
-        <View role="group" aria-label={t('practice.card.name')} style={isAlone && styles.alone}>
-          {isSolutionShown ? <WorkedSolution problem={problem} showsProblem /> : <StepList work={work} isFolded={isFolded} onUnfold={unfold} />}
+        <View
+          role="group"
+          aria-label={t('practice.card.name')}
+          style={(isAlone || isSolutionShown) && styles.airy}>
+          {isSolutionShown ? (
+            <WorkedSolution problem={problem} showsProblem />
+          ) : (
+            <StepList work={work} capacity={capacity} onUnfold={unfold} />
+          )}
         </View>
       </Overflow>
-      {skill && mode === 'practice' && status === 'correct' && <MasteryBar skillId={skill.id} />}
+      {skill && mode === 'practice' && status === 'correct' && (
+        <MasteryBar skillId={skill.id} />
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  page: {minHeight: 34},
-  // The page scrolls long before the moves under it have to.
-  yielding: {flexShrink: 20},
+  page: {minHeight: 34, flexShrink: GIVES_WAY.second},
   given: {flexShrink: 0, marginBottom: 6},
-  alone: {paddingVertical: 16},
+  airy: {paddingVertical: 12},
 });

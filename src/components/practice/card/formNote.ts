@@ -13,7 +13,10 @@ export function formNote({expected, title}: Problem): string | undefined {
     return undefined;
   }
   const note = isRounded(form)
-    ? say({key: 'practice.forms.rounded', values: {count: Number(form.split('-')[1])}})
+    ? say({
+        key: 'practice.forms.rounded',
+        values: {count: Number(form.split('-')[1])},
+      })
     : say({key: `practice.forms.${form}`});
   return title.toLowerCase().includes(note.toLowerCase()) ? undefined : note;
 }

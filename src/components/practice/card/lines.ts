@@ -25,11 +25,16 @@ export function linesOf(work: Work): PageLine[] {
 }
 
 /** What the newest move did to the two sides of `above`, unless its own line shows it. */
-export function operationUnder(above: Notation, work: Work): Operation | undefined {
+export function operationUnder(
+  above: Notation,
+  work: Work,
+): Operation | undefined {
   const newest = work.steps.at(-1);
   if (work.status !== 'open' || !newest?.operation?.sign || newest.veiled) {
     return undefined;
   }
   const line = parse(above);
-  return line.kind === 'relation' && line.sides.length === 2 ? newest.operation : undefined;
+  return line.kind === 'relation' && line.sides.length === 2
+    ? newest.operation
+    : undefined;
 }

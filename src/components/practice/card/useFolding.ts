@@ -1,17 +1,22 @@
 import {useState} from 'react';
 
 /**
- * Folds the work from the number of steps at which it first overflowed this
- * room, unless the climber has unfolded it since the last move.
+ * How many of the latest steps show. Each overflow of this room folds one
+ * more away, unless the climber has unfolded them since the last move.
  */
 export function useFolding(room: string, steps: number) {
-  const [crowded, setCrowded] = useState({room: '', steps: 0});
+  const [known, setKnown] = useState({room: '', capacity: 0});
   const [unfoldedScene, setUnfoldedScene] = useState('');
   const scene = `${room} ${steps}`;
-  const isCrowded = crowded.room === room && steps >= crowded.steps;
-  return {
-    isFolded: isCrowded && unfoldedScene !== scene,
-    fold: isCrowded || steps === 0 ? undefined : () => setCrowded({room, steps}),
-    unfold: () => setUnfoldedScene(scene),
-  };
+  const isUnfolded = unfoldedScene === scene;
+  const capacity =
+    known.room === room && !isUnfolded ? known.capacity : Infinity;
+
+  function fold() {
+    if (steps > 0 && capacity > 1 && !isUnfolded) {
+      setKnown({room, capacity: Math.max(1, Math.min(capacity, steps) - 1)});
+    }
+  }
+
+  return {capacity, fold, unfold: () => setUnfoldedScene(scene)};
 }

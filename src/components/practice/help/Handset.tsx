@@ -17,9 +17,22 @@ export const Handset = memo(function Handset() {
         <Rect x={3} y={22} width={40} height={61} rx={7} fill={amber} />
         <Rect x={9} y={29} width={28} height={18} rx={4} fill={night} />
         <G fill="none" strokeLinecap="round">
-          <Path d="M14 37v2M18.5 34v8M23 36v4M27.5 33v10M32 37v2" stroke={SIGNAL} strokeWidth={2} />
-          <Path d="M14 56H33M14 62H33M14 68H33M14 74H33" stroke={amberInk} strokeWidth={3} strokeDasharray="0.01 6" />
-          <Path d="M21 3q3 4 0 8M26 1q4.5 6 0 12" stroke={amber} strokeWidth={1.8} />
+          <Path
+            d="M14 37v2M18.5 34v8M23 36v4M27.5 33v10M32 37v2"
+            stroke={SIGNAL}
+            strokeWidth={2}
+          />
+          <Path
+            d="M14 56H33M14 62H33M14 68H33M14 74H33"
+            stroke={amberInk}
+            strokeWidth={3}
+            strokeDasharray="0.01 6"
+          />
+          <Path
+            d="M21 3q3 4 0 8M26 1q4.5 6 0 12"
+            stroke={amber}
+            strokeWidth={1.8}
+          />
         </G>
       </Svg>
     </View>

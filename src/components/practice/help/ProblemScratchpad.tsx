@@ -6,5 +6,11 @@ import {useControls} from '../useControls';
 export function ProblemScratchpad() {
   const {setStrokes} = useActions();
   const {closeScratchpad} = useControls();
-  return <Scratchpad strokes={useStrokes()} onChange={setStrokes} onClose={closeScratchpad} />;
+  return (
+    <Scratchpad
+      strokes={useStrokes()}
+      onChange={setStrokes}
+      onClose={closeScratchpad}
+    />
+  );
 }

@@ -39,31 +39,57 @@ export const RadioBubble = memo(function RadioBubble({work}: RadioBubbleProps) {
   const {text, line} = hints[level - 1] ?? hints[0];
   useAnnouncement(speakSentence(line ? `${text} \`${line}\`` : text));
   return (
-    <View role="group" aria-label={t('practice.hint.name')} style={styles.radio}>
+    <View
+      role="group"
+      aria-label={t('practice.hint.name')}
+      style={styles.radio}>
       {hasHandset && (
         <View style={styles.handset}>
           <Handset />
         </View>
       )}
-      <SpringIn spring="radio" fromScale={0.7} style={[styles.bubble, {backgroundColor}]}>
+      <SpringIn
+        spring="radio"
+        fromScale={0.7}
+        style={[styles.bubble, {backgroundColor}]}>
         {hasHandset && <View style={[styles.tail, {backgroundColor}]} />}
         <View style={styles.header}>
-          <Label variant="overline" color="amber" maxScale={1.3} style={styles.title}>
+          <Label
+            variant="overline"
+            color="amber"
+            maxScale={1.3}
+            style={styles.title}>
             {t('practice.hint.title', {level, levels: HINT_LEVELS})}
           </Label>
           {level < HINT_LEVELS && (
             <Tappable onPress={callRadio} style={styles.more}>
-              <Label variant="caption" weight="medium" color="white" maxScale={1.3}>
+              <Label
+                variant="caption"
+                weight="medium"
+                color="white"
+                maxScale={1.3}>
                 {t('practice.hint.more')}
               </Label>
               <Icon name="chevronRight" color="white" size={15} />
             </Tappable>
           )}
-          <CornerButton label={t('practice.hint.close')} color="mist" onPress={closeHelp} />
+          <CornerButton
+            label={t('practice.hint.close')}
+            color="mist"
+            onPress={closeHelp}
+          />
         </View>
         <Overflow key={level} ground="radio">
           <SentenceView sentence={text} color="white" />
-          {line !== undefined && <MathView math={line} size={24} color="gold" fit style={styles.line} />}
+          {line !== undefined && (
+            <MathView
+              math={line}
+              size={24}
+              color="gold"
+              fit
+              style={styles.line}
+            />
+          )}
         </Overflow>
       </SpringIn>
     </View>
@@ -73,8 +99,27 @@ export const RadioBubble = memo(function RadioBubble({work}: RadioBubbleProps) {
 const styles = StyleSheet.create({
   radio: {flexDirection: 'row', flexShrink: 1, gap: 12, minHeight: 84},
   handset: {justifyContent: 'flex-end'},
-  bubble: {flex: 1, paddingHorizontal: 14, paddingTop: 8, paddingBottom: 12, borderWidth: 1.5, borderRadius: RADIUS.pill, borderColor: FIXED_COLORS.amber, transformOrigin: 'left bottom'},
-  tail: {position: 'absolute', left: -7.5, bottom: 28, width: 13, height: 13, borderLeftWidth: 1.5, borderBottomWidth: 1.5, borderColor: FIXED_COLORS.amber, transform: [{rotate: '45deg'}]},
+  bubble: {
+    flex: 1,
+    paddingHorizontal: 14,
+    paddingTop: 8,
+    paddingBottom: 12,
+    borderWidth: 1.5,
+    borderRadius: RADIUS.pill,
+    borderColor: FIXED_COLORS.amber,
+    transformOrigin: 'left bottom',
+  },
+  tail: {
+    position: 'absolute',
+    left: -7.5,
+    bottom: 28,
+    width: 13,
+    height: 13,
+    borderLeftWidth: 1.5,
+    borderBottomWidth: 1.5,
+    borderColor: FIXED_COLORS.amber,
+    transform: [{rotate: '45deg'}],
+  },
   header: {flexDirection: 'row', alignItems: 'center', marginBottom: 2},
   title: {flex: 1},
   more: {flexDirection: 'row', alignItems: 'center', marginVertical: -8},

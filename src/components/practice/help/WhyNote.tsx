@@ -27,17 +27,36 @@ export const WhyNote = memo(function WhyNote({work}: WhyNoteProps) {
   const why = whyFor(work);
   useAnnouncement(speakSentence(why));
   return (
-    <SpringIn spring="radio" fromScale={0.92} role="note" style={[styles.note, {backgroundColor}]}>
+    <SpringIn
+      spring="radio"
+      fromScale={0.92}
+      role="note"
+      style={[styles.note, {backgroundColor}]}>
       <View style={styles.header}>
         <Label variant="overline" color="amberInk" maxScale={1.3}>
-          {t(work.steps.length > 0 ? 'practice.whyNote.move' : 'practice.whyNote.idea')}
+          {t(
+            work.steps.length > 0
+              ? 'practice.whyNote.move'
+              : 'practice.whyNote.idea',
+          )}
         </Label>
-        <CornerButton label={t('practice.whyNote.close')} color="amberInk" onPress={closeHelp} />
+        <CornerButton
+          label={t('practice.whyNote.close')}
+          color="amberInk"
+          onPress={closeHelp}
+        />
       </View>
       <Overflow ground="amberTint">
         <SentenceView sentence={why} />
         <View style={styles.footer}>
-          {origin && <TextButton icon="book" color="amberInk" label={t('practice.whyNote.lesson')} onPress={() => openLesson(origin.skillId)} />}
+          {origin && (
+            <TextButton
+              icon="book"
+              color="amberInk"
+              label={t('practice.whyNote.lesson')}
+              onPress={() => openLesson(origin.skillId)}
+            />
+          )}
         </View>
       </Overflow>
     </SpringIn>
@@ -45,7 +64,17 @@ export const WhyNote = memo(function WhyNote({work}: WhyNoteProps) {
 });
 
 const styles = StyleSheet.create({
-  note: {flexShrink: 1, minHeight: 84, paddingHorizontal: 16, paddingTop: 8, borderRadius: RADIUS.pill},
-  header: {flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between'},
+  note: {
+    flexShrink: 1,
+    minHeight: 84,
+    paddingHorizontal: 16,
+    paddingTop: 8,
+    borderRadius: RADIUS.pill,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
   footer: {alignItems: 'flex-start', minHeight: 14, marginLeft: -6},
 });

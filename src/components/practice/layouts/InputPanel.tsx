@@ -12,7 +12,18 @@ interface InputPanelProps extends ViewProps {
 export function InputPanel({isAway, style, ...viewProps}: InputPanelProps) {
   const backgroundColor = usePalette().dock;
   const {isTight} = useSizes();
-  return <View style={[styles.panel, isTight && styles.tight, {backgroundColor}, style, isAway && styles.away]} {...viewProps} />;
+  return (
+    <View
+      style={[
+        styles.panel,
+        isTight && styles.tight,
+        {backgroundColor},
+        style,
+        isAway && styles.away,
+      ]}
+      {...viewProps}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

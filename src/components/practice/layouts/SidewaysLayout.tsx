@@ -17,7 +17,11 @@ export function SidewaysLayout({open, ...parts}: LayoutProps) {
   const isDrawn = open.work.problem.expected.kind === 'drawn';
   const turn = parts.moves || (!parts.help && parts.board);
   return (
-    <View style={[styles.screen, {backgroundColor: sceneColors(leg.index).near, paddingBottom: bottom}]}>
+    <View
+      style={[
+        styles.screen,
+        {backgroundColor: sceneColors(leg.index).near, paddingBottom: bottom},
+      ]}>
       <View style={styles.half}>
         <Sky leg={leg} />
         <View style={[styles.work, {marginLeft: left}]}>
@@ -29,11 +33,22 @@ export function SidewaysLayout({open, ...parts}: LayoutProps) {
           </InputPanel>
         </View>
       </View>
-      <View style={[styles.half, styles.turn, {marginTop: top, marginRight: right}]}>
+      <View
+        style={[
+          styles.half,
+          styles.turn,
+          {marginTop: top, marginRight: right},
+        ]}>
         {parts.help}
-        {turn && <Card style={[styles.card, !parts.moves && styles.half]}>{turn}</Card>}
+        {turn && (
+          <Card style={[styles.card, !parts.moves && styles.half]}>{turn}</Card>
+        )}
         {parts.scratchpad}
-        <InputPanel isAway={isScratching || (isDrawn && Boolean(parts.board || parts.moves))} style={!turn && styles.shrinking}>
+        <InputPanel
+          isAway={
+            isScratching || (isDrawn && Boolean(parts.board || parts.moves))
+          }
+          style={!turn && styles.shrinking}>
           {!isDrawn && parts.answer}
           {parts.keypad}
         </InputPanel>

@@ -18,12 +18,17 @@ export function TabletLayout({open, ...parts}: LayoutProps) {
   const {top, left, right, bottom} = useScreenEdges();
   const inset = left + SIDEBAR_WIDTH + GAP;
   return (
-    <View style={[styles.screen, {backgroundColor: sceneColors(leg.index).near}]}>
+    <View
+      style={[styles.screen, {backgroundColor: sceneColors(leg.index).near}]}>
       <Sky leg={leg} inset={inset} />
       <View style={[styles.sidebar, {top, left, bottom}]}>
         <Sidebar leg={leg} skillId={open.work.problem.origin?.skillId} />
       </View>
-      <View style={[styles.desk, {marginLeft: inset, marginRight: right, marginBottom: bottom}]}>
+      <View
+        style={[
+          styles.desk,
+          {marginLeft: inset, marginRight: right, marginBottom: bottom},
+        ]}>
         <View style={styles.work}>
           <Card style={styles.card}>
             {parts.page}
@@ -32,7 +37,9 @@ export function TabletLayout({open, ...parts}: LayoutProps) {
           </Card>
           {parts.help}
         </View>
-        {parts.scratchpad && <View style={styles.scratchpad}>{parts.scratchpad}</View>}
+        {parts.scratchpad && (
+          <View style={styles.scratchpad}>{parts.scratchpad}</View>
+        )}
         <InputPanel isAway={parts.scratchpad !== false} style={styles.input}>
           {parts.board && <Card style={styles.board}>{parts.board}</Card>}
           {parts.answer}
@@ -49,11 +56,24 @@ export function TabletLayout({open, ...parts}: LayoutProps) {
 const styles = StyleSheet.create({
   screen: {flex: 1, overflow: 'hidden'},
   sidebar: {position: 'absolute', width: SIDEBAR_WIDTH},
-  desk: {flexDirection: 'row', flexShrink: 1, justifyContent: 'center', gap: GAP, minHeight: '66%', marginTop: 6},
+  desk: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    justifyContent: 'center',
+    gap: GAP,
+    minHeight: '66%',
+    marginTop: 6,
+  },
   work: {flex: 1, gap: GAP, maxWidth: COLUMN_WIDTH},
   card: {flexGrow: 1, flexShrink: 3, padding: 20},
   spring: {flexGrow: 1},
   scratchpad: {flex: 1.4},
   input: {width: '48%', maxWidth: INPUT_PANEL_WIDTH},
-  board: {flexGrow: 1, flexShrink: 1, height: 460, padding: 8, boxShadow: 'none'},
+  board: {
+    flexGrow: 1,
+    flexShrink: 1,
+    height: 460,
+    padding: 8,
+    boxShadow: 'none',
+  },
 });

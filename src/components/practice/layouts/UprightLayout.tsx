@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import {GIVES_WAY} from '../../../config/practice';
 import {sceneColors} from '../../../config/scenery';
 import {COLUMN_WIDTH} from '../../../config/spacing';
 import {useScreenEdges} from '../../../hooks/useScreenEdges';
@@ -15,12 +16,31 @@ export function UprightLayout({open, ...parts}: LayoutProps) {
   const {gutter, isTight} = useSizes();
   const {bottom} = useScreenEdges();
   const gap = gutter - 2;
-  const column = {gap, maxWidth: COLUMN_WIDTH + 2 * gutter, paddingHorizontal: gutter, paddingBottom: parts.scratchpad ? bottom : gap};
+  const column = {
+    gap,
+    // Options scroll as readily as the card does; a diagnosis only as a last resort.
+    flexShrink:
+      open.work.problem.expected.kind === 'choice' ? 1 : GIVES_WAY.second,
+    maxWidth: COLUMN_WIDTH + 2 * gutter,
+    paddingHorizontal: gutter,
+    paddingBottom: parts.scratchpad ? bottom : gap,
+  };
   return (
-    <View style={[styles.screen, {backgroundColor: sceneColors(leg.index).near}]}>
+    <View
+      style={[styles.screen, {backgroundColor: sceneColors(leg.index).near}]}>
       <Sky leg={leg} />
-      <View style={[styles.column, column, parts.scratchpad !== false && styles.filling]}>
-        <Card style={[styles.card, isTight && styles.tightCard, parts.scratchpad !== false && styles.briefCard]}>
+      <View
+        style={[
+          styles.column,
+          column,
+          parts.scratchpad !== false && styles.filling,
+        ]}>
+        <Card
+          style={[
+            styles.card,
+            isTight && styles.tightCard,
+            parts.scratchpad !== false && styles.briefCard,
+          ]}>
           {parts.page}
           {parts.moves}
           {parts.board}
@@ -28,7 +48,12 @@ export function UprightLayout({open, ...parts}: LayoutProps) {
         {parts.help}
         {parts.scratchpad}
       </View>
-      <Dock style={[styles.dock, isTight && styles.tightDock, parts.scratchpad !== false && styles.away]}>
+      <Dock
+        style={[
+          styles.dock,
+          isTight && styles.tightDock,
+          parts.scratchpad !== false && styles.away,
+        ]}>
         {parts.answer}
         {parts.note}
         {parts.keypad}
@@ -40,9 +65,14 @@ export function UprightLayout({open, ...parts}: LayoutProps) {
 
 const styles = StyleSheet.create({
   screen: {flex: 1, overflow: 'hidden'},
-  column: {width: '100%', minHeight: 96, flexShrink: 4, alignSelf: 'center', justifyContent: 'flex-end'},
+  column: {
+    width: '100%',
+    minHeight: 96,
+    alignSelf: 'center',
+    justifyContent: 'flex-end',
+  },
   filling: {height: '100%'},
-  card: {flexShrink: 3, minHeight: 86, paddingVertical: 14},
+  card: {flexShrink: GIVES_WAY.second, minHeight: 86, paddingVertical: 14},
   tightCard: {paddingHorizontal: 12, paddingVertical: 10},
   briefCard: {maxHeight: '38%'},
   dock: {flexShrink: 1},

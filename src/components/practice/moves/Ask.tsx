@@ -19,13 +19,27 @@ export function Ask({sentence}: AskProps) {
   useAnnouncement(speakSentence(sentence));
   return (
     <View style={styles.ask}>
-      <SentenceView sentence={sentence} weight="medium" maxScale={FIELD_TEXT_SCALE} style={styles.words} />
-      <CornerButton label={t('common.cancel')} color="muted" onPress={backToAnswer} />
+      <SentenceView
+        sentence={sentence}
+        weight="medium"
+        maxScale={FIELD_TEXT_SCALE}
+        style={styles.words}
+      />
+      <CornerButton
+        label={t('common.cancel')}
+        color="muted"
+        onPress={backToAnswer}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  ask: {flexDirection: 'row', alignItems: 'center', paddingHorizontal: 6, paddingVertical: 2},
+  ask: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: 6,
+    paddingVertical: 2,
+  },
   words: {flex: 1},
 });

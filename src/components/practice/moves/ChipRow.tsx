@@ -14,14 +14,29 @@ interface ChipRowProps {
   asking?: Offer;
 }
 
-export const ChipRow = memo(function ChipRow({scene, offers, asking}: ChipRowProps) {
+/** The percent of the row, gaps aside, that short chips share evenly. */
+const EVEN_SHARE = 88;
+
+export const ChipRow = memo(function ChipRow({
+  scene,
+  offers,
+  asking,
+}: ChipRowProps) {
   const {t} = useTranslation();
   const {chooseMove, chooseOption} = useControls();
   return (
-    <TapGuard scene={`${scene} ${asking?.label}`} role="group" aria-label={t('practice.moves.name')} style={styles.row}>
+    <TapGuard
+      scene={`${scene} ${asking?.label}`}
+      role="group"
+      aria-label={t('practice.moves.name')}
+      style={styles.row}>
       {asking?.question?.kind === 'option'
         ? asking.question.options.map(({option, label}, place) => (
-            <MoveChip key={place} label={label} onPress={() => chooseOption(asking, option)} />
+            <MoveChip
+              key={place}
+              label={label}
+              onPress={() => chooseOption(asking, option)}
+            />
           ))
         : offers.map((offer, place) => (
             <MoveChip
@@ -29,7 +44,11 @@ export const ChipRow = memo(function ChipRow({scene, offers, asking}: ChipRowPro
               label={offer.label}
               verb={offer.verb}
               operation={offer.operation}
-              isFullWidth={offer.source.kind !== 'rule'}
+              minWidth={
+                offer.source.kind === 'rule'
+                  ? `${EVEN_SHARE / offers.length}%`
+                  : '100%'
+              }
               onPress={() => chooseMove(offer)}
             />
           ))}

@@ -1,4 +1,4 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, type DimensionValue} from 'react-native';
 import type {Offer} from '../../../climb/work/types';
 import {usePalette} from '../../../hooks/usePalette';
 import {useSizes} from '../../../hooks/useSizes';
@@ -8,7 +8,7 @@ import {OperationView} from '../../math/OperationView';
 import {SentenceView} from '../../math/SentenceView';
 
 interface MoveChipProps extends Pick<Offer, 'label' | 'verb' | 'operation'> {
-  isFullWidth?: boolean;
+  minWidth?: DimensionValue;
   onPress(): void;
 }
 
@@ -16,7 +16,13 @@ const TILE_HEIGHT = {tight: 58, regular: 68};
 const ROW_HEIGHT = 48;
 
 /** An operation over its verb, or else the whole label. */
-export function MoveChip({label, verb, operation, isFullWidth, onPress}: MoveChipProps) {
+export function MoveChip({
+  label,
+  verb,
+  operation,
+  minWidth = '30%',
+  onPress,
+}: MoveChipProps) {
   const {edge} = usePalette();
   const {isTight} = useSizes();
   const isTile = operation !== undefined && verb !== undefined;
@@ -26,17 +32,28 @@ export function MoveChip({label, verb, operation, isFullWidth, onPress}: MoveChi
       aria-label={speakSentence(label)}
       height={isTile ? TILE_HEIGHT[isTight ? 'tight' : 'regular'] : ROW_HEIGHT}
       onPress={onPress}
-      style={[styles.chip, isFullWidth && styles.fullWidth]}
+      style={[styles.chip, {minWidth}]}
       faceStyle={[styles.face, !isTile && styles.wordy, {borderColor: edge}]}>
-      {isTile && <OperationView operation={operation} size={21} color="accent" />}
-      <SentenceView sentence={isTile ? verb : label} weight="medium" size={isTile ? 13 : 15} color="accent" align="center" />
+      {isTile && (
+        <OperationView
+          operation={operation}
+          size={isTight ? 21 : 23}
+          color="accent"
+        />
+      )}
+      <SentenceView
+        sentence={isTile ? verb : label}
+        weight="medium"
+        size={isTile ? 13 : 15}
+        color="accent"
+        align="center"
+      />
     </Lipped>
   );
 }
 
 const styles = StyleSheet.create({
-  chip: {flexGrow: 1, minWidth: 58, maxWidth: '100%'},
-  fullWidth: {width: '100%'},
+  chip: {flexGrow: 1, maxWidth: '100%'},
   face: {paddingHorizontal: 4, paddingVertical: 4, borderWidth: 1},
   wordy: {paddingHorizontal: 12},
 });

@@ -22,7 +22,9 @@ interface MovesPanelProps {
 
 const CAPTION = {variant: 'caption', weight: 'medium', maxScale: 1.5} as const;
 
-const Invitation = memo(function Invitation({hasOwnLines}: Pick<MovesPanelProps, 'hasOwnLines'>) {
+const Invitation = memo(function Invitation({
+  hasOwnLines,
+}: Pick<MovesPanelProps, 'hasOwnLines'>) {
   const {t} = useTranslation();
   const {writeOwnLine} = useControls();
   return (
@@ -42,7 +44,12 @@ const Invitation = memo(function Invitation({hasOwnLines}: Pick<MovesPanelProps,
   );
 });
 
-export function MovesPanel({open: {id, work}, offers, view, hasOwnLines}: MovesPanelProps) {
+export function MovesPanel({
+  open: {id, work},
+  offers,
+  view,
+  hasOwnLines,
+}: MovesPanelProps) {
   const {feedback, steps} = work;
   const question = view.asking?.question;
   return (
@@ -57,13 +64,23 @@ export function MovesPanel({open: {id, work}, offers, view, hasOwnLines}: MovesP
       ) : (
         <Invitation hasOwnLines={hasOwnLines} />
       )}
-      <ChipRow scene={`${id} ${steps.length}`} offers={offers} asking={view.asking} />
+      <ChipRow
+        scene={`${id} ${steps.length}`}
+        offers={offers}
+        asking={view.asking}
+      />
     </Overflow>
   );
 }
 
 const styles = StyleSheet.create({
-  invitation: {flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 8, minHeight: 34},
+  invitation: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 8,
+    minHeight: 34,
+  },
   ownLine: {flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: 5},
   shrinking: {flexShrink: 1},
   question: {paddingVertical: 6, paddingRight: 4},

@@ -16,7 +16,12 @@ export function RefusedMove({label, reason}: RefusedMoveProps) {
     <View style={[styles.note, {backgroundColor: wrongTint}]}>
       <ResultMark isRight={false} size={19} />
       <View style={styles.words}>
-        <SentenceView sentence={label} weight="medium" size={15} color="wrong" />
+        <SentenceView
+          sentence={label}
+          weight="medium"
+          size={15}
+          color="wrong"
+        />
         <SentenceView sentence={reason} size={15} />
       </View>
     </View>
@@ -24,6 +29,12 @@ export function RefusedMove({label, reason}: RefusedMoveProps) {
 }
 
 const styles = StyleSheet.create({
-  note: {flexDirection: 'row', gap: 8, marginTop: 6, padding: 10, borderRadius: RADIUS.key},
+  note: {
+    flexDirection: 'row',
+    gap: 8,
+    marginTop: 6,
+    padding: 10,
+    borderRadius: RADIUS.key,
+  },
   words: {flex: 1},
 });

@@ -19,7 +19,12 @@ interface MasteredPauseProps {
   onClose(): void;
 }
 
-export function MasteredPause({skillId, nextSkillId, onContinue, onClose}: MasteredPauseProps) {
+export function MasteredPause({
+  skillId,
+  nextSkillId,
+  onContinue,
+  onClose,
+}: MasteredPauseProps) {
   const {t} = useTranslation();
   const play = usePlaySound();
   const {title, legIndex} = skillById(skillId);
@@ -33,17 +38,36 @@ export function MasteredPause({skillId, nextSkillId, onContinue, onClose}: Maste
       title={t('practice.pause.mastered')}
       emblem={
         <View style={styles.emblem}>
-          <GainBadge icon="mountain" label={t('practice.pause.skillCount', {mastered, total})} isInSky />
+          <GainBadge
+            icon="mountain"
+            label={t('practice.pause.skillCount', {mastered, total})}
+            isInSky
+          />
         </View>
       }
-      buttons={<Button kind="onward" label={t('common.continueClimb')} iconAfter="arrowRight" onPress={onContinue} />}
+      buttons={
+        <Button
+          kind="onward"
+          label={t('common.continueClimb')}
+          iconAfter="arrowRight"
+          onPress={onContinue}
+        />
+      }
       onClose={onClose}>
       <View role="list">
         <SkillRow title={title} state="mastered" />
-        {nextSkillId !== undefined && <SkillRow title={skillById(nextSkillId).title} state="new" />}
+        {nextSkillId !== undefined && (
+          <SkillRow title={skillById(nextSkillId).title} state="new" />
+        )}
       </View>
       <SegmentedProgress segments={total} filled={mastered} />
-      <Label color="muted">{t(nextSkillId ? 'practice.pause.masteredBody' : 'practice.pause.legDoneBody')}</Label>
+      <Label color="muted">
+        {t(
+          nextSkillId
+            ? 'practice.pause.masteredBody'
+            : 'practice.pause.legDoneBody',
+        )}
+      </Label>
     </PauseFrame>
   );
 }

@@ -19,7 +19,14 @@ interface PauseFrameProps {
   children: ReactNode;
 }
 
-export function PauseFrame({legIndex, title, emblem, buttons, onClose, children}: PauseFrameProps) {
+export function PauseFrame({
+  legIndex,
+  title,
+  emblem,
+  buttons,
+  onClose,
+  children,
+}: PauseFrameProps) {
   useAnnouncement(title);
   return (
     <ScreenFrame

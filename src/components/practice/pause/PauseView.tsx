@@ -37,26 +37,48 @@ export function PauseView({pause, onGo}: PauseViewProps) {
     const leg = legAt(isFinal ? LEGS.length : legIndex);
     return {
       legIndex: leg.index,
-      title: isFinal ? t('practice.pause.finalTitle') : t('practice.pause.campTitle', {camp: leg.campShortName}),
+      title: isFinal
+        ? t('practice.pause.finalTitle')
+        : t('practice.pause.campTitle', {camp: leg.campShortName}),
       topic: isFinal ? t('practice.sky.finalTest') : leg.title,
       body: t('practice.pause.testBody', testRules(legIndex)),
-      label: t(isFinal ? 'practice.pause.finalTest' : 'practice.pause.campTest'),
+      label: t(
+        isFinal ? 'practice.pause.finalTest' : 'practice.pause.campTest',
+      ),
       accept: () => onGo(startTest(legIndex)),
     };
   }
 
   if (pause.kind === 'mastered') {
-    return <MasteredPause {...pause} onContinue={handleContinue} onClose={handleClose} />;
+    return (
+      <MasteredPause
+        {...pause}
+        onContinue={handleContinue}
+        onClose={handleClose}
+      />
+    );
   }
-  const offer = pause.kind === 'lesson-offer' ? lessonOffer(pause.skillId) : testOffer(pause.legIndex);
+  const offer =
+    pause.kind === 'lesson-offer'
+      ? lessonOffer(pause.skillId)
+      : testOffer(pause.legIndex);
   return (
     <PauseFrame
       legIndex={offer.legIndex}
       title={offer.title}
       buttons={
         <>
-          <Button kind="onward" label={offer.label} iconAfter="arrowRight" onPress={offer.accept} />
-          <Button kind="secondary" label={t('practice.pause.keepPracticing')} onPress={handleContinue} />
+          <Button
+            kind="onward"
+            label={offer.label}
+            iconAfter="arrowRight"
+            onPress={offer.accept}
+          />
+          <Button
+            kind="secondary"
+            label={t('practice.pause.keepPracticing')}
+            onPress={handleContinue}
+          />
         </>
       }
       onClose={handleClose}>

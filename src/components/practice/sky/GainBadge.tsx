@@ -39,7 +39,12 @@ export function GainBadge({label, icon, isInSky}: GainBadgeProps) {
             <Icon name={icon} color="night" strokeWidth={2.8} />
           </>
         )}
-        <Label variant={isInSky ? 'heading' : 'row'} weight="bold" color="night" maxScale={1} numberOfLines={1}>
+        <Label
+          variant={isInSky ? 'heading' : 'row'}
+          weight="bold"
+          color="night"
+          maxScale={1}
+          numberOfLines={1}>
           {label}
         </Label>
       </View>
@@ -48,8 +53,21 @@ export function GainBadge({label, icon, isInSky}: GainBadgeProps) {
 }
 
 const styles = StyleSheet.create({
-  badge: {flexDirection: 'row', alignItems: 'center', gap: 4, height: MIN_TARGET, paddingHorizontal: 14, borderRadius: RADIUS.pill, backgroundColor: amber},
-  tilted: {borderWidth: 2, borderColor: white, boxShadow: CARD_SHADOW, transform: [{rotate: '-5deg'}]},
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    height: MIN_TARGET,
+    paddingHorizontal: 14,
+    borderRadius: RADIUS.pill,
+    backgroundColor: amber,
+  },
+  tilted: {
+    borderWidth: 2,
+    borderColor: white,
+    boxShadow: CARD_SHADOW,
+    transform: [{rotate: '-5deg'}],
+  },
   sparks: {position: 'absolute', top: -30},
   left: {left: -30},
   right: {right: -30, transform: [{rotate: '180deg'}]},

@@ -43,14 +43,19 @@ export function Sidebar({leg, skillId}: SidebarProps) {
   const climb = useClimb();
   const occasion = useOccasion();
   const progress = occasion?.progress;
-  const days = streakOn(climb.streak, useAppStore(state => state.today));
+  const days = streakOn(
+    climb.streak,
+    useAppStore(state => state.today),
+  );
   return (
     <View style={styles.sidebar}>
       <View style={styles.row}>
         <PillButton icon="x" label={t('common.close')} onPress={leave} />
         <View style={styles.fill}>
           <Label variant="overline" color="gold" maxScale={PILL_TEXT_SCALE}>
-            {progress ? t('practice.sky.place', progress) : t('practice.sidebar.leg', {index: leg.index})}
+            {progress
+              ? t('practice.sky.place', progress)
+              : t('practice.sidebar.leg', {index: leg.index})}
           </Label>
           <Label variant="button" color="white" maxScale={PILL_TEXT_SCALE}>
             {occasion?.name ?? leg.title}
@@ -59,12 +64,22 @@ export function Sidebar({leg, skillId}: SidebarProps) {
       </View>
       <View style={styles.gauge}>
         <Altimeter />
-        <SegmentedProgress isOnScenery segments={progress?.total ?? 1} filled={progress?.done ?? legRemainder(climb, leg).fraction} />
+        <SegmentedProgress
+          isOnScenery
+          segments={progress?.total ?? 1}
+          filled={progress?.done ?? legRemainder(climb, leg).fraction}
+        />
       </View>
       <ScrollView tabIndex={0} style={styles.fill}>
         <View role="list">
           {leg.skills.map(({id, title}) => (
-            <SkillRow key={id} title={title} state={skillState(climb, id)} isCurrent={id === skillId} isOnScenery />
+            <SkillRow
+              key={id}
+              title={title}
+              state={skillState(climb, id)}
+              isCurrent={id === skillId}
+              isOnScenery
+            />
           ))}
         </View>
       </ScrollView>
@@ -81,8 +96,20 @@ export function Sidebar({leg, skillId}: SidebarProps) {
 }
 
 const styles = StyleSheet.create({
-  sidebar: {flex: 1, gap: 14, paddingHorizontal: 8, paddingVertical: 16, borderRadius: RADIUS.card, backgroundColor: FIXED_COLORS.pill},
-  row: {flexDirection: 'row', alignItems: 'center', gap: 10, paddingHorizontal: 8},
+  sidebar: {
+    flex: 1,
+    gap: 14,
+    paddingHorizontal: 8,
+    paddingVertical: 16,
+    borderRadius: RADIUS.card,
+    backgroundColor: FIXED_COLORS.pill,
+  },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: 8,
+  },
   gauge: {gap: 12, paddingHorizontal: 8},
   fill: {flex: 1},
 });

@@ -26,7 +26,8 @@ interface SkyProps {
 /** Absent until the problem is solved, and 0 at the leg's cap. */
 function selectGain(state: AppState): number | undefined {
   const open = selectProblem(state);
-  const hasEarned = open?.work.status === 'correct' && state.mode !== 'homework';
+  const hasEarned =
+    open?.work.status === 'correct' && state.mode !== 'homework';
   return hasEarned ? open.gainM : undefined;
 }
 
@@ -39,7 +40,9 @@ export const Sky = memo(function Sky({leg, inset = 0}: SkyProps) {
   const [hasTrail, setHasTrail] = useState(false);
   const [isHigh, setIsHigh] = useState(false);
   const meters = useAppStore(selectGain);
-  const fraction = useAppStore(({climb}) => (climb ? legRemainder(climb, leg).fraction : 0));
+  const fraction = useAppStore(({climb}) =>
+    climb ? legRemainder(climb, leg).fraction : 0,
+  );
   const hasTopBar = inset === 0;
 
   function handleLayout(event: LayoutChangeEvent) {
@@ -49,27 +52,60 @@ export const Sky = memo(function Sky({leg, inset = 0}: SkyProps) {
   }
 
   const percent = Math.floor(fraction * 100);
-  const atCap = percent > 0 ? t('practice.sky.legMastered', {percent}) : t('practice.sky.steady');
+  const atCap =
+    percent > 0
+      ? t('practice.sky.legMastered', {percent})
+      : t('practice.sky.steady');
   const isInSky = isHigh || !hasTopBar;
   const badge = meters !== undefined && (
-    <GainBadge label={meters > 0 ? t('practice.sky.gain', {meters}) : atCap} icon={meters > 0 ? 'arrowUpRight' : 'flag'} isInSky={isInSky} />
+    <GainBadge
+      label={meters > 0 ? t('practice.sky.gain', {meters}) : atCap}
+      icon={meters > 0 ? 'arrowUpRight' : 'flag'}
+      isInSky={isInSky}
+    />
   );
   return (
-    <View onLayout={handleLayout} style={[styles.sky, {minHeight: belowTopBar}]}>
+    <View
+      onLayout={handleLayout}
+      style={[styles.sky, {minHeight: belowTopBar}]}>
       <Scenery legIndex={leg.index} />
-      {hasTrail && <Trail fraction={fraction} width={width} inset={inset} ground={sceneColors(leg.index).near} />}
+      {hasTrail && (
+        <Trail
+          fraction={fraction}
+          width={width}
+          inset={inset}
+          ground={sceneColors(leg.index).near}
+        />
+      )}
       {hasTopBar && (
         <TopBar onClose={leave}>
           {!isInSky && badge}
           <StatusPill hasDetail={isInSky || !badge} />
         </TopBar>
       )}
-      {isInSky && badge && <View style={[styles.stage, {left: inset}, hasTopBar && {top: belowTopBar}]}>{badge}</View>}
+      {isInSky && badge && (
+        <View
+          style={[
+            styles.stage,
+            {left: inset},
+            hasTopBar && {top: belowTopBar},
+          ]}>
+          {badge}
+        </View>
+      )}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
   sky: {flexGrow: 1},
-  stage: {position: 'absolute', top: 0, right: 0, bottom: '12%', alignItems: 'center', justifyContent: 'center', pointerEvents: 'none'},
+  stage: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: '12%',
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
 });

@@ -9,16 +9,28 @@ interface StatusPillProps {
 }
 
 /** The altitude on the everyday climb; otherwise the set and the place in it. */
-export const StatusPill = memo(function StatusPill({hasDetail}: StatusPillProps) {
+export const StatusPill = memo(function StatusPill({
+  hasDetail,
+}: StatusPillProps) {
   const {t} = useTranslation();
   const occasion = useOccasion();
   const {meters, toCamp} = useCampDistance();
   if (!occasion) {
-    return <Pill icon="mountain" label={t('common.meters', {meters})} detail={hasDetail ? toCamp : undefined} />;
+    return (
+      <Pill
+        icon="mountain"
+        label={t('common.meters', {meters})}
+        detail={hasDetail ? toCamp : undefined}
+      />
+    );
   }
   const {icon, name, progress} = occasion;
   return progress ? (
-    <Pill icon={icon} label={t('practice.sky.place', progress)} detail={hasDetail ? name : undefined} />
+    <Pill
+      icon={icon}
+      label={t('practice.sky.place', progress)}
+      detail={hasDetail ? name : undefined}
+    />
   ) : (
     <Pill icon={icon} label={name} />
   );

@@ -1,7 +1,18 @@
 import {memo, useEffect, useId} from 'react';
 import {StyleSheet, View} from 'react-native';
-import Animated, {useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
-import Svg, {Circle, Defs, G, Path, RadialGradient, Stop} from 'react-native-svg';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import Svg, {
+  Circle,
+  Defs,
+  G,
+  Path,
+  RadialGradient,
+  Stop,
+} from 'react-native-svg';
 import {DURATION} from '../../../config/motion';
 import {FIXED_COLORS} from '../../../config/palette';
 import {ClimberShape} from '../../common/ClimberFigure';
@@ -41,7 +52,12 @@ const Walker = memo(function Walker() {
 });
 
 /** Amber behind the climber, dotted ahead, and a flag at camp. */
-export const Trail = memo(function Trail({fraction, width, inset, ground}: TrailProps) {
+export const Trail = memo(function Trail({
+  fraction,
+  width,
+  inset,
+  ground,
+}: TrailProps) {
   const slope = RISE / width;
   const at = (x: number) => `${x} ${HEIGHT - FOOT - slope * x}`;
   const flagX = width - MARGIN;
@@ -53,7 +69,10 @@ export const Trail = memo(function Trail({fraction, width, inset, ground}: Trail
     walkedX.set(withTiming(climberX, {duration: DURATION.countUp}));
   }, [walkedX, climberX]);
   const walking = useAnimatedStyle(() => ({
-    transform: [{translateX: walkedX.get()}, {translateY: -slope * walkedX.get()}],
+    transform: [
+      {translateX: walkedX.get()},
+      {translateY: -slope * walkedX.get()},
+    ],
   }));
 
   return (
@@ -61,8 +80,17 @@ export const Trail = memo(function Trail({fraction, width, inset, ground}: Trail
       <Svg width={width} height={HEIGHT}>
         <Path d={`M${at(0)}L${at(width)}V${HEIGHT}H0Z`} fill={ground} />
         <G strokeLinecap="round">
-          <Path d={`M${at(flagX)}L${at(climberX)}`} stroke={white} strokeWidth={2.2} strokeDasharray="0.01 6.5" />
-          <Path d={`M${at(0)}L${at(climberX)}`} stroke={amber} strokeWidth={3.5} />
+          <Path
+            d={`M${at(flagX)}L${at(climberX)}`}
+            stroke={white}
+            strokeWidth={2.2}
+            strokeDasharray="0.01 6.5"
+          />
+          <Path
+            d={`M${at(0)}L${at(climberX)}`}
+            stroke={amber}
+            strokeWidth={3.5}
+          />
           <Path d={`M${at(flagX)}v-25`} stroke={white} strokeWidth={1.6} />
         </G>
         <Path d={`M${at(flagX)}m1-25l14 5-14 5Z`} fill={amber} />

@@ -15,18 +15,26 @@ interface Occasion {
 export function useOccasion(): Occasion | undefined {
   const {t} = useTranslation();
   const mode = useAppStore(state => state.mode);
-  const set = useAppStore(({climb}) => (mode === 'test' || mode === 'window' ? climb?.[mode] : undefined));
+  const set = useAppStore(({climb}) =>
+    mode === 'test' || mode === 'window' ? climb?.[mode] : undefined,
+  );
   const place = useAppStore(state => {
     const open = selectProblem(state);
     return set && open ? placeInSet(set, open.work) : 0;
   });
   if (!set) {
-    return mode === 'homework' ? {icon: 'homework', name: t('practice.sky.homework')} : undefined;
+    return mode === 'homework'
+      ? {icon: 'homework', name: t('practice.sky.homework')}
+      : undefined;
   }
   const progress = {place, total: set.origins.length, done: set.results.length};
   if (mode === 'window') {
     return {icon: 'cloudSun', name: t('practice.sky.window'), progress};
   }
   const isFinal = set.legIndex === FINAL_TEST;
-  return {icon: 'flag', name: t(isFinal ? 'practice.sky.finalTest' : 'practice.sky.campTest'), progress};
+  return {
+    icon: 'flag',
+    name: t(isFinal ? 'practice.sky.finalTest' : 'practice.sky.campTest'),
+    progress,
+  };
 }
