@@ -1,6 +1,8 @@
 import {EXAMPLE_EQUATION, EXAMPLE_LINE} from '../../dev/exampleProblems';
+import {buildProblem} from '../../src/course/build';
+import {say} from '../../src/i18n';
+import {speakSentence} from '../../src/typeset/sentence';
 import {
-  answer,
   answerField,
   savedOnDesk,
   tapKeys,
@@ -120,10 +122,10 @@ test.describe('2x + 3 = 11', () => {
       [x + 60, y + 90],
       [x + 120, y + 50],
     ]);
-    await button(page, 'Close').last().click();
+    await button(page, 'Close').tap();
     await button(page, 'Scratchpad').tap();
     await expect(pad(1)).toBeVisible();
-    await button(page, 'Close').last().tap();
+    await button(page, 'Close').tap();
     await typeAnswer(page, '-7', EXAMPLE_EQUATION);
     await expect
       .poll(() => savedOnDesk(page, 'draft'))
@@ -137,6 +139,20 @@ test.describe('2x + 3 = 11', () => {
     await button(page, 'Scratchpad').tap();
     await expect(pad(1)).toBeVisible();
   });
+});
+
+test('a typical wrong answer has its mistake named', async ({page}) => {
+  const skill = 'add-subtract-integers';
+  const problem = Array.from({length: 20}, (_, seed) =>
+    buildProblem({skillId: skill, tier: 'medium', seed}),
+  ).find(({mistakes}) => mistakes.length > 0);
+  const [mistake] = problem.mistakes;
+  await openApp(page, {skill, tier: 'medium', seed: problem.origin.seed});
+  await typeAnswer(page, mistake.answer, problem);
+  await button(page, 'Check').tap();
+
+  const diagnosis = speakSentence(say({key: `mistakes.${mistake.id}`}));
+  await expect(page.locator('#app').getByText(diagnosis)).toBeVisible();
 });
 
 for (const {shape, through, verdict} of [

@@ -66,5 +66,7 @@ test('a camp test passed offline is saved, and the camp shows as reached', async
 
   await openApp(page, {climber: 'Noor'});
   await button(page, 'Route map').tap();
-  await expect(page.getByLabel('1 of 12 camps reached')).toBeVisible();
+  await expect(
+    page.getByRole('img', {name: '1 of 12 camps reached', exact: true}),
+  ).toBeVisible();
 });

@@ -54,7 +54,9 @@ export async function openProblem(page: Page): Promise<Problem> {
 export async function tapKeys(page: Page, math: Notation, keySet: KeySet) {
   const keypad = page.getByRole('group', {name: 'Math keypad'});
   for (const cell of keysFor(math, keySet)) {
-    await keypad.getByLabel(cellLabel(cell), {exact: true}).tap();
+    await keypad
+      .getByRole('button', {name: cellLabel(cell), exact: true})
+      .tap();
   }
 }
 
