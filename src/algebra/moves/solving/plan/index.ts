@@ -35,8 +35,16 @@ function* planEnding(line: Line, goal: Goal, spots: Spot[]): Plan {
   else if (isRounding(goal)) yield* planRounding(line, goal);
 }
 
+/** Several statements in several letters are only ever rearranged, for graphing. */
+function hasLooseLetters(line: Line, goal: Goal): boolean {
+  return (
+    line.kind === 'joined' && !isForGraphing(goal) && letters(line).length > 1
+  );
+}
+
 function plan(line: Line, goal: Goal): Plan {
   if (isSystem(line, goal)) return planSystem(line, goal);
+  if (hasLooseLetters(line, goal)) return [];
   const spots = spotsIn(line, goal);
   return firstOf(
     planEach(spots, planGivens),
@@ -71,7 +79,7 @@ function answer(line: Line, goal: Goal): Line | undefined {
     const isBackward = isEquation(line) && sidesWithUnknown(first)[0] === 1;
     return isBackward ? turnAround(line) : line;
   }
-  return isForGraphing(goal) || letters(line).length === 1 ? line : undefined;
+  return hasLooseLetters(line, goal) ? undefined : line;
 }
 
 export const SOLVING_PLANNER: Planner = {plan, answer};

@@ -3,7 +3,7 @@ import {hasPlusMinus} from '../../../syntax/plusMinus';
 import type {Expr, Line} from '../../../syntax/tree';
 import {someNode} from '../../../syntax/walk';
 import {rationalOf} from '../../../value';
-import {isRounding, planTidying} from '../../expressions';
+import {isRounding, planOrdering, planTidying} from '../../expressions';
 import type {MoveId} from '../../ids';
 import {
   hasRestrictions,
@@ -79,8 +79,11 @@ function isBackward(spot: Spot): boolean {
   return !isEquation(relation) || !isNumber;
 }
 
-function* planTurning(spot: Spot): Plan {
-  if (isBackward(spot)) yield {id: 'swap-sides', target: spot.path};
+function* planArranging(spot: Spot): Plan {
+  const {line, path, goal} = spot;
+  if (isBackward(spot)) yield {id: 'swap-sides', target: path};
+  else if (goal.form === 'slope-intercept')
+    yield* planOrdering(line, [...path, 1]);
 }
 
 /** A `±` before a root stays to the end. Before a plain number it is two cases. */
@@ -160,5 +163,9 @@ export function planRelation(spot: Spot): Plan {
     );
   }
   if (!isIsolated(spot)) return planUnsolved(spot);
-  return firstOf(planConcluding(spot), planArithmetic(spot), planTurning(spot));
+  return firstOf(
+    planConcluding(spot),
+    planArithmetic(spot),
+    planArranging(spot),
+  );
 }

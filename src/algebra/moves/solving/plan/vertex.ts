@@ -41,11 +41,12 @@ function* planSquare(spot: Spot): Plan {
 }
 
 export function planVertexForm(spot: Spot): Plan {
-  if (spot.unknowns.length === 0 || isInForm(spot.relation, 'vertex'))
-    return [];
+  if (spot.unknowns.length === 0) return [];
+  const tidying = without(OPENING, planTidySides(spot));
+  if (isInForm(spot.relation, 'vertex')) return tidying;
   return firstOf(
     planFolding(spot),
-    without(OPENING, planTidySides(spot)),
+    tidying,
     planIsolating(spot),
     planSquare(spot),
     planTidySides(spot),

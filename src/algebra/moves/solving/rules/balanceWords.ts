@@ -16,6 +16,7 @@ import {
   holds,
   isUnit,
   multiplierOf,
+  opposite,
   reciprocal,
   soleItem,
   type Addend,
@@ -69,6 +70,7 @@ function purposeOfScale(spot: Spot, isDividing: boolean, by: Addend): Purpose {
     addend &&
     isUnit(multiplyAddends(multiplierOf(addend, spot.unknown), factor))
   ) {
+    if (isUnit(opposite(by))) return 'undoMinus';
     if (isDividing) return 'undoProduct';
     return hasFraction(by) ? 'undoFraction' : 'undoQuotient';
   }

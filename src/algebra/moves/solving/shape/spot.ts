@@ -2,7 +2,13 @@ import type {Form} from '../../../check/types';
 import type {Line, Path, Relation} from '../../../syntax/tree';
 import {letters, nodeAt} from '../../../syntax/walk';
 import type {Goal} from '../../types';
-import {holds, mentions, type Addend, type Side} from '../side/addend';
+import {
+  holds,
+  mentions,
+  soleItem,
+  type Addend,
+  type Side,
+} from '../side/addend';
 import {readSide} from '../side/read';
 
 const GRAPH_FORMS: Form[] = [
@@ -27,11 +33,9 @@ export interface Spot {
 }
 
 /** Unless the goal names one: y in the equation of a graph, else x, else the first. */
-function usualUnknown(names: string[], goal: Goal): string {
-  const usual = [goal.unknown, 'y', 'x'].find(
-    name => name && names.includes(name),
-  );
-  return usual ?? names[0] ?? 'x';
+function unknownAmong(names: string[], goal: Goal): string {
+  const usual = ['y', 'x'].find(name => names.includes(name));
+  return soleItem(names) ?? goal.unknown ?? usual ?? names[0] ?? 'x';
 }
 
 function addendsWith(sides: readonly Side[], name: string): Addend[] {
@@ -53,8 +57,7 @@ export function spotAt(line: Line, path: Path, goal: Goal): Spot {
     throw new Error(`A ${relation.kind} has no sides to work on`);
   }
   const names = letters(relation);
-  const unknown =
-    (line === relation && goal.unknown) || usualUnknown(names, goal);
+  const unknown = unknownAmong(names, goal);
   const sides = relation.sides.map(readSide);
   const unknowns = addendsWith(sides, unknown);
   return {line, path, goal, relation, names, unknown, sides, unknowns};
