@@ -23,7 +23,10 @@ function withPowersForCubeRoots(line: Line): Line {
   return power(changed.inner, quotient(num(1), num(3)));
 }
 
-const notate = (line: Line) => print(withPowersForCubeRoots(line));
+function notate(line: Line): string {
+  const text = print(line);
+  return text.includes('cbrt') ? print(withPowersForCubeRoots(line)) : text;
+}
 
 /** The answer and the line after each move, or null where the solver declines. */
 export function solve({task, input}: {task: Task; input: string}) {

@@ -15,3 +15,6 @@ export const SPARE_PLACES = 3;
 
 /** On the way to a rounded answer, no power is written out past this many places. */
 export const MOST_PLACES_SHOWN = 10;
+
+/** How many of the parts last read keep their exact values at hand. */
+export const PARTS_REMEMBERED = 24;

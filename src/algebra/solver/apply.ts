@@ -15,9 +15,9 @@ export function applyMove(line: Line, move: Move, goal: Goal): Step | Refusal {
     () => ruleFor(move).apply(line, move, goal),
     reason => ({kind: 'refusal', reason}),
   );
-  return outcome.kind === 'refusal'
-    ? outcome
-    : {...outcome, before: line, move};
+  if (outcome.kind === 'refusal') return outcome;
+  const {kind, work, result, note} = outcome;
+  return {kind, work, result, note, before: line, move};
 }
 
 /** Apart from `applyMove`, so that solving spends no time on words. */

@@ -7,7 +7,7 @@ import type {Goal, Move, Planner} from '../types';
 import {orderTerms} from './edits/likeTerms';
 import {planGivens} from './givens';
 import {planRounding} from './rounding';
-import {moveFor} from './rules';
+import {moveFor, plannedMoves} from './rules';
 import {outerSites, put, siteAt} from './sites';
 import {dueEdits} from './survey';
 
@@ -27,7 +27,7 @@ export function planTidying(line: Line, path: Path, goal: Goal): Move[] {
   const due = site
     ? dueEdits(site)
     : outerSites(part, goal, path).flatMap(dueEdits);
-  return due.map(found => moveFor(found.site, found.edit));
+  return plannedMoves(line, goal, due);
 }
 
 /** The move that puts the sum at `path` in descending powers. */

@@ -49,8 +49,21 @@ export function moveFor(site: Site, edit: Edit | Slip): Move {
   return move;
 }
 
+// The move applied is nearly always one just planned, whose edit is still at hand.
+let lastPlan:
+  {line: Line; goal: Goal; moves: Move[]; due: Located[]} | undefined;
+
+export function plannedMoves(line: Line, goal: Goal, due: Located[]): Move[] {
+  const moves = due.map(({site, edit}) => moveFor(site, edit));
+  lastPlan = {line, goal, moves, due};
+  return [...moves];
+}
+
 /** A move is plain data, so its edit is found again on the line. */
 function locate(line: Line, move: Move, goal: Goal): Located {
+  const plan = lastPlan?.line === line && lastPlan.goal === goal && lastPlan;
+  const planned = plan && plan.due[plan.moves.indexOf(move)];
+  if (planned) return planned;
   const site = siteAt(line, move.target, goal);
   for (const table of site ? ALL_TABLES : []) {
     const edit =

@@ -31,19 +31,21 @@ function isUndefined(node: Expr): boolean {
   return valueOf(node) === undefined;
 }
 
+const dueAt = (site: Site, table: FinderTable) =>
+  findAt(table, site).map(edit => ({site, edit}));
+
 function survey(site: Site): DueEdit[] {
   const {node} = site;
   if (isUndefined(node)) throw new Unreadable('unsupported');
-  if (isScientificAnswer(site)) return [];
-  const due = (table: FinderTable) =>
-    findAt(table, site).map(edit => ({site, edit}));
+  const isScientific = site.goal.form === 'scientific';
+  if (isScientific ? isScientificAnswer(site) : isPlainTerm(node)) return [];
 
-  const shortcuts = due(BEFORE_THE_INSIDE);
+  const shortcuts = dueAt(site, BEFORE_THE_INSIDE);
   if (shortcuts.length > 0) return shortcuts;
   const inside = surveyInside(site);
-  if (inside.length > 0) return inside.concat(due(BESIDE_THE_INSIDE));
-  const own = due(AFTER_THE_INSIDE);
-  return own.length > 0 ? own : due(LAST_OF_ALL);
+  if (inside.length > 0) return inside.concat(dueAt(site, BESIDE_THE_INSIDE));
+  const own = dueAt(site, AFTER_THE_INSIDE);
+  return own.length > 0 ? own : dueAt(site, LAST_OF_ALL);
 }
 
 function surveyInside(site: Site): DueEdit[] {

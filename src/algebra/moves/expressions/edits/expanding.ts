@@ -87,7 +87,10 @@ const opened = (term: Term) =>
     ? innerTerms(term.expr)
     : [term];
 
-export function distributeMinus({node}: Site<'sum'>): Edit[] {
+const isGroupTerm = ({expr}: Term) => hasSeveralTerms(expr);
+
+export function distributeMinus({node}: Site<'sum'>): Edit[] | undefined {
+  if (!node.terms.some(isGroupTerm)) return undefined;
   return node.terms.flatMap(({sign, expr}, at): Edit | [] => {
     if (sign !== '-' || !hasSeveralTerms(expr)) return [];
     const inPlace = (terms: Term[]) =>
@@ -106,9 +109,7 @@ export function distributeMinus({node}: Site<'sum'>): Edit[] {
 }
 
 export function openAddedGroups({node}: Site<'sum'>): Edit | undefined {
-  const signs = node.terms
-    .filter(({expr}) => hasSeveralTerms(expr))
-    .map(({sign}) => sign);
+  const signs = node.terms.filter(isGroupTerm).map(({sign}) => sign);
   if (!signs.includes('+') || signs.includes('-')) return undefined;
   return {
     id: 'distribute',

@@ -19,7 +19,7 @@ import {
   numberOfTerm,
 } from '../terms/numbers';
 import {partsOf, reciprocalOf} from '../terms/parts';
-import {writeTerm} from '../terms/write';
+import {isPlainTerm, writeTerm} from '../terms/write';
 import type {Edit, Site} from '../types';
 import {refuseReply} from '../words';
 
@@ -127,6 +127,7 @@ export function commonDenominator({node}: Site<'sum'>): Edit | undefined {
 }
 
 function isFractional(expr: Expr): boolean {
+  if (isPlainTerm(expr)) return false;
   const {coefficient, bottom, decimals} = partsOf(expr);
   return bottom.length > 0 || (coefficient.d !== 1n && !decimals);
 }

@@ -3,7 +3,7 @@ import type {Expr, Term} from '../../../syntax/tree';
 import {fractionExpr} from '../../../value';
 import {ONE} from '../../../value/rational';
 import {allows} from '../sites';
-import {numberOf} from '../terms/numbers';
+import {isNumber} from '../terms/numbers';
 import {
   allFactors,
   type Factor,
@@ -21,6 +21,7 @@ import type {Edit, Site} from '../types';
 type LikeTerms = [Term, ...Term[]];
 
 function keyOfFactors(factors: Factor[]): string {
+  if (factors.length === 0) return '';
   const keys = factors.map(({key, exponent}) =>
     exponent === ONE ? key : `${key}^${exponent.valueOf()}`,
   );
@@ -91,7 +92,7 @@ function combineAmong(
 ): Edit | undefined {
   const {terms} = site.node;
   if (terms.length < 2) return undefined;
-  const isArithmetic = terms.every(({expr}) => numberOf(expr));
+  const isArithmetic = terms.every(({expr}) => isNumber(expr));
   const hasOneSign = terms.every(({sign}) => sign !== '±');
   if (isArithmetic && hasOneSign && allows(site, 'evaluate')) return undefined;
   const kinds = sortIntoKinds(terms, canJoin);
@@ -130,10 +131,7 @@ export function combinePlainTerms(site: Site<'sum'>): Edit | undefined {
     ({expr}) => expr.kind !== 'number' && isPlainTerm(expr),
   );
   if (!hasLetterTerm && site.goal.task === 'evaluate') return undefined;
-  const edit = combineAmong(
-    site,
-    expr => isPlainTerm(expr) || !!numberOf(expr),
-  );
+  const edit = combineAmong(site, expr => isPlainTerm(expr) || isNumber(expr));
   return edit && {...edit, at: 0};
 }
 

@@ -7,10 +7,11 @@ import {
   mergeBases,
   repeatedBases,
 } from '../terms/multiply';
-import {numberOf} from '../terms/numbers';
+import {isNumber, numberOf} from '../terms/numbers';
 import {
   allFactors,
   type Factor,
+  hasNumberPower,
   isLetter,
   partsOf,
   reciprocalOf,
@@ -27,6 +28,7 @@ const flipped = (factor: Factor) => ({
 export function crossTheBar(
   site: Site<'product' | 'quotient' | 'power'>,
 ): Edit | undefined {
+  if (isNumber(site.node)) return undefined;
   const factors = allFactors(partsOf(site.node));
   const example = factors.find(hasNegativeExponent);
   if (!example) return undefined;
@@ -56,6 +58,7 @@ export function crossTheBar(
 export function liftNumberPower(
   site: Site<'product' | 'quotient'>,
 ): Edit | undefined {
+  if (!hasNumberPower(site.node)) return undefined;
   const term = partsOf(site.node);
   const isSimple = allFactors(term).every(
     factor => isLetter(factor) || numberOf(factor.base)?.n,

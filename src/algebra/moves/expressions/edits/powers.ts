@@ -15,11 +15,13 @@ import {boundedExponent} from '../../../value/monomial';
 import {isNegative, isOne, ONE, wholePower} from '../../../value/rational';
 import {allows, withSign} from '../sites';
 import {mergeBases, repeatedBases} from '../terms/multiply';
-import {numberOf, rationalRoot} from '../terms/numbers';
+import {isNumber, numberOf, rationalRoot} from '../terms/numbers';
 import {
   allFactors,
   type Factor,
   factorOf,
+  hasNumberPower,
+  hasOnlyNumbers,
   hasSeveralTerms,
   isLetter,
   isPositive,
@@ -34,6 +36,7 @@ import type {Edit, Site} from '../types';
 export function combinePowers(
   site: Site<'product' | 'quotient'>,
 ): Edit | undefined {
+  if (hasOnlyNumbers(site.node)) return undefined;
   const repeated = repeatedBases(partsOf(site.node));
   if (repeated.every(isRoot)) return undefined;
   // Equal sums side by side are multiplied out instead.
@@ -65,6 +68,7 @@ export function combinePowers(
 export function combineNumberPowers(
   site: Site<'product' | 'quotient'>,
 ): Edit | undefined {
+  if (!hasNumberPower(site.node)) return undefined;
   const term = partsOf(site.node);
   const factors = allFactors(term);
   const isOfNumber = ({base}: Factor) => isPositive(numberOf(base));
@@ -87,7 +91,7 @@ export function combineLetterExponents({
 }: Site<'product' | 'quotient'>): Edit | undefined {
   const [a, b, third] = children(node).map(asPower);
   if (!a || !b || third) return undefined;
-  if (numberOf(a.exponent) && numberOf(b.exponent)) return undefined;
+  if (isNumber(a.exponent) && isNumber(b.exponent)) return undefined;
   if (print(a.base) !== print(b.base)) return undefined;
   // `2 · 2ˣ` is a starting amount and its growth, and stays that way.
   if (children(node).some(numberOf)) return undefined;
@@ -170,7 +174,7 @@ export function raiseLetterExponent({node}: Site<'power'>): Edit | undefined {
 /** `8^(t/3)` as `(8^(1/3))ᵗ`, which shows the growth factor for one step of `t`. */
 export function splitExponent(site: Site<'power'>): Edit | undefined {
   const {node} = site;
-  const base = numberOf(node.base);
+  const base = !isNumber(node.exponent) && numberOf(node.base);
   if (!base || !isPositive(base) || !allows(site, 'power-rule'))
     return undefined;
   const exponent = partsOf(node.exponent);

@@ -7,7 +7,7 @@ import {isNegative} from '../../../value/rational';
 import {isRounding} from '../rounding';
 import {allows, indexOf, withSign} from '../sites';
 import {mergeBases} from '../terms/multiply';
-import {hasDecimals, numberLike, numberOf} from '../terms/numbers';
+import {hasDecimals, isNumber, numberLike, numberOf} from '../terms/numbers';
 import {allFactors, partsOf} from '../terms/parts';
 import {unworkedTerm} from '../terms/unworked';
 import {isWrittenTidily, writeTerm} from '../terms/write';
@@ -64,7 +64,7 @@ function multiplyRepeated({node}: Site<'product'>): Edit | undefined {
 export function multiplyNumbers(site: Site<'product'>): Edit | undefined {
   const {factors, style} = site.node;
   const [written, second, ...rest] = factors;
-  if (!written || !second || !factors.every(numberOf)) return undefined;
+  if (!written || !second || !factors.every(isNumber)) return undefined;
   const repeated = rest.length > 0 && multiplyRepeated(site);
   if (repeated) return repeated;
 
@@ -136,7 +136,7 @@ export function divideNumbers(site: Site<'quotient'>): Edit | undefined {
 /** Gathers a term's numbers and signs at its front: `2(-3x)`, `11/(-2)`. */
 export function tidyTerm(site: Site<'product' | 'quotient'>): Edit | undefined {
   const {node, goal} = site;
-  if (numberOf(node) || isWrittenTidily(node)) return undefined;
+  if (isNumber(node) || isWrittenTidily(node)) return undefined;
   const term = partsOf(node);
   const factors = allFactors(term);
   if (isRounding(goal) && letters(node).length === 0) return undefined;

@@ -14,6 +14,7 @@ import {
   allFactors,
   besides,
   type Factor,
+  hasRoot,
   isLetter,
   isPositiveTerm,
   isRoot,
@@ -40,7 +41,8 @@ export function replacing(term: TermParts, old: Factor[], by = num(1)): Expr {
 }
 
 export function multiplyRoots(site: Site<'product'>): Edit | undefined {
-  if (!isRadicalTerm(partsOf(site.node))) return undefined;
+  if (!hasRoot(site.node) || !isRadicalTerm(partsOf(site.node)))
+    return undefined;
   const term = partsOf(withSign(site));
   const roots = joinableRoots(term.top);
   if (!roots[0]) return undefined;
@@ -68,6 +70,7 @@ export function multiplyRoots(site: Site<'product'>): Edit | undefined {
 
 /** `√128/√72` goes under one root, where the fraction can be reduced. */
 export function divideRoots({node}: Site<'quotient'>): Edit | undefined {
+  if (!hasRoot(node.bottom)) return undefined;
   const top = partsOf(node.top);
   const bottom = partsOf(node.bottom);
   if (!isRadicalTerm(top) || !isRadicalTerm(bottom)) return undefined;
@@ -132,6 +135,7 @@ export function raiseUnderRoot({node}: Site<'power'>): Edit | undefined {
 export function rootsAsExponents({
   node,
 }: Site<'product' | 'quotient'>): Edit | undefined {
+  if (!hasRoot(node)) return undefined;
   const factors = allFactors(partsOf(node));
   const kinds = factors.flatMap(({base, exponent}) => {
     if (letters(base).length === 0) return [];

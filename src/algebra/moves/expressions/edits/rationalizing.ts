@@ -9,7 +9,7 @@ import type {Expr} from '../../../syntax/tree';
 import {termsOf, ungroup} from '../../../syntax/walk';
 import {isRounding} from '../rounding';
 import {multiplyTerms} from '../terms/multiply';
-import {hasSeveralTerms, isRoot, partsOf} from '../terms/parts';
+import {hasRoot, hasSeveralTerms, isRoot, partsOf} from '../terms/parts';
 import {over, writeTerm} from '../terms/write';
 import type {Edit, Site} from '../types';
 import {differenceOfSquares} from './patterns';
@@ -37,6 +37,7 @@ function clearingEdit(
 }
 
 export function rationalize(site: Site<'quotient'>): Edit | undefined {
+  if (!hasRoot(site.node.bottom)) return undefined;
   const bottom = partsOf(site.node.bottom);
   const factor = bottom.top.find(isRoot);
   if (factor?.base.kind !== 'root' || isRounding(site.goal)) return undefined;

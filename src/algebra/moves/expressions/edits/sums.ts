@@ -4,7 +4,13 @@ import {termsOf, ungroup} from '../../../syntax/walk';
 import {rationalOf} from '../../../value';
 import {isNegative} from '../../../value/rational';
 import {allows, isAbout} from '../sites';
-import {afterMinus, numberLike, numberOf, numberOfTerm} from '../terms/numbers';
+import {
+  afterMinus,
+  isZeroNumber,
+  numberLike,
+  numberOf,
+  numberOfTerm,
+} from '../terms/numbers';
 import {hasSeveralTerms} from '../terms/parts';
 import type {Edit, Site} from '../types';
 import {commonDenominator} from './fractions';
@@ -112,8 +118,7 @@ export function addOpposite(site: Site<'sum'>): Edit | undefined {
   return term && addOppositeAt(site, term, at);
 }
 
-const isZeroTerm = ({expr}: Term) =>
-  expr.kind === 'number' && Number(expr.digits) === 0;
+const isZeroTerm = ({expr}: Term) => isZeroNumber(expr);
 
 /** Clears away doubled signs and added zeros. */
 export function tidySigns({node}: Site<'sum'>): Edit | undefined {

@@ -14,6 +14,7 @@ import {allows} from '../sites';
 import {dueEdits} from '../survey';
 import {
   allFactors,
+  hasRoot,
   hasSeveralTerms,
   isLetter,
   isRoot,
@@ -23,8 +24,6 @@ import {
 import type {Site, Slip} from '../types';
 
 const firstTermOf = (expr: Expr) => sum(termsOf(ungroup(expr)).slice(0, 1));
-
-const hasRoot = ({expr}: Term) => partsOf(expr).top.some(isRoot);
 
 /** `7 - 3` in `7 - 3(2x - 5)`. */
 function joinWithMultiplier(terms: Term[]): Slip | undefined {
@@ -54,7 +53,7 @@ export function joinUnlike({node}: Site<'sum'>): Slip | undefined {
   if (!a || !b) return joinWithMultiplier(node.terms);
   return {
     id: 'combine-like',
-    name: hasRoot(a) || hasRoot(b) ? 'joinUnlikeRoots' : 'joinUnlike',
+    name: hasRoot(a.expr) || hasRoot(b.expr) ? 'joinUnlikeRoots' : 'joinUnlike',
     mentions: () => ({a: sum([withOneSign(a)]), b: sum([withOneSign(b)])}),
   };
 }

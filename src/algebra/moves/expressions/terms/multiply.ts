@@ -38,7 +38,7 @@ function usualOrder(a: Factor, b: Factor): number {
 }
 
 export function groupByBase(term: TermParts): SameBase[] {
-  const factors = allFactors(term).sort(usualOrder);
+  const factors = [...allFactors(term)].sort(usualOrder);
   const firsts = factors.filter(({key}, at) => factors[at - 1]?.key !== key);
   return firsts.map(({base, key}): SameBase => {
     const above = term.top.filter(factor => factor.key === key);

@@ -4,12 +4,13 @@ import {someNode, ungroup} from '../../../syntax/walk';
 import {exactRoot, fractionExpr} from '../../../value';
 import {boundedExponent} from '../../../value/monomial';
 import {bounded, fromDigits, isNegative} from '../../../value/rational';
-
-// Lines share their unchanged parts, so each number is read once per solution.
-const valuesRead = new WeakMap<Expr, Fraction>();
+import {remembering} from './remembering';
 
 export const isWholeNumber = (expr: Expr) =>
   expr.kind === 'number' && !expr.digits.includes('.');
+
+export const isZeroNumber = (expr: Expr) =>
+  expr.kind === 'number' && Number(expr.digits) === 0;
 
 /** What follows a lone minus: the `3x` of `-3x`. */
 export function afterMinus(expr: Expr): Expr | undefined {
@@ -17,26 +18,32 @@ export function afterMinus(expr: Expr): Expr | undefined {
   return expr.terms[0]?.sign === '-' ? expr.terms[0].expr : undefined;
 }
 
-function readNumber(expr: Expr): Fraction | undefined {
-  if (expr.kind === 'number') return fromDigits(expr.digits);
-  if (expr.kind !== 'quotient') {
-    const size = afterMinus(expr);
-    return size && numberOf(size)?.neg();
+/** Whether it is written as one number: `3`, `(-0.5)`, `6/8`. It takes no arithmetic. */
+export function isNumber(written: Expr): boolean {
+  const expr = ungroup(written);
+  if (expr.kind === 'number') return true;
+  if (expr.kind === 'quotient') {
+    const {top, bottom, style} = expr;
+    const isFraction =
+      style === 'bar' && isWholeNumber(top) && isWholeNumber(bottom);
+    return isFraction && !isZeroNumber(bottom);
   }
-  const {top, bottom, style} = expr;
-  if (style !== 'bar' || ![top, bottom].every(isWholeNumber)) return undefined;
-  const divisor = numberOf(bottom);
-  return divisor?.n ? numberOf(top)?.div(divisor) : undefined;
+  const size = afterMinus(expr);
+  return size !== undefined && isNumber(size);
 }
 
-/** The value of what is written as one number: `3`, `(-0.5)`, `6/8`. */
+const readNumber = remembering((expr): Fraction | undefined => {
+  if (expr.kind === 'number') return fromDigits(expr.digits);
+  if (expr.kind === 'quotient') {
+    const divisor = numberOf(expr.bottom);
+    return divisor && numberOf(expr.top)?.div(divisor);
+  }
+  const size = afterMinus(expr);
+  return size && numberOf(size)?.neg();
+});
+
 export function numberOf(written: Expr): Fraction | undefined {
-  const expr = ungroup(written);
-  const known = valuesRead.get(expr);
-  if (known) return known;
-  const value = readNumber(expr);
-  if (value) valuesRead.set(expr, value);
-  return value;
+  return isNumber(written) ? readNumber(ungroup(written)) : undefined;
 }
 
 export function numberOfTerm({sign, expr}: Term): Fraction | undefined {

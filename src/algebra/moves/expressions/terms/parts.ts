@@ -4,7 +4,8 @@ import {print} from '../../../syntax/print';
 import type {Expr, NodeOf, Term} from '../../../syntax/tree';
 import {termsOf, ungroup} from '../../../syntax/walk';
 import {isNegative, ONE, times} from '../../../value/rational';
-import {afterMinus, hasDecimals, numberOf} from './numbers';
+import {afterMinus, hasDecimals, isNumber, numberOf} from './numbers';
+import {remembering} from './remembering';
 
 export interface Factor {
   /** A letter, or whatever is carried along whole: a root, a sum, `3^n`. */
@@ -39,20 +40,23 @@ export const UNIT_TERM: TermParts = {
   isPlusMinus: false,
 };
 
-const partsRead = new WeakMap<Expr, TermParts>();
-
 export function factorOf(base: Expr, exponent = ONE): Factor {
   return {base, key: print(base), exponent};
+}
+
+function both<Item>(a: Item[], b: Item[]): Item[] {
+  if (a.length === 0) return b;
+  return b.length === 0 ? a : [...a, ...b];
 }
 
 /** Two terms side by side. Only their coefficients are multiplied out. */
 export function besides(a: TermParts, b: TermParts): TermParts {
   return {
     coefficient: times(a.coefficient, b.coefficient),
-    multipliers: a.multipliers.concat(b.multipliers),
-    divisors: a.divisors.concat(b.divisors),
-    top: a.top.concat(b.top),
-    bottom: a.bottom.concat(b.bottom),
+    multipliers: both(a.multipliers, b.multipliers),
+    divisors: both(a.divisors, b.divisors),
+    top: both(a.top, b.top),
+    bottom: both(a.bottom, b.bottom),
     decimals: a.decimals || b.decimals,
     isStacked: a.isStacked || b.isStacked,
     isPlusMinus: a.isPlusMinus || b.isPlusMinus,
@@ -60,9 +64,11 @@ export function besides(a: TermParts, b: TermParts): TermParts {
 }
 
 export function oppositeOf(term: TermParts): TermParts {
-  const [first = ONE, ...others] = term.multipliers;
-  const multipliers = [first.neg(), ...others];
-  return {...term, coefficient: term.coefficient.neg(), multipliers};
+  const coefficient = term.coefficient.neg();
+  const multipliers = term.multipliers.slice();
+  const first = multipliers[0] ?? ONE;
+  multipliers[0] = first === term.coefficient ? coefficient : first.neg();
+  return {...term, coefficient, multipliers};
 }
 
 export function reciprocalOf(term: TermParts): TermParts {
@@ -105,15 +111,36 @@ function readParts(expr: Expr): TermParts {
   return size ? oppositeOf(partsOf(size)) : carriedWhole(expr);
 }
 
+const recallParts = remembering(readParts);
+
 export function partsOf(written: Expr): TermParts {
-  const expr = ungroup(written);
-  let parts = partsRead.get(expr);
-  if (!parts) {
-    parts = readParts(expr);
-    partsRead.set(expr, parts);
-  }
-  return parts;
+  return recallParts(ungroup(written));
 }
+
+/** Looks through a term's factors without the arithmetic of taking it apart. */
+export function hasFactor(
+  written: Expr,
+  test: (factor: Expr) => boolean,
+): boolean {
+  const expr = ungroup(written);
+  if (expr.kind === 'product')
+    return expr.factors.some(factor => hasFactor(factor, test));
+  if (expr.kind === 'quotient')
+    return hasFactor(expr.top, test) || hasFactor(expr.bottom, test);
+  const size = afterMinus(expr);
+  return size ? hasFactor(size, test) : test(expr);
+}
+
+const isRootSign = ({kind}: Expr) => kind === 'root';
+const isSymbol = ({kind}: Expr) => kind !== 'number';
+const isNumberPower = (expr: Expr) =>
+  expr.kind === 'power' && isNumber(expr.base);
+
+export const hasRoot = (expr: Expr) => hasFactor(expr, isRootSign);
+
+export const hasNumberPower = (expr: Expr) => hasFactor(expr, isNumberPower);
+
+export const hasOnlyNumbers = (expr: Expr) => !hasFactor(expr, isSymbol);
 
 export function partsOfTerm({sign, expr}: Term): TermParts {
   const parts = partsOf(expr);
@@ -124,7 +151,7 @@ export function partsOfTerm({sign, expr}: Term): TermParts {
 export const partsOfSum = (expr: Expr) =>
   termsOf(ungroup(expr)).map(partsOfTerm);
 
-export const allFactors = ({top, bottom}: TermParts) => top.concat(bottom);
+export const allFactors = ({top, bottom}: TermParts) => both(top, bottom);
 
 export const isLetter = ({base}: Factor) => base.kind === 'letter';
 
