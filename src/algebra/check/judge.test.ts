@@ -54,6 +54,11 @@ test.each([
 test.each([
   [{answer: '4', unknown: 'n'}, 'x = 4', '`n`'],
   [{answer: '12'}, '12%', 'percent sign'],
+  [{answer: '-3/2'}, '-1,5', 'not a comma'],
+  [{answer: '(3, 5)'}, '3, 5', 'in parentheses'],
+  [{answer: '3, 5'}, '(3, 5)', 'without them'],
+  [{answer: 'no solution'}, '0 = 5', 'in words'],
+  [{answer: 'undefined'}, '7/0', 'in words'],
   [{answer: 'all real numbers'}, 'infinitely many', 'which numbers'],
   [{answer: '2.65', form: 'rounded-2'}, '2.6458', 'to 2 places'],
   [{answer: '3', form: 'rounded-0'}, '2.6', 'whole number'],

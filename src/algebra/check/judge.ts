@@ -70,7 +70,11 @@ function verdictOn(key: AnswerKey, answer: Line, line: Line): Verdict {
   if (compareLines(asCompared(answer, key), asCompared(typed, key), unknown)) {
     if (isEcho(key, answer, typed))
       return {kind: 'wrong-form', fix: describeFault('echo')};
-    const fix = formFix(typed, key.form, unknown);
+    const lacksWords =
+      answer.kind === 'phrase' && typed.kind !== 'phrase' && key.form !== 'any';
+    const fix = lacksWords
+      ? describeFault('conclude')
+      : formFix(typed, key.form, unknown);
     return !fix || isExactAnswer(key, typed)
       ? {kind: 'correct'}
       : {kind: 'wrong-form', fix};

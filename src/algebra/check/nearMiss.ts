@@ -1,9 +1,52 @@
 import type {Message} from '../../i18n';
-import {letter} from '../syntax/build';
+import {joined, letter, pair} from '../syntax/build';
+import {read} from '../syntax/parse';
+import {print} from '../syntax/print';
 import type {Line} from '../syntax/tree';
-import {letters, substitute} from '../syntax/walk';
+import {isExpr, letters, substitute} from '../syntax/walk';
 import {areEquivalent} from '../value';
-import {describeFault} from './forms/fault';
+import {describeFault, type Fault} from './forms/fault';
+
+/** What may have been meant, and the slip that it would be. */
+type Guess = [meant: Line, slip: Fault];
+
+function guessesForTwoValues([first, second, third]: Line[]): Guess[] {
+  if (!first || !second || third || !isExpr(first) || !isExpr(second))
+    return [];
+  const asPoint: Guess = [pair(first, second), 'pointParentheses'];
+  const asDecimal = read(`${print(first)}.${print(second)}`);
+  return asDecimal.ok && second.kind === 'number'
+    ? [asPoint, [asDecimal.line, 'decimalComma']]
+    : [asPoint];
+}
+
+function guessesForLetter(typed: Line, unknown?: string): Guess[] {
+  const [used, another] = letters(typed);
+  if (!unknown || !used || used === unknown || another) return [];
+  return [[substitute(typed, {[used]: letter(unknown)}), 'otherLetter']];
+}
+
+function guessesFor(typed: Line, unknown?: string): Guess[] {
+  switch (typed.kind) {
+    case 'percent':
+      return [[typed.inner, 'percentSign']];
+    case 'phrase':
+      return typed.phrase === 'infinitely-many'
+        ? [[{...typed, phrase: 'all-real-numbers'}, 'whichNumbers']]
+        : [];
+    case 'pair':
+      return [[joined('list', [typed.x, typed.y]), 'listParentheses']];
+    case 'relation':
+      return guessesForLetter(typed, unknown);
+    case 'joined':
+      return [
+        ...guessesForLetter(typed, unknown),
+        ...guessesForTwoValues(typed.by === 'list' ? typed.parts : []),
+      ];
+    default:
+      return [];
+  }
+}
 
 /** A right idea in the wrong words, which should cost nothing. */
 export function nearMissFix(
@@ -11,21 +54,10 @@ export function nearMissFix(
   answer: Line,
   unknown?: string,
 ): Message | undefined {
-  if (typed.kind === 'percent' && areEquivalent(typed.inner, answer)) {
-    return describeFault('percentSign');
-  }
-  if (typed.kind === 'phrase' && answer.kind === 'phrase') {
-    const isVague =
-      typed.phrase === 'infinitely-many' &&
-      answer.phrase === 'all-real-numbers';
-    return isVague ? describeFault('whichNumbers') : undefined;
-  }
-  if (!unknown || (typed.kind !== 'relation' && typed.kind !== 'joined'))
-    return undefined;
-  const [used, ...others] = letters(typed);
-  if (!used || used === unknown || others.length > 0) return undefined;
-  const renamed = substitute(typed, {[used]: letter(unknown)});
-  return areEquivalent(renamed, answer, unknown)
-    ? describeFault('otherLetter', {letter: unknown})
-    : undefined;
+  const guess = guessesFor(typed, unknown).find(([meant]) =>
+    areEquivalent(meant, answer, unknown),
+  );
+  return (
+    guess && describeFault(guess[1], unknown ? {letter: unknown} : undefined)
+  );
 }

@@ -15,6 +15,12 @@ import {isLowestNumber} from './term';
 
 export const isLongSum = (expr: Expr) => termsOf(ungroup(expr)).length > 1;
 
+export const baseOf = (factor: Expr) =>
+  factor.kind === 'power' ? ungroup(factor.base) : factor;
+
+export const hasFractionalExponent = (factor: Expr) =>
+  factor.kind === 'power' && rationalOf(factor.exponent)?.d !== 1n;
+
 /** Whether anything could come out from under a root or a fractional exponent. */
 function canExtract(inner: Expr, index: number): boolean {
   const {coefficient, powers} = commonFactor(valueOf(inner)?.top ?? []);

@@ -1,40 +1,24 @@
-import {product, sum} from '../../syntax/build';
+import {sum} from '../../syntax/build';
 import type {Expr, Line} from '../../syntax/tree';
 import {letters, someNode, termsOf, ungroup} from '../../syntax/walk';
 import {
   asPolynomial,
-  commonFactor,
   compareTerms,
-  degreeOf,
-  divideExactly,
-  factorize,
-  fromDigits,
   fromPolynomial,
-  isPlain,
   rationalOf,
   sameValue,
   valueOf,
-  type Monomial,
   type Value,
 } from '../../value';
-import {isLongSum, powerFault, rootFault} from './factors';
+import {baseOf, hasFractionalExponent, powerFault, rootFault} from './factors';
 import {firstFault, type Fault} from './fault';
+import {groupedSumFault} from './groupedSums';
 import {
   coefficientFault,
   isNumberOnly,
   writtenTerm,
   type WrittenTerm,
 } from './term';
-
-const baseOf = (factor: Expr) =>
-  factor.kind === 'power' ? ungroup(factor.base) : factor;
-
-const hasFractionalExponent = (factor: Expr) =>
-  factor.kind === 'power' && rationalOf(factor.exponent)?.d !== 1n;
-
-/** A sum, or a whole power of one. */
-const canExpand = (factor: Expr) =>
-  isLongSum(baseOf(factor)) && !hasFractionalExponent(factor);
 
 function somePair<Item>(
   items: readonly Item[],
@@ -78,61 +62,6 @@ function haveOneBase(a: Expr, b: Expr): boolean {
   return (
     first !== undefined && second !== undefined && sameValue(first, second)
   );
-}
-
-/** What is left to divide in a fraction with a sum above or below the bar. */
-function cancelingFault(term: WrittenTerm): Fault | undefined {
-  const [top = [], bottom = []] = [term.top, term.bottom].map(
-    ({numbers, others}) => {
-      const factors = numbers.map((digits): Expr => ({kind: 'number', digits}));
-      return valueOf(product([...factors, ...others]))?.top;
-    },
-  );
-  const shared = commonFactor([...top, ...bottom]);
-  if (shared.powers.length > 0 || shared.coefficient.n !== 1n) return 'reduce';
-  if (!isPlain(top) || !isPlain(bottom) || degreeOf(bottom) === 0)
-    return undefined;
-  if (bottom.length === 1) {
-    const outgrows = (above: Monomial) =>
-      degreeOf([above]) > degreeOf(bottom) && divideExactly([above], bottom);
-    return top.some(outgrows) ? 'divideEachTerm' : undefined;
-  }
-  const {factors} = factorize(bottom);
-  return factors.some(({factor}) => divideExactly(top, factor))
-    ? 'reduce'
-    : undefined;
-}
-
-/** A sum may be a whole top, or any factor of a fraction whose bottom has one. */
-function groupedSumFault(term: WrittenTerm): Fault | undefined {
-  const {top, bottom} = term;
-  const sums = [...top.others, ...bottom.others].filter(canExpand);
-  if (sums.length === 0) return undefined;
-  const isFraction = bottom.numbers.length + bottom.others.length > 0;
-  const isWholeTop =
-    top.numbers.length + top.others.length === 1 &&
-    top.others[0]?.kind === 'sum';
-  if (!bottom.others.some(canExpand) && !(isFraction && isWholeTop))
-    return 'expand';
-
-  const inner = sums
-    .flatMap(each => termsOf(baseOf(each)))
-    .map(({expr}) => writtenTerm(expr));
-  if (
-    inner.some(
-      each => each.bottom.numbers.length + each.bottom.others.length > 0,
-    )
-  ) {
-    return 'fractionInFraction';
-  }
-  if (
-    inner.some(each =>
-      each.top.numbers.some(digits => fromDigits(digits).d !== 1n),
-    )
-  ) {
-    return 'decimalInFraction';
-  }
-  return cancelingFault(term);
 }
 
 function hasNeedlessOne({top, bottom}: WrittenTerm): boolean {

@@ -53,7 +53,7 @@ export const hasLikeTerms = (terms: readonly Monomial[]) =>
   );
 
 /** Terms in the order given, unless some of them combine. */
-export function writeTerms(terms: readonly Monomial[]): Expr {
+function writeTerms(terms: readonly Monomial[]): Expr {
   return hasLikeTerms(terms)
     ? polynomialExpr(totalOf(terms))
     : termsExpr(terms);
