@@ -20,6 +20,8 @@ export interface Fitted {
   size: number;
   /** How far right of the room's middle the line's own middle stands. */
   shift: number;
+  /** The width at which it was wrapped, in the outline's units. */
+  wrapsAt: number;
   /** Even shrunk and wrapped it is too wide, and has to scroll. */
   overflows: boolean;
 }
@@ -61,19 +63,21 @@ export function fitMath(
   const size = Math.max(floor, Math.min(wantedSize * axisScale, fillingSize));
 
   const unit = size / UNITS_PER_EM;
-  const mustWrap = size > fillingSize;
-  const outline = mustWrap ? outlineMath(math, width / unit) : natural;
-  const slack = Math.max(0, width - outline.width * unit) / 2;
-  const overflows = mustWrap && outline.width * unit > width;
-  if (!axis || outline.relationX === undefined) {
-    return {outline, size, shift: 0, overflows};
-  }
-  const axisOffset = ((axis.left - axis.right) / 2) * axisScale;
-  const signOffset = (outline.relationX - outline.width / 2) * unit;
-  return {
+  const wrapsAt = size > fillingSize ? width / unit : Infinity;
+  const outline =
+    natural.width > wrapsAt ? outlineMath(math, wrapsAt) : natural;
+  const centered = {
     outline,
     size,
-    shift: within(axisOffset - signOffset, -slack, slack),
-    overflows,
+    shift: 0,
+    wrapsAt,
+    overflows: outline.width > wrapsAt,
   };
+  if (!axis || outline.relationX === undefined) {
+    return centered;
+  }
+  const slack = Math.max(0, width - outline.width * unit) / 2;
+  const axisOffset = ((axis.left - axis.right) / 2) * axisScale;
+  const signOffset = (outline.relationX - outline.width / 2) * unit;
+  return {...centered, shift: within(axisOffset - signOffset, -slack, slack)};
 }

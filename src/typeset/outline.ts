@@ -52,12 +52,21 @@ function alignedOutline(rows: readonly Piece[][]): Outline {
   return {...trace(box), relationX: shared};
 }
 
+/** Each row of a line, in the parts that it has to break into to fit `room`. */
+export function breakRows(math: Notation, room: number): Piece[][][] {
+  return notationRows(math).map(marks => {
+    const row = measure(marks, ROOMY);
+    return joinPieces(row).width <= room
+      ? [row]
+      : wrap(row, room - WRAP_INDENT);
+  });
+}
+
 /** Math on its own line. It wraps where it is wider than `room`. */
 export function outlineMath(math: Notation, room = Infinity): Outline {
-  const rows = notationRows(math).map(marks => measure(marks, ROOMY));
-  const wrapped = rows.map(row => wrap(row, room - WRAP_INDENT));
+  const wrapped = breakRows(math, room);
   if (wrapped.every(parts => parts.length === 1)) {
-    return alignedOutline(rows);
+    return alignedOutline(wrapped.flat());
   }
   const indents = wrapped.flatMap(parts =>
     parts.map((_, index) => (index > 0 ? WRAP_INDENT : 0)),

@@ -1,13 +1,14 @@
 import type {Notation} from '../algebra/syntax/tree';
-import {notationMarks, notationRows} from './marks/fromNotation';
+import {notationMarks} from './marks/fromNotation';
 import {castRoles, SIGNS, wordText, type CastMark} from './marks/signs';
 import type {Mark} from './marks/types';
+import {breakRows} from './outline';
 
 /** A row of TeX, cut at its relation sign so that rows can align there. */
 export interface TexRow {
   left: string;
-  /** The sign and all after it. Absent unless the row has exactly one. */
-  right?: string;
+  /** The sign and all after it. */
+  right: string;
 }
 
 function isTall(mark: Mark): boolean {
@@ -36,7 +37,7 @@ function texMark({mark, role}: CastMark): string {
         : text;
     }
     case 'blank':
-      return '\\boxed{\\rule{0em}{0.1em}\\,}';
+      return '\\raisebox{0.3em}{\\fbox{}}';
     case 'fraction':
       return `\\${mark.isMixedPart ? 'tfrac' : 'frac'}{${texRow(mark.top)}}{${texRow(mark.bottom)}}`;
     case 'exponent':
@@ -64,15 +65,20 @@ export function texOf(math: Notation): string {
   return texRow(notationMarks(math));
 }
 
-export function texRows(math: Notation): TexRow[] {
-  return notationRows(math).map(marks => {
-    const roles = castRoles(marks).map(({role}) => role);
-    const at = roles.indexOf('relation');
-    return at > 0 && at === roles.lastIndexOf('relation')
-      ? {
-          left: texRow(marks.slice(0, at)),
-          right: `{}${texRow(marks.slice(at))}`,
-        }
-      : {left: texRow(marks)};
-  });
+function cutAtRelation(row: readonly CastMark[], isContinued: boolean): TexRow {
+  const parts = row.map(texMark);
+  const signAt = row.findIndex(({role}) => role === 'relation');
+  const cut = signAt < 0 ? parts.length : signAt;
+  // An empty group keeps the space around a sign that has nothing on its left.
+  return {
+    left: (isContinued ? '{}' : '') + parts.slice(0, cut).join(''),
+    right: `{}${parts.slice(cut).join('')}`,
+  };
+}
+
+/** Breaks where our own layout does, which is at better places than TeX picks. */
+export function texRows(math: Notation, room: number): TexRow[] {
+  return breakRows(math, room).flatMap(parts =>
+    parts.map((part, index) => cutAtRelation(part, index > 0)),
+  );
 }

@@ -15,17 +15,27 @@ const SAFETY = 0.96;
 /** Tall enough for scripts that stack marks above and below their letters. */
 const LEADING = 1.5;
 
-/** A name on one line. No table of widths covers every script, so it is measured unseen first. */
+/** A name that would have to shrink further than this takes a second line. */
+const LEAST_ONE_LINE_SCALE = 0.42;
+const TWO_LINES = {largestScale: 0.55, gain: 1.8};
+
+function scaleFor(oneLineScale: number): number {
+  return oneLineScale >= LEAST_ONE_LINE_SCALE
+    ? Math.min(1, oneLineScale)
+    : Math.min(TWO_LINES.largestScale, TWO_LINES.gain * oneLineScale);
+}
+
+/** No table of widths covers every script, so the name is first measured unseen. */
 export function FittedName({name, largestSize, width}: FittedNameProps) {
   const [naturalWidth, setNaturalWidth] = useState(0);
-  const size = largestSize * Math.min(1, (SAFETY * width) / naturalWidth);
+  const size = largestSize * scaleFor((SAFETY * width) / naturalWidth);
 
   function handleLayout(event: LayoutChangeEvent) {
     setNaturalWidth(event.nativeEvent.layout.width);
   }
 
   return (
-    <View style={[styles.frame, {width, height: largestSize * LEADING}]}>
+    <View style={[styles.frame, {width, minHeight: largestSize * LEADING}]}>
       <View style={[styles.ruler, styles.unseen]}>
         <Label
           weight="bold"

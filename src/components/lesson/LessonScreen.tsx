@@ -1,18 +1,22 @@
 import {useReducer} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
+import {RADIUS, SPACE} from '../../config/spacing';
 import type {Lesson, LessonStep} from '../../course/lesson';
 import type {Skill} from '../../course/route';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
+import {usePalette} from '../../hooks/usePalette';
+import {useSizes} from '../../hooks/useSizes';
 import {speakSentence} from '../../typeset/sentence';
 import {speakMath} from '../../typeset/speech';
 import {Card} from '../common/Card';
+import {Dock} from '../common/Dock';
 import {Pill} from '../common/Pill';
 import {TopBar} from '../common/TopBar';
 import {useMathScale} from '../math/useMathScale';
 import {ScreenFrame} from '../scenery/ScreenFrame';
 import {exampleBlocks, ideaBlocks} from './blocks';
-import {LessonDock} from './LessonDock';
+import {LessonControls} from './LessonControls';
 import {LessonScroll} from './LessonScroll';
 import {FIRST_READING, readOn} from './reading';
 import type {LessonExit} from './types';
@@ -41,6 +45,8 @@ export function LessonScreen({
   onClose,
 }: LessonScreenProps) {
   const {t} = useTranslation();
+  const {dock} = usePalette();
+  const isLow = useSizes().sizeClass === 'landscape';
   const fontScale = useMathScale();
   const [reading, dispatch] = useReducer(readOn, FIRST_READING);
   const {steps} = lesson.examples[reading.tier];
@@ -55,33 +61,47 @@ export function LessonScreen({
     ];
   }
 
+  const controls = (
+    <LessonControls
+      stepsShown={reading.stepsShown}
+      total={steps.length}
+      exit={exit}
+      onPrevious={() => dispatch({type: 'previous'})}
+      onNext={() => dispatch({type: 'next'})}
+      onExit={onExit}
+    />
+  );
   return (
     <ScreenFrame
       legIndex={skill.legIndex}
       scrolls={false}
-      sceneHeight={SCENE_HEIGHT}
+      sceneHeight={isLow ? 0 : SCENE_HEIGHT}
       topBar={
         <TopBar onClose={onClose}>
           <Pill icon="book" label={t('lesson.title')} />
         </TopBar>
       }
-      dock={
-        <LessonDock
-          stepsShown={reading.stepsShown}
-          total={steps.length}
-          exit={exit}
-          onPrevious={() => dispatch({type: 'previous'})}
-          onNext={() => dispatch({type: 'next'})}
-          onExit={onExit}
-        />
-      }>
-      <Card style={styles.card}>
-        <LessonScroll blocksFor={blocksFor} spotlight={reading.spotlight} />
-      </Card>
+      dock={!isLow && <Dock>{controls}</Dock>}>
+      <View style={styles.columns}>
+        {' '}
+        <Card style={styles.card}>
+          <LessonScroll blocksFor={blocksFor} spotlight={reading.spotlight} />
+        </Card>
+        {isLow && (
+          <View style={[styles.side, {backgroundColor: dock}]}>{controls}</View>
+        )}
+      </View>
     </ScreenFrame>
   );
 }
 
 const styles = StyleSheet.create({
+  columns: {flex: 1, flexDirection: 'row', gap: SPACE.compactGutter},
+  side: {
+    width: '32%',
+    alignSelf: 'flex-end',
+    padding: SPACE.compactGutter,
+    borderRadius: RADIUS.card,
+  },
   card: {flex: 1, padding: 0, overflow: 'hidden'},
 });

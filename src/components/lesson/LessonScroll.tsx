@@ -1,4 +1,4 @@
-import {useCallback, useEffect, useRef, useState} from 'react';
+import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 import {SPACE} from '../../config/spacing';
@@ -21,6 +21,10 @@ export function LessonScroll({blocksFor, spotlight}: LessonScrollProps) {
   const scroller = useRef<ScrollView>(null);
   const offset = useRef(0);
   const animated = !useReducedMotion();
+  const blocks = useMemo(
+    () => viewport && blocksFor(viewport.width - 2 * SPACE.cardPadding),
+    [blocksFor, viewport],
+  );
 
   const showSpotlight = useCallback(() => {
     const first = spotlight && layout.places[spotlight.first];
@@ -47,12 +51,8 @@ export function LessonScroll({blocksFor, spotlight}: LessonScrollProps) {
       }}
       scrollEventThrottle={16}
       contentContainerStyle={styles.content}>
-      {viewport && (
-        <TypesetPage
-          blocks={blocksFor(viewport.width - 2 * SPACE.cardPadding)}
-          layout={layout}
-          onLayout={setLayout}
-        />
+      {blocks && (
+        <TypesetPage blocks={blocks} layout={layout} onLayout={setLayout} />
       )}
     </ScrollView>
   );

@@ -9,7 +9,7 @@ import {Label} from '../common/Label';
 import {ResultMark} from '../common/ResultMark';
 import {Tappable} from '../common/Tappable';
 import {SentenceView} from '../math/SentenceView';
-import {givenAnswer} from './givenAnswer';
+import {givenAnswer, rightAnswer} from './answers';
 
 interface ResultListProps {
   results: Work[];
@@ -19,11 +19,10 @@ interface ResultListProps {
 /** Only a typed answer is short enough for a row. The others wait in the review. */
 function TypedAnswers({work}: {work: Work}) {
   const {t} = useTranslation();
-  const {expected} = work.problem;
-  if (expected.kind !== 'typed') {
+  if (work.problem.expected.kind !== 'typed') {
     return null;
   }
-  const answer = `\`${expected.answer}\``;
+  const answer = rightAnswer(work.problem);
   if (work.grade?.isCorrect) {
     return <SentenceView sentence={answer} color="muted" />;
   }

@@ -1,6 +1,5 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {describeAnswer} from '../../climb/work/solution';
 import type {Work} from '../../climb/work/types';
 import type {Skill} from '../../course/route';
 import {Button} from '../common/Button';
@@ -17,7 +16,7 @@ import {MathView} from '../math/MathView';
 import {SentenceView} from '../math/SentenceView';
 import {ScreenFrame} from '../scenery/ScreenFrame';
 import {Aside} from './Aside';
-import {givenAnswer} from './givenAnswer';
+import {givenAnswer, rightAnswer} from './answers';
 import {WorkedSolution} from './WorkedSolution';
 
 interface ReviewScreenProps {
@@ -112,7 +111,7 @@ export function ReviewScreen({
         <View style={styles.answer}>
           <ResultMark isRight size={24} isDecorative />
           <SentenceView
-            sentence={t('results.answer', {answer: describeAnswer(problem)})}
+            sentence={t('results.answer', {answer: rightAnswer(problem)})}
             variant="row"
             color="right"
           />

@@ -12,6 +12,7 @@ import {Card} from '../common/Card';
 import {Dock} from '../common/Dock';
 import {Pill} from '../common/Pill';
 import {TopBar} from '../common/TopBar';
+import {TapGuard} from '../practice/TapGuard';
 import {ScreenFrame} from '../scenery/ScreenFrame';
 import {Arrival} from './Arrival';
 import {Aside} from './Aside';
@@ -68,23 +69,27 @@ export function TestResultScreen({
       }
       dock={
         <Dock>
-          <ButtonRow
-            minor={
+          <TapGuard scene="result">
+            <ButtonRow
+              minor={
+                <Button
+                  kind="secondary"
+                  label={t('results.retake')}
+                  onPress={onRetake}
+                />
+              }>
               <Button
-                kind="secondary"
-                label={t('results.retake')}
-                onPress={onRetake}
+                kind="onward"
+                label={t(`results.onward.${onward.kind}`, {
+                  camp: onward.camp?.campShortName,
+                })}
+                iconAfter={
+                  onward.kind === 'locked-camp' ? 'lock' : 'arrowRight'
+                }
+                onPress={onGoOn}
               />
-            }>
-            <Button
-              kind="onward"
-              label={t(`results.onward.${onward.kind}`, {
-                camp: onward.camp?.campShortName,
-              })}
-              iconAfter={onward.kind === 'locked-camp' ? 'lock' : 'arrowRight'}
-              onPress={onGoOn}
-            />
-          </ButtonRow>
+            </ButtonRow>
+          </TapGuard>
         </Dock>
       }>
       {patch && !isFinal && (

@@ -10,6 +10,7 @@ import {Icon, type IconName} from '../common/Icon';
 import {Label} from '../common/Label';
 import {Pill} from '../common/Pill';
 import {TopBar} from '../common/TopBar';
+import {TapGuard} from '../practice/TapGuard';
 import {ScreenFrame} from '../scenery/ScreenFrame';
 import {ResultList} from './ResultList';
 import {SkyTitle} from './SkyTitle';
@@ -83,13 +84,15 @@ export function WindowSummaryScreen({
       }
       dock={
         <Dock>
-          <ButtonRow minor={reviewButton}>
-            <Button
-              kind="onward"
-              label={t('common.continueClimb')}
-              onPress={onContinue}
-            />
-          </ButtonRow>
+          <TapGuard scene="result">
+            <ButtonRow minor={reviewButton}>
+              <Button
+                kind="onward"
+                label={t('common.continueClimb')}
+                onPress={onContinue}
+              />
+            </ButtonRow>
+          </TapGuard>
         </Dock>
       }>
       <Card style={styles.card}>

@@ -48,9 +48,9 @@ export function lineHtml(
   wantedSize: number,
   room: Room,
 ): string {
-  const {outline, size, shift} = fitMath(math, wantedSize, room);
+  const {outline, size, shift, wrapsAt} = fitMath(math, wantedSize, room);
   const {relationX, width} = outline;
-  const rows = texRows(math).map(({left, right = ''}) => {
+  const rows = texRows(math, wrapsAt).map(({left, right}) => {
     if (relationX === undefined) {
       return `<div>${displayHtml(left + right)}</div>`;
     }

@@ -1,5 +1,8 @@
+import {parse} from '../../algebra/syntax/parse';
+import {isExpr} from '../../algebra/syntax/walk';
+import {describeAnswer} from '../../climb/work/solution';
 import type {Work} from '../../climb/work/types';
-import type {Expected, Response} from '../../course/problem';
+import type {Expected, Problem, Response} from '../../course/problem';
 import {describeOption} from '../../course/prompt';
 import {describeDrawing} from '../../drawing/describe';
 import {say, type Sentence} from '../../i18n';
@@ -22,4 +25,14 @@ export function givenAnswer({grade, problem}: Work): Sentence {
   }
   const answer = describeResponse(response, problem.expected);
   return say({key: `results.given.${response.kind}`, values: {answer}});
+}
+
+/** The answer as the field would have shown it: `x = 4`. */
+export function rightAnswer(problem: Problem): Sentence {
+  const {expected, lead} = problem;
+  const takesLead =
+    lead && expected.kind === 'typed' && isExpr(parse(expected.answer));
+  return takesLead
+    ? `\`${lead} = ${expected.answer}\``
+    : describeAnswer(problem);
 }

@@ -2,12 +2,12 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../common/Button';
 import {ButtonRow} from '../common/ButtonRow';
-import {Dock} from '../common/Dock';
 import {Label} from '../common/Label';
 import {SegmentedProgress} from '../common/SegmentedProgress';
+import {TapGuard} from '../practice/TapGuard';
 import type {LessonExit} from './types';
 
-interface LessonDockProps {
+interface LessonControlsProps {
   stepsShown: number;
   total: number;
   exit: LessonExit;
@@ -16,18 +16,21 @@ interface LessonDockProps {
   onExit(): void;
 }
 
-export function LessonDock({
+export function LessonControls({
   stepsShown,
   total,
   exit,
   onPrevious,
   onNext,
   onExit,
-}: LessonDockProps) {
+}: LessonControlsProps) {
   const {t} = useTranslation();
   const hasStarted = stepsShown > 0;
+  const isFinished = stepsShown >= total;
   return (
-    <Dock>
+    <TapGuard
+      scene={isFinished ? 'finished' : 'reading'}
+      style={styles.controls}>
       <View style={styles.progress}>
         <SegmentedProgress
           segments={total}
@@ -59,7 +62,7 @@ export function LessonDock({
             />
           )
         }>
-        {stepsShown < total ? (
+        {!isFinished ? (
           <Button
             kind="work"
             label={t(hasStarted ? 'lesson.showNext' : 'lesson.showFirst')}
@@ -73,11 +76,12 @@ export function LessonDock({
           />
         )}
       </ButtonRow>
-    </Dock>
+    </TapGuard>
   );
 }
 
 const styles = StyleSheet.create({
+  controls: {gap: 8},
   progress: {
     flexDirection: 'row',
     alignItems: 'center',
