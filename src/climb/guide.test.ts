@@ -197,6 +197,16 @@ describe('a second skill', () => {
     expect([first, second].map(stateOf)).toEqual(['mastered', 'learning']);
   });
 
+  test('is not picked by looking up its lesson during a review', () => {
+    device.master(first);
+    device.actions.practiceSkill(second.id);
+    device.play('++');
+    expect(device.origin.skillId).toBe(first.id);
+    device.actions.practiceSkill(first.id);
+    device.play('+');
+    expect(device.origin.skillId).toBe(second.id);
+  });
+
   test('takes over after three wrong reviews in a row, and no sooner', () => {
     device.master(first);
     device.drill(second.id, '+');

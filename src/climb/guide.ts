@@ -110,6 +110,11 @@ function pickSkill(climb: Climb, skillId: string): Climb {
   return withGuide(climb, {...change, turn: 0, pause: undefined});
 }
 
+function isWaitingOn(climb: Climb, skillId: string, moment: Moment): boolean {
+  const waiting = waitingProblem(climb, 'practice', moment.isUnlocked);
+  return skillIdOf(waiting) === skillId;
+}
+
 /** "Start practice", from any lesson. */
 export function practiceSkill(
   climb: Climb,
@@ -120,10 +125,16 @@ export function practiceSkill(
     return {climb, to: {screen: 'unlock'}};
   }
   const picked = pickSkill(climb, skillId);
-  const waiting = waitingProblem(climb, 'practice', moment.isUnlocked);
-  return skillIdOf(waiting) === skillId
+  return isWaitingOn(climb, skillId, moment)
     ? {climb: withGuide(picked, {turn: 1}), to: {screen: 'practice'}}
     : serveSkill(picked, skillId, moment);
+}
+
+/** Looking up the open problem's lesson picks nothing: the mix goes on. */
+export function returnFromLesson(climb: Climb, skillId: string, moment: Moment): Served {
+  return isWaitingOn(climb, skillId, moment)
+    ? servePractice(climb, moment)
+    : practiceSkill(climb, skillId, moment);
 }
 
 /** The missed problem's skill and tier again, with new numbers. */

@@ -1,5 +1,5 @@
 import {workOn} from '../climb/answer';
-import {continueClimb, dismissPause, practiceSkill, retryMiss} from '../climb/guide';
+import {continueClimb, dismissPause, practiceSkill, retryMiss, returnFromLesson} from '../climb/guide';
 import {serveHomework, startHomework} from '../climb/homework';
 import {markPatchesSeen} from '../climb/patches';
 import {discardProblem, serveNext} from '../climb/serve';
@@ -42,8 +42,11 @@ export function playActions(kit: Kit) {
 
     continueClimb: () => serve('practice', continueClimb),
 
-    practiceSkill: (skillId: string) =>
-      serve('practice', (climb, moment) => practiceSkill(climb, skillId, moment)),
+    practiceSkill(skillId: string) {
+      const {isPracticing} = kit.get();
+      const rule = isPracticing ? returnFromLesson : practiceSkill;
+      return serve('practice', (climb, moment) => rule(climb, skillId, moment));
+    },
 
     retryMiss: (miss: Miss) =>
       serve('practice', (climb, moment) => retryMiss(climb, miss, moment)),

@@ -6,8 +6,6 @@ type Batch =
   | {kind: 'set'; entries: Map<string, string>}
   | {kind: 'remove'; keys: string[]};
 
-export type WriteQueue = ReturnType<typeof createWriteQueue>;
-
 function inChunks<Item>(items: Item[]): Item[][] {
   const length = Math.ceil(items.length / MAX_KEYS_PER_CALL);
   return Array.from({length}, (_, index) =>
