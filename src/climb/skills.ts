@@ -62,11 +62,6 @@ export function answersToMaster(climb: Climb, skillId: string): number {
   return answersLeft(progressOf(climb, skillId));
 }
 
-/** How near a skill is to mastery, from 0 to 1. */
-export function skillFraction(climb: Climb, skillId: string): number {
-  return 1 - answersToMaster(climb, skillId) / MASTERY.right;
-}
-
 export function legRemainder(climb: Climb, leg: Leg): LegRemainder {
   const skills = unmastered(climb, leg.skills);
   const problems = skills.reduce(
