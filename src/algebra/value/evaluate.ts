@@ -11,9 +11,9 @@ import {
   multiply,
   negate,
 } from './arithmetic';
-import {collect, isPlain} from './coefficients';
+import {isPlain} from './coefficients';
 import {revealZero} from './order';
-import {asConstant, fromBase, idOf, variable} from './polynomial';
+import {fromBase, idOf, variable} from './polynomial';
 import {raise, raiseToRational, raiseToWhole} from './powers';
 import {fromDigits, HALF} from './rational';
 import type {Polynomial, Value} from './types';
@@ -137,17 +137,4 @@ export function polynomialOf(expr: Expr): Polynomial | undefined {
   const value = valueOf(expr);
   const terms = value && asPolynomial(value);
   return terms && isPlain(terms) ? terms : undefined;
-}
-
-/** The coefficients of a polynomial in one letter, from the constant up. */
-export function coefficientsOf(
-  value: Value,
-  name: string,
-): Fraction[] | undefined {
-  const terms = asPolynomial(value);
-  if (!terms || !isPlain(terms)) return undefined;
-  const coefficients = collect(terms, name).map(asConstant);
-  return coefficients.every(each => each !== undefined)
-    ? coefficients
-    : undefined;
 }

@@ -100,6 +100,17 @@ test.each([
   expect(words.operation).toBeUndefined();
 });
 
+test.each([
+  ['6x + 15', 'factor-gcf'],
+  ['x^2 + 5x + 6', 'factor-trinomial'],
+])('%s has a wrong turn beside its one method', (text, id) => {
+  const goal = {...GOAL, moves: [id]};
+  const outcomes = offerMoves(parse(text), goal).map(
+    move => applyMove(parse(text), move, goal).kind,
+  );
+  expect(outcomes).toEqual(['rewrite', 'refusal']);
+});
+
 test('from wherever the offered moves lead, the value holds and there is a way on', () => {
   const random = createRandom(3);
   const binomial = () =>

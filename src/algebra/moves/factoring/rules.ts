@@ -20,6 +20,7 @@ import {
   PERFECT_SQUARE,
   TWO_CUBES,
 } from './methods/patterns';
+import {SLIPS} from './methods/slips';
 import {putFactors} from './product';
 import {readSum, sumsIn} from './sums';
 import type {Method, Sum} from './types';
@@ -54,7 +55,9 @@ export function helpfulMove(method: Method, sum: Sum): Move | undefined {
 }
 
 const methodOf = (move: Move) =>
-  METHODS.find(({id, name}) => id === move.id && name === move.option);
+  [...METHODS, ...SLIPS].find(
+    ({id, name}) => id === move.id && name === move.option,
+  );
 
 function locate(line: Line, move: Move): {method: Method; sum: Sum} {
   const method = methodOf(move);
@@ -108,17 +111,22 @@ function sumsToOffer(line: Line, {task}: Goal): Sum[] {
   return task === 'solve' ? sumsIn(line, []).filter(isCurved) : [];
 }
 
+function offerOf(method: Method, sum: Sum): Move[] {
+  const helpful = helpfulMove(method, sum);
+  if (helpful) return [helpful];
+  return method.isTempting(sum) ? [moveOf(method, sum)] : [];
+}
+
 function ruleWithId(id: MoveId): Rule {
-  const methods = METHODS.filter(method => method.id === id);
-  const offersOn = (sum: Sum) =>
-    methods.flatMap(
-      method =>
-        helpfulMove(method, sum) ??
-        (method.isTempting(sum) ? moveOf(method, sum) : []),
-    );
   return {
     owns: move => methodOf(move) !== undefined,
-    candidates: (line, goal) => sumsToOffer(line, goal).flatMap(offersOn),
+    candidates(line, goal) {
+      const known = goal.task === 'factor' ? [...METHODS, ...SLIPS] : METHODS;
+      const methods = known.filter(method => method.id === id);
+      return sumsToOffer(line, goal).flatMap(sum =>
+        methods.flatMap(method => offerOf(method, sum)),
+      );
+    },
     apply,
     describe,
   };

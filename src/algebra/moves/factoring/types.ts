@@ -26,7 +26,7 @@ export type Mentions = Record<string, Line>;
 /** One way to factor a sum. */
 export interface Method {
   id: MoveId;
-  name: keyof typeof words.methods;
+  name: keyof typeof words.methods | keyof typeof words.slips;
   /** Whether a student might try it here, rightly or not. */
   isTempting(sum: Sum): boolean;
   /** The best reply to the method's question, where the method helps. */

@@ -21,7 +21,31 @@ export function refuse(
   return {kind: 'refusal', reason: {key, values: printed(mentions)}};
 }
 
+type SlipName = keyof typeof words.slips;
+
+const isSlip = (name: string): name is SlipName => name in words.slips;
+
+export function refuseSlip(name: SlipName): Refusal {
+  return {
+    kind: 'refusal',
+    reason: {key: `factoringMoves.slips.${name}.reason`},
+  };
+}
+
+/** Radio never advises a slip, so its only explanation is why it fails. */
+function slipWords(name: SlipName): MoveWords {
+  const {reason} = refuseSlip(name);
+  return {
+    label: {key: `factoringMoves.slips.${name}.label`},
+    verb: {key: `factoringMoves.slips.${name}.verb`},
+    aim: reason,
+    advice: reason,
+    why: reason,
+  };
+}
+
 export function wordsFor({name, chip}: Method, mentions: Mentions): MoveWords {
+  if (isSlip(name)) return slipWords(name);
   const values = printed(mentions);
   const about = (
     part: 'label' | 'verb' | 'aim' | 'advice' | 'why',
