@@ -37,7 +37,7 @@ const FINISHED = {
     'x^2 + x + 1',
   ],
   scientific: ['1 × 10^0', '-9.99 * 10^(-12)'],
-  'solved-for': ['b = (P - 2a)/2', '5(F - 32)/9 = C'],
+  'solved-for': ['b = (P - 2a)/2', '5(F - 32)/9 = C', 'y > -x + 3; y < x + 4'],
   'slope-intercept': [
     'y = -x',
     'y = 4',

@@ -13,7 +13,7 @@ import {
 import {factoredFault} from './factored';
 import {describeFault, firstFault, type Fault} from './fault';
 import {simplifiedFault} from './simplified';
-import {overlapFault, valuesFault} from './solved';
+import {overlapFault, solvedForFault, valuesFault} from './solved';
 
 /** The decimal places that a rounded form asks for. */
 export function placesOf(form: Form): number | undefined {
@@ -37,7 +37,7 @@ export function formFault(
     case 'any':
       return undefined;
     case 'solved-for':
-      return valuesFault(line, unknown, () => undefined);
+      return solvedForFault(line, unknown);
     // A number is simplified exactly when it is in lowest terms.
     case 'lowest-terms':
     case 'simplified':

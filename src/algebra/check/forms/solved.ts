@@ -54,6 +54,15 @@ export function valuesFault(
 const statementsIn = (line: Line): Line[] =>
   line.kind === 'joined' ? line.parts.flatMap(statementsIn) : [line];
 
+export function solvedForFault(
+  line: Line,
+  unknown?: string,
+): Fault | undefined {
+  return firstFault(statementsIn(line), statement =>
+    valuesFault(statement, unknown, () => undefined),
+  );
+}
+
 /** `x < 3 or x < 5` names a number at which its solutions do not end. */
 export function overlapFault(line: Line): Fault | undefined {
   if (line.kind !== 'relation' && line.kind !== 'joined') return undefined;
