@@ -50,9 +50,10 @@ function fillRow(usual: Step, goal: Goal): Move[] {
   const line = usual.before;
   const offers: Move[] = [];
   const seen = new Set<string>();
+  const looksOfMove = (move: Move) => looksOf(describeMove(line, move, goal));
   function offer(move: Move): boolean {
     if (offers.length === MOST_OFFERS) return false;
-    const looks = looksOf(describeMove(line, move, goal));
+    const looks = looksOfMove(move);
     if (looks.some(look => seen.has(look))) return false;
     looks.forEach(look => seen.add(look));
     offers.push(move);
@@ -65,11 +66,16 @@ function fillRow(usual: Step, goal: Goal): Move[] {
   const candidates = takeTurns(
     goal.moves.flatMap(rulesWithId).map(rule => rule.candidates(line, goal)),
   );
-  const unhelpful = candidates.filter(move => !isHelpful(move));
+  const helpful = candidates.filter(isHelpful);
+  // In `2³ + 2 × 3`, “Work out 2 × 3” must be the legal move and not the slip.
+  const helpfulLabels = helpful.map(move => looksOfMove(move)[0]);
+  const unhelpful = candidates.filter(
+    move => !isHelpful(move) && !helpfulLabels.includes(looksOfMove(move)[0]),
+  );
   const wrongTurns = mostTempting(unhelpful, usual, goal);
   offer(usual.move);
   wrongTurns.some(offer);
-  [...candidates.filter(isHelpful), ...wrongTurns].forEach(offer);
+  [...helpful, ...wrongTurns].forEach(offer);
   return offers;
 }
 

@@ -33,6 +33,7 @@ function expectWork(work, changes) {
 describe('the lines on the board', () => {
   it.each([
     '24 ÷ 4 × 2 - 3^2 → 24 ÷ 4 × 2 - 9 → 6 × 2 - 9 → 12 - 9 → 3',
+    '50(1 + 0.2)^2 → 50(1.2)^2 → 50(1.44) → 72',
     '6 - (-7) → 6 + 7 → 13',
     '1/4 - 5/6 → 3/12 - 10/12 → -7/12',
     '-9/10 ÷ 3/5 → -9/10 × 5/3 → -45/30 → -3/2',
@@ -145,6 +146,16 @@ describe('the row of moves', () => {
       offers.map(move => say(describeMove(line, move, goal).label)),
     ).toEqual(labels);
     expect(applyMove(line, offers[1], goal).kind).toBe('refusal');
+  });
+
+  it('never refuses words that also name a legal move', () => {
+    const line = parse('2^3 + 2 × 3');
+    const goal = goalOf({moves: ['evaluate']});
+    const move = offerMoves(line, goal).find(
+      offer =>
+        say(describeMove(line, offer, goal).label) === 'Work out `2 × 3`',
+    );
+    expect(print(applyMove(line, move, goal).result)).toBe('2^3 + 6');
   });
 
   it('is empty on a finished line', () => {

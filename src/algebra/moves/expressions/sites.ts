@@ -88,23 +88,25 @@ function withFactor(around: NodeOf<'product'>, site: Site, part: Expr): Expr {
   return product(factors, around.style);
 }
 
-/** The parentheses of `800(1.04)⁵` also keep two numbers apart. */
-function holdsLaterBase({parent}: Site): boolean {
-  const raised = parent?.parent;
-  const around = raised?.parent?.node;
-  if (raised?.node.kind !== 'power' || around?.kind !== 'product') return false;
-  return around.style === 'implicit' && indexOf(raised) > 0;
+/** `800(1.04)⁵` rather than `800(1.04⁵)`. */
+function spacedFrom(
+  around: NodeOf<'product'>,
+  index: number,
+  part: Expr,
+): Expr {
+  const follows = around.style === 'implicit' && index > 0;
+  if (!follows || part.kind !== 'power' || part.base.kind !== 'number')
+    return part;
+  return {...part, base: group(part.base)};
 }
 
 function rebuilt(around: Expr, site: Site, part: Expr, takesSign: boolean) {
   const index = indexOf(site);
   switch (around.kind) {
     case 'group':
-      return hasSeveralTerms(part) || holdsLaterBase(site)
-        ? group(ungroup(part))
-        : part;
+      return hasSeveralTerms(part) ? group(ungroup(part)) : part;
     case 'product':
-      return withFactor(around, site, part);
+      return withFactor(around, site, spacedFrom(around, index, part));
     case 'sum': {
       const terms = [...around.terms];
       terms.splice(index, 1, ...termsFor(site, part, takesSign));

@@ -10,7 +10,7 @@ import {raiseEachFactor} from '../edits/powers';
 import {multiplyByConjugate, rationalize} from '../edits/rationalizing';
 import {extractPerfectPower} from '../edits/roots';
 import {withOneSign} from '../edits/sums';
-import {allows} from '../sites';
+import {allows, isWholeTerm} from '../sites';
 import {dueEdits} from '../survey';
 import {
   allFactors,
@@ -125,8 +125,10 @@ export function divideOneTerm(site: Site<'quotient'>): Slip | undefined {
 }
 
 /** `3√72` as `√216`. */
-export function moveUnderRoot({node}: Site<'product'>): Slip | undefined {
-  const [outside, radical] = node.factors;
+export function moveUnderRoot(site: Site<'product'>): Slip | undefined {
+  // In `2(3√2)`, “multiply 3 by 2” could just as well mean the right move.
+  if (!isWholeTerm(site)) return undefined;
+  const [outside, radical] = site.node.factors;
   if (outside?.kind !== 'number' || radical?.kind !== 'root') return undefined;
   return {
     id: 'evaluate',
