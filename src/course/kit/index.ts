@@ -1,4 +1,5 @@
 export type {Random} from '../random';
+export {calculation, calculationStage, expectNumber} from './calculation';
 export {choice} from './choice';
 export {exercise, solveFor} from './exercise';
 export {fill, type Values} from './fill';
