@@ -1,12 +1,14 @@
 import {StyleSheet, View, type ViewProps} from 'react-native';
 import {FIXED_COLORS} from '../../config/palette';
 import {MIN_TARGET, RADIUS} from '../../config/spacing';
+import {useSizes} from '../../hooks/useSizes';
 import {Icon, type IconName} from './Icon';
 import {Label} from './Label';
 import {Tappable} from './Tappable';
 
 /** The top bar keeps its height, so its text grows only this far. */
 export const PILL_TEXT_SCALE = 1.3;
+const NARROW_TEXT_SCALE = 1.1;
 
 interface PillProps extends ViewProps {
   label: string;
@@ -16,21 +18,20 @@ interface PillProps extends ViewProps {
 }
 
 export function Pill({label, icon, detail, style, ...viewProps}: PillProps) {
+  const {sizeClass} = useSizes();
+  const maxScale =
+    sizeClass === 'compact' ? NARROW_TEXT_SCALE : PILL_TEXT_SCALE;
   return (
     <View accessible style={[styles.pill, style]} {...viewProps}>
       {icon && <Icon name={icon} color="amber" size={19} />}
-      <Label
-        variant="row"
-        color="white"
-        maxScale={PILL_TEXT_SCALE}
-        numberOfLines={1}>
+      <Label variant="row" color="white" maxScale={maxScale} numberOfLines={1}>
         {label}
       </Label>
       {detail !== undefined && (
         <Label
           variant="caption"
           color="white"
-          maxScale={PILL_TEXT_SCALE}
+          maxScale={maxScale}
           numberOfLines={1}
           style={styles.detail}>
           {detail}

@@ -8,6 +8,7 @@ interface TopBarProps {
   title?: string;
   onBack?(): void;
   onClose?(): void;
+  /** Gives way when the bar is too narrow. */
   leading?: ReactNode;
   /** Pills at the far end. */
   children?: ReactNode;
@@ -37,7 +38,9 @@ export function TopBar({
       )}
       {title !== undefined && <Pill role="heading" label={title} />}
       {leading}
-      <View style={styles.trailing}>{children}</View>
+      <View style={[styles.trailing, {flexShrink: leading ? 0 : 1}]}>
+        {children}
+      </View>
     </View>
   );
 }
@@ -53,7 +56,6 @@ const styles = StyleSheet.create({
   },
   trailing: {
     flexDirection: 'row',
-    flexShrink: 1,
     alignItems: 'center',
     gap: 8,
     marginLeft: 'auto',

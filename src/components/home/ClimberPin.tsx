@@ -1,17 +1,20 @@
+import {scaleLinear} from 'd3-scale';
 import {Circle, G, Path} from 'react-native-svg';
 import {FIXED_COLORS} from '../../config/palette';
+import {SUMMIT_M} from '../../course/route';
 import {ClimberShape} from '../common/ClimberFigure';
 import {Glow} from '../scenery/Glow';
 import {headingAt, pointAt} from './trailShape';
 
 const {amber, night, white} = FIXED_COLORS;
-const LEAN_DEGREES = 24;
+/** In degrees. Near the summit it lies low, to stay clear of the top bar. */
+const leanAt = scaleLinear([SUMMIT_M - 600, SUMMIT_M], [24, 68]).clamp(true);
 const HEAD_HEIGHT = 32;
 
 /** Leans back from the way ahead, so that it never hides the next camp. */
 export function ClimberPin({altitudeM}: {altitudeM: number}) {
   const {x, y} = pointAt(altitudeM);
-  const lean = -LEAN_DEGREES * headingAt(altitudeM);
+  const lean = -leanAt(altitudeM) * headingAt(altitudeM);
   return (
     <G transform={`translate(${x} ${y}) rotate(${lean})`}>
       <G transform={`translate(0 ${-HEAD_HEIGHT})`}>

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useSizes} from '../../hooks/useSizes';
 import {Button} from '../common/Button';
 import {Card} from '../common/Card';
 import type {IconName} from '../common/Icon';
@@ -22,9 +23,10 @@ const OFFER_ICONS: Record<Offer['kind'], IconName> = {
 
 export function GoalCard({goal, onContinue, onOffer}: GoalCardProps) {
   const {t} = useTranslation();
+  const {isTight} = useSizes();
   const {overline, title, remaining, progress, offer} = goal;
   return (
-    <Card style={styles.card}>
+    <Card style={isTight ? styles.tightCard : styles.card}>
       <View style={styles.words}>
         <View accessible style={styles.name}>
           <Label variant="overline" color="accent" style={styles.overline}>
@@ -59,6 +61,7 @@ export function GoalCard({goal, onContinue, onOffer}: GoalCardProps) {
 
 const styles = StyleSheet.create({
   card: {gap: 10, paddingVertical: 14},
+  tightCard: {gap: 6, paddingVertical: 10},
   words: {
     flexDirection: 'row',
     flexWrap: 'wrap',

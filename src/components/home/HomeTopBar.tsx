@@ -44,8 +44,7 @@ export function HomeTopBar({name, streakDays, onSwitch}: HomeTopBarProps) {
 const styles = StyleSheet.create({
   switcher: {
     flexDirection: 'row',
-    // A long name gives way before the streak does.
-    flexShrink: 1000,
+    flexShrink: 1,
     alignItems: 'center',
     gap: 6,
     paddingLeft: 6,

@@ -11,7 +11,8 @@ import {Pill} from '../common/Pill';
 import {TopBar} from '../common/TopBar';
 import {Fade} from '../scenery/Fade';
 import {currentPlace, stopsOf, type Stop} from './stops';
-import {MARKER_DEPTH, Stretch} from './Stretch';
+import {Stretch} from './Stretch';
+import {stretchShape} from './stretchShape';
 
 interface RouteMapProps {
   climb: Climb;
@@ -20,8 +21,6 @@ interface RouteMapProps {
   onFinalTest(): void;
   onBack(): void;
 }
-
-const STRETCH_HEIGHT = 330;
 
 export function RouteMap({
   climb,
@@ -33,13 +32,15 @@ export function RouteMap({
   const {t} = useTranslation();
   const {belowTopBar} = useScreenEdges();
   const screen = useSizes();
-  const height = Math.round(STRETCH_HEIGHT * Math.max(1, useTextScale()));
+  const shape = stretchShape(useTextScale());
+  const {height, markerY} = shape;
   const stops = stopsOf(climb, isUnlocked).reverse();
   const here = currentPlace(climb, isUnlocked);
   const count = {reached: climb.standing.camps.length, total: LEGS.length};
 
   const stopsInView = screen.height / height;
-  const centeredOnHere = stops.length - here + MARKER_DEPTH - stopsInView / 2;
+  const centeredOnHere =
+    stops.length - here + markerY / height - stopsInView / 2;
   const firstInView = Math.max(
     0,
     Math.min(centeredOnHere, stops.length - stopsInView),
@@ -77,7 +78,7 @@ export function RouteMap({
           <Stretch
             stop={item}
             currentPlace={here}
-            height={height}
+            shape={shape}
             onPress={actionFor(item)}
           />
         )}
