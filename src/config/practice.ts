@@ -4,6 +4,12 @@ export const DOUBLE_TAP_MS = 300;
 /** From this window height up, moves and keypad need not take turns. */
 export const ROOM_FOR_ALL_HEIGHT = 1000;
 
+/** Under this window height the card has too little room, and the page scrolls. */
+export const FIXED_PAGE_HEIGHT = 580;
+
+/** A narrower top bar has room for the altitude alone. */
+export const PILL_DETAIL_WIDTH = 350;
+
 export const KEY_HEIGHT = {tight: 44, regular: 46, tall: 56};
 export const KEY_GAP = {tight: 4, regular: 6};
 /** A tablet at least this high gets tall keys. */
@@ -17,6 +23,7 @@ export const FIELD_TEXT_SCALE = 1.3;
 export const MATH_SIZE = {
   tight: {newest: 26, earlier: 21, answer: 25},
   regular: {newest: 30, earlier: 24, answer: 28},
+  wide: {newest: 34, earlier: 28},
 };
 
 /** The least height of the scenery that has room for each thing. */

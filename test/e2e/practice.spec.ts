@@ -122,10 +122,10 @@ test.describe('2x + 3 = 11', () => {
       [x + 60, y + 90],
       [x + 120, y + 50],
     ]);
-    await button(page, 'Close').tap();
+    await button(page, 'Close scratchpad').tap();
     await button(page, 'Scratchpad').tap();
     await expect(pad(1)).toBeVisible();
-    await button(page, 'Close').tap();
+    await button(page, 'Close scratchpad').tap();
     await typeAnswer(page, '-7', EXAMPLE_EQUATION);
     await expect
       .poll(() => savedOnDesk(page, 'draft'))

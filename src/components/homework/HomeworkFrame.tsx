@@ -12,7 +12,7 @@ import {Card} from '../common/Card';
 import {Dock} from '../common/Dock';
 import {TopBar} from '../common/TopBar';
 import {InputPanel} from '../practice/layouts/InputPanel';
-import {Overflow} from '../practice/Overflow';
+import {Overflow} from '../practice/parts/Overflow';
 import {Scenery} from '../scenery/Scenery';
 
 interface HomeworkFrameProps {

@@ -1,4 +1,4 @@
-import {useState, type Ref} from 'react';
+import {memo, useState, type Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, TextInput, type TextInputKeyPressEvent} from 'react-native';
 import {MAX_ENTRY_ATOMS} from '../../config/entry';
@@ -18,7 +18,11 @@ interface KeyboardInputProps extends KeyboardHandlers {
 const PADDING = '_'.repeat(MAX_ENTRY_ATOMS);
 
 /** An unseen text input: the one way that React Native hears a keyboard everywhere. */
-export function KeyboardInput({ref, onEdit, onEnter}: KeyboardInputProps) {
+export const KeyboardInput = memo(function KeyboardInput({
+  ref,
+  onEdit,
+  onEnter,
+}: KeyboardInputProps) {
   const {t} = useTranslation();
   const [text, setText] = useState(PADDING);
 
@@ -61,7 +65,7 @@ export function KeyboardInput({ref, onEdit, onEnter}: KeyboardInputProps) {
       style={styles.unseen}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   unseen: {

@@ -5,13 +5,13 @@ import type {Mode} from '../../climb/work/types';
 import type {Problem} from '../../course/problem';
 import {useDraft} from '../../hooks/useProblem';
 import {useSizes} from '../../hooks/useSizes';
-import {useHasLargeText} from '../../hooks/useTextScale';
 import {Button} from '../common/Button';
 import {ToolButton} from '../common/ToolButton';
-import {responseFrom} from './reading';
-import {TapGuard} from './TapGuard';
-import {useControls} from './useControls';
-import type {Field} from './view';
+import {FixedRoom} from './parts/FixedRoom';
+import {responseFrom} from './controls/reading';
+import {TapGuard} from './parts/TapGuard';
+import {useControls} from './controls/useControls';
+import type {Field} from './controls/view';
 
 interface MainButtonProps {
   problem: Problem;
@@ -32,7 +32,7 @@ const Tool = memo(ToolButton);
 function MainButton({problem, isOpen, field}: MainButtonProps) {
   const {t} = useTranslation();
   const {check, next} = useControls();
-  const hasLargeText = useHasLargeText();
+  const {isTight} = useSizes();
   const isEmpty = useDraft(draft =>
     field === 'answer'
       ? !responseFrom(problem, draft)
@@ -49,7 +49,7 @@ function MainButton({problem, isOpen, field}: MainButtonProps) {
     <Button
       kind="onward"
       label={t('practice.next')}
-      iconAfter={hasLargeText ? undefined : 'arrowRight'}
+      iconAfter={isTight ? undefined : 'arrowRight'}
       onPress={next}
     />
   );
@@ -66,47 +66,49 @@ export const ActionRow = memo(function ActionRow({
   const controls = useControls();
   const {gutter} = useSizes();
   return (
-    <View style={[styles.row, {gap: gutter / 2}]}>
-      {mode === 'test' ? (
-        <TapGuard scene={id}>
-          <Tool
-            icon="skip"
-            label={t('practice.skip')}
-            disabled={!main.isOpen}
-            onPress={controls.skip}
-            style={styles.tool}
-          />
+    <FixedRoom>
+      <View style={[styles.row, {gap: gutter / 2}]}>
+        {mode === 'test' ? (
+          <TapGuard scene={id}>
+            <Tool
+              icon="skip"
+              label={t('practice.skip')}
+              disabled={!main.isOpen}
+              onPress={controls.skip}
+              style={styles.tool}
+            />
+          </TapGuard>
+        ) : (
+          <>
+            <Tool
+              icon="radio"
+              kind={isRadioOn ? 'toolOn' : 'tool'}
+              label={t('practice.radio')}
+              aria-expanded={isRadioOn}
+              disabled={!main.isOpen}
+              onPress={controls.callRadio}
+              style={styles.tool}
+            />
+            <Tool
+              icon="why"
+              kind={isWhyOn ? 'toolOn' : 'tool'}
+              label={t('practice.why')}
+              aria-expanded={isWhyOn}
+              onPress={controls.toggleWhy}
+              style={styles.tool}
+            />
+          </>
+        )}
+        <Tool
+          icon="pencil"
+          label={t('practice.scratchpad')}
+          onPress={controls.openScratchpad}
+        />
+        <TapGuard scene={`${id} ${main.isOpen}`} style={styles.main}>
+          <MainButton {...main} />
         </TapGuard>
-      ) : (
-        <>
-          <Tool
-            icon="radio"
-            kind={isRadioOn ? 'toolOn' : 'tool'}
-            label={t('practice.radio')}
-            aria-expanded={isRadioOn}
-            disabled={!main.isOpen}
-            onPress={controls.callRadio}
-            style={styles.tool}
-          />
-          <Tool
-            icon="why"
-            kind={isWhyOn ? 'toolOn' : 'tool'}
-            label={t('practice.why')}
-            aria-expanded={isWhyOn}
-            onPress={controls.toggleWhy}
-            style={styles.tool}
-          />
-        </>
-      )}
-      <Tool
-        icon="pencil"
-        label={t('practice.scratchpad')}
-        onPress={controls.openScratchpad}
-      />
-      <TapGuard scene={`${id} ${main.isOpen}`} style={styles.main}>
-        <MainButton {...main} />
-      </TapGuard>
-    </View>
+      </View>
+    </FixedRoom>
   );
 });
 

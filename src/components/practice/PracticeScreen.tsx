@@ -1,7 +1,7 @@
 import type {Destination} from '../../climb/types';
 import {useAppStore} from '../../hooks/useAppStore';
 import {useProblem} from '../../hooks/useProblem';
-import {ControlsProvider} from './ControlsProvider';
+import {ControlsProvider} from './controls/ControlsProvider';
 import {PauseView} from './pause/PauseView';
 import {ProblemView} from './ProblemView';
 

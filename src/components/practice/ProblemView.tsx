@@ -1,52 +1,46 @@
+import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand/react';
 import type {OpenProblem} from '../../climb/types';
 import {helpFor} from '../../climb/work/help';
-import {ROOM_FOR_ALL_HEIGHT} from '../../config/practice';
 import {useBackOverride} from '../../hooks/useBackOverride';
 import {useScreenAwake} from '../../hooks/useScreenAwake';
-import {useSizes} from '../../hooks/useSizes';
+import {KeyboardScope} from '../keypad/KeyboardScope';
 import {ActionRow} from './ActionRow';
 import {AnswerArea} from './answer/AnswerArea';
 import {Board} from './answer/Board';
 import {FeedbackNote} from './answer/FeedbackNote';
 import {ProblemKeypad} from './answer/ProblemKeypad';
+import {useNote} from './answer/useNote';
 import {WorkPage} from './card/WorkPage';
 import {ProblemScratchpad} from './help/ProblemScratchpad';
 import {RadioBubble} from './help/RadioBubble';
 import {WhyNote} from './help/WhyNote';
-import {SidewaysLayout} from './layouts/SidewaysLayout';
-import {TabletLayout} from './layouts/TabletLayout';
-import {UprightLayout} from './layouts/UprightLayout';
+import {useArrangement} from './layouts/useArrangement';
+import {Ask} from './moves/Ask';
 import {MovesPanel} from './moves/MovesPanel';
 import {useOffers} from './moves/useOffers';
-import {ProblemKeyboard} from './ProblemKeyboard';
-import {useControls} from './useControls';
+import {useControls} from './controls/useControls';
 import {useWorkAnnouncements} from './useWorkAnnouncements';
-import {shownParts} from './view';
+import {shownParts} from './controls/view';
 
 interface ProblemViewProps {
   open: OpenProblem;
 }
 
-const LAYOUTS = {
-  compact: UprightLayout,
-  regular: UprightLayout,
-  landscape: SidewaysLayout,
-  wide: TabletLayout,
-};
-
 export function ProblemView({open}: ProblemViewProps) {
   const {id, work} = open;
   const {problem, status} = work;
+  const {t} = useTranslation();
   const controls = useControls();
   const view = useStore(controls.view);
-  const {sizeClass, isTight, height} = useSizes();
-  const fitsAll = sizeClass === 'wide' || height >= ROOM_FOR_ALL_HEIGHT;
+  const {Layout, isTight, fitsAll} = useArrangement();
   const offers = useOffers(work);
   const help = helpFor(work);
   const hasOffers = offers.length > 0;
   const shown = shownParts(work, view, hasOffers, {isTight, fitsAll});
-  const Layout = LAYOUTS[sizeClass];
+  const note = useNote(open, view);
+  const offersSolution = help.showMeHow && !(isTight && shown.keypad);
+  const ask = view.asking?.question?.ask ?? t('practice.fields.askOwnLine');
 
   function backHandler() {
     if (view.isScratching) {
@@ -65,7 +59,16 @@ export function ProblemView({open}: ProblemViewProps) {
   useWorkAnnouncements(open);
 
   return (
-    <ProblemKeyboard open={open} field={view.field}>
+    <KeyboardScope
+      scene={[
+        id,
+        status,
+        work.steps.length,
+        view.field,
+        view.isScratching,
+      ].join()}
+      onEdit={controls.edit}
+      onEnter={controls.enter}>
       <Layout
         open={open}
         page={
@@ -102,6 +105,7 @@ export function ProblemView({open}: ProblemViewProps) {
           (shown.radio && <RadioBubble work={work} />) ||
           (shown.why && <WhyNote work={work} />)
         }
+        ask={view.field !== 'answer' && <Ask sentence={ask} />}
         answer={
           <AnswerArea
             work={work}
@@ -111,11 +115,13 @@ export function ProblemView({open}: ProblemViewProps) {
           />
         }
         note={
-          <FeedbackNote
-            open={open}
-            view={view}
-            offersSolution={help.showMeHow && !(isTight && shown.keypad)}
-          />
+          (note !== undefined || offersSolution) && (
+            <FeedbackNote
+              note={note}
+              isFramed={problem.expected.kind === 'drawn'}
+              offersSolution={offersSolution}
+            />
+          )
         }
         keypad={
           <ProblemKeypad
@@ -138,6 +144,6 @@ export function ProblemView({open}: ProblemViewProps) {
         }
         scratchpad={view.isScratching && <ProblemScratchpad />}
       />
-    </ProblemKeyboard>
+    </KeyboardScope>
   );
 }

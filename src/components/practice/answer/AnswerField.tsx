@@ -7,8 +7,8 @@ import {entryToNotation} from '../../../typeset/entry/notation';
 import {EMPTY_ENTRY} from '../../../typeset/entry/rows';
 import {Icon} from '../../common/Icon';
 import {EntryField} from '../../keypad/EntryField';
-import {useControls} from '../useControls';
-import type {Field, Rejection} from '../view';
+import {useControls} from '../controls/useControls';
+import type {Field, Rejection} from '../controls/view';
 import {Nudge} from './Nudge';
 import {VerdictMark} from './VerdictMark';
 

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {TextButton} from '../../common/TextButton';
-import {useControls} from '../useControls';
-import type {ShownParts} from '../view';
+import {useControls} from '../controls/useControls';
+import type {ShownParts} from '../controls/view';
 
 interface BoardSwitchProps {
   shown: ShownParts;

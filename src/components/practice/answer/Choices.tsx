@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import type {ChoiceOption} from '../../../course/problem';
 import {useActions} from '../../../hooks/useActions';
 import {useDraft} from '../../../hooks/useProblem';
-import {Overflow} from '../Overflow';
+import {Overflow} from '../parts/Overflow';
 import {ChoiceButton} from './ChoiceButton';
 
 interface ChoicesProps {

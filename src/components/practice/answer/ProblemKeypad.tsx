@@ -1,8 +1,8 @@
 import {memo, useMemo} from 'react';
 import type {Problem} from '../../../course/problem';
 import {Keypad} from '../../keypad/Keypad';
-import {useControls} from '../useControls';
-import type {Field} from '../view';
+import {useControls} from '../controls/useControls';
+import type {Field} from '../controls/view';
 
 interface ProblemKeypadProps {
   problem: Problem;

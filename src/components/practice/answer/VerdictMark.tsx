@@ -4,7 +4,7 @@ import {Icon} from '../../common/Icon';
 import {Label} from '../../common/Label';
 import {ResultMark} from '../../common/ResultMark';
 import {FIELD_TONES} from '../../keypad/EntryField';
-import type {Mark} from '../view';
+import type {Mark} from '../controls/view';
 
 interface VerdictMarkProps {
   mark: Mark;

@@ -2,7 +2,7 @@ import {FINAL_TEST} from '../../../climb/tests';
 import type {OpenProblem} from '../../../climb/types';
 import type {Feedback, Work} from '../../../climb/work/types';
 import {say, type Sentence} from '../../../i18n';
-import type {Field, PracticeView} from '../view';
+import type {Field, PracticeView} from '../controls/view';
 
 /** The field that each kind of feedback is about. */
 const FIELD_OF: Record<Feedback['kind'], Field> = {

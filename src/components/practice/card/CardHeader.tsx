@@ -9,7 +9,7 @@ import {Icon} from '../../common/Icon';
 import {Label} from '../../common/Label';
 import {Tappable} from '../../common/Tappable';
 import {SentenceView} from '../../math/SentenceView';
-import {useControls} from '../useControls';
+import {useControls} from '../controls/useControls';
 import {formNote} from './formNote';
 
 interface CardHeaderProps {

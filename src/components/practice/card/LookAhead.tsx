@@ -4,7 +4,7 @@ import {RADIUS} from '../../../config/spacing';
 import {usePalette} from '../../../hooks/usePalette';
 import {Label} from '../../common/Label';
 import {TextButton} from '../../common/TextButton';
-import {useControls} from '../useControls';
+import {useControls} from '../controls/useControls';
 
 interface LookAheadProps {
   skillId: string;

@@ -1,9 +1,7 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import Animated, {FadeInUp} from 'react-native-reanimated';
 import type {Work} from '../../../climb/work/types';
-import {DURATION} from '../../../config/motion';
 import {MATH_SIZE} from '../../../config/practice';
 import {useMeasuredSize} from '../../../hooks/useMeasuredSize';
 import {useSizes} from '../../../hooks/useSizes';
@@ -11,6 +9,7 @@ import {sharedAxis} from '../../../typeset/fit';
 import {Tappable} from '../../common/Tappable';
 import {MathView} from '../../math/MathView';
 import {MoveLabel} from '../../math/MoveLabel';
+import {Entrance} from '../parts/Entrance';
 import {BothSides} from './BothSides';
 import {linesOf, operationUnder, type PageLine} from './lines';
 
@@ -21,13 +20,14 @@ interface StepListProps {
   onUnfold(): void;
 }
 
-const SLIDE_IN = FadeInUp.duration(DURATION.move);
 const NOTE_SIZE = 17;
 
 /** The lines of work, aligned on their relation sign, with each move named between them. */
 export function StepList({work, capacity, onUnfold}: StepListProps) {
   const {t} = useTranslation();
-  const fit = useSizes().isTight ? 'tight' : 'regular';
+  const {isTight, sizeClass} = useSizes();
+  const roomyFit = sizeClass === 'wide' ? 'wide' : 'regular';
+  const fit = isTight ? 'tight' : roomyFit;
   const sizes = MATH_SIZE[fit];
   const [room, handleLayout] = useMeasuredSize();
   const count = work.steps.length;
@@ -61,9 +61,9 @@ export function StepList({work, capacity, onUnfold}: StepListProps) {
     const operation =
       count < capacity && place === count - 1 && operationUnder(math, work);
     return (
-      <Animated.View
+      <Entrance
         key={place}
-        entering={place > 0 ? SLIDE_IN : undefined}
+        motion={place > 0 ? 'slide' : 'fade'}
         style={styles[fit]}>
         {label !== undefined && renderLabel(label, place)}
         {note !== undefined && (
@@ -73,7 +73,7 @@ export function StepList({work, capacity, onUnfold}: StepListProps) {
         {operation && room && (
           <BothSides {...drawn} operation={operation} width={room.width} />
         )}
-      </Animated.View>
+      </Entrance>
     );
   }
 
@@ -88,5 +88,6 @@ export function StepList({work, capacity, onUnfold}: StepListProps) {
 const styles = StyleSheet.create({
   unfold: {justifyContent: 'center', marginVertical: -9},
   tight: {gap: 4, paddingVertical: 2},
+  wide: {gap: 10, paddingVertical: 5},
   regular: {gap: 8, paddingVertical: 4},
 });

@@ -9,8 +9,8 @@ import {useSizes} from '../../../hooks/useSizes';
 import {FigureView} from '../../figure/FigureView';
 import {SentenceView} from '../../math/SentenceView';
 import {WorkedSolution} from '../../results/WorkedSolution';
-import {Overflow} from '../Overflow';
-import type {ShownParts} from '../view';
+import {Overflow} from '../parts/Overflow';
+import type {ShownParts} from '../controls/view';
 import {CardHeader} from './CardHeader';
 import {LookAhead} from './LookAhead';
 import {MasteryBar} from './MasteryBar';
@@ -101,7 +101,12 @@ export function WorkPage({id, work, shown, isBrief}: WorkPageProps) {
 }
 
 const styles = StyleSheet.create({
-  page: {minHeight: 34, flexShrink: GIVES_WAY.second},
+  page: {
+    minHeight: 34,
+    flexGrow: 1,
+    justifyContent: 'center',
+    flexShrink: GIVES_WAY.second,
+  },
   given: {flexShrink: 0, marginBottom: 6},
   airy: {paddingVertical: 12},
 });

@@ -1,7 +1,7 @@
 import {useActions} from '../../../hooks/useActions';
 import {useStrokes} from '../../../hooks/useProblem';
 import {Scratchpad} from '../../scratchpad/Scratchpad';
-import {useControls} from '../useControls';
+import {useControls} from '../controls/useControls';
 
 export function ProblemScratchpad() {
   const {setStrokes} = useActions();

@@ -16,10 +16,10 @@ import {Label} from '../../common/Label';
 import {Tappable} from '../../common/Tappable';
 import {MathView} from '../../math/MathView';
 import {SentenceView} from '../../math/SentenceView';
-import {CornerButton} from '../CornerButton';
-import {Overflow} from '../Overflow';
-import {SpringIn} from '../SpringIn';
-import {useControls} from '../useControls';
+import {CornerButton} from '../parts/CornerButton';
+import {Overflow} from '../parts/Overflow';
+import {Entrance} from '../parts/Entrance';
+import {useControls} from '../controls/useControls';
 import {Handset} from './Handset';
 
 interface RadioBubbleProps {
@@ -48,10 +48,7 @@ export const RadioBubble = memo(function RadioBubble({work}: RadioBubbleProps) {
           <Handset />
         </View>
       )}
-      <SpringIn
-        spring="radio"
-        fromScale={0.7}
-        style={[styles.bubble, {backgroundColor}]}>
+      <Entrance motion="radio" style={[styles.bubble, {backgroundColor}]}>
         {hasHandset && <View style={[styles.tail, {backgroundColor}]} />}
         <View style={styles.header}>
           <Label
@@ -91,7 +88,7 @@ export const RadioBubble = memo(function RadioBubble({work}: RadioBubbleProps) {
             />
           )}
         </Overflow>
-      </SpringIn>
+      </Entrance>
     </View>
   );
 });

@@ -10,10 +10,10 @@ import {speakSentence} from '../../../typeset/sentence';
 import {Label} from '../../common/Label';
 import {TextButton} from '../../common/TextButton';
 import {SentenceView} from '../../math/SentenceView';
-import {CornerButton} from '../CornerButton';
-import {Overflow} from '../Overflow';
-import {SpringIn} from '../SpringIn';
-import {useControls} from '../useControls';
+import {CornerButton} from '../parts/CornerButton';
+import {Overflow} from '../parts/Overflow';
+import {Entrance} from '../parts/Entrance';
+import {useControls} from '../controls/useControls';
 
 interface WhyNoteProps {
   work: Work;
@@ -27,9 +27,8 @@ export const WhyNote = memo(function WhyNote({work}: WhyNoteProps) {
   const why = whyFor(work);
   useAnnouncement(speakSentence(why));
   return (
-    <SpringIn
-      spring="radio"
-      fromScale={0.92}
+    <Entrance
+      motion="slide"
       role="note"
       style={[styles.note, {backgroundColor}]}>
       <View style={styles.header}>
@@ -59,7 +58,7 @@ export const WhyNote = memo(function WhyNote({work}: WhyNoteProps) {
           )}
         </View>
       </Overflow>
-    </SpringIn>
+    </Entrance>
   );
 });
 

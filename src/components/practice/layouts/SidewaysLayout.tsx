@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
-import {sceneColors} from '../../../config/scenery';
 import {useScreenEdges} from '../../../hooks/useScreenEdges';
 import {Card} from '../../common/Card';
+import {Scenery} from '../../scenery/Scenery';
 import {Sky} from '../sky/Sky';
 import {useSceneLeg} from '../sky/useSceneLeg';
 import {InputPanel} from './InputPanel';
@@ -14,19 +14,17 @@ export function SidewaysLayout({open, ...parts}: LayoutProps) {
   const leg = useSceneLeg(open);
   const {top, left, right, bottom} = useScreenEdges();
   const isScratching = parts.scratchpad !== false;
-  const isDrawn = open.work.problem.expected.kind === 'drawn';
-  const turn = parts.moves || (!parts.help && parts.board);
+  const isDrawn = open.work.problem.expected.kind === 'drawn' && !parts.ask;
+  const turn = parts.moves || parts.board;
   return (
-    <View
-      style={[
-        styles.screen,
-        {backgroundColor: sceneColors(leg.index).near, paddingBottom: bottom},
-      ]}>
+    <View style={[styles.screen, {paddingBottom: bottom}]}>
+      <Scenery legIndex={leg.index} />
       <View style={styles.half}>
-        <Sky leg={leg} />
+        <Sky leg={leg} isBare />
         <View style={[styles.work, {marginLeft: left}]}>
           <Card style={[styles.card, styles.page]}>{parts.page}</Card>
           <InputPanel isAway={isScratching} style={styles.shrinking}>
+            {parts.ask}
             {isDrawn && parts.answer}
             {parts.note}
             {parts.actions}
@@ -45,9 +43,7 @@ export function SidewaysLayout({open, ...parts}: LayoutProps) {
         )}
         {parts.scratchpad}
         <InputPanel
-          isAway={
-            isScratching || (isDrawn && Boolean(parts.board || parts.moves))
-          }
+          isAway={isScratching || isDrawn}
           style={!turn && styles.shrinking}>
           {!isDrawn && parts.answer}
           {parts.keypad}

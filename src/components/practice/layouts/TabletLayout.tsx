@@ -20,7 +20,7 @@ export function TabletLayout({open, ...parts}: LayoutProps) {
   return (
     <View
       style={[styles.screen, {backgroundColor: sceneColors(leg.index).near}]}>
-      <Sky leg={leg} inset={inset} />
+      <Sky leg={leg} inset={inset - GAP} />
       <View style={[styles.sidebar, {top, left, bottom}]}>
         <Sidebar leg={leg} skillId={open.work.problem.origin?.skillId} />
       </View>
@@ -32,7 +32,6 @@ export function TabletLayout({open, ...parts}: LayoutProps) {
         <View style={styles.work}>
           <Card style={styles.card}>
             {parts.page}
-            <View style={styles.spring} />
             {parts.moves}
           </Card>
           {parts.help}
@@ -42,6 +41,7 @@ export function TabletLayout({open, ...parts}: LayoutProps) {
         )}
         <InputPanel isAway={parts.scratchpad !== false} style={styles.input}>
           {parts.board && <Card style={styles.board}>{parts.board}</Card>}
+          {parts.ask}
           {parts.answer}
           {parts.note}
           {!parts.board && <View style={styles.spring} />}

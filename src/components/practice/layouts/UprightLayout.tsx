@@ -54,6 +54,7 @@ export function UprightLayout({open, ...parts}: LayoutProps) {
           isTight && styles.tightDock,
           parts.scratchpad !== false && styles.away,
         ]}>
+        {parts.ask}
         {parts.answer}
         {parts.note}
         {parts.keypad}

@@ -8,6 +8,7 @@ export interface LayoutProps {
   moves: ReactNode;
   board: ReactNode;
   help: ReactNode;
+  ask: ReactNode;
   answer: ReactNode;
   note: ReactNode;
   keypad: ReactNode;

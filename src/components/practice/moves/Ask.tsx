@@ -5,8 +5,8 @@ import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import type {Sentence} from '../../../i18n';
 import {speakSentence} from '../../../typeset/sentence';
 import {SentenceView} from '../../math/SentenceView';
-import {CornerButton} from '../CornerButton';
-import {useControls} from '../useControls';
+import {CornerButton} from '../parts/CornerButton';
+import {useControls} from '../controls/useControls';
 
 interface AskProps {
   sentence: Sentence;

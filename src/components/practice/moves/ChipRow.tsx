@@ -2,8 +2,8 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import type {Offer} from '../../../climb/work/types';
-import {TapGuard} from '../TapGuard';
-import {useControls} from '../useControls';
+import {TapGuard} from '../parts/TapGuard';
+import {useControls} from '../controls/useControls';
 import {MoveChip} from './MoveChip';
 
 interface ChipRowProps {

@@ -8,7 +8,7 @@ import {usePlaySound} from '../../../hooks/usePlaySound';
 import {Button} from '../../common/Button';
 import {Label} from '../../common/Label';
 import {SegmentedProgress} from '../../common/SegmentedProgress';
-import {SkillRow} from '../SkillRow';
+import {SkillRow} from '../parts/SkillRow';
 import {GainBadge} from '../sky/GainBadge';
 import {PauseFrame} from './PauseFrame';
 

@@ -4,7 +4,7 @@ import {FIXED_COLORS} from '../../../config/palette';
 import {CARD_SHADOW, MIN_TARGET, RADIUS} from '../../../config/spacing';
 import {Icon, type IconName} from '../../common/Icon';
 import {Label} from '../../common/Label';
-import {SpringIn} from '../SpringIn';
+import {Entrance} from '../parts/Entrance';
 
 interface GainBadgeProps {
   label: string;
@@ -30,7 +30,7 @@ function Sparks({side}: {side: 'left' | 'right'}) {
 
 export function GainBadge({label, icon, isInSky}: GainBadgeProps) {
   return (
-    <SpringIn spring="gain" fromScale={0.4}>
+    <Entrance motion="gain">
       <View style={[styles.badge, isInSky && styles.tilted]}>
         {isInSky && (
           <>
@@ -48,7 +48,7 @@ export function GainBadge({label, icon, isInSky}: GainBadgeProps) {
           {label}
         </Label>
       </View>
-    </SpringIn>
+    </Entrance>
   );
 }
 

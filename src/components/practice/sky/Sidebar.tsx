@@ -12,8 +12,8 @@ import {Icon} from '../../common/Icon';
 import {Label} from '../../common/Label';
 import {PILL_TEXT_SCALE, PillButton} from '../../common/Pill';
 import {SegmentedProgress} from '../../common/SegmentedProgress';
-import {SkillRow} from '../SkillRow';
-import {useControls} from '../useControls';
+import {SkillRow} from '../parts/SkillRow';
+import {useControls} from '../controls/useControls';
 import {useCampDistance} from './useCampDistance';
 import {useOccasion} from './useOccasion';
 

@@ -2,17 +2,19 @@ import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, type LayoutChangeEvent} from 'react-native';
 import {legRemainder} from '../../../climb/skills';
-import {SKY_HEIGHT} from '../../../config/practice';
+import {PILL_DETAIL_WIDTH, SKY_HEIGHT} from '../../../config/practice';
 import {sceneColors} from '../../../config/scenery';
 import type {Leg} from '../../../course/route';
 import {useAppStore} from '../../../hooks/useAppStore';
 import {useScreenEdges} from '../../../hooks/useScreenEdges';
 import {useSizes} from '../../../hooks/useSizes';
+import {useTextScale} from '../../../hooks/useTextScale';
 import {selectProblem} from '../../../state/selectors';
 import type {AppState} from '../../../state/types';
+import {PILL_TEXT_SCALE} from '../../common/Pill';
 import {TopBar} from '../../common/TopBar';
 import {Scenery} from '../../scenery/Scenery';
-import {useControls} from '../useControls';
+import {useControls} from '../controls/useControls';
 import {GainBadge} from './GainBadge';
 import {StatusPill} from './StatusPill';
 import {Trail} from './Trail';
@@ -21,6 +23,8 @@ interface SkyProps {
   leg: Leg;
   /** The width of a sidebar, which takes the place of the top bar. */
   inset?: number;
+  /** Over scenery that fills the whole screen, it draws none of its own. */
+  isBare?: boolean;
 }
 
 /** Absent until the problem is solved, and 0 at the leg's cap. */
@@ -32,13 +36,15 @@ function selectGain(state: AppState): number | undefined {
 }
 
 /** The scenery and all that stands on it. It takes the height that the work leaves. */
-export const Sky = memo(function Sky({leg, inset = 0}: SkyProps) {
+export const Sky = memo(function Sky({leg, inset = 0, isBare}: SkyProps) {
   const {t} = useTranslation();
   const {leave} = useControls();
   const {width} = useSizes();
   const {belowTopBar} = useScreenEdges();
   const [hasTrail, setHasTrail] = useState(false);
   const [isHigh, setIsHigh] = useState(false);
+  const [isWide, setIsWide] = useState(true);
+  const textScale = Math.min(useTextScale(), PILL_TEXT_SCALE);
   const meters = useAppStore(selectGain);
   const fraction = useAppStore(({climb}) =>
     climb ? legRemainder(climb, leg).fraction : 0,
@@ -46,7 +52,9 @@ export const Sky = memo(function Sky({leg, inset = 0}: SkyProps) {
   const hasTopBar = inset === 0;
 
   function handleLayout(event: LayoutChangeEvent) {
-    const clear = event.nativeEvent.layout.height - belowTopBar;
+    const {layout} = event.nativeEvent;
+    const clear = layout.height - belowTopBar;
+    setIsWide(layout.width / textScale >= PILL_DETAIL_WIDTH);
     setHasTrail(clear >= SKY_HEIGHT.trail);
     setIsHigh(clear >= SKY_HEIGHT.badge);
   }
@@ -68,8 +76,8 @@ export const Sky = memo(function Sky({leg, inset = 0}: SkyProps) {
     <View
       onLayout={handleLayout}
       style={[styles.sky, {minHeight: belowTopBar}]}>
-      <Scenery legIndex={leg.index} />
-      {hasTrail && (
+      {!isBare && <Scenery legIndex={leg.index} />}
+      {!isBare && hasTrail && (
         <Trail
           fraction={fraction}
           width={width}
@@ -80,7 +88,7 @@ export const Sky = memo(function Sky({leg, inset = 0}: SkyProps) {
       {hasTopBar && (
         <TopBar onClose={leave}>
           {!isInSky && badge}
-          <StatusPill hasDetail={isInSky || !badge} />
+          <StatusPill hasDetail={isWide && (isInSky || !badge)} />
         </TopBar>
       )}
       {isInSky && badge && (

@@ -1,10 +1,6 @@
-import {memo, useEffect, useId} from 'react';
+import {memo, useId} from 'react';
 import {StyleSheet, View} from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, {useReducedMotion} from 'react-native-reanimated';
 import Svg, {
   Circle,
   Defs,
@@ -64,16 +60,11 @@ export const Trail = memo(function Trail({
   const startX = inset + MARGIN;
   const climberX = startX + fraction * (flagX - MARGIN / 2 - startX);
 
-  const walkedX = useSharedValue(climberX);
-  useEffect(() => {
-    walkedX.set(withTiming(climberX, {duration: DURATION.countUp}));
-  }, [walkedX, climberX]);
-  const walking = useAnimatedStyle(() => ({
-    transform: [
-      {translateX: walkedX.get()},
-      {translateY: -slope * walkedX.get()},
-    ],
-  }));
+  const walking = {
+    transform: [{translateX: climberX}, {translateY: -slope * climberX}],
+    transitionProperty: 'transform',
+    transitionDuration: useReducedMotion() ? 0 : DURATION.countUp,
+  } as const;
 
   return (
     <View aria-hidden style={styles.trail}>
@@ -87,7 +78,7 @@ export const Trail = memo(function Trail({
             strokeDasharray="0.01 6.5"
           />
           <Path
-            d={`M${at(0)}L${at(climberX)}`}
+            d={`M${at(inset)}L${at(climberX)}`}
             stroke={amber}
             strokeWidth={3.5}
           />

@@ -6,9 +6,9 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import type {ColorName} from '../../config/palette';
-import {usePalette} from '../../hooks/usePalette';
-import {Fade} from '../scenery/Fade';
+import type {ColorName} from '../../../config/palette';
+import {usePalette} from '../../../hooks/usePalette';
+import {Fade} from '../../scenery/Fade';
 
 interface OverflowProps {
   /** The color behind the content, into which what is cut off fades. */

@@ -1,11 +1,11 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import type {SkillState} from '../../climb/skills';
-import {FIXED_COLORS} from '../../config/palette';
-import {RADIUS} from '../../config/spacing';
-import {Label} from '../common/Label';
-import {MasteryPip} from '../common/MasteryPip';
+import type {SkillState} from '../../../climb/skills';
+import {FIXED_COLORS} from '../../../config/palette';
+import {RADIUS} from '../../../config/spacing';
+import {Label} from '../../common/Label';
+import {MasteryPip} from '../../common/MasteryPip';
 
 interface SkillRowProps {
   title: string;

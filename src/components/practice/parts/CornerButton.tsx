@@ -1,7 +1,7 @@
 import {StyleSheet} from 'react-native';
-import type {ColorName} from '../../config/palette';
-import {Icon} from '../common/Icon';
-import {Tappable} from '../common/Tappable';
+import type {ColorName} from '../../../config/palette';
+import {Icon} from '../../common/Icon';
+import {Tappable} from '../../common/Tappable';
 
 interface CornerButtonProps {
   label: string;

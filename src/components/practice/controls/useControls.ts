@@ -1,5 +1,5 @@
 import {createContext, useContext} from 'react';
-import type {Controls} from './controls';
+import type {Controls} from './createControls';
 
 export const ControlsContext = createContext<Controls | null>(null);
 

@@ -1,6 +1,6 @@
-import type {Notation} from '../../algebra/syntax/tree';
-import type {Offer, Work} from '../../climb/work/types';
-import type {Message} from '../../i18n';
+import type {Notation} from '../../../algebra/syntax/tree';
+import type {Offer, Work} from '../../../climb/work/types';
+import type {Message} from '../../../i18n';
 
 /** What has its turn beside the problem. `input` is the keypad or the drawing board. */
 export type Panel = 'moves' | 'input' | 'radio' | 'why';
@@ -28,6 +28,12 @@ export interface PracticeView {
   keyRefusal?: Message;
   isScratching: boolean;
 }
+
+export const BACK_TO_ANSWER: Partial<PracticeView> = {
+  field: 'answer',
+  asking: undefined,
+  panel: undefined,
+};
 
 interface Room {
   isTight: boolean;

@@ -1,9 +1,9 @@
-import type {Work} from '../../climb/work/types';
-import type {Problem, Response} from '../../course/problem';
-import {isBlankDrawing} from '../../drawing/drawings';
-import type {SoundName} from '../../services';
-import type {Draft} from '../../storage/types';
-import {entryToNotation} from '../../typeset/entry/notation';
+import type {Work} from '../../../climb/work/types';
+import type {Problem, Response} from '../../../course/problem';
+import {isBlankDrawing} from '../../../drawing/drawings';
+import type {SoundName} from '../../../services';
+import type {Draft} from '../../../storage/types';
+import {entryToNotation} from '../../../typeset/entry/notation';
 import type {PracticeView} from './view';
 
 /** What Check would hand in, if the climber has given anything yet. */

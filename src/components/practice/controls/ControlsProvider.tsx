@@ -1,9 +1,9 @@
 import {useEffect, useMemo, type ReactNode} from 'react';
-import type {Destination} from '../../climb/types';
-import {useStoreHandle} from '../../hooks/useAppStore';
-import {usePlaySound} from '../../hooks/usePlaySound';
-import {selectProblem} from '../../state/selectors';
-import {createControls} from './controls';
+import type {Destination} from '../../../climb/types';
+import {useStoreHandle} from '../../../hooks/useAppStore';
+import {usePlaySound} from '../../../hooks/usePlaySound';
+import {selectProblem} from '../../../state/selectors';
+import {createControls} from './createControls';
 import {ControlsContext} from './useControls';
 
 interface ControlsProviderProps {
