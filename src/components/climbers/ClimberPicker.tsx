@@ -44,7 +44,7 @@ export function ClimberPicker({
       legIndex={BRAND_SCENE}
       topBar={<TopBar onBack={onBack} />}
       hero={<Wordmark />}
-      sceneHeight={240}>
+      sceneHeight={224}>
       {hasClimbers && (
         <Label
           variant="heading"

@@ -13,7 +13,7 @@ import {useTextScale} from '../../hooks/useTextScale';
 
 const HEIGHT = 180;
 const MARGIN = 12;
-const GRID_LINES = 3;
+const GRID_LINES = 4;
 const LEAST_RANGE_M = 100;
 
 export function AltitudeChart({days}: {days: DayAltitude[]}) {
@@ -28,13 +28,13 @@ export function AltitudeChart({days}: {days: DayAltitude[]}) {
 
   const [start, end] = [parseISO(first.date), endOfDay(parseISO(last.date))];
   const [from, to] = [start, end].map(date => t('logbook.day', {date}));
-  const left = fontSize * 4.2;
+  const left = fontSize * 4.6;
   const right = (size?.width ?? 0) - MARGIN;
   const xAt = scaleTime([start, end], [left, right]);
   const yAt = scaleLinear(
     [0, Math.max(LEAST_RANGE_M, last.altitudeM)],
     [HEIGHT - 2 * fontSize, MARGIN],
-  ).nice(GRID_LINES);
+  );
 
   // The first morning began at sea level, so even one day makes a slope.
   const points = [

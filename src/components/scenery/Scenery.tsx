@@ -18,9 +18,6 @@ const WIDE_ASPECT = 1.5;
 /** In a taller space the sky goes on above the scene. */
 const TALLEST_ASPECT = 0.92;
 
-/** How far the top of a scene, which is all sky, reaches up behind a title. */
-export const TITLE_OVERLAP = 40;
-
 /** A leg's scene, filling its parent and melting into the ground below it. */
 export const Scenery = memo(function Scenery({
   legIndex,
@@ -42,11 +39,7 @@ export const Scenery = memo(function Scenery({
             style={[styles.scene, {maxHeight: size.width / TALLEST_ASPECT}]}
           />
           {hasTitle ? (
-            <Fade
-              edge="top"
-              color={top}
-              height={Math.min(TITLE_OVERLAP, size.height / 3)}
-            />
+            <Fade edge="top" color={top} height={size.height / 5} />
           ) : (
             <Fade
               edge="top"

@@ -4,7 +4,7 @@ import {sceneColors} from '../../config/scenery';
 import {COLUMN_WIDTH, SPACE} from '../../config/spacing';
 import {useScreenEdges} from '../../hooks/useScreenEdges';
 import {useSizes} from '../../hooks/useSizes';
-import {Scenery, TITLE_OVERLAP} from './Scenery';
+import {Scenery} from './Scenery';
 import {ScrollPage} from './ScrollPage';
 
 interface ScreenFrameProps {
@@ -36,7 +36,8 @@ export function ScreenFrame({
   const isShort = sizeClass === 'landscape' || (isTight && !scrolls);
   const sides = {paddingLeft: edges.left, paddingRight: edges.right};
   const scene = {minHeight: isShort ? sceneHeight / 3 : sceneHeight};
-  const skyReach = hero ? TITLE_OVERLAP : edges.belowTopBar;
+  // Only the sky at the top of a scene reaches up behind a title, never its peak.
+  const skyReach = hero ? scene.minHeight / 6 : edges.belowTopBar;
   const ground = {paddingBottom: dock ? SPACE.cardGap : edges.bottom};
   const page = (
     <>

@@ -18,6 +18,7 @@ export function ScrollPage({skyColor, children}: ScrollPageProps) {
   return (
     <>
       <ScrollView
+        tabIndex={0}
         bounces={false}
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={32}
