@@ -142,7 +142,7 @@ test.describe('2x + 3 = 11', () => {
 });
 
 test('a typical wrong answer has its mistake named', async ({page}) => {
-  const skill = 'add-subtract-integers';
+  const skill = 'percent-problems';
   const problem = Array.from({length: 20}, (_, seed) =>
     buildProblem({skillId: skill, tier: 'medium', seed}),
   ).find(({mistakes}) => mistakes.length > 0);

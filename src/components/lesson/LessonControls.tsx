@@ -4,7 +4,7 @@ import {Button} from '../common/Button';
 import {ButtonRow} from '../common/ButtonRow';
 import {Label} from '../common/Label';
 import {SegmentedProgress} from '../common/SegmentedProgress';
-import {TapGuard} from '../practice/TapGuard';
+import {TapGuard} from '../common/TapGuard';
 import type {LessonExit} from './types';
 
 interface LessonControlsProps {

@@ -9,7 +9,7 @@ import {Button} from '../common/Button';
 import {ToolButton} from '../common/ToolButton';
 import {FixedRoom} from './parts/FixedRoom';
 import {responseFrom} from './controls/reading';
-import {TapGuard} from './parts/TapGuard';
+import {TapGuard} from '../common/TapGuard';
 import {useControls} from './controls/useControls';
 import type {Field} from './controls/view';
 

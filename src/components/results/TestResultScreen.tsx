@@ -12,7 +12,7 @@ import {Card} from '../common/Card';
 import {Dock} from '../common/Dock';
 import {Pill} from '../common/Pill';
 import {TopBar} from '../common/TopBar';
-import {TapGuard} from '../practice/TapGuard';
+import {TapGuard} from '../common/TapGuard';
 import {ScreenFrame} from '../scenery/ScreenFrame';
 import {Arrival} from './Arrival';
 import {Aside} from './Aside';

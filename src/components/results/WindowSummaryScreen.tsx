@@ -10,7 +10,7 @@ import {Icon, type IconName} from '../common/Icon';
 import {Label} from '../common/Label';
 import {Pill} from '../common/Pill';
 import {TopBar} from '../common/TopBar';
-import {TapGuard} from '../practice/TapGuard';
+import {TapGuard} from '../common/TapGuard';
 import {ScreenFrame} from '../scenery/ScreenFrame';
 import {ResultList} from './ResultList';
 import {SkyTitle} from './SkyTitle';

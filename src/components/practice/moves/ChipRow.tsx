@@ -2,7 +2,7 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import type {Offer} from '../../../climb/work/types';
-import {TapGuard} from '../parts/TapGuard';
+import {TapGuard} from '../../common/TapGuard';
 import {useControls} from '../controls/useControls';
 import {MoveChip} from './MoveChip';
 

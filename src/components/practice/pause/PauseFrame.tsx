@@ -7,7 +7,7 @@ import {Label} from '../../common/Label';
 import {TopBar} from '../../common/TopBar';
 import {ScreenFrame} from '../../scenery/ScreenFrame';
 import {StatusPill} from '../sky/StatusPill';
-import {TapGuard} from '../parts/TapGuard';
+import {TapGuard} from '../../common/TapGuard';
 
 interface PauseFrameProps {
   legIndex: number;

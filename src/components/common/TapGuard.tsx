@@ -1,5 +1,5 @@
 import {View, type ViewProps} from 'react-native';
-import {useIsSettled} from '../../../hooks/useIsSettled';
+import {useIsSettled} from '../../hooks/useIsSettled';
 
 interface TapGuardProps extends ViewProps {
   scene: string;
