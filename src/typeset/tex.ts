@@ -37,7 +37,7 @@ function texMark({mark, role}: CastMark): string {
         : text;
     }
     case 'blank':
-      return '\\raisebox{0.3em}{\\fbox{}}';
+      return '{\\raisebox{0.3em}{\\fbox{}}}';
     case 'fraction':
       return `\\${mark.isMixedPart ? 'tfrac' : 'frac'}{${texRow(mark.top)}}{${texRow(mark.bottom)}}`;
     case 'exponent':

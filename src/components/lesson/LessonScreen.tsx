@@ -83,7 +83,6 @@ export function LessonScreen({
       }
       dock={!isLow && <Dock>{controls}</Dock>}>
       <View style={styles.columns}>
-        {' '}
         <Card style={styles.card}>
           <LessonScroll blocksFor={blocksFor} spotlight={reading.spotlight} />
         </Card>
