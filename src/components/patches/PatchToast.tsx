@@ -44,7 +44,11 @@ export function PatchToast() {
           <Label variant="overline" color="gold" maxScale={PILL_TEXT_SCALE}>
             {t('patches.new', {count: patches.length})}
           </Label>
-          <Label variant="row" color="white" maxScale={PILL_TEXT_SCALE}>
+          <Label
+            variant="row"
+            color="white"
+            maxScale={PILL_TEXT_SCALE}
+            numberOfLines={2}>
             {names}
           </Label>
         </View>
