@@ -25,5 +25,7 @@ export default defineConfig({
     command: `npm run preview:build -- --logLevel error && npm run preview:serve -- --port ${port} --strictPort`,
     port,
     timeout: 180_000,
+    // Lets Vite release its lock, which would refuse a run right after this one.
+    gracefulShutdown: {signal: 'SIGINT', timeout: 5000},
   },
 });
