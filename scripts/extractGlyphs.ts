@@ -1,6 +1,6 @@
 /** Turns the KaTeX glyphs that we draw ourselves into SVG paths and metrics. */
-import {writeFileSync} from 'node:fs';
-import {openSync, type Font, type Path} from 'fontkit';
+import {readFileSync, writeFileSync} from 'node:fs';
+import {create, type Font, type Path} from 'fontkit';
 
 const OUTPUT = 'src/typeset/layout/glyphs.generated.json';
 const LOWERCASE = 'abcdefghijklmnopqrstuvwxyz';
@@ -37,7 +37,7 @@ function relativePath({commands}: Path): string {
 
 function extract(fontName: string, characters: string) {
   const file = `node_modules/katex/dist/fonts/KaTeX_${fontName}.ttf`;
-  const font = openSync(file) as Font;
+  const font = create(readFileSync(file)) as Font;
   const entries = [...characters].map(character => {
     const codePoint = character.charCodeAt(0);
     if (!font.hasGlyphForCodePoint(codePoint)) {
