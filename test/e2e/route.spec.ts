@@ -17,7 +17,7 @@ test('the route map opens at the current leg and shows tests and locks', async (
   await current.tap();
   await expect(shownText(page, 'Mastered')).toHaveCount(2);
   await expect(shownText(page, 'Learning · 3 more to master')).toBeVisible();
-  await button(page, /^Namche camp test/).tap();
+  await button(page, /^Leg 3 camp test/).tap();
   await expect(button(page, 'Skip')).toBeVisible();
 });
 

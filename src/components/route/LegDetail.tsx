@@ -105,7 +105,7 @@ export function LegDetail({
       <RowCard
         icon={isReached ? 'check' : 'flag'}
         tone="amber"
-        title={t('route.campTest', {name: leg.campShortName})}
+        title={t('route.campTest', {index: leg.index})}
         detail={testDetail}
         onPress={isOpen ? onTest : undefined}
       />

@@ -43,7 +43,9 @@ export function ScreenFrame({
     <>
       <View style={[scrolls && styles.grow, {backgroundColor: top}]}>
         <View style={[styles.hero, sides, {paddingTop: edges.belowTopBar}]}>
-          <View style={styles.column}>{hero}</View>
+          {hero ? (
+            <View style={[styles.column, styles.title]}>{hero}</View>
+          ) : null}
         </View>
         <View style={[styles.grow, scene]}>
           <View style={[StyleSheet.absoluteFill, {top: -skyReach}]}>
@@ -68,6 +70,7 @@ export function ScreenFrame({
 const styles = StyleSheet.create({
   fill: {flex: 1},
   hero: {zIndex: 1},
+  title: {marginBottom: 10},
   grow: {flexGrow: 1},
   column: {
     width: '100%',
