@@ -55,6 +55,7 @@ test.each([
   [{answer: '4', unknown: 'n'}, 'x = 4', '`n`'],
   [{answer: '12'}, '12%', 'percent sign'],
   [{answer: '-3/2'}, '-1,5', 'not a comma'],
+  [{answer: '7', unknown: 'x'}, 'x <= 7', 'one number'],
   [{answer: '(3, 5)'}, '3, 5', 'in parentheses'],
   [{answer: '3, 5'}, '(3, 5)', 'without them'],
   [{answer: 'no solution'}, '0 = 5', 'in words'],

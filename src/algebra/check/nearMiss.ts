@@ -2,7 +2,7 @@ import type {Message} from '../../i18n';
 import {joined, letter, pair} from '../syntax/build';
 import {read} from '../syntax/parse';
 import {print} from '../syntax/print';
-import type {Line} from '../syntax/tree';
+import type {Line, Relation} from '../syntax/tree';
 import {isExpr, letters, substitute} from '../syntax/walk';
 import {areEquivalent} from '../value';
 import {describeFault, type Fault} from './forms/fault';
@@ -26,6 +26,15 @@ function guessesForLetter(typed: Line, unknown?: string): Guess[] {
   return [[substitute(typed, {[used]: letter(unknown)}), 'otherLetter']];
 }
 
+/** `x ≤ 7`, where a story asks for the greatest number that works. */
+function guessesForBound(typed: Relation): Guess[] {
+  const isBound = ['<=', '>='].includes(typed.signs.join());
+  const hasLetterAlone = typed.sides.some(side => side.kind === 'letter');
+  return isBound && hasLetterAlone && letters(typed).length === 1
+    ? [[{...typed, signs: ['=']}, 'oneNumber']]
+    : [];
+}
+
 function guessesFor(typed: Line, unknown?: string): Guess[] {
   switch (typed.kind) {
     case 'percent':
@@ -37,7 +46,7 @@ function guessesFor(typed: Line, unknown?: string): Guess[] {
     case 'pair':
       return [[joined('list', [typed.x, typed.y]), 'listParentheses']];
     case 'relation':
-      return guessesForLetter(typed, unknown);
+      return [...guessesForLetter(typed, unknown), ...guessesForBound(typed)];
     case 'joined':
       return [
         ...guessesForLetter(typed, unknown),

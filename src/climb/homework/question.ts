@@ -1,3 +1,4 @@
+import {asSystem} from '../../algebra/syntax/system';
 import type {Line, Relation} from '../../algebra/syntax/tree';
 import {isExpr, letters} from '../../algebra/syntax/walk';
 
@@ -27,6 +28,5 @@ export function interpret(line: Line): Question {
   if (first && isExpr(first) && rest.every(isGivenValue)) {
     return {line: first, givens: rest};
   }
-  const isSystem = line.parts.every(isEquation) && letters(line).length > 1;
-  return {line: isSystem ? {...line, by: 'system'} : line, givens: []};
+  return {line: asSystem(line), givens: []};
 }

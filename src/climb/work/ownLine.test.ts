@@ -39,6 +39,20 @@ describe('an own line', () => {
     expect(linesOf(write(work, '34 + 2'))).toEqual([]);
   });
 
+  test.each([',', ' and'])(
+    'may be a system whose parts are joined by "%s"',
+    joiner => {
+      const system = exercise({
+        task: 'solve',
+        form: 'lowest-terms',
+        start: 'x + y = 10; x - y = 4',
+        answer: '(7, 3)',
+      });
+      const work = write(workOn(system), `x + y = 10${joiner} 2x = 14`);
+      expect(hintsFor(work)[2].line).toBe('x + y = 10; x = 7');
+    },
+  );
+
   test.each(['test', 'window'])('is not taken in the %s', mode => {
     const work = example({mode});
     expect(write(work, '3x - 12 = 5x + 2')).toBe(work);

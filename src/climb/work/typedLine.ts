@@ -1,12 +1,14 @@
 import {isInForm} from '../../algebra/check/forms';
 import {read, type Reading} from '../../algebra/syntax/parse';
+import {asSystem} from '../../algebra/syntax/system';
 import type {Line} from '../../algebra/syntax/tree';
 import {isExpr} from '../../algebra/syntax/walk';
 import type {Problem} from '../../course/problem';
 
 /** Reads a line of work as forgivingly as an answer is read. */
 export function readTypedLine(problem: Problem, text: string): Reading {
-  return read(text, {letters: problem.letters});
+  const reading = read(text, {letters: problem.letters});
+  return reading.ok ? {...reading, line: asSystem(reading.line)} : reading;
 }
 
 /** Whether Check would take the line as a finished answer, right or wrong. */

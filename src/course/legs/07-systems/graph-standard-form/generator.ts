@@ -5,7 +5,7 @@ import {fill, math, oneOf, pickOpening} from '../../../kit';
 import type {Draw, Sketch, SkillGenerator} from '../../../kit';
 import type {Stage} from '../../../problem';
 import {onGrid, plotOf} from '../graphing';
-import {inStandardForm, slopedThrough, withValue} from '../lines';
+import {inStandardForm, slopedThrough, withValue, type Linear} from '../lines';
 import words from './words.json';
 
 const solving = (unknown: string, start: Notation): Stage => ({
@@ -15,14 +15,13 @@ const solving = (unknown: string, start: Notation): Stage => ({
   unknown,
 });
 
-function interceptStage(
-  equation: Notation,
-  letter: string,
-  other: string,
-): Stage {
+function interceptStage(line: Linear, letter: 'x' | 'y'): Stage {
+  const other = letter === 'x' ? 'y' : 'x';
+  const coefficient = letter === 'x' ? line.a : line.b;
+  const note = withValue(inStandardForm(line), other, 0);
   return {
-    opening: pickOpening(fill(words.intercept, {letter, other})),
-    ...solving(letter, withValue(equation, other, 0)),
+    opening: pickOpening({...fill(words.intercept, {letter, other}), note}),
+    ...solving(letter, math`${coefficient}${letter} = ${line.c}`),
   };
 }
 
@@ -41,19 +40,16 @@ function joining(across: number, up: number): Target[] {
 /** `multiple` scales the whole equation, which leaves its line where it is. */
 function byIntercepts(across: number, up: number, multiple = 1): Sketch {
   const {a, b, c} = slopedThrough([0, up], new Fraction(-up, across));
-  const equation = inStandardForm({
+  const line = {
     a: a * multiple,
     b: b * multiple,
     c: c * multiple,
-  });
+  };
   return {
     title: words.title,
-    math: equation,
+    math: inStandardForm(line),
     expected: onGrid(joining(across, up)),
-    stages: [
-      interceptStage(equation, 'x', 'y'),
-      interceptStage(equation, 'y', 'x'),
-    ],
+    stages: [interceptStage(line, 'x'), interceptStage(line, 'y')],
     ...fill(words.slanted, {across, up}),
     mistakes: [
       ...(across === up

@@ -58,7 +58,7 @@ const multiples: DrawColumn = random => {
 const unrelated: DrawColumn = random => {
   const top = random.integer(2, 5);
   const bottom = random.pick(
-    [2, 3, 4, 5, 7].filter(size => size % top !== 0 && top % size !== 0),
+    [2, 3, 4, 5].filter(size => size % top !== 0 && top % size !== 0),
   );
   return [top, random.chance(0.7) ? bottom : -bottom];
 };

@@ -26,7 +26,8 @@ type Story = (typeof words.fewestInAll)[number];
 
 /** Boundaries that cross this near the origin leave the overlap in view. */
 const FARTHEST_CORNER = 4;
-const QUADRANT = {min: 0, max: 12, step: 1};
+/** A story's grid is the first quadrant, with this many squares at most. */
+const MOST_SQUARES = 12;
 
 function systemOf(regions: Regions, write = inStandardForm): Notation {
   return regions.map(region => write(region, region.sign)).join('; ');
@@ -116,9 +117,11 @@ const fromStandardForm: Draw = random => {
 function graphStory(story: Story, regions: Regions): Sketch | undefined {
   const [{c: count}, {a, b, c: total}] = regions;
   const values = {count, a, b, total};
+  const farthest = total / Math.min(a, b);
+  const axis = {min: 0, max: Math.min(farthest + 2, MOST_SQUARES), step: 1};
   const grid = {
-    x: {...QUADRANT, title: story.across},
-    y: {...QUADRANT, title: story.up},
+    x: {...axis, title: story.across},
+    y: {...axis, title: story.up},
   };
   const system = systemOf(regions);
   const slips = [otherSide, otherStyle]
@@ -153,7 +156,7 @@ function twoLimits(stories: Story[], sign: '<=' | '>='): Draw {
     const [cheap, dear] = a < b ? [a, b] : [b, a];
     const unit = new Fraction(a).lcm(b).valueOf();
     const total =
-      unit * random.integer(2, Math.floor((QUADRANT.max * cheap) / unit));
+      unit * random.integer(2, Math.floor((MOST_SQUARES * cheap) / unit));
     const [fewest, most] = [total / dear, total / cheap];
     if (fewest < 3) return undefined;
     const count = random.integer(fewest + 1, most - 1);
