@@ -1,6 +1,6 @@
+import Fraction from 'fraction.js';
 import {fill, math, numeral, oneOf, storyProblem} from '../../../kit';
 import type {Draw, SkillGenerator} from '../../../kit';
-import Fraction from 'fraction.js';
 import words from './words.json';
 
 /** An amount that comes once, and one that repeats: 15 + 8x = 71. */
@@ -97,8 +97,34 @@ const catchUp: Draw = random => {
   });
 };
 
+/** One starts higher, and the other grows faster: 40 + 5x = 10 + 8x. */
+const twoPlans: Draw = random => {
+  const {starts, rates, gains, ...story} = random.pick(words.twoPlans.stories);
+  const low = random.pick(starts);
+  const slow = random.pick(rates);
+  const gain = random.pick(gains);
+  const count = random.integer(4, 12);
+  const high = low + gain * count;
+  const fast = slow + gain;
+  if (new Set([low, high, slow, fast]).size < 4) return undefined;
+  return storyProblem({
+    ...fill(story, {low, high, slow, fast}),
+    modelWords: words.twoPlans.model,
+    model: math`${high} + ${slow}x = ${low} + ${fast}x`,
+    answer: numeral(count),
+    slips: [
+      {id: 'wrong-quantity', answer: numeral(high + slow * count)},
+      {
+        id: 'rate-start-swap',
+        model: math`${slow} + ${high}x = ${fast} + ${low}x`,
+        answer: `1/${count}`,
+      },
+    ],
+  });
+};
+
 export const equationWordProblems: SkillGenerator = {
   easy: startAndRate,
   medium: oneOf(perimeter, equalShares),
-  hard: catchUp,
+  hard: oneOf(catchUp, catchUp, twoPlans),
 };

@@ -8,6 +8,16 @@ const plus: Draw = random => {
   const b = random.signed(2, 15);
   const solution = random.integer(2, 20);
   if (solution + b <= 0) return undefined;
+  const sides = [math`${x} + ${b}`, numeral(solution + b)];
+  if (random.chance(0.2)) sides.reverse();
+  return solveFor(x, sides.join(' = '), numeral(solution));
+};
+
+/** x + 9 = −4 */
+const plusBelowZero: Draw = random => {
+  const x = pickUnknown(random);
+  const b = random.signed(2, 15);
+  const solution = -random.integer(2, 15);
   return solveFor(x, math`${x} + ${b} = ${solution + b}`, numeral(solution));
 };
 
@@ -43,8 +53,16 @@ const timesFraction: Draw = random => {
   return solveFor(x, start, numeral(bottom * parts));
 };
 
+/** 0.5x = −4 */
+const timesDecimal: Draw = random => {
+  const x = pickUnknown(random);
+  const a = random.pick([0.2, 0.4, 0.5, 1.2, 1.5, 2.5, -0.3, -0.5, -1.5]);
+  const solution = random.signed(2, 10);
+  return solveFor(x, math`${a}${x} = ${a * solution}`, numeral(solution));
+};
+
 export const oneStepEquations: SkillGenerator = {
   easy: plus,
-  medium: oneOf(times, times, divided),
-  hard: timesFraction,
+  medium: oneOf(times, times, divided, plusBelowZero),
+  hard: oneOf(timesFraction, timesFraction, timesFraction, timesDecimal),
 };

@@ -10,7 +10,9 @@ const timesThenPlus: Draw = random => {
   const solution = random.integer(2, 12);
   const total = a * solution + b;
   if (total <= 0) return undefined;
-  return solveFor(x, math`${a}${x} + ${b} = ${total}`, numeral(solution));
+  const isNumberFirst = b > 0 && random.chance(0.3);
+  const side = isNumberFirst ? math`${b} + ${a}${x}` : math`${a}${x} + ${b}`;
+  return solveFor(x, `${side} = ${total}`, numeral(solution));
 };
 
 /** x/4 − 5 = −2 */
@@ -44,8 +46,18 @@ const constantFirst: Draw = random => {
   return solveFor(x, math`${b} - ${a}${x} = ${total}`, numeral(solution));
 };
 
+/** (x − 3)/4 = −2, where the dividing is undone first. */
+const plusThenDivided: Draw = random => {
+  const x = pickUnknown(random);
+  const b = random.signed(1, 12);
+  const divisor = random.integer(2, 7);
+  const share = -random.integer(2, 7);
+  const start = math`(${x} + ${b})/${divisor} = ${share}`;
+  return solveFor(x, start, numeral(share * divisor - b));
+};
+
 export const twoStepEquations: SkillGenerator = {
   easy: timesThenPlus,
   medium: oneOf(dividedThenPlus, negativeCoefficient),
-  hard: constantFirst,
+  hard: oneOf(constantFirst, constantFirst, plusThenDivided),
 };
