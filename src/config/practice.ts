@@ -35,7 +35,7 @@ export const BOARD_HEIGHT = {
 };
 
 /** Values for `flexShrink`, far enough apart that parts give up height in turn. */
-export const GIVES_WAY = {first: 100_000, second: 500};
+export const GIVES_WAY = {first: 20_000, second: 500};
 
 export const SIDEBAR_WIDTH = 256;
 export const INPUT_PANEL_WIDTH = 412;

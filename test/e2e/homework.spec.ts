@@ -25,7 +25,7 @@ test('a typed problem is worked with moves, and earns no altitude', async ({
 
   await answer(page, await openProblem(page));
   await expect(answerField(page)).toHaveAccessibleName(
-    'Your answer: 7. Correct',
+    'Your answer: x equals 7. Correct',
   );
   await button(page, 'Next').tap();
   await button(page, 'Back').tap();

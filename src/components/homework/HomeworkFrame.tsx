@@ -37,6 +37,7 @@ export function HomeworkFrame({
   const isUnlocked = useAppStore(state => state.isUnlocked);
   const legIndex = playingLeg(useClimb().standing, isUnlocked).index;
   const isSideways = sizeClass === 'landscape';
+  const scenery = <Scenery legIndex={legIndex} />;
   const column = {
     maxWidth: COLUMN_WIDTH + 2 * gutter,
     paddingLeft: left,
@@ -50,10 +51,11 @@ export function HomeworkFrame({
         isSideways && styles.sideways,
         {backgroundColor: sceneColors(legIndex).near},
       ]}>
+      {isSideways && scenery}
       <StillTopBar title={t('homework.title')} onBack={onBack} />
       <View style={styles.fill}>
         <View style={[styles.sky, {minHeight: belowTopBar}]}>
-          <Scenery legIndex={legIndex} />
+          {!isSideways && scenery}
         </View>
         <View style={[styles.column, column]}>
           <Card style={styles.card}>

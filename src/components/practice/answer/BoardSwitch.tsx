@@ -12,7 +12,7 @@ interface BoardSwitchProps {
 export function BoardSwitch({shown, hasOffers}: BoardSwitchProps) {
   const {t} = useTranslation();
   const {showInput, showMoves} = useControls();
-  if (!shown.board) {
+  if (shown.moves && !shown.board) {
     return (
       <TextButton
         icon="pencil"
@@ -23,6 +23,7 @@ export function BoardSwitch({shown, hasOffers}: BoardSwitchProps) {
   }
   return (
     hasOffers &&
+    shown.board &&
     !shown.moves && (
       <TextButton
         icon="arrowDown"

@@ -7,9 +7,12 @@ function isRounded(form: Form): form is `rounded-${number}` {
 }
 
 /** A reminder of the form that Check asks for, unless the title gives it. */
-export function formNote({expected, title}: Problem): string | undefined {
+export function formNote({expected, title, math}: Problem): string | undefined {
   const form = expected.kind === 'typed' ? expected.form : 'any';
-  if (form === 'any' || form === 'solved-for') {
+  if (form === 'any' || form === 'solved-for' || form === 'factored') {
+    return undefined;
+  }
+  if (form === 'lowest-terms' && !math?.includes('/')) {
     return undefined;
   }
   const note = isRounded(form)

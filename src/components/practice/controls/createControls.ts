@@ -29,6 +29,7 @@ export function createControls({
   const show = (panel?: Panel) => view.setState({panel});
   const next = () => goTo(actions.next());
   const typing = typingControls(actions, view, act);
+  let lastAsked: Offer | undefined;
   let enterEcho: ReturnType<typeof setTimeout> | undefined;
 
   function act(action: WorkAction): Work | undefined {
@@ -51,6 +52,10 @@ export function createControls({
     if (!offer.question) {
       act({type: 'move', offer});
     } else if (offer.question.kind === 'operand') {
+      if (lastAsked && lastAsked !== offer) {
+        actions.updateDraft({reply: undefined});
+      }
+      lastAsked = offer;
       view.setState({asking: offer, field: 'reply', panel: 'input'});
     } else {
       view.setState({asking: offer, field: 'answer'});

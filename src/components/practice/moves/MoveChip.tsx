@@ -2,6 +2,7 @@ import {StyleSheet, type DimensionValue} from 'react-native';
 import type {Offer} from '../../../climb/work/types';
 import {usePalette} from '../../../hooks/usePalette';
 import {useSizes} from '../../../hooks/useSizes';
+import {useTextScale} from '../../../hooks/useTextScale';
 import {speakSentence} from '../../../typeset/sentence';
 import {Lipped} from '../../common/Lipped';
 import {OperationView} from '../../math/OperationView';
@@ -14,6 +15,8 @@ interface MoveChipProps extends Pick<Offer, 'label' | 'verb' | 'operation'> {
 
 const TILE_HEIGHT = {tight: 58, regular: 68};
 const ROW_HEIGHT = 48;
+/** Two labels share a phone's row, each on two lines if need be. */
+const WORDY_WIDTH = 130;
 
 /** An operation over its verb, or else the whole label. */
 export function MoveChip({
@@ -25,6 +28,7 @@ export function MoveChip({
 }: MoveChipProps) {
   const {edge} = usePalette();
   const {isTight} = useSizes();
+  const textScale = useTextScale();
   const isTile = operation !== undefined && verb !== undefined;
   return (
     <Lipped
@@ -32,7 +36,11 @@ export function MoveChip({
       aria-label={speakSentence(label)}
       height={isTile ? TILE_HEIGHT[isTight ? 'tight' : 'regular'] : ROW_HEIGHT}
       onPress={onPress}
-      style={[styles.chip, {minWidth}]}
+      style={[
+        styles.chip,
+        !isTile && {flexBasis: WORDY_WIDTH * textScale},
+        {minWidth},
+      ]}
       faceStyle={[styles.face, !isTile && styles.wordy, {borderColor: edge}]}>
       {isTile && (
         <OperationView
@@ -55,5 +63,5 @@ export function MoveChip({
 const styles = StyleSheet.create({
   chip: {flexGrow: 1, maxWidth: '100%'},
   face: {paddingHorizontal: 4, paddingVertical: 4, borderWidth: 1},
-  wordy: {paddingHorizontal: 12},
+  wordy: {paddingHorizontal: 8},
 });
