@@ -2,6 +2,7 @@ import {holdsAt} from '../../../../test/course/holdsAt';
 import {numbersIn} from '../../../../test/course/shown';
 import {testLeg} from '../../../../test/course/testLeg';
 import {minus, plus} from '../../../drawing/geometry';
+import {mathIn} from '../../prompt';
 
 const fits = (statement, [x, y]) => holdsAt(statement, {x, y});
 
@@ -31,12 +32,13 @@ function limitsIn(text) {
   return `x + y ${first} ${count}; ${a}x + ${b}y ${second} ${total}`;
 }
 
-function runsTheRightWay({title, text, math, figure, expected}) {
+function runsTheRightWay({text, figure, expected}) {
+  const [pair, equation] = mathIn(text);
   const [given] = figure.plots;
-  expectDrawn(math, given);
+  expectDrawn(equation, given);
   const [run, rise] = minus(...given.through);
-  const direction = title.includes('parallel') ? [run, rise] : [-rise, run];
-  const point = numbersIn(text);
+  const direction = text.includes('parallel') ? [run, rise] : [-rise, run];
+  const point = numbersIn(pair);
   expectDrawn(expected.answer, {through: [point, plus(point, direction)]});
 }
 

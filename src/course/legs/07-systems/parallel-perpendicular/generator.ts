@@ -83,12 +83,13 @@ function writeLine(random: Random, question: Question): Sketch | undefined {
   const isOnGiven = slopedThrough(point, givenSlope).c === given.c;
   if (isOnGiven || slope.equals(1)) return undefined;
 
-  const write = form === 'standard' ? inStandardForm : inSolvedForm;
+  const hidesSlope = form === 'standard';
+  const write = hidesSlope ? inStandardForm : inSolvedForm;
   const shown = write(given);
   return {
-    title: words[relation].title,
-    text: fill(words.text[form], {point: pairOf(point)}),
-    math: shown,
+    title: words.title,
+    text: fill(words[relation].text, {point: pairOf(point), given: shown}),
+    math: hidesSlope ? shown : undefined,
     figure: {
       kind: 'graph',
       grid: STANDARD_GRID,
@@ -101,7 +102,7 @@ function writeLine(random: Random, question: Question): Sketch | undefined {
       question: shown,
     },
     stages: [
-      ...(form === 'standard' ? [solvingForY(shown)] : []),
+      ...(hidesSlope ? [solvingForY(shown)] : []),
       writingStage(question, givenSlope),
     ],
     mistakes: mistakesOf(question),
