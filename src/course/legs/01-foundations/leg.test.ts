@@ -33,8 +33,8 @@ function amountAskedFor({title, text}) {
 }
 
 testLeg(1, {
-  'number-line-points'({text, expected}) {
-    const shown = mathIn(text).map(notation =>
+  'number-line-points'({text = '', math, expected}) {
+    const shown = (math?.split(', ') ?? mathIn(text)).map(notation =>
       rationalOf(parseExpr(notation)).valueOf(),
     );
     const [first, second = -first] = text.includes('opposite of')

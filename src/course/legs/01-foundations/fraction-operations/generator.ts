@@ -2,7 +2,6 @@ import type Fraction from 'fraction.js';
 import {calculation, numeral, oneOf, operand} from '../../../kit';
 import type {Draw, Random, Sketch, SkillGenerator} from '../../../kit';
 import {properFraction} from '../properFraction';
-import words from './words.json';
 
 const BOTTOMS = [2, 3, 4, 5, 6, 8, 9, 10, 12];
 const LARGEST_PART = 30;
@@ -12,10 +11,10 @@ function signedFraction(random: Random, chanceOfMinus: number): Fraction {
   return random.chance(chanceOfMinus) ? size.neg() : size;
 }
 
-function inLowestTerms(start: string, value: Fraction): Sketch | undefined {
+function withTidyAnswer(start: string, value: Fraction): Sketch | undefined {
   const isTidy = value.n <= LARGEST_PART && value.d <= LARGEST_PART;
   if (!isTidy || value.abs().equals(1)) return undefined;
-  return {...calculation(start, value), title: words.title};
+  return calculation(start, value);
 }
 
 /** 2/3 × 3/8, where something cancels. */
@@ -24,7 +23,7 @@ const product: Draw = random => {
   const b = signedFraction(random, 0.2);
   const value = a.mul(b);
   if (value.d === a.d * b.d) return undefined;
-  return inLowestTerms(`${numeral(a)} × ${operand(b)}`, value);
+  return withTidyAnswer(`${numeral(a)} × ${operand(b)}`, value);
 };
 
 /** 1/4 − 5/6 */
@@ -35,7 +34,7 @@ const unlikeSum: Draw = random => {
   const value = isAdded ? a.add(b) : a.sub(b);
   const hasMinus = [a, b, value].some(fraction => fraction.lt(0));
   if (a.d === b.d || !hasMinus) return undefined;
-  return inLowestTerms(
+  return withTidyAnswer(
     `${numeral(a)} ${isAdded ? '+' : '-'} ${operand(b)}`,
     value,
   );
@@ -45,7 +44,7 @@ const unlikeSum: Draw = random => {
 const quotient: Draw = random => {
   const a = signedFraction(random, 0.6);
   const b = signedFraction(random, a.lt(0) ? 0.4 : 1);
-  return inLowestTerms(`${numeral(a)} ÷ ${operand(b)}`, a.div(b));
+  return withTidyAnswer(`${numeral(a)} ÷ ${operand(b)}`, a.div(b));
 };
 
 /** −6 ÷ 3/4 or 8/9 ÷ (−4) */
@@ -54,11 +53,11 @@ const quotientWithInteger: Draw = random => {
   const integer = -Number(fraction.n) * random.integer(1, 3);
   if (integer === -1 || integer < -15) return undefined;
   return random.chance(0.5)
-    ? inLowestTerms(
+    ? withTidyAnswer(
         `${integer} ÷ ${operand(fraction)}`,
         fraction.inverse().mul(integer),
       )
-    : inLowestTerms(
+    : withTidyAnswer(
         `${numeral(fraction)} ÷ (${integer})`,
         fraction.div(integer),
       );
@@ -68,7 +67,7 @@ const quotientWithInteger: Draw = random => {
 const mixedQuotient: Draw = random => {
   const mixed = properFraction(random, [2, 3, 4, 5]).add(random.integer(1, 3));
   const divisor = signedFraction(random, 1);
-  return inLowestTerms(
+  return withTidyAnswer(
     `${mixed.toFraction(true)} ÷ ${operand(divisor)}`,
     mixed.div(divisor),
   );

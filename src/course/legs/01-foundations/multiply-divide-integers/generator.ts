@@ -79,6 +79,7 @@ const dividedThenTimes: Draw = random => {
 const productOverBar: Draw = random => {
   const [left, right] = [random.integer(2, 3), random.integer(2, 3)];
   const [a, b] = [-random.integer(2, 5), random.signed(2, 4)];
+  if (-a === right || Math.abs(b) === left) return undefined;
   return calculation(`(${a * left})(${b * right})/(${-left * right})`, -a * b);
 };
 

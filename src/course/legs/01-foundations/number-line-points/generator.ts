@@ -85,8 +85,8 @@ const twoOpposites: Draw = random => {
 /** Two numbers, each to be worked out before it is marked. */
 function twoMarks(axis: Axis, firsts: DrawMark[], seconds: DrawMark[]): Draw {
   return random => {
-    const one = random.pick(firsts)(random, STANDARD_AXIS.max);
-    const other = random.pick(seconds)(random, STANDARD_AXIS.max);
+    const one = random.pick(firsts)(random);
+    const other = random.pick(seconds)(random);
     if (Math.abs(one.value) === Math.abs(other.value)) return undefined;
     const [first, second] = random.chance(0.5) ? [one, other] : [other, one];
     const slips = [
@@ -94,8 +94,8 @@ function twoMarks(axis: Axis, firsts: DrawMark[], seconds: DrawMark[]): Draw {
       {id: second.slip.id, values: [first.value, second.slip.value]},
     ];
     return {
-      title: words.title,
-      text: fill(words.markBoth, {first: first.shown, second: second.shown}),
+      title: words.markBoth,
+      math: `${first.shown}, ${second.shown}`,
       ...marking(axis, [first.value, second.value], slips),
       hints: {
         aim: axis.step === 1 ? words.aim : words.aimInTwos,

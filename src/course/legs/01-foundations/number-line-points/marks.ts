@@ -1,5 +1,6 @@
 import type {MistakeId} from '../../../../algebra/mistakes/ids';
 import type {Notation} from '../../../../algebra/syntax/tree';
+import {STANDARD_AXIS} from '../../../../drawing/grid';
 import type {Sentence} from '../../../../i18n';
 import {fill, type Random} from '../../../kit';
 import type {WorkedStep} from '../../../problem';
@@ -14,12 +15,13 @@ export interface Mark {
   step: WorkedStep;
 }
 
-/** `reach` is the largest size that the number line has room for. */
-export type DrawMark = (random: Random, reach: number) => Mark;
+export type DrawMark = (random: Random) => Mark;
+
+const REACH = STANDARD_AXIS.max;
 
 /** −2.5 */
-export const negativeDecimal: DrawMark = (random, reach) => {
-  const whole = random.integer(1, reach - 1);
+export const negativeDecimal: DrawMark = random => {
+  const whole = random.integer(1, REACH - 1);
   const value = -whole - 0.5;
   return {
     shown: String(value),
@@ -30,8 +32,8 @@ export const negativeDecimal: DrawMark = (random, reach) => {
 };
 
 /** |−4| or |4| */
-export const absoluteValue: DrawMark = (random, reach) => {
-  const value = random.integer(1, reach);
+export const absoluteValue: DrawMark = random => {
+  const value = random.integer(1, REACH);
   const inside = random.chance(0.7) ? -value : value;
   return {
     shown: `|${inside}|`,
@@ -42,8 +44,8 @@ export const absoluteValue: DrawMark = (random, reach) => {
 };
 
 /** −(−3) */
-export const oppositeOfNegative: DrawMark = (random, reach) => {
-  const value = random.integer(1, reach);
+export const oppositeOfNegative: DrawMark = random => {
+  const value = random.integer(1, REACH);
   return {
     shown: `-(${-value})`,
     value,
@@ -53,8 +55,8 @@ export const oppositeOfNegative: DrawMark = (random, reach) => {
 };
 
 /** −|−3/2| */
-export const negatedFraction: DrawMark = (random, reach) => {
-  const halves = 2 * random.integer(1, reach) - 1;
+export const negatedFraction: DrawMark = random => {
+  const halves = 2 * random.integer(1, REACH) - 1;
   return {
     shown: `-|-${halves}/2|`,
     value: -halves / 2,
@@ -64,8 +66,8 @@ export const negatedFraction: DrawMark = (random, reach) => {
 };
 
 /** −|−8| */
-export const negatedInteger: DrawMark = (random, reach) => {
-  const value = -random.integer(2, reach);
+export const negatedInteger: DrawMark = random => {
+  const value = -random.integer(2, REACH);
   return {
     shown: `-|${value}|`,
     value,
@@ -75,8 +77,8 @@ export const negatedInteger: DrawMark = (random, reach) => {
 };
 
 /** |2 − 7| */
-export const distanceBetween: DrawMark = (random, reach) => {
-  const value = random.integer(2, reach);
+export const distanceBetween: DrawMark = random => {
+  const value = random.integer(2, REACH);
   const from = random.integer(1, 9);
   const inside = `${from} - ${from + value}`;
   return {

@@ -36,6 +36,7 @@ const leftToRight: Draw = random => {
     random.integer(2, 3),
     small(random),
   ];
+  if (divisor === factor) return undefined;
   const share = factor * small(random);
   const start = `${share * divisor} ÷ ${divisor} × ${factor} - ${base}^2`;
   return calculation(start, share * factor - base * base);

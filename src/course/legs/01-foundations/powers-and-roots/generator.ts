@@ -91,7 +91,7 @@ const negativeCubeRoot: Draw = random => {
 const fractionPower: Draw = random => {
   const base = properFraction(random, [2, 3, 4, 5]).neg();
   const root = new Fraction(random.integer(1, 7), Number(base.d));
-  if (root.d !== base.d) return undefined;
+  if (root.d !== base.d || root.n === base.n) return undefined;
   const start = `(${numeral(base)})^2 + sqrt(${numeral(root.mul(root))})`;
   return calculation(start, base.mul(base).add(root));
 };

@@ -88,7 +88,7 @@ function graphing(rule: Rule, table: 'filled' | 'empty'): Sketch | undefined {
 /** y = x + 1 */
 const plusNumber: Draw = random => {
   const b = random.signed(1, 4);
-  const inputs = {first: random.integer(-2, 0), gap: random.integer(1, 2)};
+  const inputs = {first: random.integer(-3, 0), gap: random.integer(2, 3)};
   return graphing(
     {shown: math`y = x + ${b}`, output: x => x + b, ...inputs},
     'filled',

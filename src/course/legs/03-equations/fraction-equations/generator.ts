@@ -86,6 +86,7 @@ const takenAway: Draw = random => {
   const [p, q] = drawBottoms(random);
   const b = random.chance(0.5) ? 0 : random.signed(1, 5);
   const d = random.signed(1, 5);
+  if (b === d) return undefined;
   const total = random.pick([
     '0.25',
     '0.5',

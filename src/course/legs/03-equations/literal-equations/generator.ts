@@ -32,7 +32,7 @@ const oneMove: Draw = random => {
   const {a, b} = drawNumbers(random);
   return random.chance(0.5)
     ? rearranging(math`${a}x + y = ${b}`, math`y = ${b} - ${a}x`)
-    : rearranging(math`y - ${a}x = ${b}`, math`y = ${b} + ${a}x`);
+    : rearranging(math`y - ${a}x = ${b}`, math`y = ${a}x + ${b}`);
 };
 
 /** y = 3x − 5, for x */
