@@ -10,6 +10,7 @@ import type {
   Rule,
   Rules,
 } from '../types';
+import {aimAt} from './aims';
 import {
   AFTER_THE_INSIDE,
   BEFORE_THE_INSIDE,
@@ -75,11 +76,15 @@ function locate(line: Line, move: Move, goal: Goal): Located {
 }
 
 function describe(line: Line, move: Move, goal: Goal): MoveWords {
-  const {edit} = locate(line, move, goal);
+  const {site, edit} = locate(line, move, goal);
   const mentions = edit.mentions?.();
   if (!('make' in edit)) return slipWords(edit.name, mentions);
   const {operand} = move;
-  return editWords(edit.name, operand ? {...mentions, operand} : mentions);
+  const said = editWords(
+    edit.name,
+    operand ? {...mentions, operand} : mentions,
+  );
+  return {...said, aim: aimAt(site, edit) ?? said.aim};
 }
 
 function apply(line: Line, move: Move, goal: Goal): Rewrite | Refusal {

@@ -105,8 +105,9 @@ function combineAmong(
     mentions: () => ({
       like: joined(
         'list',
-        example.map(term => sum([term])),
+        example.slice(0, -1).map(term => sum([term])),
       ),
+      last: sum(example.slice(-1)),
     }),
     make() {
       const totals = kinds.flatMap(combined);

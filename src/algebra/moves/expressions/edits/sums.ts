@@ -55,17 +55,17 @@ export function addNumbers(site: Site<'sum'>): Edit | undefined {
   const a = numberOfTerm(first);
   const b = a && numberOfTerm(second);
   if (!a || !b) return undefined;
-  if (allows(site, 'common-denominator') && commonDenominator(site)) {
-    return undefined;
-  }
+  const needsSameBottom = commonDenominator(site) !== undefined;
+  if (needsSameBottom && allows(site, 'common-denominator')) return undefined;
   const pair = sum([first, second]);
   const inPlace = (part: Expr) => sum([...termsOf(part), ...rest]);
   const sameSigns = isNegative(a) ? 'addNegatives' : 'add';
   const unlikeSigns =
     isNegative(a) || isNegative(a.add(b)) ? 'addUnlikeSigns' : 'add';
+  const bySigns = a.s === b.s ? sameSigns : unlikeSigns;
   return {
     id: 'evaluate',
-    name: a.s === b.s ? sameSigns : unlikeSigns,
+    name: needsSameBottom && a.d !== b.d ? 'addUnlikeFractions' : bySigns,
     mentions: () => ({chip: pair}),
     make: () => ({
       work: inPlace(
