@@ -1,0 +1,10 @@
+import {oneOf, type SkillGenerator} from '../../../kit';
+import {iqrGap, oneIqr} from './boxPlots';
+import {standardDeviation} from './dotPlots';
+import {countInTail, medianBar} from './histograms';
+
+export const dataSpread: SkillGenerator = {
+  easy: oneOf(medianBar, medianBar, countInTail),
+  medium: oneOf(oneIqr, iqrGap, iqrGap),
+  hard: standardDeviation,
+};
