@@ -12,7 +12,8 @@ import {lessons as quadratics} from './legs/11-quadratics/lessons';
 import {lessons as radicals} from './legs/12-radicals/lessons';
 import type {Lesson} from './lesson';
 
-const LESSONS: Lesson[] = [
+// JSON widens a figure's kind to any string, so each leg's test checks its figures.
+const LESSONS = [
   ...foundations,
   ...language,
   ...equations,
@@ -25,7 +26,7 @@ const LESSONS: Lesson[] = [
   ...factoring,
   ...quadratics,
   ...radicals,
-];
+] as Lesson[];
 
 export function lessonFor(skillId: string): Lesson {
   const lesson = LESSONS.find(({id}) => id === skillId) ?? LESSONS[0];

@@ -9,6 +9,7 @@ import type {
 import {isOnGrid, STANDARD_AXIS, STANDARD_GRID} from '../../../../drawing/grid';
 import {calculationStage, fill, math, oneOf} from '../../../kit';
 import type {Draw, Sketch, SkillGenerator} from '../../../kit';
+import {graphOf, pairOf} from '../../../kit/points';
 import words from './words.json';
 
 const GRID_IN_TWOS: Grid = {x: STANDARD_AXIS, y: {min: -12, max: 12, step: 2}};
@@ -67,14 +68,14 @@ function graphing(rule: Rule, table: 'filled' | 'empty'): Sketch | undefined {
   const points = inputsOf(rule).map((x): Point => [x, output(x)]);
   if (!points.every(point => isOnGrid(grid, point))) return undefined;
   const isFilled = table === 'filled';
-  const pairs = points.map(([x, y]) => `\`(${x}, ${y})\``).join(', ');
+  const pairs = points.map(point => `\`${pairOf(point)}\``).join(', ');
   return {
     title: fill(words.title, {rule: shown}),
     figure: tableOf(rule, isFilled),
     stages: isFilled ? [] : inputsOf(rule).map(x => substitution(rule, x)),
     expected: {
       kind: 'drawn',
-      board: {kind: 'graph', grid, plots: []},
+      board: graphOf([], grid),
       targets: [lineOf(rule, x => [x, output(x)])],
     },
     hints: rule.grid

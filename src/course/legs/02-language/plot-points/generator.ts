@@ -3,11 +3,10 @@ import type {Grid, Plot, Point} from '../../../../drawing/figure';
 import {isOnGrid, STANDARD_AXIS} from '../../../../drawing/grid';
 import {fill, math, oneOf} from '../../../kit';
 import type {Draw, Random, Sketch, SkillGenerator} from '../../../kit';
+import {graphOf, pairOf} from '../../../kit/points';
 import words from './words.json';
 
 const SCALES = [2, 5, 10];
-
-const pairOf = ([x, y]: Point) => `(${x}, ${y})`;
 
 function gridIn(step: number): Grid {
   const axis = {
@@ -39,7 +38,7 @@ function plotting(
   return {
     expected: {
       kind: 'drawn',
-      board: {kind: 'graph', grid, plots},
+      board: graphOf(plots, grid),
       targets: [{kind: 'points', points}],
     },
     mistakes: slips
