@@ -14,12 +14,7 @@ import {
   integersFrom,
   tableOfValues,
 } from '../../../kit/points';
-import {
-  changeFrom,
-  riseOverRun,
-  slopeBetween,
-  slopeSlips,
-} from '../../../kit/slope';
+import {riseOverRun, slopeBetween, slopeSlips} from '../../../kit/slope';
 import type {Stage} from '../../../problem';
 import {drawQuadraticRule} from '../functionRules';
 import {joinedDots, oneToOne} from '../relations';
@@ -35,8 +30,8 @@ function pickInterval(random: Random, points: Point[]): Pair {
 
 function rateOver(
   ends: Pair,
-  shown: Pick<Sketch, 'text' | 'figure'>,
-  {start, givens}: Pick<Stage, 'start' | 'givens'> = {start: riseOverRun(ends)},
+  shown: Pick<Sketch, 'text' | 'math' | 'figure'>,
+  firstStages: Stage[] = [],
 ): Sketch | undefined {
   const rate = slopeBetween(ends);
   if (rate.equals(0)) return undefined;
@@ -45,7 +40,7 @@ function rateOver(
   return {
     title: words.title,
     ...shown,
-    stages: [{...calculationStage(opening, start), givens}],
+    stages: [...firstStages, calculationStage(opening, riseOverRun(ends))],
     expected: expectNumber(rate),
     mistakes: [
       ...slopeSlips(rate),
@@ -99,16 +94,20 @@ const fromRule: Draw = random => {
   const rule = `f{x} = ${written}`;
   const first = random.integer(-4, 2);
   const second = first + random.integer(2, 5);
+  const ends: Pair = [
+    [first, at(first)],
+    [second, at(second)],
+  ];
+  // An output that equals the answer would end the work too soon.
+  if (ends.some(([, y]) => slopeBetween(ends).equals(y))) return undefined;
+  const findOutputs = ends.map(([x]) => ({
+    ...calculationStage(fill(words.output, {x}), `f{${x}}`),
+    givens: [rule],
+  }));
   return rateOver(
-    [
-      [first, at(first)],
-      [second, at(second)],
-    ],
+    ends,
     {text: fill(words.askOfRule, {rule, first, second})},
-    {
-      start: `(f{${second}} - f{${first}})/(${changeFrom(first, second)})`,
-      givens: [rule],
-    },
+    findOutputs,
   );
 };
 

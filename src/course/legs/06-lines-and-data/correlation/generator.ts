@@ -83,16 +83,22 @@ const strongest: Draw = random => {
   };
 };
 
+/** Fixed, since sides drawn by chance would now and then form a bend. */
+const PATTERNLESS_SIDES = [
+  [1, -1, -1, 1, -1, 1, -1, 1, -1],
+  [1, -1, 1, -1, -1, 1, -1, 1, -1],
+  [1, -1, -1, 1, 1, -1, 1, -1, 1],
+  [-1, 1, 1, -1, 1, -1, -1, 1, -1],
+];
+
 /** Residuals in grid squares, from left to right. */
 const RESIDUALS: Record<Pattern, (random: Random) => number[]> = {
-  scattered: random =>
-    [1, 2, 3].flatMap(() =>
-      random.shuffle([
-        random.integer(1, 2),
-        -random.integer(1, 2),
-        random.signed(1, 1) / 2,
-      ]),
-    ),
+  scattered(random) {
+    const side = random.signed(1, 1);
+    return random
+      .pick(PATTERNLESS_SIDES)
+      .map(sign => (side * sign * random.integer(2, 4)) / 2);
+  },
   above: random => RESIDUALS.scattered(random).map(miss => 2 + miss / 2),
   below: random => RESIDUALS.above(random).map(miss => -miss),
   bent(random) {
