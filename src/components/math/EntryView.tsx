@@ -67,6 +67,7 @@ export const EntryView = memo(function EntryView({
       ref={scroller}
       horizontal
       bounces={false}
+      keyboardShouldPersistTaps="always"
       showsHorizontalScrollIndicator={false}
       onLayout={handleLayout}
       onContentSizeChange={showCaret}
