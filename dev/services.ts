@@ -8,6 +8,7 @@ import {screenAwake} from './adapters/screenAwake';
 import {sounds} from './adapters/sounds';
 import {billing, reminders} from './adapters/standIns';
 import {storage} from './adapters/storage';
+import {TimePicker} from './adapters/TimePicker';
 
 export const services: Services = {
   storage,
@@ -20,4 +21,5 @@ export const services: Services = {
   reminders,
   imageSharing,
   HtmlView,
+  TimePicker,
 };

@@ -3,13 +3,7 @@ import {Platform, type View} from 'react-native';
 import Share, {type ShareOptions} from 'react-native-share';
 import {captureRef} from 'react-native-view-shot';
 import type {ImageOutcome, ImageSharing} from '../src/services';
-
-/** Closing the Files picker rejects, whatever `failOnCancel` says. */
-function isCancellation(error: unknown): boolean {
-  return (
-    error instanceof Object && 'code' in error && error.code === 'CANCELLED'
-  );
-}
+import {hasCode} from './hasCode';
 
 async function handOn(
   view: RefObject<View | null>,
@@ -27,7 +21,8 @@ async function handOn(
     });
     return success ? 'done' : 'cancelled';
   } catch (error) {
-    if (isCancellation(error)) {
+    // Closing the Files picker rejects, whatever `failOnCancel` says.
+    if (hasCode(error, 'CANCELLED')) {
       return 'cancelled';
     }
     throw error;

@@ -2,6 +2,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {CertificateRoute} from './routes/CertificateRoute';
 import {ClimbersRoute} from './routes/ClimbersRoute';
 import {ClimberNameRoute} from './routes/ClimberNameRoute';
+import {CreditsRoute} from './routes/CreditsRoute';
 import {HomeRoute} from './routes/HomeRoute';
 import {HomeworkRoute} from './routes/HomeworkRoute';
 import {LogbookRoute} from './routes/LogbookRoute';
@@ -11,7 +12,9 @@ import {LessonRoute} from './routes/LessonRoute';
 import {PatchesRoute} from './routes/PatchesRoute';
 import {PracticeRoute} from './routes/PracticeRoute';
 import {ReviewRoute} from './routes/ReviewRoute';
+import {SettingsRoute} from './routes/SettingsRoute';
 import {TestResultRoute} from './routes/TestResultRoute';
+import {UnlockRoute} from './routes/UnlockRoute';
 import {WindowSummaryRoute} from './routes/WindowSummaryRoute';
 import type {StackParams} from './types';
 
@@ -52,6 +55,9 @@ export function Screens() {
       <Stack.Screen name="Review" getComponent={() => ReviewRoute} />
       <Stack.Screen name="Patches" getComponent={() => PatchesRoute} />
       <Stack.Screen name="Certificate" getComponent={() => CertificateRoute} />
+      <Stack.Screen name="Unlock" getComponent={() => UnlockRoute} />
+      <Stack.Screen name="Settings" getComponent={() => SettingsRoute} />
+      <Stack.Screen name="Credits" getComponent={() => CreditsRoute} />
     </Stack.Navigator>
   );
 }

@@ -24,6 +24,7 @@ export type StackParams = {
 
   Unlock: undefined;
   Settings: undefined;
+  Credits: undefined;
 };
 
 export type ScreenName = keyof StackParams;

@@ -39,6 +39,13 @@ export interface HtmlViewProps {
   onMessage(message: string): void;
 }
 
+/** A dialog that is open for as long as it is rendered. Times are `HH:mm`. */
+export interface TimePickerProps {
+  time: string;
+  onPick(time: string): void;
+  onDismiss(): void;
+}
+
 export interface Locale {
   uses24HourClock(): boolean;
 }
@@ -55,4 +62,5 @@ export interface Services {
   locale: Locale;
   accessibility: Accessibility;
   HtmlView: ComponentType<HtmlViewProps>;
+  TimePicker: ComponentType<TimePickerProps>;
 }

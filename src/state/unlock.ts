@@ -1,4 +1,4 @@
-import type {Ownership, PurchaseOutcome} from '../services/billing';
+import type {PurchaseOutcome, RestoreOutcome} from '../services/billing';
 import {saveDevice} from '../storage/device';
 import type {Entitlement} from '../storage/types';
 import type {Kit} from './types';
@@ -43,7 +43,7 @@ export function unlockActions({get, set, records, services}: Kit) {
     },
 
     /** Finding nothing locks nothing: only `checkEntitlement` is sure of that. */
-    async restore(): Promise<Ownership | 'unreachable'> {
+    async restore(): Promise<RestoreOutcome | 'unreachable'> {
       const ownership = await billing.restore().catch(unreachable);
       if (ownership === 'owned' || ownership === 'family-shared') {
         record(true, ownership === 'owned' ? 'restore' : 'family');

@@ -8,19 +8,27 @@ import {Label} from './Label';
 
 interface GlassNoteProps {
   icon: IconName;
+  title?: string;
   text: string;
   children?: ReactNode;
 }
 
 /** A quiet remark on the dark ground below the scenery. */
-export function GlassNote({icon, text, children}: GlassNoteProps) {
+export function GlassNote({icon, title, text, children}: GlassNoteProps) {
   const isRow = !useHasLargeText();
   return (
     <View style={[styles.note, isRow && styles.row]}>
       <Icon name={icon} color="amber" />
-      <Label variant="caption" color="white" style={isRow && styles.text}>
-        {text}
-      </Label>
+      <View style={isRow && styles.text}>
+        {title !== undefined && (
+          <Label variant="row" color="white">
+            {title}
+          </Label>
+        )}
+        <Label variant="caption" color={title ? 'mist' : 'white'}>
+          {text}
+        </Label>
+      </View>
       {children}
     </View>
   );

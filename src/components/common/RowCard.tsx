@@ -1,17 +1,12 @@
 import type {ComponentProps} from 'react';
-import {StyleSheet} from 'react-native';
-import {Card} from './Card';
 import {ListRow} from './ListRow';
+import {RowGroup} from './RowGroup';
 
 /** A card that is one row. */
 export function RowCard(rowProps: ComponentProps<typeof ListRow>) {
   return (
-    <Card style={styles.card}>
+    <RowGroup>
       <ListRow {...rowProps} />
-    </Card>
+    </RowGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  card: {paddingVertical: 2, paddingHorizontal: 13},
-});
