@@ -14,6 +14,8 @@ export function useStoreHandle(): AppStore {
 }
 
 /** The selector must return a part of the state or a primitive, never a new object. */
-export function useAppStore<Slice>(selector: (state: AppState) => Slice): Slice {
+export function useAppStore<Slice>(
+  selector: (state: AppState) => Slice,
+): Slice {
   return useStore(useStoreHandle(), selector);
 }

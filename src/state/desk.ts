@@ -7,7 +7,9 @@ import type {Kit} from './types';
 
 /** These leave the climb as it is, so only their own subscribers render. */
 export function deskActions(kit: Kit) {
-  function changeDesk(change: (seat: Seat, problemId: string) => Partial<Desk>) {
+  function changeDesk(
+    change: (seat: Seat, problemId: string) => Partial<Desk>,
+  ) {
     const state = kit.get();
     const problem = selectProblem(state);
     if (state.climb && problem) {
