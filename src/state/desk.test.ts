@@ -65,3 +65,18 @@ test('erased strokes, and those of an earlier problem, leave no key', async () =
   await settle();
   expect(strokeKeys()).toHaveLength(1);
 });
+
+test('an unfinished test keeps its typing and strokes while another is tried', async () => {
+  device.actions.startTest(1);
+  device.actions.updateDraft({choiceIndex: 1});
+  device.actions.setStrokes(strokes(3));
+  device.actions.startTest(2);
+  device.actions.updateDraft({choiceIndex: 2});
+  device.actions.setStrokes(strokes(1));
+  await settle();
+  await device.relaunch();
+
+  device.actions.startTest(1);
+  expect(selectDraft(device.state)).toEqual({choiceIndex: 1});
+  expect(selectStrokes(device.state)).toEqual(strokes(3));
+});

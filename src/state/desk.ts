@@ -1,5 +1,5 @@
 import type {Stroke} from '../drawing/types';
-import {saveDraft, savePad, type Seat} from '../storage/desk';
+import {saveDraft, savePad, slotOf, type Seat} from '../storage/desk';
 import type {Desk, Draft} from '../storage/types';
 import {saveSnapshot} from './commit';
 import {selectDraft, selectProblem} from './selectors';
@@ -13,7 +13,10 @@ export function deskActions(kit: Kit) {
     const state = kit.get();
     const problem = selectProblem(state);
     if (state.climb && problem) {
-      const seat = {climberId: state.climb.climber.id, mode: state.mode};
+      const seat = {
+        climberId: state.climb.climber.id,
+        slot: slotOf(state.climb, state.mode),
+      };
       kit.set(change(seat, problem.id));
       saveSnapshot(kit);
     }
@@ -32,7 +35,7 @@ export function deskActions(kit: Kit) {
       changeDesk((seat, problemId) => {
         const saved = {problemId, draft: {...readDraft(), ...change}};
         saveDraft(kit.records, seat, saved);
-        return {drafts: {...kit.get().drafts, [seat.mode]: saved}};
+        return {drafts: {...kit.get().drafts, [seat.slot]: saved}};
       }),
 
     /** A stroke that is the same object as before is not written again. */
@@ -40,8 +43,8 @@ export function deskActions(kit: Kit) {
       changeDesk((seat, problemId) => {
         const {pads} = kit.get();
         const pad = {problemId, strokes};
-        savePad(kit.records, seat, pad, pads[seat.mode]);
-        return {pads: {...pads, [seat.mode]: pad}};
+        savePad(kit.records, seat, pad, pads[seat.slot]);
+        return {pads: {...pads, [seat.slot]: pad}};
       }),
   };
 }

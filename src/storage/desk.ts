@@ -1,16 +1,30 @@
+import {FINAL_TEST} from '../climb/tests';
+import type {Climb} from '../climb/types';
 import type {Mode} from '../climb/work/types';
+import {LEGS} from '../course/route';
 import {tableOf} from './climbs';
 import {climberKeys} from './keys';
 import type {Change, Records} from './records';
 import {MODES} from './schemas/basics';
 import {padCover, problemDraft} from './schemas/desk';
 import {stroke as strokeSchema} from './schemas/drawing';
-import type {Desk, Pad, ProblemDraft} from './types';
+import type {Desk, DeskSlot, Pad, ProblemDraft} from './types';
 
-/** Each climber has a draft and a scratchpad for each mode. */
+/** Each climber has a draft and a scratchpad in each slot. */
 export interface Seat {
   climberId: string;
-  mode: Mode;
+  slot: DeskSlot;
+}
+
+const testSlot = (legIndex: number): DeskSlot => `test-${legIndex}`;
+
+const SLOTS: DeskSlot[] = [
+  ...MODES.filter(mode => mode !== 'test'),
+  ...[FINAL_TEST, ...LEGS.map(leg => leg.index)].map(testSlot),
+];
+
+export function slotOf(climb: Climb | undefined, mode: Mode): DeskSlot {
+  return mode === 'test' ? testSlot(climb?.test?.legIndex ?? FINAL_TEST) : mode;
 }
 
 function strokeKeys({climberId}: Seat, problemId: string, length: number) {
@@ -19,7 +33,7 @@ function strokeKeys({climberId}: Seat, problemId: string, length: number) {
 }
 
 export function saveDraft(records: Records, seat: Seat, draft: ProblemDraft) {
-  records.write([[climberKeys(seat.climberId).draft(seat.mode), draft]]);
+  records.write([[climberKeys(seat.climberId).draft(seat.slot), draft]]);
 }
 
 /** Writes only the strokes that differ, so one more costs the same on any pad. */
@@ -33,7 +47,7 @@ export function savePad(records: Records, seat: Seat, pad: Pad, before?: Pad) {
       changes.push([keys.stroke(problemId, index), stroke]);
     }
   });
-  changes.push([keys.pad(seat.mode), {problemId, strokeCount: strokes.length}]);
+  changes.push([keys.pad(seat.slot), {problemId, strokeCount: strokes.length}]);
   records.write(changes);
 
   const keptCount = isSamePad ? strokes.length : 0;
@@ -64,13 +78,16 @@ export async function loadDesk(
   climberId: string,
 ): Promise<Desk> {
   const keys = climberKeys(climberId);
-  const take = await records.read([...MODES.map(keys.draft), ...MODES.map(keys.pad)]);
-  const drafts = tableOf(MODES, mode => take(keys.draft(mode), problemDraft));
+  const take = await records.read([
+    ...SLOTS.map(keys.draft),
+    ...SLOTS.map(keys.pad),
+  ]);
+  const drafts = tableOf(SLOTS, slot => take(keys.draft(slot), problemDraft));
   const pads: Desk['pads'] = {};
-  for (const mode of MODES) {
-    const cover = take(keys.pad(mode), padCover);
+  for (const slot of SLOTS) {
+    const cover = take(keys.pad(slot), padCover);
     if (cover) {
-      pads[mode] = await loadPad(records, {climberId, mode}, cover);
+      pads[slot] = await loadPad(records, {climberId, slot}, cover);
     }
   }
   return {drafts, pads};

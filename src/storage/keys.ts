@@ -1,5 +1,6 @@
 import type {Climb, LocalDate} from '../climb/types';
 import type {Mode} from '../climb/work/types';
+import type {DeskSlot} from './types';
 
 const DEVICE = 'device';
 
@@ -16,8 +17,8 @@ export function climberKeys(id: string) {
     part: (name: keyof Climb) => `${id}/${name}`,
     skill: (skillId: string) => `${id}/skill/${skillId}`,
     problem: (mode: Mode) => `${id}/problem/${mode}`,
-    draft: (mode: Mode) => `${id}/draft/${mode}`,
-    pad: (mode: Mode) => `${id}/pad/${mode}`,
+    draft: (slot: DeskSlot) => `${id}/draft/${slot}`,
+    pad: (slot: DeskSlot) => `${id}/pad/${slot}`,
     stroke: (problemId: string, index: number) =>
       `${id}/stroke/${problemId}/${index}`,
     /** A date can be lived twice, so it needs more to make it a key. */

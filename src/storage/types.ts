@@ -53,8 +53,11 @@ export interface Pad {
   strokes: Stroke[];
 }
 
-/** What lies around each mode's problem. It is saved apart from the climb. */
+/** One for each mode, and for each test, since several can be unfinished. */
+export type DeskSlot = Exclude<Mode, 'test'> | `test-${number}`;
+
+/** What lies around each open problem. It is saved apart from the climb. */
 export interface Desk {
-  drafts: Partial<Record<Mode, ProblemDraft>>;
-  pads: Partial<Record<Mode, Pad>>;
+  drafts: Partial<Record<DeskSlot, ProblemDraft>>;
+  pads: Partial<Record<DeskSlot, Pad>>;
 }

@@ -1,4 +1,4 @@
-import {asSystem} from '../../algebra/syntax/system';
+import {asSystem, isEquation} from '../../algebra/syntax/statements';
 import type {Line, Relation} from '../../algebra/syntax/tree';
 import {isExpr, letters} from '../../algebra/syntax/walk';
 
@@ -7,24 +7,16 @@ export interface Question {
   givens: Relation[];
 }
 
-function isEquation(line: Line): line is Relation {
-  return line.kind === 'relation' && line.signs.join() === '=';
-}
-
 /** `x = 4` */
 function isGivenValue(line: Line): line is Relation {
-  if (!isEquation(line)) return false;
+  if (line.kind !== 'relation' || !isEquation(line)) return false;
   const [name, ...value] = line.sides;
   return name?.kind === 'letter' && letters(...value).length === 0;
 }
 
-/**
- * Reads parts the way that a worksheet means them, whatever joins them:
- * `3x + 2, x = 4` gives a value, and `x + y = 3, x - y = 1` is a system.
- */
+/** Reads parts as a worksheet means them: `3x + 2, x = 4` gives a value. */
 export function interpret(line: Line): Question {
-  if (line.kind !== 'joined' || line.by === 'or') return {line, givens: []};
-  const [first, ...rest] = line.parts;
+  const [first, ...rest] = line.kind === 'joined' ? line.parts : [];
   if (first && isExpr(first) && rest.every(isGivenValue)) {
     return {line: first, givens: rest};
   }

@@ -2,6 +2,7 @@ import {MOVE_IDS} from '../../algebra/moves/ids';
 import {solve} from '../../algebra/solver';
 import {read} from '../../algebra/syntax/parse';
 import {print} from '../../algebra/syntax/print';
+import {isInequality} from '../../algebra/syntax/statements';
 import type {Line, Notation} from '../../algebra/syntax/tree';
 import {someNode} from '../../algebra/syntax/walk';
 import {completeSketch} from '../../course/complete';
@@ -11,7 +12,7 @@ import {say, type Sentence, type WordKey} from '../../i18n';
 import type {ExtraKey} from '../../typeset/entry/types';
 import {choicesFor, type HomeworkChoice} from './choices';
 import {interpret, type Question} from './question';
-import {isInequality, isSystem, legOfTopic} from './topic';
+import {isSystem, legOfTopic} from './topic';
 
 export type {HomeworkChoice};
 

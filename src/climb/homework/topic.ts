@@ -1,5 +1,6 @@
 import type {MoveId} from '../../algebra/moves/ids';
 import type {Step, Task} from '../../algebra/moves/types';
+import {isInequality} from '../../algebra/syntax/statements';
 import type {Expr, Line} from '../../algebra/syntax/tree';
 import {factorsOf, letters, someNode} from '../../algebra/syntax/walk';
 
@@ -29,10 +30,6 @@ function hasExponent(test: (exponent: Expr) => boolean): Sign {
 /** Solving borrows such moves along the way, without being about them. */
 function whileSimplifying(sign: Sign): Sign {
   return solved => solved.task !== 'solve' && sign(solved);
-}
-
-export function isInequality(node: Line): boolean {
-  return node.kind === 'relation' && node.signs.some(sign => sign !== '=');
 }
 
 export function isSystem(node: Line): boolean {

@@ -25,6 +25,16 @@ describe('an own line', () => {
     expect(write(example(), 'x = 7').grade.isCorrect).toBe(false);
   });
 
+  test('may join the equations of a system with a comma', () => {
+    const start = 'x + y = 10; x - y = 4';
+    const work = workOn(
+      exercise({task: 'solve', form: 'lowest-terms', start, answer: '(7, 3)'}),
+    );
+    expect(linesOf(write(work, 'x = 7, x + y = 10'))).toEqual([
+      'x = 7; x + y = 10',
+    ]);
+  });
+
   test('may substitute what is given', () => {
     const work = workOn(
       exercise({

@@ -1,6 +1,6 @@
 import {isInForm} from '../../algebra/check/forms';
 import {read, type Reading} from '../../algebra/syntax/parse';
-import {asSystem} from '../../algebra/syntax/system';
+import {asSystem} from '../../algebra/syntax/statements';
 import type {Line} from '../../algebra/syntax/tree';
 import {isExpr} from '../../algebra/syntax/walk';
 import type {Problem} from '../../course/problem';
@@ -8,7 +8,7 @@ import type {Problem} from '../../course/problem';
 /** Reads a line of work as forgivingly as an answer is read. */
 export function readTypedLine(problem: Problem, text: string): Reading {
   const reading = read(text, {letters: problem.letters});
-  return reading.ok ? {...reading, line: asSystem(reading.line)} : reading;
+  return reading.ok ? {ok: true, line: asSystem(reading.line)} : reading;
 }
 
 /** Whether Check would take the line as a finished answer, right or wrong. */

@@ -1,6 +1,7 @@
 import {judgeLine} from '../../algebra/check/judge';
 import type {Rewrite} from '../../algebra/moves/types';
 import {print} from '../../algebra/syntax/print';
+import {isEquation} from '../../algebra/syntax/statements';
 import type {Line, Notation} from '../../algebra/syntax/tree';
 import type {Problem} from '../../course/problem';
 import {blankOut, blankRadicands} from './blanks';
@@ -13,7 +14,7 @@ export function isAccepted({expected}: Problem, line: Line): boolean {
 
 /** The `3` of `m = 3` or `f(2) = 3`. */
 function statedValue(line: Line): Line | undefined {
-  if (line.kind !== 'relation' || line.signs.join() !== '=') return undefined;
+  if (line.kind !== 'relation' || !isEquation(line)) return undefined;
   const [name, value] = line.sides;
   return name?.kind === 'letter' || name?.kind === 'call' ? value : undefined;
 }

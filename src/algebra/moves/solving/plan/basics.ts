@@ -6,7 +6,8 @@ import {planTidying} from '../../expressions';
 import {isDigits, isPlainTerm} from '../../expressions/terms/write';
 import type {MoveId} from '../../ids';
 import type {Move} from '../../types';
-import {isInequality, sideAt, type Spot} from '../shape/spot';
+import {isInequality} from '../../../syntax/statements';
+import {sideAt, type Spot} from '../shape/spot';
 import {
   areAlike,
   commonDenominator,

@@ -5,8 +5,8 @@ import {isRounding, planOrdering} from '../../expressions';
 import type {MoveId} from '../../ids';
 import {writtenDegree} from '../shape/degree';
 import {filledInFormula} from '../shape/formula';
+import {isEquation} from '../../../syntax/statements';
 import {
-  isEquation,
   isFormula,
   isIsolated,
   sidesWithUnknown,

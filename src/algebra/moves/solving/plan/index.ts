@@ -7,13 +7,8 @@ import {isRounding, planRounding} from '../../expressions';
 import type {Goal, Planner} from '../../types';
 import {mergeCases} from '../shape/merge';
 import {turnAround} from '../shape/split';
-import {
-  isEquation,
-  isIsolated,
-  sidesWithUnknown,
-  spotsIn,
-  type Spot,
-} from '../shape/spot';
+import {isEquation} from '../../../syntax/statements';
+import {isIsolated, sidesWithUnknown, spotsIn, type Spot} from '../shape/spot';
 import {isForGraphing, isSystem} from '../shape/system';
 import {isMonomial} from '../side/addend';
 import {firstOf, OPENING, planTidySides, without, type Plan} from './basics';

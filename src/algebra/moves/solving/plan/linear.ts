@@ -1,9 +1,9 @@
 import {letter} from '../../../syntax/build';
 import {ZERO} from '../../../value/rational';
+import {isInequality} from '../../../syntax/statements';
 import {
   addendsAcross,
   isFormula,
-  isInequality,
   sideAt,
   sidesWithUnknown,
   type Spot,

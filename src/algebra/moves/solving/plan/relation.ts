@@ -7,8 +7,8 @@ import {
   writtenDegree,
 } from '../shape/degree';
 import {soleCore} from '../shape/quadratic';
+import {isEquation} from '../../../syntax/statements';
 import {
-  isEquation,
   isFormula,
   isIsolated,
   sidesWithUnknown,

@@ -7,7 +7,8 @@ import {areEquivalent, rationalOf} from '../../../value';
 import {isNegative, isOne} from '../../../value/rational';
 import type {Move, Refusal, Rewrite, Rule} from '../../types';
 import {hasRestrictions, hasUnknownBelowBar} from '../shape/degree';
-import {isFormula, isInequality, spotAt, type Spot} from '../shape/spot';
+import {isInequality} from '../../../syntax/statements';
+import {isFormula, spotAt, type Spot} from '../shape/spot';
 import {
   hasFraction,
   holds,

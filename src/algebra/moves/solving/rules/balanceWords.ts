@@ -7,7 +7,8 @@ import {hasSeveralTerms} from '../../expressions/terms/parts';
 import type {Move, MoveWords, Question} from '../../types';
 import {writtenDegree} from '../shape/degree';
 import {methodFor, soleCore, type Method} from '../shape/quadratic';
-import {isInequality, type Spot} from '../shape/spot';
+import {isInequality} from '../../../syntax/statements';
+import {type Spot} from '../shape/spot';
 import {asPlanned, isSystem, usesElimination} from '../shape/system';
 import {
   areAlike,

@@ -6,7 +6,8 @@ import type {Expr, Relation} from '../../../syntax/tree';
 import {expandPlusMinus} from '../../../value';
 import type {Move, MoveWords, Refusal, Rewrite, Rule} from '../../types';
 import {barsIn, joinerFor, splitBars, turnAround} from '../shape/split';
-import {isInequality, spotAt, type Spot} from '../shape/spot';
+import {isInequality} from '../../../syntax/statements';
+import {spotAt, type Spot} from '../shape/spot';
 import {verdictOn} from '../shape/verdict';
 import {branchAt, offersAtFocus, refuse, rewriteAt, wordsOf} from './shared';
 

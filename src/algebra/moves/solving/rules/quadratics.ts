@@ -13,13 +13,8 @@ import {
   sideFacingZero,
   soleCore,
 } from '../shape/quadratic';
-import {
-  isEquation,
-  sideAt,
-  sidesWithUnknown,
-  spotAt,
-  type Spot,
-} from '../shape/spot';
+import {isEquation} from '../../../syntax/statements';
+import {sideAt, sidesWithUnknown, spotAt, type Spot} from '../shape/spot';
 import {verdictOn} from '../shape/verdict';
 import {isMonomial, isUnit, multiplierOf, soleItem} from '../side/addend';
 import {branchAt, offersAtFocus, refuse, rewriteAt, wordsOf} from './shared';

@@ -5,7 +5,8 @@ import type {Expr, Line} from '../../../syntax/tree';
 import {isExpr, nodeAt, replaceAt} from '../../../syntax/walk';
 import type {Goal, Move, MoveWords, Refusal, Rewrite} from '../../types';
 import {SOLVING_PLANNER} from '../plan';
-import {isInequality, spotsIn, type Spot} from '../shape/spot';
+import {isInequality} from '../../../syntax/statements';
+import {spotsIn, type Spot} from '../shape/spot';
 
 export type Words = typeof words;
 

@@ -8,7 +8,8 @@ import {
   type Interval,
   type Style,
 } from '../../../value';
-import {isEquation, type Spot} from './spot';
+import {isEquation} from '../../../syntax/statements';
+import {type Spot} from './spot';
 
 function writeInterval(
   {from, to}: Interval,

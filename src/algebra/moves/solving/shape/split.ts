@@ -13,7 +13,8 @@ import {
 } from '../side/addend';
 import {readSide} from '../side/read';
 import {writeAddend} from '../side/write';
-import {isEquation, type Spot} from './spot';
+import {isEquation} from '../../../syntax/statements';
+import {type Spot} from './spot';
 
 /** The same statement read from right to left. */
 export function turnAround({sides, signs}: Relation): Relation {

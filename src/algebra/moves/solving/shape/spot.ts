@@ -73,12 +73,6 @@ export function spotsIn(line: Line, goal: Goal, path: Path = []): Spot[] {
   );
 }
 
-export const isEquation = ({signs}: Relation) =>
-  signs.length === 1 && (signs[0] === '=' || signs[0] === '≈');
-
-export const isInequality = ({signs}: Relation) =>
-  signs.some(sign => sign.startsWith('<') || sign.startsWith('>'));
-
 export const sideAt = ({sides}: Spot, index: number): Side =>
   sides[index] ?? [];
 

@@ -5,14 +5,8 @@ import {isOne} from '../../../value/rational';
 import type {Goal} from '../../types';
 import {mentions, soleItem} from '../side/addend';
 import {writtenDegree} from './degree';
-import {
-  isEquation,
-  sideAt,
-  sidesWithUnknown,
-  solvedFor,
-  spotsIn,
-  type Spot,
-} from './spot';
+import {isEquation} from '../../../syntax/statements';
+import {sideAt, sidesWithUnknown, solvedFor, spotsIn, type Spot} from './spot';
 
 /** In steps: what a fraction, or a letter on both sides, is worth avoiding. */
 const FRACTION_COST = 3;
