@@ -10,9 +10,13 @@ function blankEach(line: Line, kinds: Line['kind'][]): Line {
 const has = (line: Line, ...kinds: Line['kind'][]) =>
   someNode(line, node => kinds.includes(node.kind));
 
+/** `(-3)` or `(2/5)`, whose sign and shape are part of what is to be found. */
+const isBracketedNumber = (line: Line) =>
+  line.kind === 'group' && !has(line, 'letter', 'root', 'power');
+
 /** In a polynomial the exponents only say which term is which, so they stay. */
 function blankCoefficients(line: Line): Line {
-  if (line.kind === 'number') return BLANK;
+  if (line.kind === 'number' || isBracketedNumber(line)) return BLANK;
   return mapChildren(line, (child, index) =>
     line.kind === 'power' && index === 1 ? child : blankCoefficients(child),
   );
