@@ -158,6 +158,12 @@ describe('the row of moves', () => {
     expect(print(applyMove(line, move, goal).result)).toBe('2^3 + 6');
   });
 
+  it('joins digits only to a whole number', () => {
+    const goal = goalOf({moves: ['substitute'], givens: [parse('x = 100')]});
+    expect(offerMoves(parse('3x'), goal)).toHaveLength(2);
+    expect(offerMoves(parse('0.28x'), goal)).toHaveLength(1);
+  });
+
   it('is empty on a finished line', () => {
     expect(offerMoves(parse('4x - 5'), goalOf())).toEqual([]);
   });

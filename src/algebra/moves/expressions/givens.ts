@@ -72,7 +72,7 @@ function joinedDigits(line: Line, goal: Goal) {
     const [number, factor] = node.factors;
     if (number?.kind !== 'number' || factor?.kind !== 'letter') continue;
     const value = known.find(({name}) => name === factor.name)?.value;
-    if (!value || !isWholeNumber(value)) continue;
+    if (!value || ![number, value].every(isWholeNumber)) continue;
     return {term: node, misread: num(number.digits + print(value))};
   }
   return undefined;
