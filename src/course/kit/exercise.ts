@@ -52,3 +52,7 @@ export function solveFor(
     answer,
   });
 }
+
+export function simplification(start: Notation, answer: Notation): Sketch {
+  return exercise({task: 'simplify', form: 'simplified', start, answer});
+}

@@ -1,7 +1,7 @@
 export type {Random} from '../random';
 export {calculation, calculationStage, expectNumber} from './calculation';
 export {choice} from './choice';
-export {exercise, solveFor} from './exercise';
+export {exercise, simplification, solveFor} from './exercise';
 export {fill, type Values} from './fill';
 export {pickUnknown} from './letters';
 export {math, numeral, operand, type Amount} from './notation';

@@ -1,7 +1,6 @@
-import {math, oneOf, operand, pickUnknown} from '../../../kit';
+import {math, oneOf, operand, pickUnknown, simplification} from '../../../kit';
 import type {Draw, Random, Sketch, SkillGenerator} from '../../../kit';
 import {pickTwoLetters} from '../letterPairs';
-import {simplification} from '../simplification';
 
 /** The letter part of a plain number is empty. */
 type Term = readonly [coefficient: number, letterPart: string];

@@ -1,6 +1,5 @@
-import {math, oneOf, pickUnknown} from '../../../kit';
+import {math, oneOf, pickUnknown, simplification} from '../../../kit';
 import type {Draw, Random, SkillGenerator} from '../../../kit';
-import {simplification} from '../simplification';
 
 /** A part of the line, and the ax + b that it comes to. */
 interface Piece {
