@@ -68,6 +68,7 @@ describe('answers', () => {
     ['x + y <= 4; 2x - y < 1', 'solved-for', 'y', 'y <= -x + 4; y > 2x - 1'],
     ['y - 1 = -(1/2)(x - 4)', 'slope-intercept', 'y', 'y = -(1/2)x + 3'],
     ['y + 1 = (3/2)(x - 2)', 'standard', 'y', '3x - 2y = 8'],
+    ['2x^2 + 5 = 4x', 'standard', 'x', '2x^2 - 4x + 5 = 0'],
     ['9x^2 = 4', 'rounded-2', 'x', 'x ≈ 0.67 or x ≈ -0.67'],
     ['2x^2 = 3x + 4', 'rounded-2', 'x', 'x ≈ 2.35 or x ≈ -0.85'],
   ])('%s in the form %s', (text, form, unknown, answer) => {

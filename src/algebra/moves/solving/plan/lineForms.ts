@@ -1,9 +1,11 @@
 import {isOne} from '../../../value/rational';
 import {planOrdering} from '../../expressions';
+import {writtenDegree} from '../shape/degree';
 import {sideAt, type Spot} from '../shape/spot';
 import {isNumber, numberAddend} from '../side/addend';
 import {clearing, firstOf, planTidySides, scaling, type Plan} from './basics';
 import {planRemoving} from './linear';
+import {planGathering} from './quadratic';
 
 /** Letters to the left and the number to the right, as in `Ax + By = C`. */
 export function* planLiningUp(spot: Spot): Plan {
@@ -32,6 +34,8 @@ function* planLowestTerms(spot: Spot): Plan {
 }
 
 export function planStandardForm(spot: Spot): Plan {
+  const degree = writtenDegree(spot.relation.sides, spot.unknown);
+  if (spot.names.length === 1 && degree === 2) return planGathering(spot);
   return firstOf(
     planClearing(spot),
     planTidySides(spot),

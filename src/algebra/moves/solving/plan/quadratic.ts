@@ -41,6 +41,16 @@ function homeOf(spot: Spot): number {
   return lead && isNegative(lead) ? 1 : 0;
 }
 
+/** Brings an equation to `ax² + bx + c = 0`, and no further. */
+export function planGathering(spot: Spot): Plan {
+  const home = homeOf(spot);
+  return firstOf(
+    planTidySides(spot),
+    planRemoving(spot, addendsAcross(spot, home)),
+    planOrdering(spot.line, [...spot.path, home]),
+  );
+}
+
 function planByRoots(spot: Spot): Plan {
   const isScattered = spot.unknowns.length > sidesWithUnknown(spot).length;
   return firstOf(

@@ -43,9 +43,11 @@ function quadraticMethod(spot: Spot): Method | undefined {
   return degree > 1 && degree < Infinity ? methodFor(spot) : undefined;
 }
 
-const isLiningUp = ({line, goal}: Spot) =>
-  goal.form === 'standard' ||
-  (isSystem(line, goal) && usesElimination(line, goal));
+function isLiningUp(spot: Spot): boolean {
+  const {line, goal} = spot;
+  if (goal.form === 'standard') return !quadraticMethod(spot);
+  return isSystem(line, goal) && usesElimination(line, goal);
+}
 
 function purposeOfShift(spot: Spot, isAdding: boolean, by: Addend): Purpose {
   const cancelled = isAdding ? by.coefficient.neg() : by.coefficient;
