@@ -2,6 +2,9 @@ import {fill, math, numeral, oneOf, storyProblem} from '../../../kit';
 import type {Draw, SkillGenerator} from '../../../kit';
 import words from './words.json';
 
+/** Keeps the hunt for the pair that splits the middle term short. */
+const LARGEST_PAIR_PRODUCT = 180;
+
 /** The letter is the width, and so is the question: x(x + 3) = 40. */
 const longerThanWide: Draw = random => {
   const {widths, ...story} = random.pick(words.longerThanWide.stories);
@@ -33,6 +36,7 @@ const multipleOfWidth: Draw = random => {
   const gap = random.integer(1, 3);
   const length = times * width + sign * gap;
   const area = width * length;
+  if (times * area > LARGEST_PAIR_PRODUCT) return undefined;
   const lengthRule = math`${times}x + ${sign * gap}`;
   const lengthWork = math`${times}(${width}) + ${sign * gap}`;
   const values = {
