@@ -57,6 +57,7 @@ describe('answers', () => {
     ['y = x^2; y = x + 2', '(-1, 1), (2, 4)'],
     ['2x^2 + 2x - 3 = 0', 'x = (-1 ± sqrt(7))/2'],
     ['x^2 - x + 5 = 0', 'no solution'],
+    ['x(x + 3)/2 = 20', 'x = 5 or x = -8'],
     ['x^3 = 8', 'x = 2'],
   ])('%s comes to %s', (text, answer) => {
     expect(answerTo(text)).toBe(answer);

@@ -99,7 +99,11 @@ function* planFoldingSquare(spot: Spot): Plan {
 
 function* planMultipliedOut(spot: Spot): Plan {
   const coefficients = coefficientsOn(differenceOf(spot), spot.unknown);
-  if (!coefficients) return;
+  if (!coefficients) {
+    // As in `(x² + 3x)/2 = 20`, where a bar holds the terms together.
+    if (spot.unknowns.some(hasFraction)) yield clearing(spot);
+    return;
+  }
   const squaresCancel = coefficients.length < 3;
   if (squaresCancel) return yield* planRemovingTwins(spot);
 
