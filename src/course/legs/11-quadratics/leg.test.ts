@@ -1,10 +1,13 @@
 import {holdsAt} from '../../../../test/course/holdsAt';
 import {numbersIn} from '../../../../test/course/shown';
 import {testLeg} from '../../../../test/course/testLeg';
+import {followsFrom} from '../../../algebra/solver/followsFrom';
 import {parse} from '../../../algebra/syntax/parse';
 import {solutionsOf} from '../../../algebra/value';
 import {integersFrom} from '../../kit/points';
 import {mathIn} from '../../prompt';
+import {parseGivens} from '../../stage';
+import formulaLesson from './quadratic-formula/lesson.json';
 
 const ruleOf = equation => equation.replace('y = ', '');
 
@@ -88,3 +91,22 @@ testLeg(11, {
   discriminant: agreesWithTheSolutions,
   'quadratic-models': fitsItsStory,
 });
+
+test.each([
+  [1, 5, 4],
+  [-3, 2, 7],
+  [4, -12, 9],
+])(
+  'the quadratic formula is built soundly for a = %d, b = %d, c = %d',
+  (a, b, c) => {
+    const {steps} = formulaLesson.examples.hard;
+    const derivation = steps.slice(
+      0,
+      steps.findIndex(step => step.startsOver),
+    );
+    const [first, ...rest] = derivation.map(step => parse(step.expr));
+    const givens = parseGivens([`a = ${a}`, `b = ${b}`, `c = ${c}`]);
+    expect(rest.filter(line => !followsFrom(first, line, givens))).toEqual([]);
+    expect(formulaLesson.formulas).toContain(derivation.at(-1).expr);
+  },
+);
