@@ -33,7 +33,11 @@ export function FittedMath({
   return (
     <View onLayout={handleLayout}>
       {fitted.overflows ? (
-        <ScrollView horizontal persistentScrollbar tabIndex={0}>
+        <ScrollView
+          horizontal
+          persistentScrollbar
+          keyboardShouldPersistTaps="always"
+          tabIndex={0}>
           {drawing}
         </ScrollView>
       ) : (

@@ -11,7 +11,8 @@ const styles = StyleSheet.create({
     position: 'absolute',
     inset: 0,
     overflow: 'hidden',
-    color: 'transparent',
+    // Android takes `transparent` for no color at all, and draws the text black.
+    color: 'rgba(255, 255, 255, 0)',
     pointerEvents: 'none',
   },
 });

@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#C2B3FF</color>
+</resources>
