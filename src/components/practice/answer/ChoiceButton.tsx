@@ -13,6 +13,8 @@ import {SentenceView} from '../../math/SentenceView';
 
 interface ChoiceButtonProps {
   option: ChoiceOption;
+  /** Whether it takes half of a row. */
+  isPaired: boolean;
   isChosen: boolean;
   /** Known only after Check. */
   isRight?: boolean;
@@ -31,6 +33,7 @@ function toneOf(isChosen: boolean, isRight?: boolean) {
 
 export function ChoiceButton({
   option,
+  isPaired,
   isChosen,
   isRight,
   onPress,
@@ -40,6 +43,7 @@ export function ChoiceButton({
   const {border, fill} = toneOf(isChosen, isRight);
   const isChecked = isRight !== undefined;
   const standsOut = isChosen || isRight;
+  const isTile = isPaired && option.figure !== undefined;
   const spoken = speakSentence(describeOption(option));
   const look = {
     borderColor: palette[standsOut ? border : 'divider'],
@@ -54,8 +58,13 @@ export function ChoiceButton({
       }
       disabled={isChecked}
       onPress={onPress}
-      style={[styles.option, option.figure ? styles.tile : styles.row, look]}>
-      <View style={option.figure ? styles.corner : styles.bullet}>
+      style={[
+        styles.option,
+        isTile ? styles.tile : styles.row,
+        isPaired ? styles.half : styles.whole,
+        look,
+      ]}>
+      <View style={isTile ? styles.corner : styles.bullet}>
         {isChecked && standsOut ? (
           <ResultMark isRight={isRight} size={22} isDecorative />
         ) : (
@@ -68,7 +77,11 @@ export function ChoiceButton({
           />
         )}
       </View>
-      {option.figure && <FigureView figure={option.figure} isCompact />}
+      {option.figure && (
+        <View style={!isTile && styles.beside}>
+          <FigureView figure={option.figure} isCompact />
+        </View>
+      )}
       {option.text !== undefined && (
         <SentenceView sentence={option.text} size={17} />
       )}
@@ -82,17 +95,14 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
-    width: '100%',
     minHeight: 48,
     paddingHorizontal: 12,
     paddingVertical: 5,
   },
-  tile: {
-    flexBasis: '45%',
-    maxWidth: '50%',
-    justifyContent: 'center',
-    padding: 6,
-  },
+  tile: {justifyContent: 'center', padding: 6},
+  whole: {width: '100%'},
+  half: {flexBasis: '45%', maxWidth: '50%'},
+  beside: {flex: 1},
   bullet: {width: 22},
   corner: {position: 'absolute', top: 6, left: 6, zIndex: 1},
   dot: {width: 20, height: 20, borderRadius: 10, borderWidth: 2},

@@ -4,6 +4,8 @@ import {StyleSheet, View} from 'react-native';
 import type {ChoiceOption} from '../../../course/problem';
 import {useActions} from '../../../hooks/useActions';
 import {useDraft} from '../../../hooks/useProblem';
+import {useHasLargeText} from '../../../hooks/useTextScale';
+import {plainSentence} from '../../../typeset/sentence';
 import {Overflow} from '../parts/Overflow';
 import {ChoiceButton} from './ChoiceButton';
 
@@ -11,6 +13,18 @@ interface ChoicesProps {
   options: ChoiceOption[];
   rightIndex: number;
   isOpen: boolean;
+}
+
+const MOST_LETTERS_IN_HALF_A_ROW = 13;
+
+function fitsHalfARow(
+  {text = '', figure}: ChoiceOption,
+  hasLargeText: boolean,
+) {
+  if (figure) return figure.kind !== 'table';
+  return (
+    !hasLargeText && plainSentence(text).length <= MOST_LETTERS_IN_HALF_A_ROW
+  );
 }
 
 export const Choices = memo(function Choices({
@@ -21,6 +35,8 @@ export const Choices = memo(function Choices({
   const {t} = useTranslation();
   const {updateDraft} = useActions();
   const chosenIndex = useDraft(draft => draft.choiceIndex);
+  const hasLargeText = useHasLargeText();
+  const arePaired = options.every(option => fitsHalfARow(option, hasLargeText));
   return (
     <Overflow ground="dock">
       <View
@@ -31,6 +47,7 @@ export const Choices = memo(function Choices({
           <ChoiceButton
             key={choiceIndex}
             option={option}
+            isPaired={arePaired}
             isChosen={choiceIndex === chosenIndex}
             isRight={isOpen ? undefined : choiceIndex === rightIndex}
             onPress={() => updateDraft({choiceIndex})}

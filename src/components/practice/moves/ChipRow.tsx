@@ -12,6 +12,7 @@ interface ChipRowProps {
   offers: Offer[];
   /** Its question's options, if it has any, take the place of the offers. */
   asking?: Offer;
+  hasFigure: boolean;
 }
 
 /** The percent of the row, gaps aside, that short chips share evenly. */
@@ -21,9 +22,12 @@ export const ChipRow = memo(function ChipRow({
   scene,
   offers,
   asking,
+  hasFigure,
 }: ChipRowProps) {
   const {t} = useTranslation();
   const {chooseMove, chooseOption} = useControls();
+  // Openings take a row each, unless a figure needs the height.
+  const sharesRow = hasFigure && offers.length === 2;
   return (
     <TapGuard
       scene={`${scene} ${asking?.label}`}
@@ -45,7 +49,7 @@ export const ChipRow = memo(function ChipRow({
               verb={offer.verb}
               operation={offer.operation}
               minWidth={
-                offer.source.kind === 'rule'
+                sharesRow || offer.source.kind === 'rule'
                   ? `${EVEN_SHARE / offers.length}%`
                   : '100%'
               }

@@ -68,6 +68,7 @@ export function MovesPanel({
         scene={`${id} ${steps.length}`}
         offers={offers}
         asking={view.asking}
+        hasFigure={work.problem.figure !== undefined}
       />
     </Overflow>
   );
