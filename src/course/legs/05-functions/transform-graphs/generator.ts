@@ -1,6 +1,6 @@
 import type {Notation} from '../../../../algebra/syntax/tree';
 import type {Point} from '../../../../drawing/figure';
-import {endsOf, isSame, offsetFrom} from '../../../../drawing/geometry';
+import {endsOf, sizeOf} from '../../../../drawing/geometry';
 import type {Target} from '../../../../drawing/types';
 import {fill, math, oneOf} from '../../../kit';
 import type {Draw, Random, SkillGenerator} from '../../../kit';
@@ -44,8 +44,12 @@ function bentLine(random: Random): Parent {
   return {ruleFor: input => `f{${input}}`, marked, path: marked};
 }
 
-const isStraight = (points: Point[]) =>
-  points.every(point => isSame(offsetFrom(endsOf(points), point), 0));
+/** A peak or a valley makes a shape that is easy to follow as it moves. */
+function hasTurn(points: Point[]): boolean {
+  const [, height] = sizeOf(points);
+  const [, heightOfEnds] = sizeOf([...endsOf(points)]);
+  return height > heightOfEnds;
+}
 
 const moved = ([x, y]: Point, {scale, right, up}: Change): Point => [
   x + right,
@@ -96,7 +100,7 @@ function transformed(
   return random => {
     const parent = drawParent(random);
     const {ruleFor, marked, path} = parent;
-    if (isStraight(marked)) return undefined;
+    if (!hasTurn(marked)) return undefined;
     const change = {...UNCHANGED, ...drawChange(random)};
     const {text, aim, advice} = words;
     const said = fill({text, aim, advice}, {parent: ruleFor('x')});

@@ -97,13 +97,13 @@ const RESIDUALS: Record<Pattern, (random: Random) => number[]> = {
     const side = random.signed(1, 1);
     return random
       .pick(PATTERNLESS_SIDES)
-      .map(sign => (side * sign * random.integer(2, 4)) / 2);
+      .map(sign => (side * sign * random.integer(3, 6)) / 2);
   },
-  above: random => RESIDUALS.scattered(random).map(miss => 2 + miss / 2),
+  above: random => RESIDUALS.scattered(random).map(miss => 2.5 + miss / 4),
   below: random => RESIDUALS.above(random).map(miss => -miss),
   bent(random) {
     const side = random.signed(1, 1);
-    return [3, 1, -1, -2, -2.5, -2, -1, 1, 3].map(
+    return [3.5, 1.5, -1.5, -2.25, -2.5, -2.25, -1.5, 1.5, 3.5].map(
       miss => side * miss + random.integer(-1, 1) / 4,
     );
   },

@@ -39,7 +39,7 @@ const fromGraph: Draw = random => {
   return {
     ...asked,
     title: words.title,
-    text: words.form,
+    text: words.letters,
     figure: markedLine(through),
     stages: [findingSlope(through)],
     hints,
@@ -56,7 +56,7 @@ function throughPoint(line: SlopedLine, point: Point, given: string) {
   return {
     ...askForEquation(line),
     title: words.title,
-    text: `${given} ${words.form}`,
+    text: `${given} ${words.letters}`,
     stages: [findingIntercept(slope, point)],
     mistakes: [
       wrongEquation('point-as-intercept', slope, point[1]),
