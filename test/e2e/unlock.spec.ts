@@ -32,6 +32,7 @@ test('one purchase opens legs 4 to 12 for every climber, even offline', async ({
 
   await changeDevice(page, {store: 'unreachable'});
   await page.reload();
+  await button(page, 'Sam, switch climber').tap();
   await button(page, /^Noor/).tap();
   await button(page, 'Route map').tap();
   await expectOpenMap(page);
