@@ -32,11 +32,20 @@ function limitsIn(text) {
   return `x + y ${first} ${count}; ${a}x + ${b}y ${second} ${total}`;
 }
 
-function runsTheRightWay({text, figure, expected}) {
-  const [pair, equation] = mathIn(text);
+/** From the graph, or else from the coefficients of standard form. */
+function directionOf(equation, figure) {
+  if (!figure) {
+    const [, a, sign, b] = equation.match(/^(\d*)x ([+-]) (\d*)y/);
+    return [Number(sign + (b || 1)), -(a || 1)];
+  }
   const [given] = figure.plots;
   expectDrawn(equation, given);
-  const [run, rise] = minus(...given.through);
+  return minus(...given.through);
+}
+
+function runsTheRightWay({text, figure, expected}) {
+  const [pair, equation] = mathIn(text);
+  const [run, rise] = directionOf(equation, figure);
   const direction = text.includes('parallel') ? [run, rise] : [-rise, run];
   const point = numbersIn(pair);
   expectDrawn(expected.answer, {through: [point, plus(point, direction)]});

@@ -43,8 +43,6 @@ export function inSolvedForm(line: Linear, sign: RelationSign = '='): Notation {
   return `y ${signAfterScaling(sign, b)} ${side}`;
 }
 
-export const pairOf = ([x, y]: Point) => math`(${x}, ${y})`;
-
 /** A statement with a number in place of a letter, and nothing worked out. */
 export function withValue(
   statement: Notation,

@@ -11,9 +11,10 @@ import {
   signAfterScaling,
   withOtherEndpoint,
 } from '../../kit/inequality';
+import {pairOf} from '../../kit/points';
 import type {WorkedStep} from '../../problem';
 import {plotOf} from './graphing';
-import {pairOf, slopedThrough, withValue, type Linear} from './lines';
+import {slopedThrough, withValue, type Linear} from './lines';
 import words from './words.json';
 
 /** ax + by < c, or the same with another sign. */

@@ -1,9 +1,9 @@
 import type Fraction from 'fraction.js';
 import type {Notation} from '../../../../algebra/syntax/tree';
 import type {Point} from '../../../../drawing/figure';
-import {STANDARD_GRID} from '../../../../drawing/grid';
 import {fill, math, pickOpening} from '../../../kit';
 import type {Draw, Random, Sketch, SkillGenerator} from '../../../kit';
+import {graphOf, pairOf} from '../../../kit/points';
 import type {LikelyMistake, Stage} from '../../../problem';
 import {plotOf, solvingForY} from '../graphing';
 import {
@@ -11,7 +11,6 @@ import {
   fractionSlope,
   inSolvedForm,
   inStandardForm,
-  pairOf,
   slopedThrough,
   wholeSlope,
 } from '../lines';
@@ -86,15 +85,11 @@ function writeLine(random: Random, question: Question): Sketch | undefined {
   const hidesSlope = form === 'standard';
   const write = hidesSlope ? inStandardForm : inSolvedForm;
   const shown = write(given);
+  const figure = graphOf([plotOf(given), {kind: 'dots', points: [point]}]);
   return {
     title: words.title,
     text: fill(words[relation].text, {point: pairOf(point), given: shown}),
-    math: hidesSlope ? shown : undefined,
-    figure: {
-      kind: 'graph',
-      grid: STANDARD_GRID,
-      plots: [plotOf(given), {kind: 'dots', points: [point]}],
-    },
+    ...(hidesSlope ? {math: shown} : {figure}),
     expected: {
       kind: 'typed',
       answer: write(slopedThrough(point, slope)),

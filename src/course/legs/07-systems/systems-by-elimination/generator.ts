@@ -1,7 +1,8 @@
 import Fraction from 'fraction.js';
 import {oneOf} from '../../../kit';
 import type {Draw, Random, SkillGenerator} from '../../../kit';
-import {inStandardForm, linearThrough, pairOf, type Linear} from '../lines';
+import {pairOf} from '../../../kit/points';
+import {inStandardForm, linearThrough, type Linear} from '../lines';
 import {determinantOf, drawPoint, solveSystem} from '../system';
 
 /** One letter's coefficients, in the first equation and in the second. */

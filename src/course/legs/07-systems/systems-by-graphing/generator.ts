@@ -15,6 +15,7 @@ import {
 import type {Target} from '../../../../drawing/types';
 import {fill} from '../../../kit';
 import type {Draw, Random, Sketch, SkillGenerator} from '../../../kit';
+import {pairOf} from '../../../kit/points';
 import type {LikelyMistake} from '../../../problem';
 import {
   crossClearly,
@@ -29,7 +30,6 @@ import {
   fractionSlope,
   inSolvedForm,
   inStandardForm,
-  pairOf,
   slopedThrough,
   slopeOfLinear,
   wholeSlope,

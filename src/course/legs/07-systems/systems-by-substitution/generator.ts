@@ -3,11 +3,11 @@ import type {Point} from '../../../../drawing/figure';
 import {transpose} from '../../../../drawing/geometry';
 import {math, oneOf} from '../../../kit';
 import type {Draw, Random, Sketch, SkillGenerator} from '../../../kit';
+import {pairOf} from '../../../kit/points';
 import {
   inSolvedForm,
   inStandardForm,
   linearThrough,
-  pairOf,
   type Linear,
 } from '../lines';
 import {determinantOf, drawPoint, solveSystem} from '../system';

@@ -3,7 +3,8 @@ import type {Notation} from '../../../../algebra/syntax/tree';
 import type {Point} from '../../../../drawing/figure';
 import type {Sentence} from '../../../../i18n';
 import {fill, math, storyProblem, type Sketch, type Values} from '../../../kit';
-import {inStandardForm, pairOf, type Linear} from '../lines';
+import {pairOf} from '../../../kit/points';
+import {inStandardForm, type Linear} from '../lines';
 import {crossingOf} from '../system';
 import words from './words.json';
 
