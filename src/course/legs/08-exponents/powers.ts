@@ -1,10 +1,8 @@
 import Fraction from 'fraction.js';
 import type {Notation} from '../../../algebra/syntax/tree';
-import {math, numeral, simplification} from '../../kit';
+import {math, numeral, pickTwoLetters, simplification} from '../../kit';
 import type {Amount, Random, Sketch} from '../../kit';
 import words from './words.json';
-
-const LETTER_PAIRS = ['xy', 'xy', 'xy', 'ab', 'mn', 'pq'];
 
 /** `term(3, 2, 1)` is 3x²y. */
 type Writer<Coefficient> = (
@@ -14,11 +12,11 @@ type Writer<Coefficient> = (
 
 /** Picks a problem's two letters, and gives the ways to write a term in them. */
 export function pickWriters(random: Random) {
-  const letters = random.pick(LETTER_PAIRS);
+  const letters = pickTwoLetters(random);
 
   const term: Writer<number> = (coefficient, ...exponents) => {
     const powers = exponents.flatMap((exponent, index) =>
-      exponent === 0 ? [] : `${letters.charAt(index)}^(${exponent})`,
+      exponent === 0 ? [] : `${letters[index]}^(${exponent})`,
     );
     return math`${coefficient}${powers.join('')}`;
   };

@@ -2,7 +2,6 @@ import type {Task} from '../../../algebra/moves/types';
 import type {Notation} from '../../../algebra/syntax/tree';
 import {exercise, math, operand} from '../../kit';
 import type {Random, Sketch} from '../../kit';
-import words from './words.json';
 
 type Term = readonly [coefficient: number, degree: number];
 
@@ -71,8 +70,5 @@ export function polynomialExercise(
 ): Sketch | undefined {
   const answer = inStandardForm(result, x);
   if (!answer.includes(x) || answer === start) return undefined;
-  return {
-    ...exercise({task, form: 'standard', start, answer}),
-    text: words.inStandardForm,
-  };
+  return exercise({task, form: 'standard', start, answer});
 }

@@ -1,6 +1,12 @@
-import {math, oneOf, operand, pickUnknown, simplification} from '../../../kit';
+import {
+  math,
+  oneOf,
+  operand,
+  pickUnknown,
+  simplification,
+  pickTwoLetters,
+} from '../../../kit';
 import type {Draw, Random, Sketch, SkillGenerator} from '../../../kit';
-import {pickTwoLetters} from '../letterPairs';
 
 /** The letter part of a plain number is empty. */
 type Term = readonly [coefficient: number, letterPart: string];

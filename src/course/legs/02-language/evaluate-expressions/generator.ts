@@ -1,7 +1,6 @@
 import Fraction from 'fraction.js';
-import {calculation, math, pickUnknown} from '../../../kit';
+import {calculation, math, pickUnknown, pickTwoLetters} from '../../../kit';
 import type {Amount, Draw, Random, SkillGenerator} from '../../../kit';
-import {pickTwoLetters} from '../letterPairs';
 
 interface Given {
   name: string;

@@ -63,7 +63,7 @@ function mistakesOf(rule: Rule, inputs: number[], grid: Grid): LikelyMistake[] {
   });
 }
 
-/** Asks for the intercept and two more points, none left of `lowest`. */
+/** Asks for the intercept and two more points. If `lowest` is negative, so is an input. */
 function plotting(
   random: Random,
   rule: Rule,
@@ -81,6 +81,7 @@ function plotting(
     2,
     inputsOn(grid).filter(x => x !== 0),
   );
+  if (lowest < 0 && others.every(x => x > 0)) return undefined;
   const inputs = inOrderOnce([0, ...others]);
   const points = inputs.map(x => pointAt(rule, x));
   const curve = {

@@ -118,12 +118,14 @@ const readFactor: Draw = random => {
     model: exponential(start, factor, 't'),
     result: option(verb, percent),
   };
-  const lastWrong: ChoiceOption = random.chance(0.5)
-    ? {
-        text: fill(byAmount, {does: verb, amount: percent, unit}),
-        mistake: 'linear-thinking',
-      }
-    : {text: option(opposite, kept), mistake: 'rate-as-factor'};
+  // Nobody would believe a fall of more than 100%.
+  const lastWrong: ChoiceOption =
+    change > 0 || random.chance(0.5)
+      ? {
+          text: fill(byAmount, {does: verb, amount: percent, unit}),
+          mistake: 'linear-thinking',
+        }
+      : {text: option(opposite, kept), mistake: 'rate-as-factor'};
   return {
     ...fill({text, ...words.reading.problem}, values),
     expected: choice(random, {text: option(verb, percent)}, [

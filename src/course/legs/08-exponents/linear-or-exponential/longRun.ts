@@ -7,9 +7,14 @@ import words from './words.json';
 const race = longRunRace(words.race);
 
 const drawLarge = (random: Random) => 100 * random.integer(4, 9);
-const drawSmall = (random: Random) => 10 * random.integer(1, 9);
-const drawLine = (random: Random) =>
-  math`${drawLarge(random)} + ${drawSmall(random)}t`;
+const drawSmall = (random: Random) => 10 * random.integer(2, 6);
+
+/** Some start low, so that the lowest start is no sign of the winner. */
+function drawLine(random: Random) {
+  const start = random.pick([5, 10, 15, drawLarge(random), drawLarge(random)]);
+  return math`${start} + ${10 * random.integer(7, 15)}t`;
+}
+
 const drawDecay = (random: Random) =>
   exponential(drawLarge(random), factorFor(-5 * random.integer(1, 5)), 't');
 

@@ -1,5 +1,5 @@
 import Fraction from 'fraction.js';
-import {oneOf, simplification} from '../../../kit';
+import {math, oneOf, simplification} from '../../../kit';
 import type {Draw, SkillGenerator} from '../../../kit';
 import {drawSmallPower, pickWriters} from '../powers';
 
@@ -47,7 +47,7 @@ const powerOfQuotient: Draw = random => {
     -n * power,
   );
   return simplification(
-    `(${term(1, m)}/(${term(base, 0, n)}))^${power}`,
+    math`(${term(1, m)}/(${term(base, 0, n)}))^${power}`,
     answer,
   );
 };

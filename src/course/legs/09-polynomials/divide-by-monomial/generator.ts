@@ -1,4 +1,4 @@
-import {oneOf, pickUnknown} from '../../../kit';
+import {math, oneOf, pickUnknown} from '../../../kit';
 import type {Draw, SkillGenerator} from '../../../kit';
 import {
   descending,
@@ -12,7 +12,7 @@ import {
 import words from './words.json';
 
 function dividing(quotient: Terms, divisor: Terms, x: string) {
-  const start = `(${written(times(divisor, quotient), x)})/(${written(divisor, x)})`;
+  const start = math`(${written(times(divisor, quotient), x)})/(${written(divisor, x)})`;
   const sketch = polynomialExercise('simplify', start, quotient, x);
   return sketch && {...sketch, title: words.title};
 }

@@ -1,6 +1,7 @@
 import type {Figure} from '../../../../drawing/figure';
 import {oneOf, pickUnknown} from '../../../kit';
 import type {Draw, SkillGenerator} from '../../../kit';
+import {drawFactor} from '../../../kit/quadratic';
 import {
   descending,
   polynomialExercise,
@@ -54,14 +55,14 @@ const twoDifferences: Draw = random =>
 
 /** (3x − 4)(2x + 1) */
 const withCoefficients: Draw = random => {
-  const left = descending(random.integer(2, 5), random.signed(1, 7));
-  const right = descending(random.integer(1, 4), random.signed(1, 7));
+  const left = descending(...drawFactor(random, random.integer(2, 5)));
+  const right = descending(...drawFactor(random, random.integer(1, 4)));
   return multiplying(left, right, pickUnknown(random));
 };
 
 /** (2x − 3)(x² + 4x − 1) */
 const timesTrinomial: Draw = random => {
-  const left = descending(random.integer(1, 3), random.signed(1, 5));
+  const left = descending(...drawFactor(random, random.integer(1, 3), 5));
   const right = descending(
     random.integer(1, 3),
     random.signed(1, 6),

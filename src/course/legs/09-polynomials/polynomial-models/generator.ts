@@ -28,7 +28,7 @@ function modeling(
 ) {
   return storyProblem({
     title: words.title,
-    text: `${fill(random.pick(kind.stories), values)} ${words.form}`,
+    text: fill(random.pick(kind.stories), values),
     modelWords: fill(kind.model, values),
     goal: {task: 'expand', form: 'standard'},
     model,

@@ -76,7 +76,7 @@ const findLeadingCoefficient: Draw = random => {
 
 function rewriting(start: Notation, terms: Terms, x: string) {
   const sketch = polynomialExercise('simplify', start, terms, x);
-  return sketch && {...sketch, title: words.title, text: undefined};
+  return sketch && {...sketch, title: words.title};
 }
 
 /** 5 − x² + 3x⁴ − 2x */

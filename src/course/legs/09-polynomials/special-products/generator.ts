@@ -1,5 +1,6 @@
-import {math, oneOf, pickUnknown} from '../../../kit';
+import {math, oneOf} from '../../../kit';
 import type {Draw, Random, SkillGenerator} from '../../../kit';
+import {drawFactor} from '../../../kit/quadratic';
 import {
   descending,
   minus,
@@ -10,16 +11,19 @@ import {
   type Terms,
 } from '../polynomials';
 
+/** Never a or b, which the patterns themselves use. */
+const LETTERS = ['x', 'x', 'x', 'y', 'n', 'm', 't'];
+
 /** (a + b)(a − b) */
 function sumTimesDifference(random: Random, a: Terms, b: Terms) {
-  const x = pickUnknown(random);
+  const x = random.pick(LETTERS);
   const [left, right] = [[...a, ...b], minus(a, b)];
   const start = `(${written(left, x)})(${written(right, x)})`;
   return polynomialExercise('expand', start, times(left, right), x);
 }
 
 function square(random: Random, binomial: Terms, factor = 1) {
-  const x = pickUnknown(random);
+  const x = random.pick(LETTERS);
   const start = math`${factor}(${written(binomial, x)})^2`;
   return polynomialExercise(
     'expand',
@@ -34,12 +38,10 @@ const plainDifference: Draw = random =>
   sumTimesDifference(random, monomial(1, 1), descending(random.signed(1, 12)));
 
 /** (3x − 4)(3x + 4) */
-const scaledDifference: Draw = random =>
-  sumTimesDifference(
-    random,
-    monomial(random.integer(2, 7), 1),
-    descending(random.signed(1, 9)),
-  );
+const scaledDifference: Draw = random => {
+  const [a, b] = drawFactor(random, random.integer(2, 7), 9);
+  return sumTimesDifference(random, monomial(a, 1), descending(b));
+};
 
 /** (x − 7)² */
 const plainSquare: Draw = random =>
@@ -47,13 +49,13 @@ const plainSquare: Draw = random =>
 
 /** (4x − 3)² */
 const scaledSquare: Draw = random =>
-  square(random, descending(random.integer(2, 6), random.signed(1, 7)));
+  square(random, descending(...drawFactor(random, random.integer(2, 6))));
 
 /** 2(3x + 5)² */
 const multipleOfSquare: Draw = random =>
   square(
     random,
-    descending(random.integer(2, 3), random.signed(1, 5)),
+    descending(...drawFactor(random, random.integer(2, 3), 5)),
     random.pick([2, 3, 4, -2, -3]),
   );
 

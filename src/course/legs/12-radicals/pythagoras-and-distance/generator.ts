@@ -3,6 +3,7 @@ import {fill, numeral, oneOf, pickOpening} from '../../../kit';
 import type {Draw, Random, Sketch, SkillGenerator} from '../../../kit';
 import {graphOf, pairOf} from '../../../kit/points';
 import {changeFrom} from '../../../kit/slope';
+import type {LikelyMistake} from '../../../problem';
 import {isPerfectSquare, simplestRoot, splitRoot} from '../radicals';
 import words from './words.json';
 
@@ -14,12 +15,11 @@ const TRIPLES = [
   [9, 12, 15],
   [12, 16, 20],
   [15, 20, 25],
-  [18, 24, 30],
+
   [30, 40, 50],
   [5, 12, 13],
-  [10, 24, 26],
+  [7, 24, 25],
   [8, 15, 17],
-  [20, 21, 29],
 ] as const;
 
 /** A length that is given, or the one to find. */
@@ -54,13 +54,18 @@ function askingForRoot(
   };
 }
 
+function keptBothRoots(square: number): LikelyMistake {
+  return {id: 'context-ignored', answer: `±${simplestRoot(square)}`};
+}
+
 function findHypotenuse(text: string, base: number, height: number): Sketch {
   const square = base * base + height * height;
   const gap = Math.abs(base * base - height * height);
   const values = {base, height, square, length: simplestRoot(square)};
   const opening = pickOpening(fill(words.hypotenuse.opening, values));
-  const mistakes: Sketch['mistakes'] = [
+  const mistakes: LikelyMistake[] = [
     {id: 'root-over-sum', answer: numeral(base + height)},
+    keptBothRoots(square),
   ];
   if (gap > 0)
     mistakes.push({id: 'wrong-hypotenuse', answer: simplestRoot(gap)});
@@ -94,6 +99,7 @@ function findLeg(text: string, base: number, slant: number): Sketch {
         answer: simplestRoot(slant * slant + base * base),
       },
       {id: 'root-over-sum', answer: numeral(slant - base)},
+      keptBothRoots(square),
     ],
   };
 }
