@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import {parse} from '../../src/algebra/syntax/parse';
 import {runsOf, speakSentence} from '../../src/typeset/sentence';
 
@@ -13,21 +14,22 @@ const UNTIDY_PROSE = [
   /^[a-z]+(\.[a-zA-Z-]+)+$/,
 ];
 
+// These run on every sentence of every problem, where `expect` is too slow.
+
 /** No raw notation, hyphen for a minus, "1 days" or missing translation. */
 export function expectTidySentence(sentence) {
-  expect(sentence).not.toMatch(BROKEN);
-  expect(sentence.split('`').length % 2).toBe(1);
+  assert.doesNotMatch(sentence, BROKEN);
+  assert.equal(sentence.split('`').length % 2, 1, `Open math in "${sentence}"`);
   const prose = runsOf(sentence)
     .map(run => (run.kind === 'text' ? run.text : 'MATH'))
     .join('');
-  const fault = UNTIDY_PROSE.find(pattern => pattern.test(prose));
-  if (fault) throw new Error(`"${sentence}" matches ${fault}`);
-  expect(speakSentence(sentence)).not.toBe('');
+  UNTIDY_PROSE.forEach(pattern => assert.doesNotMatch(prose, pattern));
+  assert.notEqual(speakSentence(sentence), '');
 }
 
 /** No `1x` and no `+ -3`. */
 export function expectTidyMath(notation) {
   parse(notation);
-  expect(notation).not.toMatch(BROKEN);
-  expect(notation).not.toMatch(UNTIDY_MATH);
+  assert.doesNotMatch(notation, BROKEN);
+  assert.doesNotMatch(notation, UNTIDY_MATH);
 }
