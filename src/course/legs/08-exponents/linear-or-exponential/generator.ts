@@ -45,7 +45,7 @@ function naming(random: Random, kind: Kind, counts: number[]): Sketch {
   const [first = 1, second = 1, third = 1] = counts;
   const ratios = counts
     .slice(1)
-    .map((count, index) => numeral(new Fraction(count, counts[index])));
+    .map((count, index) => numeral(new Fraction(count, counts[index] ?? 1)));
   const values = {
     first,
     second,

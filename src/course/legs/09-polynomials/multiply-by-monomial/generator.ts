@@ -1,4 +1,4 @@
-import {oneOf, pickUnknown} from '../../../kit';
+import {pickUnknown} from '../../../kit';
 import type {Draw, SkillGenerator} from '../../../kit';
 import {
   descending,
