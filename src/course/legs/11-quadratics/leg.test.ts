@@ -16,7 +16,7 @@ const at = (rule, x) => rule.replaceAll('x', `(${x})`);
 const countSolutions = equation => solutionsOf(parse(equation)).length;
 
 /** The vertex is the only point of a parabola at its height. */
-function isTheVertex({title, math, expected}) {
+function isTheVertex({title, text, math = mathIn(text)[0], expected}) {
   if (!title.includes('vertex')) return;
   const [x, y] = numbersIn(expected.answer);
   expect(holdsAt(math, {x, y})).toBe(true);

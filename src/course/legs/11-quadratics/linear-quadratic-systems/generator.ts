@@ -1,6 +1,6 @@
 import type {Notation} from '../../../../algebra/syntax/tree';
 import type {Point} from '../../../../drawing/figure';
-import {exercise, math} from '../../../kit';
+import {exercise, fill, math} from '../../../kit';
 import type {Draw, Random, Sketch, SkillGenerator} from '../../../kit';
 import {graphOf, inOrderOnce, pairOf} from '../../../kit/points';
 import {
@@ -66,7 +66,7 @@ function systemOf(
   const answer = pointsOn(line, inputs) || 'no solution';
   return {
     ...exercise({task: 'solve', form: 'lowest-terms', start, answer}),
-    ...words,
+    title: words.title,
     mistakes: slipsFor(line, inputs),
   };
 }
@@ -83,8 +83,13 @@ const graphed: Draw = random => {
   if (right - left < 2 || through.some(([, y]) => Math.abs(y) > 5))
     return undefined;
   const line = {slope: a * (left + right), intercept: k - a * left * right};
+  const quadratic = multipliedOut(parabola);
   return {
-    ...systemOf(multipliedOut(parabola), line, [left, right]),
+    ...systemOf(quadratic, line, [left, right]),
+    text: fill(words.graphed, {
+      rule: writeQuadratic(quadratic),
+      straight: solvedForY(line),
+    }),
     figure: graphOf([parabola, {kind: 'line', through}]),
   };
 };

@@ -22,10 +22,10 @@ const vertexFromVertexForm: Draw = random => {
   const isCramped = k * Math.sign(a) > 2;
   if (isCramped || Math.abs(h) === Math.abs(k)) return undefined;
   const parabola = parabolaAt(h, k, a);
+  const equation = writeVertexForm(parabola);
   return {
     ...words.vertex,
-    ...fill(words.readVertex, {h, k, inside: math`x - ${h}`}),
-    math: writeVertexForm(parabola),
+    ...fill(words.readVertex, {h, k, equation, inside: math`x - ${h}`}),
     figure: graphOf([parabola]),
     expected: {...TYPED, answer: pairOf([h, k])},
     mistakes: [

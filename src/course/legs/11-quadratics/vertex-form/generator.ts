@@ -14,8 +14,9 @@ import words from './words.json';
 /** The vertex and one more point, both marked on the graph. */
 const fromGraph: Draw = random => {
   const h = random.signed(1, 3);
-  const k = random.signed(1, 4);
   const a = random.signed(1, 3);
+  // The arms get most of the grid's height.
+  const k = Math.sign(a) * random.pick([-4, -3, -2, -1, 1]);
   const run = random.signed(1, 2);
   const point: Point = [h + run, k + a * run * run];
   const [x, y] = point;
