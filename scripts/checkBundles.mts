@@ -28,6 +28,7 @@ function build(platform: string) {
     '--minify=true',
     `--bundle-output=${script}`,
     `--sourcemap-output=${sourceMap}`,
+    `--assets-dest=${OUTPUT}/${platform}`,
   ]);
   run(HERMESC, ['-O', '-w', '-emit-binary', '-out', bytecode, script]);
   return {script, sourceMap, bytecode};

@@ -4,6 +4,8 @@ import {FACES} from '../src/config/typography';
 
 const OUTPUT = 'src/typeset/page/styles.generated.json';
 const KATEX = 'node_modules/katex/dist';
+// A third of the size of the app's own font files.
+const FREDOKA = 'node_modules/@fontsource/fredoka/files/fredoka-latin';
 const KATEX_FONTS = [
   'Main-Regular',
   'Math-Italic',
@@ -28,9 +30,10 @@ const mathFaces = KATEX_FONTS.map(name => {
     style,
   );
 });
-const textFaces = [FACES.regular, FACES.medium].map(face =>
-  fontFace(face, `assets/fonts/${face}.ttf`),
-);
+const textFaces = [
+  fontFace(FACES.regular, `${FREDOKA}-400-normal.woff2`),
+  fontFace(FACES.medium, `${FREDOKA}-500-normal.woff2`),
+];
 const katexRules = readFileSync(`${KATEX}/katex.min.css`, 'utf8').replace(
   /@font-face\{[^}]*\}/g,
   '',
