@@ -1,5 +1,3 @@
-import type {Form} from '../../src/algebra/check/types';
-import {MOVE_IDS} from '../../src/algebra/moves/ids';
 import type {Task} from '../../src/algebra/moves/types';
 import {solve as solveLine} from '../../src/algebra/solver';
 import {num, power, quotient} from '../../src/algebra/syntax/build';
@@ -7,14 +5,8 @@ import {read} from '../../src/algebra/syntax/parse';
 import {print} from '../../src/algebra/syntax/print';
 import type {Line} from '../../src/algebra/syntax/tree';
 import {mapChildren} from '../../src/algebra/syntax/walk';
+import {goalFor} from './goal';
 
-const FORMS: Record<Task, Form> = {
-  evaluate: 'simplified',
-  simplify: 'simplified',
-  expand: 'simplified',
-  factor: 'factored',
-  solve: 'simplified',
-};
 
 /** The workbench's notation has no sign for cube roots: they are powers. */
 function withPowersForCubeRoots(line: Line): Line {
@@ -32,8 +24,7 @@ function notate(line: Line): string {
 export function solve({task, input}: {task: Task; input: string}) {
   const reading = read(input);
   if (!reading.ok) return null;
-  const goal = {task, form: FORMS[task], givens: [], moves: MOVE_IDS};
-  const solution = solveLine(reading.line, goal);
+    const solution = solveLine(reading.line, goalFor(task));
   if (solution.kind === 'unsupported') return null;
   return {
     answer: notate(solution.answer),

@@ -1,13 +1,8 @@
-import {planGivens, SUBSTITUTE_GIVENS} from '../moves/expressions/givens';
+import {withGivens} from '../moves/expressions/givens';
 import type {Goal} from '../moves/types';
 import type {Line, Relation} from '../syntax/tree';
 import {areEquivalent} from '../value';
 
-function withGivens(line: Line, goal: Goal): Line {
-  const [move] = planGivens(line, goal);
-  const step = move && SUBSTITUTE_GIVENS.apply(line, move, goal);
-  return step?.kind === 'rewrite' ? withGivens(step.result, goal) : line;
-}
 
 /** Whether a line says the same as the one before, given what is given. */
 export function followsFrom(

@@ -41,3 +41,8 @@ export function linksOf(line: Line): Link[] {
   });
   return links;
 }
+
+const OTHER_ENDPOINT: Partial<Record<RelationSign, RelationSign>> = {'<': '<=', '<=': '<', '>': '>=', '>=': '>'};
+
+/** `<` for `<=`, and the other way around. */
+export const withOtherEndpoint = (sign: RelationSign) => OTHER_ENDPOINT[sign] ?? sign;

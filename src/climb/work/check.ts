@@ -3,7 +3,7 @@ import type {Expected, Response} from '../../course/problem';
 import {drawingFeedback} from '../../drawing/feedback';
 import {gradeDrawing} from '../../drawing/grade';
 import {say} from '../../i18n';
-import {nameMistake} from './diagnosis';
+import {confirmRight, explainMiss, nameMistake} from './diagnosis';
 import {isForgiving} from './help';
 import type {Feedback, Work} from './types';
 
@@ -26,29 +26,28 @@ function examine(expected: Expected, response: Response): Finding {
   throw new Error(`A ${response.kind} response to a ${expected.kind} problem.`);
 }
 
-function markWrong(work: Work, response: Response, finding: Finding): Work {
+function markWrong(work: Work, response: Response): Work {
   const mistake = nameMistake(work.problem, response);
-  const text = mistake ? say({key: `mistakes.${mistake}`}) : finding.text;
+  // In a test, the diagnosis waits for the result.
+const text = work.mode === 'test' ? undefined : explainMiss(work.problem, response, mistake);
   const canCorrect = response.kind === 'typed' && isForgiving(work);
   const isHintFree = work.hintsUsed === 0;
   return {
     ...work,
     status: canCorrect ? 'open' : 'wrong',
     grade: work.grade ?? {isCorrect: false, isHintFree, response, mistake},
-    // In a test, the diagnosis waits for the result.
-    feedback: {kind: 'wrong', text: work.mode === 'test' ? undefined : text},
+feedback: {kind: 'wrong', text},
   };
 }
 
 export function checkResponse(work: Work, response: Response): Work {
   const finding = examine(work.problem.expected, response);
   if (finding.kind === 'fix') return {...work, feedback: finding};
-  if (finding.kind === 'wrong') return markWrong(work, response, finding);
+  if (finding.kind === 'wrong') return markWrong(work, response);
   const isHintFree = work.hintsUsed === 0;
   return {
     ...work,
     status: 'correct',
-    grade: work.grade ?? {isCorrect: true, isHintFree, response},
-    feedback: finding,
+    grade: work.grade ?? {isCorrect: true, isHintFree, response}, feedback: {kind: 'correct', text: finding.text ?? confirmRight(work.problem, response)},
   };
 }

@@ -35,7 +35,7 @@ export function writeOwnLine(work: Work, text: string): Work {
     return refuse(work, say({key: 'radio.ownLine.unchanged'}));
   }
   if (!followsFrom(place.line, line, place.goal.givens)) {
-    return refuse(work, diagnoseLine(place, line));
+    return refuse(work, diagnoseLine(problem, place, line));
   }
   if (solve(line, place.goal).kind === 'unsupported') {
     return refuse(work, say({key: 'radio.ownLine.deadEnd'}));

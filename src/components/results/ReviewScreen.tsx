@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {explainMiss} from '../../climb/work/diagnosis';
 import type {Work} from '../../climb/work/types';
 import type {Skill} from '../../course/route';
 import {Button} from '../common/Button';
@@ -46,7 +47,8 @@ export function ReviewScreen({
   const {problem, grade} = work;
   const {title, text, math, figure, expected} = problem;
   const isRight = grade?.isCorrect === true;
-  const drawing =
+  const diagnosis = grade?.response && !isRight ? explainMiss(problem, grade.response, grade.mistake) : undefined;
+const drawing =
     grade?.response?.kind === 'drawn' ? grade.response.drawing : undefined;
   return (
     <ScreenFrame
@@ -93,10 +95,10 @@ export function ReviewScreen({
             color={isRight ? 'right' : 'wrong'}
           />
         </View>
-        {grade?.mistake && (
+        {diagnosis !== undefined && (
           <Aside
             heading={t('results.review.lookAgain')}
-            sentence={t(`mistakes.${grade.mistake}`)}
+            sentence={diagnosis}
           />
         )}
       </Card>

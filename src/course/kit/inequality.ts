@@ -4,12 +4,8 @@ import type {Random} from '../random';
 import {exercise} from './exercise';
 import type {Sketch} from './sketch';
 
-const OTHER_ENDPOINT: Partial<Record<RelationSign, RelationSign>> = {
-  '<': '<=',
-  '<=': '<',
-  '>': '>=',
-  '>=': '>',
-};
+export {withOtherEndpoint} from '../../algebra/syntax/relations';
+
 
 export function pickSign(random: Random): RelationSign {
   return random.pick(['<', '<=', '>', '>=']);
@@ -19,9 +15,6 @@ export const includesBoundary = (sign: RelationSign) => fitsOrder(sign, 0);
 
 export const meansGreater = (sign: RelationSign) => fitsOrder(sign, 1);
 
-/** `<` for `<=`, and the other way around. */
-export const withOtherEndpoint = (sign: RelationSign) =>
-  OTHER_ENDPOINT[sign] ?? sign;
 
 /** The sign once both sides are multiplied or divided by a factor. */
 export const signAfterScaling = (sign: RelationSign, factor: number) =>

@@ -137,3 +137,10 @@ export const SUBSTITUTE_GIVENS: Rule = {
     return editWords('substitute', {chip: joined('list', used)});
   },
 };
+
+/** A line with all that is given put into it. */
+export function withGivens(line: Line, goal: Goal): Line {
+  const [move] = planGivens(line, goal);
+  const step = move && SUBSTITUTE_GIVENS.apply(line, move, goal);
+  return step?.kind === 'rewrite' ? withGivens(step.result, goal) : line;
+}

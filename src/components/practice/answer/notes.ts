@@ -47,7 +47,9 @@ export function noteFor(
 ): Sentence {
   const {feedback, status, mode} = open.work;
   if (status === 'correct') {
-    const said = [feedback?.text ?? praise(open.work), wayUp(open, testAhead)];
+    // A drawing's own words are praise enough.
+const isDrawn = open.work.problem.expected.kind === 'drawn';
+const said = [feedback?.text, !isDrawn && praise(open.work), wayUp(open, testAhead)];
     return said.filter(Boolean).join(' ');
   }
   if (status === 'given-up') {

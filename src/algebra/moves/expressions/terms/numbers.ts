@@ -1,5 +1,5 @@
 import Fraction from 'fraction.js';
-import type {Expr, Term} from '../../../syntax/tree';
+import type {Expr, Line, Term} from '../../../syntax/tree';
 import {someNode, ungroup} from '../../../syntax/walk';
 import {exactRoot, fractionExpr} from '../../../value';
 import {boundedExponent} from '../../../value/monomial';
@@ -51,8 +51,7 @@ export function numberOfTerm({sign, expr}: Term): Fraction | undefined {
   return sign === '-' ? numberOf(expr)?.neg() : numberOf(expr);
 }
 
-export const hasDecimals = (expr: Expr) =>
-  someNode(expr, node => node.kind === 'number' && !isWholeNumber(node));
+export const hasDecimals = (line: Line) => someNode(line, node => node.kind === 'number' && !isWholeNumber(node));
 
 /** A result is a decimal if the numbers that it came from were. */
 export function numberLike(source: Expr, value: Fraction): Expr {

@@ -1,0 +1,43 @@
+import {subjectOf} from '../check/intent';
+import type {Expr, Line} from '../syntax/tree';
+import {isExpr, letters, places} from '../syntax/walk';
+import {solutionsOf, valueOf, type Assignment, type Value} from '../value';
+import {casesOf, truthOf} from '../value/solutions/cases';
+import {solveSystem} from '../value/solutions/systems';
+
+/** The `3` of `3`, `m = 3` or `f(2) = 3`. */
+export function statedExpr(line: Line): Expr | undefined {
+  if (isExpr(line)) return line;
+  return line.kind === 'relation' && subjectOf(line) ? line.sides[1] : undefined;
+}
+
+/** A line's value, or its solutions and boundaries from left to right. */
+export function valuesOf(line: Line): Value[] {
+  const value = isExpr(line) && valueOf(line);
+  if (value) return [value];
+  const ends = (solutionsOf(line) ?? []).flatMap(({from, to}) => (from === to ? [from] : [from, to]));
+  return ends.flatMap(end => end?.value ?? []);
+}
+
+/** The points that a line allows, where it fixes every one of these letters. */
+export function pointsOf(line: Line, names: string[]): Assignment[] {
+  const cases = casesOf(line, names);
+  const isEqualities = cases?.flat().every(({sign}) => sign === '=' || sign === '≈');
+  const points = (cases && isEqualities && solveSystem(cases)) || [];
+  return points.every(point => names.every(name => point[name])) ? points : [];
+}
+
+export function holdsFor(line: Line, given: Assignment): boolean {
+  const cases = casesOf(line, Object.keys(given).sort()) ?? [];
+  return cases.some(links => links.every(link => truthOf(link, given)));
+}
+
+export const hasLetters = (line: Line) => letters(line).length > 0;
+
+/** The most decimal places that any number in a line is written to. */
+export function placesWritten(line: Line): number {
+  const counts = places(line).map(({node}) =>
+    node.kind === 'number' ? (node.digits.split('.')[1]?.length ?? 0) : 0,
+  );
+  return Math.max(...counts);
+}

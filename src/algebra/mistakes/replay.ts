@@ -1,0 +1,76 @@
+import {MOST_SITES} from '../../config/diagnosis';
+import type {MoveId} from '../moves/ids';
+import {spotsIn} from '../moves/solving/shape/spot';
+import {isSystem} from '../moves/solving/shape/system';
+import type {Goal, Step} from '../moves/types';
+import {solve} from '../solver';
+import {print} from '../syntax/print';
+import type {Line, Path} from '../syntax/tree';
+import {children, isExpr, someNode} from '../syntax/walk';
+import type {Replay, Site} from './types';
+
+/** Each method, by the move that marks it. */
+const SYSTEM_METHODS: MoveId[] = ['add-equations', 'substitute'];
+const QUADRATIC_METHODS: MoveId[] = ['zero-product', 'complete-square'];
+
+/** The climber may have used a method that the solver passed over. */
+function otherRoutes(start: Line, goal: Goal, steps: Step[]): Step[] {
+  const isUsed = (id: MoveId) => steps.some(({move}) => move.id === id);
+  const byFormula: MoveId[] = QUADRATIC_METHODS.some(isUsed) ? ['use-formula'] : [];
+  const methods = isSystem(start, goal) ? SYSTEM_METHODS : byFormula;
+  return methods.filter(id => !isUsed(id)).flatMap(id => {
+    const solution = solve(start, {...goal, moves: [id]});
+    return solution.kind === 'solved' ? solution.steps : [];
+  });
+}
+
+/** Undone work shows products that the result hides. In solving it only repeats a move. */
+function linesOf({work, result}: Step, {task}: Goal): Line[] {
+  const showsMore = work && task !== 'solve' && !someNode(work, ({kind}) => kind === 'blank');
+  return showsMore ? [work, result] : [result];
+}
+
+function distinct<Item>(items: Item[], lineOf: (item: Item) => Line): Item[] {
+  const printed = items.map(item => print(lineOf(item)));
+  return items.filter((_, index) => printed.indexOf(printed[index] ?? '') === index);
+}
+
+function sitesIn(line: Line, node = line, path: Path = [], parent?: Line): Site[] {
+  const parts = children(node);
+  const inside = parts.flatMap((child, index) => sitesIn(line, child, [...path, index], node));
+  const isWorked = isExpr(node) && node.kind !== 'group' && parts.length > 0;
+  return isWorked ? [{node, parent, line, path}, ...inside] : inside;
+}
+
+/** A part that is carried down unchanged is a site only where it first shows. */
+function freshSites(lines: Line[]): Site[] {
+  const seen = new Set<Line>();
+  const sites: Site[] = [];
+  for (const line of lines) {
+    if (sites.length >= MOST_SITES) break;
+    const fresh = sitesIn(line).filter(({node}) => !seen.has(node));
+    fresh.forEach(({node}) => seen.add(node));
+    sites.push(...fresh);
+  }
+  return sites;
+}
+
+export function replayOf(start: Line, asked: Goal, typed: Line): Replay | undefined {
+  // Slips are made on exact values, and rounded afterward.
+  const isRounded = asked.form.startsWith('rounded-');
+  const goal: Goal = isRounded ? {...asked, form: 'simplified'} : asked;
+  const solution = solve(start, goal);
+  if (solution.kind === 'unsupported') return undefined;
+  const steps = [...solution.steps, ...otherRoutes(start, goal, solution.steps)];
+  const lines = distinct([start, ...steps.flatMap(step => linesOf(step, goal))], line => line);
+  const spots = goal.task === 'solve' ? lines.flatMap(line => spotsIn(line, goal)) : [];
+  return {
+    start,
+    goal,
+    answer: solution.answer,
+    steps,
+    sites: freshSites(lines),
+    spots: distinct(spots, spot => spot.relation),
+    typed,
+  };
+}

@@ -1,0 +1,45 @@
+import type {AnswerKey} from '../../../algebra/check/types';
+import {findMistake} from '../../../algebra/mistakes';
+import type {MistakeId} from '../../../algebra/mistakes/ids';
+import {matcherFor} from '../../../algebra/mistakes/match';
+import type {Matcher} from '../../../algebra/mistakes/types';
+import {solve} from '../../../algebra/solver';
+import {parse} from '../../../algebra/syntax/parse';
+import type {Line} from '../../../algebra/syntax/tree';
+import type {Problem, Stage} from '../../../course/problem';
+import {isSkillId, skillById} from '../../../course/route';
+import {goalOf} from '../../../course/stage';
+import {carryingFrom} from './carry';
+import {givesAnswerAway} from '../veil';
+
+export function usualMistakes({origin}: Problem): MistakeId[] {
+  return origin && isSkillId(origin.skillId) ? skillById(origin.skillId).mistakes : [];
+}
+
+/** Whether nothing is left to do once a stage's algebra is done. */
+export function endsAtAnswer(problem: Problem, stage: Stage): boolean {
+  if (stage !== problem.stages.at(-1)) return false;
+  if (problem.ending.length === 0) return true;
+  const solution = solve(parse(stage.start), goalOf(problem, stage));
+  return solution.kind === 'solved' && givesAnswerAway(problem, solution.answer);
+}
+
+function throughLaterWork(problem: Problem, key: AnswerKey, stageIndex: number, typed: Line): Matcher {
+  const carry = carryingFrom(problem, key, stageIndex);
+  const {form, unknown} = key;
+  const matches = matcherFor(parse(key.answer), {task: 'solve', form, unknown, givens: [], moves: []}, typed);
+  return faulty => matches(carry(faulty));
+}
+
+/** The slip in any stage's algebra that ends in this answer. */
+export function slipInStages(problem: Problem, typed: Line): MistakeId | undefined {
+  const {expected} = problem;
+  const likely = usualMistakes(problem);
+  for (const [index, stage] of problem.stages.entries()) {
+    const goesOn = expected.kind === 'typed' && !endsAtAnswer(problem, stage);
+    const matcher = goesOn ? throughLaterWork(problem, expected, index, typed) : undefined;
+    const found = findMistake({start: parse(stage.start), goal: goalOf(problem, stage), typed, likely, matcher});
+    if (found) return found;
+  }
+  return undefined;
+}
