@@ -38,7 +38,7 @@ export const WRONG_ANSWERS = {
   'coefficient-as-exponent': ['simplify (12x^8)/(4x^2) → 8x^6'],
   'factor-not-raised': ['simplify (2x)^3 → 2x^3', 'expand (3x + 5)^2 → 3x^2 + 30x + 25'],
   'negative-exponent': ['evaluate 2^(-3) → -8', 'simplify 5x^(-2) → 1/(5x^2)'],
-  'zero-exponent': ['evaluate 7^0 → 0'],
+  'zero-exponent': ['evaluate 7^0 → 0', 'simplify (3x)^0 → 0'],
   'point-direction': ['evaluate 0.00052 → 5.2 × 10^4', 'evaluate 3.1 * 10^(-3) → 3100'],
   'base-merged': ['simplify 5 * 3^n → 15^n'],
   'exponents-added': ['simplify x^2 + 2x^2 → 3x^4'],

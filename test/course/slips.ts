@@ -2,6 +2,7 @@ import {placesOf} from '../../src/algebra/check/forms';
 import {roundLine} from '../../src/algebra/check/rounding';
 import {CATCH_ALLS, SUSPECTS} from '../../src/algebra/mistakes/catalogue';
 import {replayOf} from '../../src/algebra/mistakes/replay';
+import {tidy} from '../../src/algebra/moves/expressions';
 import {solve} from '../../src/algebra/solver';
 import {joined, oppositeTerm, pair, product, sum} from '../../src/algebra/syntax/build';
 import {parse} from '../../src/algebra/syntax/parse';
@@ -44,8 +45,9 @@ function smallChanges(node) {
   switch (node.kind) {
     case 'sum':
       return node.terms.map((term, at) => sum(node.terms.with(at, oppositeTerm(term))));
-    case 'product':
-      return [product(node.factors.slice(1))];
+    case 'product': {
+const rest = product(node.factors.slice(1));
+return [rest, product([node.factors[0], tidy(rest)])];}
     case 'pair':
       return [pair(node.y, node.x)];
     case 'number':

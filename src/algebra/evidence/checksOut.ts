@@ -9,12 +9,14 @@ import {toExpr, type Assignment} from '../value';
 
 /** A right answer written into its equation, where that is short and exactly true. */
 export function checksOut(start: Line, typed: Line): Message | undefined {
-  const points = pointsOf(typed, letters(start));
-  if (!points.every(point => holdsFor(start, point))) return undefined;
+  const equations = start.kind === 'joined' ? start.parts : [start];
+if (!equations.every(isEquation)) return undefined;
+const points = pointsOf(typed, letters(start));
+  const solvesAll = (point: Assignment) => equations.every(each => holdsFor(each, point));
+if (!points.every(solvesAll)) return undefined;
   const style = {decimals: hasDecimals(typed)};
   const written = (point: Assignment) =>
     Object.fromEntries(Object.entries(point).map(([name, value]) => [name, toExpr(value, style)]));
-  const equations = start.kind === 'joined' ? start.parts : [start];
   const checks = points.flatMap(point => equations.map(each => print(substitute(each, written(point)))));
   const [first, second, third] = checks;
   if (!first || third || checks.some(({length}) => length > LONGEST_CHECK)) return undefined;

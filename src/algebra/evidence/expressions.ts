@@ -16,8 +16,9 @@ export function* multiplyOut(typed: Expr): Iterable<Message> {
 /** Inputs at which two expressions differ, by numbers small enough to check. */
 export function* tryInputs(right: Expr, typed: Expr): Iterable<Message> {
   const names = letters(right, typed);
-  for (const first of TRIAL_INPUTS.keys()) {
-    const given = Object.fromEntries(names.map((name, at) => [name, trialValue(TRIAL_INPUTS[first + at] ?? 1)]));
+const attempts = TRIAL_INPUTS.flatMap(input =>
+[1, 0].map(step => Object.fromEntries(names.map((name, at) => [name, trialValue(input + at * step)]))));
+for (const given of attempts) {
     const [due, found] = [valueOf(right, given), valueOf(typed, given)];
     if (!due || !found || sameValue(due, found)) continue;
     const values = {right: notate(due, right), yours: notate(found, typed)};

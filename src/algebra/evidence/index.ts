@@ -1,8 +1,8 @@
 import type {Message} from '../../i18n';
-import {hasLetters, statedExpr} from '../mistakes/outcome';
-import {isInequality} from '../syntax/relations';
+import {statedExpr} from '../mistakes/outcome';
+import {isInequality} from '../syntax/statements';
 import type {Line} from '../syntax/tree';
-import {isExpr, letters, someNode} from '../syntax/walk';
+import {hasLetters, isExpr, letters, someNode} from '../syntax/walk';
 import {solutionsOf} from '../value';
 import {compareSizes, multiplyOut, tryInputs} from './expressions';
 import {tryGraph, tryPoints, trySolutions, tryTestNumbers} from './statements';
@@ -17,19 +17,20 @@ export interface Comparison {
   isOwnLine: boolean;
 }
 
-const hasInequality = (line: Line) => someNode(line, node => node.kind === 'relation' && isInequality(node));
+const hasInequality = (line: Line) => someNode(line, isInequality);
 
 function* aboutOneLetter({right, typed, isOwnLine}: Comparison, name: string): Iterable<Message> {
   if (letters(right, typed).length > 1 || !solutionsOf(typed)) return;
-  if (!hasInequality(typed)) yield* trySolutions(right, typed, name, isOwnLine);
-  yield* tryTestNumbers(right, typed, name);
+  const isRange = hasInequality(typed) || hasInequality(right) || typed.kind === 'phrase';
+yield* isRange ? tryTestNumbers(right, typed, name) : trySolutions(right, typed, name, isOwnLine);
 }
 
-function* aboutValues({right, typed, isFactoring}: Comparison): Iterable<Message> {
+function* aboutValues({right, typed, isFactoring, isShown}: Comparison): Iterable<Message> {
   const [due, found] = [statedExpr(right), statedExpr(typed)];
   if (!due || !found) return;
   if (isFactoring) yield* multiplyOut(found);
-  yield* hasLetters(due) ? tryInputs(due, found) : compareSizes(due, found);
+  if (hasLetters(due)) yield* tryInputs(due, found);
+else if (isShown) yield* compareSizes(due, found);
 }
 
 /** Facts that show a line to be wrong without guessing why, the plainest first. */

@@ -1,10 +1,10 @@
 import {say, type Message} from '../../i18n';
-import {hasLetters} from '../mistakes/outcome';
 import {hasDecimals} from '../moves/expressions/terms/numbers';
 import {equation, joined, letter} from '../syntax/build';
 import {print} from '../syntax/print';
-import {isEquation} from '../syntax/relations';
+import {isEquation} from '../syntax/statements';
 import type {Line, Notation} from '../syntax/tree';
+import {hasLetters} from '../syntax/walk';
 import {sameValue, toExpr, valueOf, type Assignment, type Value} from '../value';
 
 /** A value as a decimal, where the lines that it came from have decimals. */

@@ -1,7 +1,8 @@
 import Fraction from 'fraction.js';
 import {TRIAL_INPUTS} from '../../config/diagnosis';
 import type {Message} from '../../i18n';
-import {holdsFor, pointsOf, valuesOf} from '../mistakes/outcome';
+import {comesTo} from '../mistakes/match';
+import {holdsFor, placesWritten, pointsOf, valuesOf} from '../mistakes/outcome';
 import {num, pair} from '../syntax/build';
 import {print} from '../syntax/print';
 import type {Line} from '../syntax/tree';
@@ -15,7 +16,11 @@ export const trialValue = (input: number) => fromRational(new Fraction(input));
 export function* trySolutions(start: Line, typed: Line, name: string, isOwnLine: boolean): Iterable<Message> {
   const values = valuesOf(typed);
   const asAnswer = values.length > 1 ? 'value' : 'answer';
-  for (const value of values) {
+  const places = placesWritten(typed);
+const solutions = places > 0 ? valuesOf(start) : [];
+for (const value of values) {
+// A solution that is only rounded is not the one at fault.
+if (solutions.some(exact => comesTo(exact, value, places))) continue;
     const given = {[name]: value};
     const found = unequalSides(start, given, typed, {
       key: `tutor.subjects.${isOwnLine ? 'ownLine' : asAnswer}`,

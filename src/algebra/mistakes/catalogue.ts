@@ -1,5 +1,5 @@
+import {hasLetters} from '../syntax/walk';
 import type {MistakeId} from './ids';
-import {hasLetters} from './outcome';
 import * as balance from './rules/balance';
 import * as brackets from './rules/brackets';
 import * as cases from './rules/cases';

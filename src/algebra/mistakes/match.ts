@@ -1,10 +1,13 @@
 import {placesOf} from '../check/forms';
 import {isSystem} from '../moves/solving/shape/system';
 import type {Goal} from '../moves/types';
+import {equation} from '../syntax/build';
+import {linksOf} from '../syntax/relations';
 import type {Line} from '../syntax/tree';
 import {children, isExpr, letters} from '../syntax/walk';
-import {areEquivalent, isZero, roundedDigits, sameValue, solutionsOf, valueOf, type Interval, type Value} from '../value';
-import {holdsFor, placesWritten, pointsOf, statedExpr} from './outcome';
+import {areEquivalent, isZero, roundedDigits, sameValue, solutionsOf,  valueOf, type Assignment, type Interval, type Value} from '../value';
+import {areApart, estimate, mayBalance, ODD_INPUTS, sizeOf} from './estimate';
+import {holdsFor, placesWritten, pointsOf, statedExpr, valuesOf} from './outcome';
 import type {Matcher} from './types';
 
 /** The places that an answer may have been rounded to, unless it is exact. */
@@ -12,7 +15,11 @@ function roundingOf(typed: Line, {form}: Goal): number | undefined {
   return placesWritten(typed) || placesOf(form);
 }
 
-function comesTo(exact: Value, typed: Value, places?: number): boolean {
+/** How far a value can be from what it rounds to. */
+const slackOf = (places?: number) => (places === undefined ? 0 : 0.5 * 10 ** -places);
+
+
+export function comesTo(exact: Value, typed: Value, places?: number): boolean {
   if (sameValue(exact, typed)) return true;
   if (places === undefined || isZero(typed)) return false;
   const digits = roundedDigits(exact, places);
@@ -22,24 +29,39 @@ function comesTo(exact: Value, typed: Value, places?: number): boolean {
 function matchValue(typed: Line, places?: number): Matcher {
   const written = statedExpr(typed);
   const value = written && valueOf(written);
+  if (!value) return () => false;
+  const size = estimate(written, ODD_INPUTS);
   return faulty => {
     const expr = statedExpr(faulty);
-    const outcome = value && expr && valueOf(expr);
+    if (!expr || areApart(estimate(expr, ODD_INPUTS), size, slackOf(places))) return false;
+    const outcome = valueOf(expr);
     return !!outcome && comesTo(outcome, value, places);
   };
 }
 
-function matchSolutions(typed: Line, name: string, places?: number): Matcher {
+/** A quick test that a line turns at each number where the climber's does. */
+function turnsLike(typed: Line, places?: number): Matcher {
+  // `3 <= x < -3` has no solutions, but its links still tell where it came from.
+  const links = linksOf(typed).map(({left, right}) => equation(left, right));
+  const slack = slackOf(places);
+  const ranges = (links.length > 1 ? links : [typed]).flatMap(valuesOf).map(value => {
+    const size = sizeOf(value);
+    const low = () => size - slack;
+    return {low, high: slack ? () => size + slack : low};
+  });
+  return faulty => ranges.every(({low, high}) => mayBalance(faulty, low, high));
+}
+
+function matchSolutions(typed: Line, places?: number): Matcher {
   const intervals = solutionsOf(typed);
   if (!intervals) return () => false;
   const sameEnd = (exact: Interval['to'], given: Interval['to']) =>
     exact && given
       ? exact.isIncluded === given.isIncluded && comesTo(exact.value, given.value, places)
       : exact === given;
-  // Trying one value is far quicker than solving, and rules out nearly every line.
-  const probe = places === undefined && intervals.flatMap(({from, to}) => [from, to]).find(end => end?.isIncluded);
-  return faulty => {
-    if (probe && !holdsFor(faulty, {[name]: probe.value})) return false;
+const mayMatch = turnsLike(typed, places);
+ return faulty => {
+ if (!mayMatch(faulty)) return false;
     const outcome = solutionsOf(faulty);
     return (
       outcome?.length === intervals.length &&
@@ -48,14 +70,19 @@ function matchSolutions(typed: Line, name: string, places?: number): Matcher {
   };
 }
 
+function passesNear(point: Assignment): Matcher {
+  const sizes = new Map(Object.entries(point).map(([name, value]) => [name, sizeOf(value)]));
+  const inputs = (name: string) => sizes.get(name) ?? NaN;
+  return faulty => mayBalance(faulty, inputs, inputs);
+}
+
 /** After a slip in finding one letter, the other may come from either equation. */
-function matchPoint(typed: Line, start: Line, places?: number): Matcher | undefined {
+function matchPoint(point: Assignment, start: Line, places?: number): Matcher {
   const names = letters(start);
-  const [point, another] = pointsOf(typed, names);
-  if (!point || another) return undefined;
   const isOnALine = children(start).some(part => holdsFor(part, point));
+  const mayMatch = isOnALine || places ? () => true : passesNear(point);
   return faulty => {
-    if (!isOnALine && places === undefined && !holdsFor(faulty, point)) return false;
+    if (!mayMatch(faulty)) return false;
     const [outcome, second] = pointsOf(faulty, names);
     const shared = names.filter(name => {
       const [exact, given] = [outcome?.[name], point[name]];
@@ -69,8 +96,12 @@ function matchPoint(typed: Line, start: Line, places?: number): Matcher | undefi
 export function matcherFor(start: Line, goal: Goal, typed: Line): Matcher {
   const places = roundingOf(typed, goal);
   if (isExpr(start) || goal.task !== 'solve') return matchValue(typed, places);
-  const [name, other] = letters(start);
-  if (name && !other) return matchSolutions(typed, name, places);
-  const byPoint = isSystem(start, goal) && matchPoint(typed, start, places);
-  return byPoint || (faulty => areEquivalent(faulty, typed, goal.unknown));
+  const names = letters(start);
+  const [name, other] = names;
+  if (name && !other) return matchSolutions(typed, places);
+  const points = isSystem(start, goal) ? pointsOf(typed, names) : [];
+  const [point, another] = points;
+  if (point && !another) return matchPoint(point, start, places);
+  const quickTests = points.map(passesNear);
+  return faulty => quickTests.every(mayMatch => mayMatch(faulty)) && areEquivalent(faulty, typed, goal.unknown);
 }

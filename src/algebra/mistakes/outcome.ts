@@ -1,9 +1,14 @@
 import {subjectOf} from '../check/intent';
+import {negative, plus} from '../syntax/build';
+import {linksOf} from '../syntax/relations';
+import {isEquation} from '../syntax/statements';
 import type {Expr, Line} from '../syntax/tree';
 import {isExpr, letters, places} from '../syntax/walk';
-import {solutionsOf, valueOf, type Assignment, type Value} from '../value';
+import {polynomialOf, solutionsOf, valueOf, type Assignment, type Value} from '../value';
 import {casesOf, truthOf} from '../value/solutions/cases';
 import {solveSystem} from '../value/solutions/systems';
+import {zerosOf} from '../value/solutions/zeros';
+import {sizeOf} from './estimate';
 
 /** The `3` of `3`, `m = 3` or `f(2) = 3`. */
 export function statedExpr(line: Line): Expr | undefined {
@@ -11,10 +16,22 @@ export function statedExpr(line: Line): Expr | undefined {
   return line.kind === 'relation' && subjectOf(line) ? line.sides[1] : undefined;
 }
 
+/** A polynomial equation needs no sign chart, which is slow on surds. */
+function zerosOfPolynomial(line: Line): Value[] | undefined {
+  const [link] = linksOf(line);
+  const [name, other] = letters(line);
+  if (!link || !name || other || !isEquation(line)) return undefined;
+  const difference = polynomialOf(plus(link.left, negative(link.right)));
+  const zeros = difference && zerosOf(difference, name);
+  return zeros?.sort((a, b) => sizeOf(a) - sizeOf(b));
+}
+
 /** A line's value, or its solutions and boundaries from left to right. */
 export function valuesOf(line: Line): Value[] {
   const value = isExpr(line) && valueOf(line);
   if (value) return [value];
+const zeros = zerosOfPolynomial(line);
+if (zeros) return zeros;
   const ends = (solutionsOf(line) ?? []).flatMap(({from, to}) => (from === to ? [from] : [from, to]));
   return ends.flatMap(end => end?.value ?? []);
 }
@@ -32,7 +49,6 @@ export function holdsFor(line: Line, given: Assignment): boolean {
   return cases.some(links => links.every(link => truthOf(link, given)));
 }
 
-export const hasLetters = (line: Line) => letters(line).length > 0;
 
 /** The most decimal places that any number in a line is written to. */
 export function placesWritten(line: Line): number {

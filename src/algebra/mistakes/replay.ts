@@ -1,11 +1,13 @@
 import {MOST_SITES} from '../../config/diagnosis';
 import type {MoveId} from '../moves/ids';
-import {spotsIn} from '../moves/solving/shape/spot';
+import {spotsIn, type Spot} from '../moves/solving/shape/spot';
 import {isSystem} from '../moves/solving/shape/system';
+import {holds, isMonomial, type Addend} from '../moves/solving/side/addend';
 import type {Goal, Step} from '../moves/types';
 import {solve} from '../solver';
+import {hasPlusMinus} from '../syntax/plusMinus';
 import {print} from '../syntax/print';
-import type {Line, Path} from '../syntax/tree';
+import type {Expr, Line, Path} from '../syntax/tree';
 import {children, isExpr, someNode} from '../syntax/walk';
 import type {Replay, Site} from './types';
 
@@ -24,15 +26,26 @@ function otherRoutes(start: Line, goal: Goal, steps: Step[]): Step[] {
   });
 }
 
-/** Undone work shows products that the result hides. In solving it only repeats a move. */
+const has = (line: Line, ...kinds: Line['kind'][]) => someNode(line, ({kind}) => kinds.includes(kind));
+
+/** Undone work shows products that the result hides. In solving or arithmetic it adds nothing. */
 function linesOf({work, result}: Step, {task}: Goal): Line[] {
-  const showsMore = work && task !== 'solve' && !someNode(work, ({kind}) => kind === 'blank');
+  const showsMore = work && task !== 'solve' && has(work, 'letter', 'root') && !has(work, 'blank');
   return showsMore ? [work, result] : [result];
 }
 
-function distinct<Item>(items: Item[], lineOf: (item: Item) => Line): Item[] {
-  const printed = items.map(item => print(lineOf(item)));
-  return items.filter((_, index) => printed.indexOf(printed[index] ?? '') === index);
+function distinct<Item>(items: Item[], keyOf: (item: Item) => string): Item[] {
+  const keys = items.map(keyOf);
+  return items.filter((_, index) => keys.indexOf(keys[index] ?? '') === index);
+}
+
+/** The same for two lines that differ only in arithmetic within their terms. */
+function outlineOf({relation, sides, unknown}: Spot): string {
+  const outlineOfTerm = (addend: Addend) =>
+    isMonomial(addend) || holds(addend, unknown)
+      ? [addend.coefficient.valueOf(), ...addend.factors.map(({name, exponent}) => `${name}^${exponent}`)].join('*')
+      : 'other';
+  return sides.map(side => side.map(outlineOfTerm)).join(relation.signs.join());
 }
 
 function sitesIn(line: Line, node = line, path: Path = [], parent?: Line): Site[] {
@@ -42,13 +55,20 @@ function sitesIn(line: Line, node = line, path: Path = [], parent?: Line): Site[
   return isWorked ? [{node, parent, line, path}, ...inside] : inside;
 }
 
+/** The rest of the arithmetic around a `±` has faulty rules of its own. */
+function isRootOrBar(node: Expr): boolean {
+  if (node.kind === 'root') return node.inner.kind === 'number';
+  return node.kind === 'quotient' && node.bottom.kind === 'number' && !has(node, 'power');
+}
+
 /** A part that is carried down unchanged is a site only where it first shows. */
 function freshSites(lines: Line[]): Site[] {
   const seen = new Set<Line>();
   const sites: Site[] = [];
   for (const line of lines) {
     if (sites.length >= MOST_SITES) break;
-    const fresh = sitesIn(line).filter(({node}) => !seen.has(node));
+    const isFormula = hasPlusMinus(line);
+const fresh = sitesIn(line).filter(({node}) => !seen.has(node) && (!isFormula || isRootOrBar(node)));
     fresh.forEach(({node}) => seen.add(node));
     sites.push(...fresh);
   }
@@ -62,7 +82,7 @@ export function replayOf(start: Line, asked: Goal, typed: Line): Replay | undefi
   const solution = solve(start, goal);
   if (solution.kind === 'unsupported') return undefined;
   const steps = [...solution.steps, ...otherRoutes(start, goal, solution.steps)];
-  const lines = distinct([start, ...steps.flatMap(step => linesOf(step, goal))], line => line);
+  const lines = distinct([start, ...steps.flatMap(step => linesOf(step, goal))], print);
   const spots = goal.task === 'solve' ? lines.flatMap(line => spotsIn(line, goal)) : [];
   return {
     start,
@@ -70,7 +90,7 @@ export function replayOf(start: Line, asked: Goal, typed: Line): Replay | undefi
     answer: solution.answer,
     steps,
     sites: freshSites(lines),
-    spots: distinct(spots, spot => spot.relation),
+    spots: distinct(spots, outlineOf),
     typed,
   };
 }

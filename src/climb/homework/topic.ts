@@ -2,7 +2,7 @@ import type {MoveId} from '../../algebra/moves/ids';
 import type {Step, Task} from '../../algebra/moves/types';
 import {isInequality} from '../../algebra/syntax/statements';
 import type {Expr, Line} from '../../algebra/syntax/tree';
-import {factorsOf, letters, someNode} from '../../algebra/syntax/walk';
+import {factorsOf, hasLetters, someNode} from '../../algebra/syntax/walk';
 
 interface Solved {
   task: Task;
@@ -13,7 +13,6 @@ interface Solved {
 
 type Sign = (solved: Solved) => boolean;
 
-const hasLetters = (line: Line) => letters(line).length > 0;
 
 function uses(...ids: MoveId[]): Sign {
   return ({steps}) => steps.some(step => ids.includes(step.move.id));

@@ -3,7 +3,8 @@ import {commonDenominator, hasFraction, holds, isMonomial, isUnit, multiplierOf,
 import {multiplyAddends} from '../../moves/solving/side/arithmetic';
 import {writeSide} from '../../moves/solving/side/write';
 import {equation, negative, plus} from '../../syntax/build';
-import {isEquation, isInequality, mirror} from '../../syntax/relations';
+import {mirror} from '../../syntax/relations';
+import {isEquation, isInequality} from '../../syntax/statements';
 import type {Relation} from '../../syntax/tree';
 import {isNegative, ONE} from '../../value/rational';
 import {atRelations, without} from '../where';

@@ -1,9 +1,8 @@
 import {hasSeveralTerms, partsOf} from '../../moves/expressions/terms/parts';
 import {negative, num, plus, power, quotient, sum} from '../../syntax/build';
 import type {Expr} from '../../syntax/tree';
-import {termsOf, ungroup} from '../../syntax/walk';
+import {hasLetters, termsOf, ungroup} from '../../syntax/walk';
 import {fractionExpr} from '../../value';
-import {hasLetters} from '../outcome';
 import {atParts, atTerms, replaced} from '../where';
 import {addendsOf, areaBoxOf, bracketIn, isMinus, scaled, timesOf, type AreaBox} from './terms';
 

@@ -4,13 +4,12 @@ import {allFactors, hasSeveralTerms, isLetter, partsOf, type Factor, type TermPa
 import {writeTerm} from '../../moves/expressions/terms/write';
 import {negative, num, power, quotient} from '../../syntax/build';
 import type {Expr} from '../../syntax/tree';
-import {ungroup} from '../../syntax/walk';
+import {hasLetters, someNode, ungroup} from '../../syntax/walk';
 import {fractionExpr, rationalOf} from '../../value';
 import {isNegative, isOne, ONE, ZERO} from '../../value/rational';
-import {hasLetters} from '../outcome';
 import type {FaultyRule} from '../types';
 import {atParts} from '../where';
-import {groupsBy, scaled, timesOf, totalOf} from './terms';
+import {groupsBy, perPart, scaled, timesOf, totalOf} from './terms';
 
 /** The exponent that one base ends with, from those it has above and below the bar. */
 type Merge = (above: Fraction[], below: Fraction[]) => Fraction;
@@ -42,19 +41,26 @@ function merged(term: TermParts, merge: Merge): Expr {
   return timesOf(fractionExpr(term.coefficient), ...powers);
 }
 
-/** At each product or quotient in which a base comes up more than once. */
+/** A product or quotient in which a base comes up more than once. */
+const withLikeBases = perPart(node => {
+  if (node.kind !== 'product' && node.kind !== 'quotient') return undefined;
+  const term = partsOf(node);
+  const keys = allFactors(term).filter(({base}) => base.kind !== 'root').map(({key}) => key);
+  return new Set(keys).size < keys.length ? term : undefined;
+});
+
 function atLikeBases(slip: (term: TermParts) => Expr[]): FaultyRule {
   return atParts(node => {
-    if (node.kind !== 'product' && node.kind !== 'quotient') return [];
-    const term = partsOf(node);
-    const keys = allFactors(term).filter(({base}) => base.kind !== 'root').map(({key}) => key);
-    return new Set(keys).size < keys.length ? slip(term) : [];
+    const term = withLikeBases(node);
+    return term ? slip(term) : [];
   });
 }
 
+const exponentValue = perPart(rationalOf);
+
 function atPowers(slip: (base: Expr, exponent: Fraction) => Expr[]): FaultyRule {
   return atParts(node => {
-    const exponent = node.kind === 'power' && rationalOf(node.exponent);
+    const exponent = node.kind === 'power' && exponentValue(node.exponent);
     return exponent ? slip(ungroup(node.base), exponent) : [];
   });
 }
@@ -100,9 +106,11 @@ export const bareExponentAsZero = atLikeBases(term => {
 });
 
 /** `3x/3x` as `0`. */
-export const cancelToNothing = atParts(node =>
-  node.kind === 'quotient' && rationalOf(node)?.abs().equals(1) ? [num(0)] : [],
-);
+export const cancelToNothing = atParts((node, _, {start}) => {
+  if (node.kind !== 'quotient' || !rationalOf(node)?.abs().equals(1)) return [];
+  // The solver explains a zero exponent by such a quotient too.
+  return someNode(start, ({kind}) => kind === 'quotient') ? [num(0)] : [];
+});
 
 /** `12x⁸/(4x²)` as `8x⁶`, and `3x² · 4x` as `7x³`. */
 export const mergeCoefficients = atLikeBases(term => {

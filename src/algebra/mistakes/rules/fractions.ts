@@ -3,9 +3,8 @@ import {afterMinus, isNumber, numberOf} from '../../moves/expressions/terms/numb
 import {num, plus, product, quotient} from '../../syntax/build';
 import {print} from '../../syntax/print';
 import type {Expr} from '../../syntax/tree';
-import {children, factorsOf, isExpr, replaceAt, someNode, ungroup} from '../../syntax/walk';
+import {children, factorsOf, hasLetters, isExpr, replaceAt, someNode, ungroup} from '../../syntax/walk';
 import {ONE} from '../../value/rational';
-import {hasLetters} from '../outcome';
 import type {FaultyRule} from '../types';
 import {atParts} from '../where';
 import {addendsOf, groupsBy, scaled, timesOf, totalOf} from './terms';

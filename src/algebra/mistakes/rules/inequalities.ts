@@ -2,7 +2,8 @@ import {barsIn} from '../../moves/solving/shape/split';
 import {sideAt, sidesWithUnknown, type Spot} from '../../moves/solving/shape/spot';
 import {isMonomial, opposite} from '../../moves/solving/side/addend';
 import {joined, relation} from '../../syntax/build';
-import {isInequality, linksOf, mirror, withOtherEndpoint} from '../../syntax/relations';
+import {linksOf, mirror, withOtherEndpoint} from '../../syntax/relations';
+import {isInequality} from '../../syntax/statements';
 import type {Line} from '../../syntax/tree';
 import {isNegative} from '../../value/rational';
 import type {FaultyRule} from '../types';
@@ -30,7 +31,7 @@ export const keepSign = atRelations(spot => {
 
 /** `5x ≥ -20` as `x ≤ -4`. */
 export const flipSign = atRelations(spot =>
-  isLinearInequality(spot) && !needsFlip(spot) ? [mirrored(spot.relation)] : [],
+  isLinearInequality(spot) && spot.sides.length === 2 && !needsFlip(spot) ? [mirrored(spot.relation)] : [],
 );
 
 /** `<` as `≤`. */

@@ -1,9 +1,9 @@
-import {allFactors, isLetter, isRoot, partsOfSum, type TermParts} from '../../moves/expressions/terms/parts';
+import {allFactors, hasOnlyNumbers, isLetter, isRoot, partsOfSum, type TermParts} from '../../moves/expressions/terms/parts';
 import {writeSum} from '../../moves/expressions/terms/write';
 import type {Expr} from '../../syntax/tree';
 import type {FaultyRule} from '../types';
 import {atParts, without} from '../where';
-import {groupsBy, pairsAmong, totalOf} from './terms';
+import {groupsBy, pairsAmong, perPart, totalOf} from './terms';
 
 const kindOf = (term: TermParts) =>
   allFactors(term).map(({key, exponent}) => `${key}^${exponent.toFraction()}`).sort().join();
@@ -18,11 +18,14 @@ export const joinedAs = (terms: [TermParts, ...TermParts[]], top: TermParts['top
   top,
 });
 
+const recallTerms = perPart(partsOfSum);
+
 /** The slip gives what a sum's terms without brackets become. */
 export function atSums(slip: (terms: TermParts[]) => TermParts[][]): FaultyRule {
   return atParts((node): Expr[] => {
     if (node.kind !== 'sum' || node.terms.length < 2) return [];
-    const terms = partsOfSum(node);
+    if (node.terms.every(({expr}) => hasOnlyNumbers(expr))) return [];
+const terms = recallTerms(node);
     const rest = terms.filter(term => !isSimple(term));
     return slip(terms.filter(isSimple).map(term => ({...term}))).map(changed => writeSum([...changed, ...rest]));
   });

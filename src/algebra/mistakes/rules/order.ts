@@ -3,8 +3,7 @@ import {hasSeveralTerms} from '../../moves/expressions/terms/parts';
 import {group, num, plus, power, product, quotient, sum} from '../../syntax/build';
 import {print} from '../../syntax/print';
 import type {Expr, Path, Term} from '../../syntax/tree';
-import {children, replaceAt, substitute, termsOf, ungroup} from '../../syntax/walk';
-import {hasLetters} from '../outcome';
+import {children, hasLetters, replaceAt, substitute, termsOf, ungroup} from '../../syntax/walk';
 import {atParts, atTerms} from '../where';
 import {timesOf} from './terms';
 
@@ -105,7 +104,7 @@ export const joinDigits = atTerms(({sign, expr}, _, {goal}) => {
   if (isWholeNumber(value)) {
     return [sum([{sign, expr: replaceAt(next, path, num(front.digits + print(value)))}])];
   }
-  const isSubtracted = afterMinus(value) && path.length === 0 && !hasLetters(value);
+  const isSubtracted = goal.givens.length > 0 && afterMinus(value) && path.length === 0;
   return isSubtracted ? [plus(sum([{sign, expr: front}]), value)] : [];
 });
 

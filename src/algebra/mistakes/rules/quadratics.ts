@@ -3,8 +3,9 @@ import {coefficientsOn, differenceOf, quadraticOn, type Quadratic} from '../../m
 import {sidesWithUnknown} from '../../moves/solving/shape/spot';
 import {isMonomial} from '../../moves/solving/side/addend';
 import {equation, joined, letter, negative, num, plus, power, quotient, root} from '../../syntax/build';
-import {isEquation} from '../../syntax/relations';
+import {isEquation} from '../../syntax/statements';
 import type {Expr, Line} from '../../syntax/tree';
+import {letters} from '../../syntax/walk';
 import {factorize, fractionExpr, polynomialExpr, polynomialOf, toExpr, asRational} from '../../value';
 import {isNegative, isOne, ZERO} from '../../value/rational';
 import {valuesOf} from '../outcome';
@@ -50,11 +51,11 @@ export const misSignFormula = inQuadratic(quadratic => {
   return isNegative(b) ? [...ways, byFormula(quadratic, withMinusKept)] : ways;
 });
 
-/** `-b ± √D/(2a)`, or `-b/(2a) ± √D`. */
+/** `-b ± √D/(2a)`. */
 export const shortenBar = inQuadratic(quadratic => {
   const {a, b} = quadratic;
   const offset = spread(discriminantOf(quadratic));
-  return [around(b.neg(), quotient(offset, fractionExpr(a.mul(2)))), around(b.div(a.mul(-2)), offset)];
+  return [around(b.neg(), quotient(offset, fractionExpr(a.mul(2))))];
 });
 
 /** Over `2` for `2a`, or solved as if `a` were 1. */
@@ -126,9 +127,10 @@ export const copyFactorSign: FaultyRule = replay => {
   if (!readsZeroOffFactor(replay)) return [];
   const values = valuesOf(replay.answer);
   if (values.length === 0 || !values.every(asRational)) return [];
-  const zeros = values.map(value => toExpr(value));
+  const [name = 'x'] = letters(replay.start);
+const zeros = values.map(value => toExpr(value));
   const singly = zeros.map((zero, at) => replaced(zeros, at, negative(zero)));
-  return [zeros.map(negative), ...singly].map(list => joined('list', list));
+  return [zeros.map(negative), ...singly].map(list => joined('or', list.map(zero => equation(letter(name), zero))));
 };
 
 /** The slip gives the `h` and `k` of `y = a(x - h)² + k`. */

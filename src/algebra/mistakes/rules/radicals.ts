@@ -7,7 +7,7 @@ import {fractionExpr, toExpr, valueOf} from '../../value';
 import {isOne, ONE} from '../../value/rational';
 import {atParts, without} from '../where';
 import {atSums, joinedAs} from './likeTerms';
-import {pairsAmong, scaled, timesOf} from './terms';
+import {pairsAmong, perPart, scaled, timesOf} from './terms';
 
 interface Radical {
   outside: TermParts;
@@ -22,12 +22,12 @@ function radicalIn(term: TermParts): Radical | undefined {
 }
 
 /** `√12` as the `2` and `3` of `2√3`. */
-function simplified(node: Expr): Radical | undefined {
+const simplified = perPart((node): Radical | undefined => {
   const value = node.kind === 'root' && node.index === 2 && valueOf(node);
   if (!value) return undefined;
   const term = partsOf(toExpr(value));
   return radicalIn(term) ?? {outside: term, inside: num(1)};
-}
+});
 
 /** `√36` as `18`, and `√72` as `18√2`. */
 export const halveForRoot = atParts(node => {

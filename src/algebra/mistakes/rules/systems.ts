@@ -1,7 +1,7 @@
 import type Fraction from 'fraction.js';
 import {differenceOf} from '../../moves/solving/shape/quadratic';
 import {spotsIn, type Spot} from '../../moves/solving/shape/spot';
-import {hasBothLetters, isLinear, isSystem, multipliersFor} from '../../moves/solving/shape/system';
+import {hasBothLetters, hasLetterAlone, isLinear, isSystem, multipliersFor} from '../../moves/solving/shape/system';
 import {holds, isNumber, numberAddend, opposite} from '../../moves/solving/side/addend';
 import {writeSide} from '../../moves/solving/side/write';
 import {equation, joined, num, pair, plus} from '../../syntax/build';
@@ -25,7 +25,7 @@ interface Scaled {
 function inElimination(slip: (first: Scaled, second: Scaled, name: string) => Line[][]): FaultyRule {
   return replay => {
     const [top, bottom] = solvesSystem(replay) ? spotsIn(replay.start, replay.goal) : [];
-    if (!top || !bottom || ![top, bottom].every(spot => hasBothLetters(spot) && isLinear(spot))) return [];
+    if (!top || !bottom || ![top, bottom].every(spot => hasBothLetters(spot) && isLinear(spot) && !hasLetterAlone(spot))) return [];
     return top.names.flatMap(name => {
       const [first, second] = multipliersFor([top, bottom], name);
       if (!first || !second) return [];

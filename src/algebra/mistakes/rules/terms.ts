@@ -75,3 +75,13 @@ export function groupsBy<Item>(items: readonly Item[], keyOf: (item: Item) => st
 }
 
 export const totalOf = (numbers: Fraction[]) => numbers.reduce((a, b) => a.add(b));
+
+/** Several rules read each part the same way, so it is read once. */
+export function perPart<Reading>(read: (node: Expr) => Reading): (node: Expr) => Reading {
+  const known = new WeakMap<Expr, {reading: Reading}>();
+  return node => {
+    const entry = known.get(node) ?? {reading: read(node)};
+    known.set(node, entry);
+    return entry.reading;
+  };
+}

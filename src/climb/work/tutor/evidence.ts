@@ -11,11 +11,12 @@ import {say, type Sentence} from '../../../i18n';
 import {endsAtAnswer} from './replayStages';
 import {givesAnswerAway} from '../veil';
 
-/** The equation, inequality or system on the card, where solving it is the whole problem. */
-function shownStatement(problem: Problem): Line | undefined {
+/** The line on the card, where working it out is the whole problem. */
+function lineInView(problem: Problem): Line | undefined {
   const [stage] = problem.stages;
-  if (stage?.task !== 'solve' || stage.opening || stage.givens?.length) return undefined;
+  if (!stage || stage.opening || stage.givens?.length) return undefined;
   const start = parse(stage.start);
+if (problem.math === undefined && start.kind !== 'joined') return undefined;
   const isRearranged = start.kind === 'relation' && letters(start).length > 1;
   return !isRearranged && endsAtAnswer(problem, stage) ? start : undefined;
 }
@@ -47,7 +48,7 @@ function encouragement({stages}: Problem): Sentence {
 
 /** What a wrong answer does, for when no mistake explains it. */
 export function whatItDoes(problem: Problem, key: AnswerKey, typed: Line): Sentence {
-  const shown = shownStatement(problem);
+  const shown = lineInView(problem);
   const found = safeEvidence(problem, {
     right: shown ?? parse(key.answer),
     typed,
@@ -60,7 +61,7 @@ export function whatItDoes(problem: Problem, key: AnswerKey, typed: Line): Sente
 
 /** A right answer, written into its equation. */
 export function howItChecksOut(problem: Problem, typed: Line): Sentence | undefined {
-  const shown = shownStatement(problem);
+  const shown = lineInView(problem);
   const message = shown && unlessUnreadable(() => checksOut(shown, typed), () => undefined);
   return message && say(message);
 }
