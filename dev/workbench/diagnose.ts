@@ -13,9 +13,18 @@ interface DiagnoseInput {
 }
 
 /** The mistake that Homework would name for an answer, or null. */
-export function diagnose({task, input, typed}: DiagnoseInput): MistakeId | null {
+export function diagnose({
+  task,
+  input,
+  typed,
+}: DiagnoseInput): MistakeId | null {
   const reading = read(input);
   if (!reading.ok) return null;
-  const [plan] = planHomework(interpret(reading.line), {task, form: goalFor(task).form});
-  return (plan && nameMistake(plan.problem, {kind: 'typed', text: typed})) ?? null;
+  const [plan] = planHomework(interpret(reading.line), {
+    task,
+    form: goalFor(task).form,
+  });
+  return (
+    (plan && nameMistake(plan.problem, {kind: 'typed', text: typed})) ?? null
+  );
 }

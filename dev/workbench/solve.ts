@@ -7,7 +7,6 @@ import type {Line} from '../../src/algebra/syntax/tree';
 import {mapChildren} from '../../src/algebra/syntax/walk';
 import {goalFor} from './goal';
 
-
 /** The workbench's notation has no sign for cube roots: they are powers. */
 function withPowersForCubeRoots(line: Line): Line {
   const changed = mapChildren(line, withPowersForCubeRoots);
@@ -24,7 +23,7 @@ function notate(line: Line): string {
 export function solve({task, input}: {task: Task; input: string}) {
   const reading = read(input);
   if (!reading.ok) return null;
-    const solution = solveLine(reading.line, goalFor(task));
+  const solution = solveLine(reading.line, goalFor(task));
   if (solution.kind === 'unsupported') return null;
   return {
     answer: notate(solution.answer),

@@ -4,7 +4,13 @@ import {CATCH_ALLS, SUSPECTS} from '../../src/algebra/mistakes/catalogue';
 import {replayOf} from '../../src/algebra/mistakes/replay';
 import {tidy} from '../../src/algebra/moves/expressions';
 import {solve} from '../../src/algebra/solver';
-import {joined, oppositeTerm, pair, product, sum} from '../../src/algebra/syntax/build';
+import {
+  joined,
+  oppositeTerm,
+  pair,
+  product,
+  sum,
+} from '../../src/algebra/syntax/build';
 import {parse} from '../../src/algebra/syntax/parse';
 import {print} from '../../src/algebra/syntax/print';
 import {unlessUnreadable} from '../../src/algebra/syntax/unreadable';
@@ -15,7 +21,18 @@ import {goalOf, stepsOf} from '../../src/course/stage';
 import {idealDrawing} from '../../src/drawing/drawings';
 
 /** These are told from the answer itself, so no rule lists their outcomes. */
-const SEEN_IN_THE_ANSWER = ['unfinished', 'factor-incomplete', 'factor-lost', 'factor-signs', 'sign-dropped', 'minus-group', 'power-over-sum', 'rounding-slip', 'xy-swap', 'one-equation-only'];
+const SEEN_IN_THE_ANSWER = [
+  'unfinished',
+  'factor-incomplete',
+  'factor-lost',
+  'factor-signs',
+  'sign-dropped',
+  'minus-group',
+  'power-over-sum',
+  'rounding-slip',
+  'xy-swap',
+  'one-equation-only',
+];
 
 const typed = text => ({kind: 'typed', text});
 
@@ -33,10 +50,22 @@ function* byFaultyRule(problem, id) {
     const start = parse(stage.start);
     const replay = replayOf(start, goalOf(problem, stage), start);
     if (!replay) continue;
-    const carry = endsAtAnswer(problem, stage) ? line => line : carryingFrom(problem, expected, index);
-    for (const faulty of rules.flatMap(([, rule]) => unlessUnreadable(() => [...rule(replay)], () => []))) {
-      const ends = unlessUnreadable(() => finished(faulty, replay.goal).map(carry), () => []);
-      yield* ends.map(end => (rounding === undefined ? end : roundLine(end, rounding)));
+    const carry = endsAtAnswer(problem, stage)
+      ? line => line
+      : carryingFrom(problem, expected, index);
+    for (const faulty of rules.flatMap(([, rule]) =>
+      unlessUnreadable(
+        () => [...rule(replay)],
+        () => [],
+      ),
+    )) {
+      const ends = unlessUnreadable(
+        () => finished(faulty, replay.goal).map(carry),
+        () => [],
+      );
+      yield* ends.map(end =>
+        rounding === undefined ? end : roundLine(end, rounding),
+      );
     }
   }
 }
@@ -44,14 +73,19 @@ function* byFaultyRule(problem, id) {
 function smallChanges(node) {
   switch (node.kind) {
     case 'sum':
-      return node.terms.map((term, at) => sum(node.terms.with(at, oppositeTerm(term))));
+      return node.terms.map((term, at) =>
+        sum(node.terms.with(at, oppositeTerm(term))),
+      );
     case 'product': {
-const rest = product(node.factors.slice(1));
-return [rest, product([node.factors[0], tidy(rest)])];}
+      const rest = product(node.factors.slice(1));
+      return [rest, product([node.factors[0], tidy(rest)])];
+    }
     case 'pair':
       return [pair(node.y, node.x)];
     case 'number':
-      return [{...node, digits: node.digits.replace(/[1-9]$/, digit => digit - 1)}];
+      return [
+        {...node, digits: node.digits.replace(/[1-9]$/, digit => digit - 1)},
+      ];
     default:
       return [];
   }
@@ -67,7 +101,10 @@ function* byHand(problem) {
     yield* stepsOf(problem, stage).flatMap(({work, result}) => work ?? result);
     const start = parse(stage.start);
     if (start.kind !== 'joined' || start.by !== 'system') continue;
-    const half = joined('system', [start.parts[0], parse(`${letters(start)[0]} = 17`)]);
+    const half = joined('system', [
+      start.parts[0],
+      parse(`${letters(start)[0]} = 17`),
+    ]);
     yield* finished(half, goalOf(problem, stage));
   }
 }
@@ -78,8 +115,12 @@ export function* responsesAfter(problem, id) {
   if (expected.kind === 'choice') {
     yield* expected.options.map((_, index) => ({kind: 'choice', index}));
   }
-  for (const {answer, targets} of mistakes.filter(mistake => mistake.id === id)) {
-    yield targets ? {kind: 'drawn', drawing: idealDrawing({...expected, targets})} : typed(answer);
+  for (const {answer, targets} of mistakes.filter(
+    mistake => mistake.id === id,
+  )) {
+    yield targets
+      ? {kind: 'drawn', drawing: idealDrawing({...expected, targets})}
+      : typed(answer);
   }
   if (expected.kind !== 'typed') return;
   for (const line of byFaultyRule(problem, id)) yield typed(print(line));

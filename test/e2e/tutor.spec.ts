@@ -10,13 +10,14 @@ const SAID = [
   ['4', 'It checks out: `2(4) + 3 = 11`.'],
 ];
 
-test('the tutor names a mistake, shows what an answer does, and checks a right one', async ({page}) => {
+test('the tutor names a mistake, shows what an answer does, and checks a right one', async ({
+  page,
+}) => {
   await openApp(page, {example: 'equation'});
   for (const [typed, sentence] of SAID) {
     await answerField(page).tap();
     await page.keyboard.press('Backspace');
     await page.keyboard.type(`${typed}\n`);
     await expect(page.getByText(speakSentence(sentence)).first()).toBeVisible();
-    await page.waitForTimeout(900); await page.screenshot({path: `out/s${typed}.png`}); // SHOT
   }
 });

@@ -19,18 +19,29 @@ export interface Comparison {
 
 const hasInequality = (line: Line) => someNode(line, isInequality);
 
-function* aboutOneLetter({right, typed, isOwnLine}: Comparison, name: string): Iterable<Message> {
+function* aboutOneLetter(
+  {right, typed, isOwnLine}: Comparison,
+  name: string,
+): Iterable<Message> {
   if (letters(right, typed).length > 1 || !solutionsOf(typed)) return;
-  const isRange = hasInequality(typed) || hasInequality(right) || typed.kind === 'phrase';
-yield* isRange ? tryTestNumbers(right, typed, name) : trySolutions(right, typed, name, isOwnLine);
+  const isRange =
+    hasInequality(typed) || hasInequality(right) || typed.kind === 'phrase';
+  yield* isRange
+    ? tryTestNumbers(right, typed, name)
+    : trySolutions(right, typed, name, isOwnLine);
 }
 
-function* aboutValues({right, typed, isFactoring, isShown}: Comparison): Iterable<Message> {
+function* aboutValues({
+  right,
+  typed,
+  isFactoring,
+  isShown,
+}: Comparison): Iterable<Message> {
   const [due, found] = [statedExpr(right), statedExpr(typed)];
   if (!due || !found) return;
   if (isFactoring) yield* multiplyOut(found);
   if (hasLetters(due)) yield* tryInputs(due, found);
-else if (isShown) yield* compareSizes(due, found);
+  else if (isShown) yield* compareSizes(due, found);
 }
 
 /** Facts that show a line to be wrong without guessing why, the plainest first. */
@@ -38,8 +49,12 @@ export function evidenceAgainst(comparison: Comparison): Iterable<Message> {
   const {right, typed, isShown} = comparison;
   const [name, ...others] = letters(right);
   if (isExpr(right) || !name) return aboutValues(comparison);
-  if (others.length === 0) return isShown ? aboutOneLetter(comparison, name) : [];
+  if (others.length === 0)
+    return isShown ? aboutOneLetter(comparison, name) : [];
   if (right.kind === 'joined') return isShown ? tryPoints(right, typed) : [];
-  const areGraphs = letters(right, typed).join() === 'x,y' && typed.kind === 'relation' && !hasInequality(right);
+  const areGraphs =
+    letters(right, typed).join() === 'x,y' &&
+    typed.kind === 'relation' &&
+    !hasInequality(right);
   return areGraphs ? tryGraph(right, typed) : aboutValues(comparison);
 }

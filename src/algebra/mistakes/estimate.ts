@@ -10,7 +10,8 @@ const TOLERANCE = 1e-7;
 export type Inputs = (name: string) => number;
 
 /** A positive value for each letter, at which unlike expressions will not agree. */
-export const ODD_INPUTS: Inputs = name => 1 + Math.sqrt(name.charCodeAt(0) + 0.5) % 1;
+export const ODD_INPUTS: Inputs = name =>
+  1 + (Math.sqrt(name.charCodeAt(0) + 0.5) % 1);
 
 /** With no real root there is nothing to match, so it is put out of reach. */
 function rootOf(inner: number, index: 2 | 3): number {
@@ -28,7 +29,10 @@ export function estimate(expr: Expr, inputs: Inputs, eitherSign = 1): number {
       return inputs(expr.name);
     case 'sum': {
       const signs = {'+': 1, '-': -1, '±': eitherSign};
-      return expr.terms.reduce((total, term) => total + signs[term.sign] * of(term.expr), 0);
+      return expr.terms.reduce(
+        (total, term) => total + signs[term.sign] * of(term.expr),
+        0,
+      );
     }
     case 'product':
       return expr.factors.reduce((total, factor) => total * of(factor), 1);
@@ -37,7 +41,7 @@ export function estimate(expr: Expr, inputs: Inputs, eitherSign = 1): number {
     case 'power':
       return of(expr.base) ** of(expr.exponent);
     case 'root':
- return rootOf(of(expr.inner), expr.index);
+      return rootOf(of(expr.inner), expr.index);
     case 'abs':
       return Math.abs(of(expr.inner));
     case 'group':
@@ -50,20 +54,28 @@ export function estimate(expr: Expr, inputs: Inputs, eitherSign = 1): number {
 export const sizeOf = (value: Value) => estimate(toExpr(value), ODD_INPUTS);
 
 export function areApart(a: number, b: number, slack = 0): boolean {
-  return Math.abs(a - b) > slack + TOLERANCE * Math.max(1, Math.min(Math.abs(a), Math.abs(b)));
+  return (
+    Math.abs(a - b) >
+    slack + TOLERANCE * Math.max(1, Math.min(Math.abs(a), Math.abs(b)))
+  );
 }
 
 /** Whether two sides in a line might be equal somewhere between two sets of inputs. */
 export function mayBalance(line: Line, low: Inputs, high: Inputs): boolean {
   if (line.kind === 'joined') {
-const balances = (part: Line) => mayBalance(part, low, high);
-return line.by === 'system' ? line.parts.every(balances) : line.parts.some(balances);
-}
+    const balances = (part: Line) => mayBalance(part, low, high);
+    return line.by === 'system'
+      ? line.parts.every(balances)
+      : line.parts.some(balances);
+  }
   if (line.kind !== 'relation') return true;
   return linksOf(line).some(({left, right}) =>
     [1, -1].some(sign => {
       const orderAt = (inputs: Inputs) => {
-        const [a, b] = [estimate(left, inputs, sign), estimate(right, inputs, sign)];
+        const [a, b] = [
+          estimate(left, inputs, sign),
+          estimate(right, inputs, sign),
+        ];
         return areApart(a, b) ? Math.sign(a - b) : 0;
       };
       const order = orderAt(low);

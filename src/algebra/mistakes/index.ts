@@ -21,18 +21,26 @@ interface Inquiry {
 }
 
 /** A slip can lead past the engine's bounds. Then it explains nothing. */
-const withinBounds = (test: () => boolean) => unlessUnreadable(test, () => false);
+const withinBounds = (test: () => boolean) =>
+  unlessUnreadable(test, () => false);
 
 function explains(rule: FaultyRule, replay: Replay, matches: Matcher): boolean {
   let tried = 0;
   for (const faulty of rule(replay)) {
-    if (withinBounds(() => matches(withGivens(faulty, replay.goal)))) return true;
+    if (withinBounds(() => matches(withGivens(faulty, replay.goal))))
+      return true;
     if (++tried === MOST_OUTCOMES_PER_RULE) break;
   }
   return false;
 }
 
-function search({start, goal, typed, likely = [], matcher}: Inquiry): MistakeId | undefined {
+function search({
+  start,
+  goal,
+  typed,
+  likely = [],
+  matcher,
+}: Inquiry): MistakeId | undefined {
   const replay = replayOf(start, goal, typed);
   if (!replay) return undefined;
   const matches = matcher ?? matcherFor(withGivens(start, goal), goal, typed);
@@ -43,10 +51,15 @@ function search({start, goal, typed, likely = [], matcher}: Inquiry): MistakeId 
     ...SUSPECTS.filter(([id]) => !likely.includes(id)),
     ...CATCH_ALLS,
   ];
-  return suspects.find(([, rule]) => withinBounds(() => explains(rule, replay, matches)))?.[0];
+  return suspects.find(([, rule]) =>
+    withinBounds(() => explains(rule, replay, matches)),
+  )?.[0];
 }
 
 /** Replays the solution with one faulty rule at a time, until one ends where the climber did. */
 export function findMistake(inquiry: Inquiry): MistakeId | undefined {
-  return unlessUnreadable(() => search(inquiry), () => undefined);
+  return unlessUnreadable(
+    () => search(inquiry),
+    () => undefined,
+  );
 }

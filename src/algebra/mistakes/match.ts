@@ -5,9 +5,25 @@ import {equation} from '../syntax/build';
 import {linksOf} from '../syntax/relations';
 import type {Line} from '../syntax/tree';
 import {children, isExpr, letters} from '../syntax/walk';
-import {areEquivalent, isZero, roundedDigits, sameValue, solutionsOf,  valueOf, type Assignment, type Interval, type Value} from '../value';
+import {
+  areEquivalent,
+  isZero,
+  roundedDigits,
+  sameValue,
+  solutionsOf,
+  valueOf,
+  type Assignment,
+  type Interval,
+  type Value,
+} from '../value';
 import {areApart, estimate, mayBalance, ODD_INPUTS, sizeOf} from './estimate';
-import {holdsFor, placesWritten, pointsOf, statedExpr, valuesOf} from './outcome';
+import {
+  holdsFor,
+  placesWritten,
+  pointsOf,
+  statedExpr,
+  valuesOf,
+} from './outcome';
 import type {Matcher} from './types';
 
 /** The places that an answer may have been rounded to, unless it is exact. */
@@ -16,8 +32,8 @@ function roundingOf(typed: Line, {form}: Goal): number | undefined {
 }
 
 /** How far a value can be from what it rounds to. */
-const slackOf = (places?: number) => (places === undefined ? 0 : 0.5 * 10 ** -places);
-
+const slackOf = (places?: number) =>
+  places === undefined ? 0 : 0.5 * 10 ** -places;
 
 export function comesTo(exact: Value, typed: Value, places?: number): boolean {
   if (sameValue(exact, typed)) return true;
@@ -33,7 +49,8 @@ function matchValue(typed: Line, places?: number): Matcher {
   const size = estimate(written, ODD_INPUTS);
   return faulty => {
     const expr = statedExpr(faulty);
-    if (!expr || areApart(estimate(expr, ODD_INPUTS), size, slackOf(places))) return false;
+    if (!expr || areApart(estimate(expr, ODD_INPUTS), size, slackOf(places)))
+      return false;
     const outcome = valueOf(expr);
     return !!outcome && comesTo(outcome, value, places);
   };
@@ -44,11 +61,13 @@ function turnsLike(typed: Line, places?: number): Matcher {
   // `3 <= x < -3` has no solutions, but its links still tell where it came from.
   const links = linksOf(typed).map(({left, right}) => equation(left, right));
   const slack = slackOf(places);
-  const ranges = (links.length > 1 ? links : [typed]).flatMap(valuesOf).map(value => {
-    const size = sizeOf(value);
-    const low = () => size - slack;
-    return {low, high: slack ? () => size + slack : low};
-  });
+  const ranges = (links.length > 1 ? links : [typed])
+    .flatMap(valuesOf)
+    .map(value => {
+      const size = sizeOf(value);
+      const low = () => size - slack;
+      return {low, high: slack ? () => size + slack : low};
+    });
   return faulty => ranges.every(({low, high}) => mayBalance(faulty, low, high));
 }
 
@@ -57,21 +76,27 @@ function matchSolutions(typed: Line, places?: number): Matcher {
   if (!intervals) return () => false;
   const sameEnd = (exact: Interval['to'], given: Interval['to']) =>
     exact && given
-      ? exact.isIncluded === given.isIncluded && comesTo(exact.value, given.value, places)
+      ? exact.isIncluded === given.isIncluded &&
+        comesTo(exact.value, given.value, places)
       : exact === given;
-const mayMatch = turnsLike(typed, places);
- return faulty => {
- if (!mayMatch(faulty)) return false;
+  const mayMatch = turnsLike(typed, places);
+  return faulty => {
+    if (!mayMatch(faulty)) return false;
     const outcome = solutionsOf(faulty);
     return (
       outcome?.length === intervals.length &&
-      outcome.every(({from, to}, at) => sameEnd(from, intervals[at]?.from) && sameEnd(to, intervals[at]?.to))
+      outcome.every(
+        ({from, to}, at) =>
+          sameEnd(from, intervals[at]?.from) && sameEnd(to, intervals[at]?.to),
+      )
     );
   };
 }
 
 function passesNear(point: Assignment): Matcher {
-  const sizes = new Map(Object.entries(point).map(([name, value]) => [name, sizeOf(value)]));
+  const sizes = new Map(
+    Object.entries(point).map(([name, value]) => [name, sizeOf(value)]),
+  );
   const inputs = (name: string) => sizes.get(name) ?? NaN;
   return faulty => mayBalance(faulty, inputs, inputs);
 }
@@ -103,5 +128,7 @@ export function matcherFor(start: Line, goal: Goal, typed: Line): Matcher {
   const [point, another] = points;
   if (point && !another) return matchPoint(point, start, places);
   const quickTests = points.map(passesNear);
-  return faulty => quickTests.every(mayMatch => mayMatch(faulty)) && areEquivalent(faulty, typed, goal.unknown);
+  return faulty =>
+    quickTests.every(mayMatch => mayMatch(faulty)) &&
+    areEquivalent(faulty, typed, goal.unknown);
 }

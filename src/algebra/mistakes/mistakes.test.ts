@@ -10,7 +10,10 @@ test.each(Object.entries(WRONG_ANSWERS))('%s is named', (id, texts) => {
 });
 
 test('a right answer has no mistake', () => {
-  const solved = CASES.filter(solve).map(each => ({...each, typed: solve(each).answer}));
+  const solved = CASES.filter(solve).map(each => ({
+    ...each,
+    typed: solve(each).answer,
+  }));
   expect(solved.length).toBeGreaterThan(100);
   expect(solved.filter(diagnose)).toEqual([]);
 });

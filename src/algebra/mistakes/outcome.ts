@@ -4,7 +4,13 @@ import {linksOf} from '../syntax/relations';
 import {isEquation} from '../syntax/statements';
 import type {Expr, Line} from '../syntax/tree';
 import {isExpr, letters, places} from '../syntax/walk';
-import {polynomialOf, solutionsOf, valueOf, type Assignment, type Value} from '../value';
+import {
+  polynomialOf,
+  solutionsOf,
+  valueOf,
+  type Assignment,
+  type Value,
+} from '../value';
 import {casesOf, truthOf} from '../value/solutions/cases';
 import {solveSystem} from '../value/solutions/systems';
 import {zerosOf} from '../value/solutions/zeros';
@@ -13,7 +19,9 @@ import {sizeOf} from './estimate';
 /** The `3` of `3`, `m = 3` or `f(2) = 3`. */
 export function statedExpr(line: Line): Expr | undefined {
   if (isExpr(line)) return line;
-  return line.kind === 'relation' && subjectOf(line) ? line.sides[1] : undefined;
+  return line.kind === 'relation' && subjectOf(line)
+    ? line.sides[1]
+    : undefined;
 }
 
 /** A polynomial equation needs no sign chart, which is slow on surds. */
@@ -30,16 +38,20 @@ function zerosOfPolynomial(line: Line): Value[] | undefined {
 export function valuesOf(line: Line): Value[] {
   const value = isExpr(line) && valueOf(line);
   if (value) return [value];
-const zeros = zerosOfPolynomial(line);
-if (zeros) return zeros;
-  const ends = (solutionsOf(line) ?? []).flatMap(({from, to}) => (from === to ? [from] : [from, to]));
+  const zeros = zerosOfPolynomial(line);
+  if (zeros) return zeros;
+  const ends = (solutionsOf(line) ?? []).flatMap(({from, to}) =>
+    from === to ? [from] : [from, to],
+  );
   return ends.flatMap(end => end?.value ?? []);
 }
 
 /** The points that a line allows, where it fixes every one of these letters. */
 export function pointsOf(line: Line, names: string[]): Assignment[] {
   const cases = casesOf(line, names);
-  const isEqualities = cases?.flat().every(({sign}) => sign === '=' || sign === '≈');
+  const isEqualities = cases
+    ?.flat()
+    .every(({sign}) => sign === '=' || sign === '≈');
   const points = (cases && isEqualities && solveSystem(cases)) || [];
   return points.every(point => names.every(name => point[name])) ? points : [];
 }
@@ -48,7 +60,6 @@ export function holdsFor(line: Line, given: Assignment): boolean {
   const cases = casesOf(line, Object.keys(given).sort()) ?? [];
   return cases.some(links => links.every(link => truthOf(link, given)));
 }
-
 
 /** The most decimal places that any number in a line is written to. */
 export function placesWritten(line: Line): number {

@@ -18,19 +18,28 @@ const QUADRATIC_METHODS: MoveId[] = ['zero-product', 'complete-square'];
 /** The climber may have used a method that the solver passed over. */
 function otherRoutes(start: Line, goal: Goal, steps: Step[]): Step[] {
   const isUsed = (id: MoveId) => steps.some(({move}) => move.id === id);
-  const byFormula: MoveId[] = QUADRATIC_METHODS.some(isUsed) ? ['use-formula'] : [];
+  const byFormula: MoveId[] = QUADRATIC_METHODS.some(isUsed)
+    ? ['use-formula']
+    : [];
   const methods = isSystem(start, goal) ? SYSTEM_METHODS : byFormula;
-  return methods.filter(id => !isUsed(id)).flatMap(id => {
-    const solution = solve(start, {...goal, moves: [id]});
-    return solution.kind === 'solved' ? solution.steps : [];
-  });
+  return methods
+    .filter(id => !isUsed(id))
+    .flatMap(id => {
+      const solution = solve(start, {...goal, moves: [id]});
+      return solution.kind === 'solved' ? solution.steps : [];
+    });
 }
 
-const has = (line: Line, ...kinds: Line['kind'][]) => someNode(line, ({kind}) => kinds.includes(kind));
+const has = (line: Line, ...kinds: Line['kind'][]) =>
+  someNode(line, ({kind}) => kinds.includes(kind));
 
 /** Undone work shows products that the result hides. In solving or arithmetic it adds nothing. */
 function linesOf({work, result}: Step, {task}: Goal): Line[] {
-  const showsMore = work && task !== 'solve' && has(work, 'letter', 'root') && !has(work, 'blank');
+  const showsMore =
+    work &&
+    task !== 'solve' &&
+    has(work, 'letter', 'root') &&
+    !has(work, 'blank');
   return showsMore ? [work, result] : [result];
 }
 
@@ -43,14 +52,24 @@ function distinct<Item>(items: Item[], keyOf: (item: Item) => string): Item[] {
 function outlineOf({relation, sides, unknown}: Spot): string {
   const outlineOfTerm = (addend: Addend) =>
     isMonomial(addend) || holds(addend, unknown)
-      ? [addend.coefficient.valueOf(), ...addend.factors.map(({name, exponent}) => `${name}^${exponent}`)].join('*')
+      ? [
+          addend.coefficient.valueOf(),
+          ...addend.factors.map(({name, exponent}) => `${name}^${exponent}`),
+        ].join('*')
       : 'other';
   return sides.map(side => side.map(outlineOfTerm)).join(relation.signs.join());
 }
 
-function sitesIn(line: Line, node = line, path: Path = [], parent?: Line): Site[] {
+function sitesIn(
+  line: Line,
+  node = line,
+  path: Path = [],
+  parent?: Line,
+): Site[] {
   const parts = children(node);
-  const inside = parts.flatMap((child, index) => sitesIn(line, child, [...path, index], node));
+  const inside = parts.flatMap((child, index) =>
+    sitesIn(line, child, [...path, index], node),
+  );
   const isWorked = isExpr(node) && node.kind !== 'group' && parts.length > 0;
   return isWorked ? [{node, parent, line, path}, ...inside] : inside;
 }
@@ -58,7 +77,11 @@ function sitesIn(line: Line, node = line, path: Path = [], parent?: Line): Site[
 /** The rest of the arithmetic around a `±` has faulty rules of its own. */
 function isRootOrBar(node: Expr): boolean {
   if (node.kind === 'root') return node.inner.kind === 'number';
-  return node.kind === 'quotient' && node.bottom.kind === 'number' && !has(node, 'power');
+  return (
+    node.kind === 'quotient' &&
+    node.bottom.kind === 'number' &&
+    !has(node, 'power')
+  );
 }
 
 /** A part that is carried down unchanged is a site only where it first shows. */
@@ -68,22 +91,35 @@ function freshSites(lines: Line[]): Site[] {
   for (const line of lines) {
     if (sites.length >= MOST_SITES) break;
     const isFormula = hasPlusMinus(line);
-const fresh = sitesIn(line).filter(({node}) => !seen.has(node) && (!isFormula || isRootOrBar(node)));
+    const fresh = sitesIn(line).filter(
+      ({node}) => !seen.has(node) && (!isFormula || isRootOrBar(node)),
+    );
     fresh.forEach(({node}) => seen.add(node));
     sites.push(...fresh);
   }
   return sites;
 }
 
-export function replayOf(start: Line, asked: Goal, typed: Line): Replay | undefined {
+export function replayOf(
+  start: Line,
+  asked: Goal,
+  typed: Line,
+): Replay | undefined {
   // Slips are made on exact values, and rounded afterward.
   const isRounded = asked.form.startsWith('rounded-');
   const goal: Goal = isRounded ? {...asked, form: 'simplified'} : asked;
   const solution = solve(start, goal);
   if (solution.kind === 'unsupported') return undefined;
-  const steps = [...solution.steps, ...otherRoutes(start, goal, solution.steps)];
-  const lines = distinct([start, ...steps.flatMap(step => linesOf(step, goal))], print);
-  const spots = goal.task === 'solve' ? lines.flatMap(line => spotsIn(line, goal)) : [];
+  const steps = [
+    ...solution.steps,
+    ...otherRoutes(start, goal, solution.steps),
+  ];
+  const lines = distinct(
+    [start, ...steps.flatMap(step => linesOf(step, goal))],
+    print,
+  );
+  const spots =
+    goal.task === 'solve' ? lines.flatMap(line => spotsIn(line, goal)) : [];
   return {
     start,
     goal,

@@ -19,7 +19,11 @@ export interface TermSite extends Surroundings {
 
 type TermSlip = (term: Term, site: TermSite, replay: Replay) => Expr[];
 
-export function replaced<Item>(items: readonly Item[], index: number, item: Item): Item[] {
+export function replaced<Item>(
+  items: readonly Item[],
+  index: number,
+  item: Item,
+): Item[] {
   return items.map((old, at) => (at === index ? item : old));
 }
 
@@ -27,7 +31,11 @@ export function without<Item>(items: readonly Item[], ...gone: Item[]): Item[] {
   return items.filter(item => !gone.includes(item));
 }
 
-function throughout(node: Line, change: (node: Expr, parent?: Line) => Expr | undefined, parent?: Line): Line {
+function throughout(
+  node: Line,
+  change: (node: Expr, parent?: Line) => Expr | undefined,
+  parent?: Line,
+): Line {
   const changed = mapChildren(node, child => throughout(child, change, node));
   return (isExpr(changed) && change(changed, parent)) || changed;
 }
@@ -39,12 +47,18 @@ export function atParts(slip: PartSlip): FaultyRule {
       const parts = slip(site.node, site, replay);
       if (parts.length === 0) continue;
       for (const part of parts) yield replaceAt(site.line, site.path, part);
-      slipsByLine.set(site.line, [...(slipsByLine.get(site.line) ?? []), parts.length]);
+      slipsByLine.set(site.line, [
+        ...(slipsByLine.get(site.line) ?? []),
+        parts.length,
+      ]);
     }
     for (const [line, counts] of slipsByLine) {
       if (counts.length < 2) continue;
       for (let way = 0; way < Math.max(...counts); way++) {
-        yield throughout(line, (node, parent) => slip(node, {parent, line}, replay)[way]);
+        yield throughout(
+          line,
+          (node, parent) => slip(node, {parent, line}, replay)[way],
+        );
       }
     }
   };
@@ -57,16 +71,23 @@ export function atTerms(slip: TermSlip): FaultyRule {
     if (node.kind === 'group' || (isInTerm && node.kind !== 'sum')) return [];
     const terms = termsOf(node);
     const ways = terms.map((term, index) =>
-      slip(term, {terms, index, parent, line}, replay).map((expr): Term => ({sign: '+', expr})),
+      slip(term, {terms, index, parent, line}, replay).map((expr): Term => ({
+        sign: '+',
+        expr,
+      })),
     );
-    const once = ways.flatMap((slipped, index) => slipped.map(term => sum(replaced(terms, index, term))));
+    const once = ways.flatMap((slipped, index) =>
+      slipped.map(term => sum(replaced(terms, index, term))),
+    );
     const isRepeated = ways.filter(slipped => slipped.length > 0).length > 1;
     if (!isRepeated) return once;
     return [sum(terms.map((term, index) => ways[index]?.[0] ?? term)), ...once];
   });
 }
 
-export function atRelations(slip: (spot: Spot, replay: Replay) => Line[]): FaultyRule {
+export function atRelations(
+  slip: (spot: Spot, replay: Replay) => Line[],
+): FaultyRule {
   return function* (replay) {
     for (const spot of replay.spots) {
       const {line, path} = spot;
@@ -74,7 +95,8 @@ export function atRelations(slip: (spot: Spot, replay: Replay) => Line[]): Fault
       for (const part of slipped) yield replaceAt(line, path, part);
       if (slipped.length === 0 || path.join() !== '0') continue;
       yield spotsIn(line, replay.goal).reduce(
-        (whole, each) => replaceAt(whole, each.path, slip(each, replay)[0] ?? each.relation),
+        (whole, each) =>
+          replaceAt(whole, each.path, slip(each, replay)[0] ?? each.relation),
         line,
       );
     }
@@ -86,6 +108,9 @@ export function whenTyped(fits: (replay: Replay) => boolean): FaultyRule {
   return replay => (fits(replay) ? [replay.typed] : []);
 }
 
-export function onlyIf(applies: (replay: Replay) => boolean, rule: FaultyRule): FaultyRule {
+export function onlyIf(
+  applies: (replay: Replay) => boolean,
+  rule: FaultyRule,
+): FaultyRule {
   return replay => (applies(replay) ? rule(replay) : []);
 }

@@ -3,7 +3,6 @@ import type {Goal} from '../moves/types';
 import type {Line, Relation} from '../syntax/tree';
 import {areEquivalent} from '../value';
 
-
 /** Whether a line says the same as the one before, given what is given. */
 export function followsFrom(
   before: Line,

@@ -42,7 +42,13 @@ export function linksOf(line: Line): Link[] {
   return links;
 }
 
-const OTHER_ENDPOINT: Partial<Record<RelationSign, RelationSign>> = {'<': '<=', '<=': '<', '>': '>=', '>=': '>'};
+const OTHER_ENDPOINT: Partial<Record<RelationSign, RelationSign>> = {
+  '<': '<=',
+  '<=': '<',
+  '>': '>=',
+  '>=': '>',
+};
 
 /** `<` for `<=`, and the other way around. */
-export const withOtherEndpoint = (sign: RelationSign) => OTHER_ENDPOINT[sign] ?? sign;
+export const withOtherEndpoint = (sign: RelationSign) =>
+  OTHER_ENDPOINT[sign] ?? sign;

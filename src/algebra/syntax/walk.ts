@@ -133,7 +133,8 @@ export function letters(...lines: Line[]): string[] {
   return names.length > 1 ? names.sort() : names;
 }
 
-export const hasLetters = (line: Line) => someNode(line, ({kind}) => kind === 'letter');
+export const hasLetters = (line: Line) =>
+  someNode(line, ({kind}) => kind === 'letter');
 
 /** Puts a `group` around each child that needs parentheses. */
 export function groupChildren(expr: Expr): Expr {

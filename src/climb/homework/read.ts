@@ -40,7 +40,10 @@ function extraKeysFor(line: Line, {task, form}: HomeworkChoice): ExtraKey[] {
 }
 
 /** The problem that one choice makes of a question, if the solver can do it. */
-export function planHomework({line, givens}: Question, choice: HomeworkChoice): Plan[] {
+export function planHomework(
+  {line, givens}: Question,
+  choice: HomeworkChoice,
+): Plan[] {
   const solution = solve(line, {...choice, givens, moves: MOVE_IDS});
   if (solution.kind === 'unsupported') return [];
   const answer = print(solution.answer);
@@ -80,7 +83,7 @@ export function readHomework(
   const possible =
     question.givens.length > 0 ? [EVALUATE] : choicesFor(question.line);
   const plans = (chosen ? [chosen] : possible).flatMap(choice =>
-     planHomework(question, choice),
+    planHomework(question, choice),
   );
   if (plans.length === 0) return refusal('radio.homework.unsupported');
 

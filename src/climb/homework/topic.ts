@@ -13,7 +13,6 @@ interface Solved {
 
 type Sign = (solved: Solved) => boolean;
 
-
 function uses(...ids: MoveId[]): Sign {
   return ({steps}) => steps.some(step => ids.includes(step.move.id));
 }

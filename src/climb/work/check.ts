@@ -29,14 +29,17 @@ function examine(expected: Expected, response: Response): Finding {
 function markWrong(work: Work, response: Response): Work {
   const mistake = nameMistake(work.problem, response);
   // In a test, the diagnosis waits for the result.
-const text = work.mode === 'test' ? undefined : explainMiss(work.problem, response, mistake);
+  const text =
+    work.mode === 'test'
+      ? undefined
+      : explainMiss(work.problem, response, mistake);
   const canCorrect = response.kind === 'typed' && isForgiving(work);
   const isHintFree = work.hintsUsed === 0;
   return {
     ...work,
     status: canCorrect ? 'open' : 'wrong',
     grade: work.grade ?? {isCorrect: false, isHintFree, response, mistake},
-feedback: {kind: 'wrong', text},
+    feedback: {kind: 'wrong', text},
   };
 }
 
@@ -48,6 +51,10 @@ export function checkResponse(work: Work, response: Response): Work {
   return {
     ...work,
     status: 'correct',
-    grade: work.grade ?? {isCorrect: true, isHintFree, response}, feedback: {kind: 'correct', text: finding.text ?? confirmRight(work.problem, response)},
+    grade: work.grade ?? {isCorrect: true, isHintFree, response},
+    feedback: {
+      kind: 'correct',
+      text: finding.text ?? confirmRight(work.problem, response),
+    },
   };
 }

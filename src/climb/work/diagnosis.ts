@@ -4,7 +4,10 @@ import {judge} from '../../algebra/check/judge';
 import type {AnswerKey} from '../../algebra/check/types';
 import {findMistake} from '../../algebra/mistakes';
 import type {MistakeId} from '../../algebra/mistakes/ids';
-import {isOffByRounding, unfinishedAs} from '../../algebra/mistakes/nearlyRight';
+import {
+  isOffByRounding,
+  unfinishedAs,
+} from '../../algebra/mistakes/nearlyRight';
 import {parse, read} from '../../algebra/syntax/parse';
 import type {Line} from '../../algebra/syntax/tree';
 import {unlessUnreadable} from '../../algebra/syntax/unreadable';
@@ -18,30 +21,53 @@ import {howItChecksOut, safeEvidence, whatItDoes} from './tutor/evidence';
 import type {AtLine} from './place';
 import {slipInStages, usualMistakes} from './tutor/replayStages';
 
-function readAnswer({answer, unknown}: AnswerKey, text: string): Line | undefined {
+function readAnswer(
+  {answer, unknown}: AnswerKey,
+  text: string,
+): Line | undefined {
   const reading = read(text, readOptionsFor(parse(answer), unknown));
   return reading.ok ? reading.line : undefined;
 }
 
-const isRoundedOff = (key: AnswerKey, typed: Line) => unlessUnreadable(() => isOffByRounding(parse(key.exact ?? key.answer), typed, key.form), () => false);
+const isRoundedOff = (key: AnswerKey, typed: Line) =>
+  unlessUnreadable(
+    () => isOffByRounding(parse(key.exact ?? key.answer), typed, key.form),
+    () => false,
+  );
 
-function mistakeInText(problem: Problem, key: AnswerKey, text: string): MistakeId | undefined {
+function mistakeInText(
+  problem: Problem,
+  key: AnswerKey,
+  text: string,
+): MistakeId | undefined {
   const {kind} = judge(key, text);
   const typed = readAnswer(key, text);
   if (!typed) return undefined;
-  if (kind === 'wrong-form') return unfinishedAs(parse(key.answer), typed, key.form, key.unknown);
+  if (kind === 'wrong-form')
+    return unfinishedAs(parse(key.answer), typed, key.form, key.unknown);
   if (kind !== 'wrong') return undefined;
   const listed = problem.mistakes.find(
-    mistake => 'answer' in mistake && judge({answer: mistake.answer, form: 'any', unknown: key.unknown}, text).kind === 'correct',
+    mistake =>
+      'answer' in mistake &&
+      judge({answer: mistake.answer, form: 'any', unknown: key.unknown}, text)
+        .kind === 'correct',
   );
   if (listed) return listed.id;
-  return isRoundedOff(key, typed) ? 'rounding-slip' : slipInStages(problem, typed);
+  return isRoundedOff(key, typed)
+    ? 'rounding-slip'
+    : slipInStages(problem, typed);
 }
 
-function mistakeInDrawing(problem: Problem, key: DrawingKey, drawing: Drawing): MistakeId | undefined {
+function mistakeInDrawing(
+  problem: Problem,
+  key: DrawingKey,
+  drawing: Drawing,
+): MistakeId | undefined {
   if (gradeDrawing(key, drawing) !== 'wrong') return undefined;
   const listed = problem.mistakes.find(
-    mistake => 'targets' in mistake && gradeDrawing({...key, targets: mistake.targets}, drawing) === 'correct',
+    mistake =>
+      'targets' in mistake &&
+      gradeDrawing({...key, targets: mistake.targets}, drawing) === 'correct',
   );
   if (listed || key.targets[0]?.kind === 'parabola') return listed?.id;
   const drawn = drawnLine(drawing, problem.stages[0]?.unknown);
@@ -49,7 +75,10 @@ function mistakeInDrawing(problem: Problem, key: DrawingKey, drawing: Drawing): 
 }
 
 /** The slip that produces exactly this response, if there is one. A right one has none. */
-export function nameMistake(problem: Problem, response: Response): MistakeId | undefined {
+export function nameMistake(
+  problem: Problem,
+  response: Response,
+): MistakeId | undefined {
   const {expected} = problem;
   if (expected.kind === 'choice' && response.kind === 'choice') {
     return expected.options[response.index]?.mistake;
@@ -62,7 +91,11 @@ export function nameMistake(problem: Problem, response: Response): MistakeId | u
 }
 
 /** What the tutor says of a wrong response: its mistake, or else what it does. */
-export function explainMiss(problem: Problem, response: Response, mistake?: MistakeId): Sentence | undefined {
+export function explainMiss(
+  problem: Problem,
+  response: Response,
+  mistake?: MistakeId,
+): Sentence | undefined {
   const {expected} = problem;
   const named = mistake && say({key: `mistakes.${mistake}`});
   if (expected.kind === 'drawn' && response.kind === 'drawn') {
@@ -70,13 +103,17 @@ export function explainMiss(problem: Problem, response: Response, mistake?: Mist
   }
   if (expected.kind !== 'typed' || response.kind !== 'typed') return named;
   const wasExactAsked = placesOf(expected.form) === undefined;
-  if (mistake === 'rounding-slip' && wasExactAsked) return say({key: 'tutor.notExact'});
+  if (mistake === 'rounding-slip' && wasExactAsked)
+    return say({key: 'tutor.notExact'});
   const typed = readAnswer(expected, response.text);
   return named ?? (typed && whatItDoes(problem, expected, typed));
 }
 
 /** What the tutor says of a right response, where it can be seen to be right. */
-export function confirmRight(problem: Problem, response: Response): Sentence | undefined {
+export function confirmRight(
+  problem: Problem,
+  response: Response,
+): Sentence | undefined {
   const {expected} = problem;
   if (expected.kind !== 'typed' || response.kind !== 'typed') return undefined;
   const typed = readAnswer(expected, response.text);
@@ -84,12 +121,28 @@ export function confirmRight(problem: Problem, response: Response): Sentence | u
 }
 
 /** What to say of a typed line that does not follow from the one above. */
-export function diagnoseLine(problem: Problem, {line, goal}: AtLine, typed: Line): Sentence {
-  const mistake = findMistake({start: line, goal, typed, likely: usualMistakes(problem)});
+export function diagnoseLine(
+  problem: Problem,
+  {line, goal}: AtLine,
+  typed: Line,
+): Sentence {
+  const mistake = findMistake({
+    start: line,
+    goal,
+    typed,
+    likely: usualMistakes(problem),
+  });
   if (mistake) return say({key: `mistakes.${mistake}`});
   const isFactoring = goal.task === 'factor';
-  const comparison = {right: line, typed, isShown: true, isFactoring, isOwnLine: true};
+  const comparison = {
+    right: line,
+    typed,
+    isShown: true,
+    isFactoring,
+    isOwnLine: true,
+  };
   // With a letter's value given, no other input means anything.
-  const evidence = goal.givens.length === 0 ? safeEvidence(problem, comparison) : undefined;
+  const evidence =
+    goal.givens.length === 0 ? safeEvidence(problem, comparison) : undefined;
   return evidence ?? say({key: 'radio.ownLine.differs'});
 }

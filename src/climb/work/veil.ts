@@ -1,4 +1,5 @@
 import {judgeLine} from '../../algebra/check/judge';
+import {statedExpr} from '../../algebra/mistakes/outcome';
 import type {Rewrite} from '../../algebra/moves/types';
 import {print} from '../../algebra/syntax/print';
 import {isEquation} from '../../algebra/syntax/statements';
@@ -12,18 +13,11 @@ export function isAccepted({expected}: Problem, line: Line): boolean {
   );
 }
 
-/** The `3` of `m = 3` or `f(2) = 3`. */
-function statedValue(line: Line): Line | undefined {
-  if (line.kind !== 'relation' || !isEquation(line)) return undefined;
-  const [name, value] = line.sides;
-  return name?.kind === 'letter' || name?.kind === 'call' ? value : undefined;
-}
-
 /** Whether a line is the answer that was asked for, or names it. */
 export function givesAnswerAway(problem: Problem, line: Line): boolean {
   if (problem.expected.kind !== 'typed') return false;
   const asked = {...problem, expected: {...problem.expected, exact: undefined}};
-  const value = statedValue(line);
+  const value = line.kind === 'relation' && statedExpr(line);
   return isAccepted(asked, line) || (!!value && isAccepted(asked, value));
 }
 

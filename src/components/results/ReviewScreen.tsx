@@ -47,8 +47,11 @@ export function ReviewScreen({
   const {problem, grade} = work;
   const {title, text, math, figure, expected} = problem;
   const isRight = grade?.isCorrect === true;
-  const diagnosis = grade?.response && !isRight ? explainMiss(problem, grade.response, grade.mistake) : undefined;
-const drawing =
+  const diagnosis =
+    grade?.response && !isRight
+      ? explainMiss(problem, grade.response, grade.mistake)
+      : undefined;
+  const drawing =
     grade?.response?.kind === 'drawn' ? grade.response.drawing : undefined;
   return (
     <ScreenFrame
@@ -96,10 +99,7 @@ const drawing =
           />
         </View>
         {diagnosis !== undefined && (
-          <Aside
-            heading={t('results.review.lookAgain')}
-            sentence={diagnosis}
-          />
+          <Aside heading={t('results.review.lookAgain')} sentence={diagnosis} />
         )}
       </Card>
       <Card style={styles.card}>

@@ -6,7 +6,6 @@ import type {Sketch} from './sketch';
 
 export {withOtherEndpoint} from '../../algebra/syntax/relations';
 
-
 export function pickSign(random: Random): RelationSign {
   return random.pick(['<', '<=', '>', '>=']);
 }
@@ -14,7 +13,6 @@ export function pickSign(random: Random): RelationSign {
 export const includesBoundary = (sign: RelationSign) => fitsOrder(sign, 0);
 
 export const meansGreater = (sign: RelationSign) => fitsOrder(sign, 1);
-
 
 /** The sign once both sides are multiplied or divided by a factor. */
 export const signAfterScaling = (sign: RelationSign, factor: number) =>

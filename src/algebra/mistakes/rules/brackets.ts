@@ -1,19 +1,38 @@
 import {hasSeveralTerms, partsOf} from '../../moves/expressions/terms/parts';
 import {negative, num, plus, power, quotient, sum} from '../../syntax/build';
-import type {Expr} from '../../syntax/tree';
+import type {Expr, Term} from '../../syntax/tree';
 import {hasLetters, termsOf, ungroup} from '../../syntax/walk';
 import {fractionExpr} from '../../value';
 import {atParts, atTerms, replaced} from '../where';
-import {addendsOf, areaBoxOf, bracketIn, isMinus, scaled, timesOf, type AreaBox} from './terms';
+import {
+  addendsOf,
+  areaBoxOf,
+  bracketIn,
+  isMinus,
+  scaled,
+  timesOf,
+  type AreaBox,
+} from './terms';
+
+const dividesByNegative = ({expr}: Term) =>
+  expr.kind === 'quotient' && isMinus(expr.bottom);
 
 /** `-(x - 4)` as `-x - 4`. */
 export const minusMissesTerms = atTerms(term => {
   const bracket = bracketIn(term);
-  if (!bracket || !isMinus(bracket.outside)) return [];
+  if (!bracket || !isMinus(bracket.outside) || dividesByNegative(term))
+    return [];
   const {outside, inside} = bracket;
-  const firstOnly = inside.map((each, at) => (at === 0 ? each : negative(each)));
-  const oneMissed = inside.length > 2 ? inside.map((each, at) => replaced(inside, at, negative(each))) : [];
-  return [firstOnly, ...oneMissed].map(terms => timesOf(outside, plus(...terms)));
+  const firstOnly = inside.map((each, at) =>
+    at === 0 ? each : negative(each),
+  );
+  const oneMissed =
+    inside.length > 2
+      ? inside.map((each, at) => replaced(inside, at, negative(each)))
+      : [];
+  return [firstOnly, ...oneMissed].map(terms =>
+    timesOf(outside, plus(...terms)),
+  );
 });
 
 /** `3(x + 4)` as `3x + 4`. */
@@ -25,12 +44,23 @@ export const factorMissesTerms = atTerms(term => {
   if (expr.style !== 'implicit' && !hasLetters(expr)) return [];
   const {outside, inside} = bracket;
   const reaching = (isReached: (at: number) => boolean, rest = num(1)) =>
-    plus(...inside.map((each, at) => timesOf(isReached(at) ? outside : rest, each)));
+    plus(
+      ...inside.map((each, at) =>
+        timesOf(isReached(at) ? outside : rest, each),
+      ),
+    );
   const last = inside.length - 1;
   const ways = [reaching(at => at === 0)];
   if (isMinus(outside)) ways.push(reaching(at => at === 0, num(-1)));
-  if (last > 1) ways.push(reaching(at => at !== last), reaching(at => at !== 1));
-  if (hasLetters(outside)) ways.push(reaching(at => at === 0, fractionExpr(partsOf(outside).coefficient)));
+  if (last > 1)
+    ways.push(
+      reaching(at => at !== last),
+      reaching(at => at !== 1),
+    );
+  if (hasLetters(outside))
+    ways.push(
+      reaching(at => at === 0, fractionExpr(partsOf(outside).coefficient)),
+    );
   return [...ways, reaching(at => at === last)];
 });
 
@@ -52,18 +82,30 @@ export const cellsMissed = atParts(node => {
   const cells = cellsOf(box);
   const middle = cells.slice(1, -1);
   return [middle, ...middle.map(cell => [cell])].map(missed =>
-    areaOf(box, cells.filter(cell => !missed.includes(cell))),
+    areaOf(
+      box,
+      cells.filter(cell => !missed.includes(cell)),
+    ),
   );
 });
 
 function withCellSignsWrong(box: AreaBox): Expr[] {
   const cells = cellsOf(box);
-  const twoMinuses = cells.filter(({row, column}) => isMinus(row) && isMinus(column));
-  const anyMinus = cells.filter(({row, column}) => isMinus(row) || isMinus(column));
+  const twoMinuses = cells.filter(
+    ({row, column}) => isMinus(row) && isMinus(column),
+  );
+  const anyMinus = cells.filter(
+    ({row, column}) => isMinus(row) || isMinus(column),
+  );
   const flip = (cell: Cell) => ({...cell, row: negative(cell.row)});
   return [twoMinuses, ...anyMinus.map(cell => [cell])]
     .filter(wrong => wrong.length > 0)
-    .map(wrong => areaOf(box, cells.map(cell => (wrong.includes(cell) ? flip(cell) : cell))));
+    .map(wrong =>
+      areaOf(
+        box,
+        cells.map(cell => (wrong.includes(cell) ? flip(cell) : cell)),
+      ),
+    );
 }
 
 /** `(x - 2)(x - 4)` as `x² - 6x - 8`. */
@@ -75,8 +117,12 @@ export const cellSign = atParts(node => {
 /** `-3x(x - 4)` as `-3x² - 12x`. */
 export const distributedSign = atTerms(term => {
   const bracket = bracketIn(term);
-  if (!bracket || !hasLetters(bracket.outside) || !isMinus(bracket.outside)) return [];
-  return withCellSignsWrong({rows: [bracket.outside], columns: bracket.inside, outside: num(1)});
+  if (!bracket || !isMinus(bracket.outside)) return [];
+  return withCellSignsWrong({
+    rows: [bracket.outside],
+    columns: bracket.inside,
+    outside: num(1),
+  });
 });
 
 /** `(x - 7)²` as `x² - 49` or `x² + 49`. */
@@ -84,7 +130,12 @@ export const raiseEachTerm = atParts(node => {
   if (node.kind !== 'power' || !hasSeveralTerms(node.base)) return [];
   const raise = (base: Expr) => power(base, node.exponent);
   return [
-    sum(termsOf(ungroup(node.base)).map(({sign, expr}) => ({sign, expr: raise(expr)}))),
+    sum(
+      termsOf(ungroup(node.base)).map(({sign, expr}) => ({
+        sign,
+        expr: raise(expr),
+      })),
+    ),
     plus(...addendsOf(node.base).map(raise)),
   ];
 });
@@ -98,9 +149,13 @@ export const divideSomeTerms = atParts(node => {
   return terms.flatMap((term, at) => {
     const ways = [plus(...replaced(terms, at, quotient(term, node.bottom)))];
     if (terms.length > 2) ways.push(plus(...replaced(divided, at, term)));
-    const shared = partsOf(termsOf(term)[0]?.expr ?? term).coefficient.gcd(divisor);
+    const shared = partsOf(termsOf(term)[0]?.expr ?? term).coefficient.gcd(
+      divisor,
+    );
     if (shared.equals(1) || shared.equals(divisor)) return ways;
-    const uncanceled = terms.map(other => (other === term ? other : scaled(shared, other)));
+    const uncanceled = terms.map(other =>
+      other === term ? other : scaled(shared, other),
+    );
     return [...ways, quotient(plus(...uncanceled), node.bottom)];
   });
 });

@@ -1,8 +1,20 @@
 import type Fraction from 'fraction.js';
-import {asTrinomial, findPair, type Trinomial} from '../../moves/factoring/trinomial';
+import {
+  asTrinomial,
+  findPair,
+  type Trinomial,
+} from '../../moves/factoring/trinomial';
 import type {Line} from '../../syntax/tree';
 import {isExpr} from '../../syntax/walk';
-import { divideExactly, factorize, polynomialOf, splitCommonFactor, termsExpr, type Monomial, type Polynomial} from '../../value';
+import {
+  divideExactly,
+  factorize,
+  polynomialOf,
+  splitCommonFactor,
+  termsExpr,
+  type Monomial,
+  type Polynomial,
+} from '../../value';
 import {idOf} from '../../value/polynomial';
 import {isOne, ONE} from '../../value/rational';
 import type {FaultyRule} from '../types';
@@ -15,7 +27,9 @@ function sumIn(line: Line): Polynomial | undefined {
 }
 
 /** Holds the polynomial that was set against what the climber's factors multiply out to. */
-function whenFactors(fits: (asked: Polynomial, typed: Polynomial) => boolean): FaultyRule {
+function whenFactors(
+  fits: (asked: Polynomial, typed: Polynomial) => boolean,
+): FaultyRule {
   return whenTyped(({goal, start, typed}) => {
     const asked = goal.task === 'factor' && sumIn(start);
     const given = asked && sumIn(typed);
@@ -24,34 +38,50 @@ function whenFactors(fits: (asked: Polynomial, typed: Polynomial) => boolean): F
 }
 
 /** The slip gives what is left in the bracket, once the common factor is out. */
-function inBracket(slip: (rest: Polynomial, asked: Polynomial) => Polynomial[]): FaultyRule {
+function inBracket(
+  slip: (rest: Polynomial, asked: Polynomial) => Polynomial[],
+): FaultyRule {
   return ({goal, start}) => {
     const asked = goal.task === 'factor' && sumIn(start);
     if (!asked) return [];
     const {common, rest} = splitCommonFactor(asked);
-    return slip(rest, asked).map(terms => timesOf(termsExpr([common]), termsExpr(terms)));
+    return slip(rest, asked).map(terms =>
+      timesOf(termsExpr([common]), termsExpr(terms)),
+    );
   };
 }
 
 type Coefficients = [a: Fraction, b: Fraction, c: Fraction];
 
-function inTrinomial(slip: (right: Coefficients, trinomial: Trinomial) => Coefficients[]): FaultyRule {
+function inTrinomial(
+  slip: (right: Coefficients, trinomial: Trinomial) => Coefficients[],
+): FaultyRule {
   return inBracket(rest => {
     const trinomial = rest.length === 3 && asTrinomial([...rest]);
     if (!trinomial) return [];
     const {first, middle, last} = trinomial;
-    return slip([first.coefficient, middle.coefficient, last.coefficient], trinomial).map(([a, b, c]) =>
-      [{...first, coefficient: a}, {...middle, coefficient: b}, {...last, coefficient: c}].filter(term => term.coefficient.n !== 0n),
+    return slip(
+      [first.coefficient, middle.coefficient, last.coefficient],
+      trinomial,
+    ).map(([a, b, c]) =>
+      [
+        {...first, coefficient: a},
+        {...middle, coefficient: b},
+        {...last, coefficient: c},
+      ].filter(term => term.coefficient.n !== 0n),
     );
   });
 }
 
-const unsigned = (terms: Polynomial) => idOf(terms.map(term => ({...term, coefficient: term.coefficient.abs()})));
+const unsigned = (terms: Polynomial) =>
+  idOf(terms.map(term => ({...term, coefficient: term.coefficient.abs()})));
 
 /** The factors with their signs left out, and how many of them are sums. */
 function outlineOf(polynomial: Polynomial) {
   const {coefficient, factors} = factorize(polynomial);
-  const all = factors.flatMap(({factor, count}) => Array.from({length: count}, () => factor));
+  const all = factors.flatMap(({factor, count}) =>
+    Array.from({length: count}, () => factor),
+  );
   return {
     id: [coefficient.abs().toFraction(), ...all.map(unsigned).sort()].join(';'),
     sums: all.filter(factor => factor.length > 1).length,
@@ -65,7 +95,9 @@ export const misplaceSigns = whenFactors((asked, typed) => {
 });
 
 /** `-6x² - 30x` as `-6x(x - 5)`. */
-export const loseSignInBracket = whenFactors((asked, typed) => unsigned(asked) === unsigned(typed));
+export const loseSignInBracket = whenFactors(
+  (asked, typed) => unsigned(asked) === unsigned(typed),
+);
 
 /** `3x² - 12` as `(x - 2)(x + 2)`. */
 export const loseFactor = whenFactors((asked, typed) => {
@@ -78,19 +110,29 @@ export const loseFactor = whenFactors((asked, typed) => {
 export const rootEachSquare = whenFactors((asked, typed) =>
   factorize(typed).factors.some(({factor, count}) => {
     if (count < 2 || factor.length !== 2) return false;
-    const squares = factor.flatMap(term => polynomialOf(timesOf(termsExpr([term]), termsExpr([term]))) ?? []);
-    const difference = squares.map((term, at) => (at > 0 ? {...term, coefficient: term.coefficient.neg()} : term));
+    const squares = factor.flatMap(
+      term => polynomialOf(timesOf(termsExpr([term]), termsExpr([term]))) ?? [],
+    );
+    const difference = squares.map((term, at) =>
+      at > 0 ? {...term, coefficient: term.coefficient.neg()} : term,
+    );
     return [squares, difference].some(divisor => divideExactly(asked, divisor));
   }),
 );
 
 /** `x² - 36` as `(x - 18)(x + 18)`. */
-export const halveSquares = inBracket(rest => {
-  if (rest.length !== 2 || !asTrinomial([...rest])) return [];
-  const halved = (term: Monomial) =>
-    isOne(term.coefficient.abs()) ? term : {...term, coefficient: term.coefficient.mul(term.coefficient.abs()).div(4)};
-  return [rest.map(halved), ...rest.map((term, at) => replaced(rest, at, halved(term)))];
-});
+export const halveSquares: FaultyRule = ({goal, start}) => {
+  const asked = goal.task === 'factor' && sumIn(start);
+  if (!asked || asked.length !== 2 || !asTrinomial([...asked])) return [];
+  const halved = (term: Monomial) => {
+    const size = term.coefficient.abs();
+    return isOne(size)
+      ? term
+      : {...term, coefficient: term.coefficient.mul(size).div(4)};
+  };
+  const singly = asked.map((term, at) => replaced(asked, at, halved(term)));
+  return [asked.map(halved), ...singly].map(terms => termsExpr(terms));
+};
 
 /** `x² + 5x + 6` as `(x + 5)(x + 1)`. */
 export const swapSumAndProduct = inTrinomial(([a, b, c]) => [
@@ -102,15 +144,26 @@ export const swapSumAndProduct = inTrinomial(([a, b, c]) => [
 /** `2x² + 7x + 6` as `(x + 3)(x + 4)`, `(2x + 3)(x + 4)` or `(2x + 3)(2x + 4)`. */
 export const ignoreLead = inTrinomial(([a, b, c], trinomial) => {
   if (isOne(a)) return [];
-  const inOneFactor = (findPair(trinomial) ?? []).map((p): Coefficients => [a, p.mul(a).add(b.sub(p)), a.mul(c)]);
-  return [[ONE, b, a.mul(c)], [ONE, b, c], [a.mul(a), a.mul(b), a.mul(c)], ...inOneFactor];
+  const inOneFactor = (findPair(trinomial) ?? []).map((p): Coefficients => [
+    a,
+    p.mul(a).add(b.sub(p)),
+    a.mul(c),
+  ]);
+  return [
+    [ONE, b, a.mul(c)],
+    [ONE, b, c],
+    [a.mul(a), a.mul(b), a.mul(c)],
+    ...inOneFactor,
+  ];
 });
 
 /** `(2x + 5)(x + 1)` written as `(x + 5)(x + 1)`. */
 export const dropLeads = inBracket(rest => {
   const {factors} = factorize(rest);
   const monic = factors.flatMap(({factor, count}) => {
-    const terms = factor.map((term, at) => (at === 0 ? {...term, coefficient: ONE} : term));
+    const terms = factor.map((term, at) =>
+      at === 0 ? {...term, coefficient: ONE} : term,
+    );
     return Array.from({length: count}, () => termsExpr(terms));
   });
   const outcome = monic.length > 1 && polynomialOf(timesOf(...monic));
@@ -119,7 +172,9 @@ export const dropLeads = inBracket(rest => {
 
 /** `5x² + 5x` as `5x(x)`. */
 export const leaveNoOne = inBracket(rest => [
-  rest.filter(({coefficient, powers}) => powers.length > 0 || !isOne(coefficient.abs())),
+  rest.filter(
+    ({coefficient, powers}) => powers.length > 0 || !isOne(coefficient.abs()),
+  ),
 ]);
 
 /** `6x + 15` as `3(2x + 15)`. */
@@ -127,7 +182,11 @@ export const takeFromSomeTerms = inBracket((rest, asked) => [
   [...rest.slice(0, 1), ...asked.slice(1)],
   ...asked.flatMap((term, at) => {
     const divided = rest[at] ?? term;
-    const kept = [term, {...divided, coefficient: term.coefficient}, {...divided, powers: term.powers}];
+    const kept = [
+      term,
+      {...divided, coefficient: term.coefficient},
+      {...divided, powers: term.powers},
+    ];
     return kept.map(each => replaced(rest, at, each));
   }),
 ]);

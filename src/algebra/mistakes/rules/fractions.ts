@@ -1,9 +1,21 @@
 import Fraction from 'fraction.js';
-import {afterMinus, isNumber, numberOf} from '../../moves/expressions/terms/numbers';
+import {
+  afterMinus,
+  isNumber,
+  numberOf,
+} from '../../moves/expressions/terms/numbers';
 import {num, plus, product, quotient} from '../../syntax/build';
 import {print} from '../../syntax/print';
 import type {Expr} from '../../syntax/tree';
-import {children, factorsOf, hasLetters, isExpr, replaceAt, someNode, ungroup} from '../../syntax/walk';
+import {
+  children,
+  factorsOf,
+  hasLetters,
+  isExpr,
+  replaceAt,
+  someNode,
+  ungroup,
+} from '../../syntax/walk';
 import {ONE} from '../../value/rational';
 import type {FaultyRule} from '../types';
 import {atParts} from '../where';
@@ -24,14 +36,19 @@ function asWritten(term: Expr): Written {
   }
   const [lead = term, ...others] = factorsOf(ungroup(term)).map(ungroup);
   if (!isNumber(lead)) return {top: ONE, bottom: ONE, rest: term};
-  const [top = ONE, bottom = ONE] = (lead.kind === 'quotient' ? children(lead) : [lead]).map(numberOf);
+  const [top = ONE, bottom = ONE] = (
+    lead.kind === 'quotient' ? children(lead) : [lead]
+  ).map(numberOf);
   return {top, bottom, rest: product(others)};
 }
 
 /** What goes under the added tops: the bottoms added, subtracted, multiplied or matched. */
 const WRONG_BOTTOMS: ((like: Written[]) => Fraction)[] = [
   like => totalOf(like.map(({bottom}) => bottom)),
-  like => totalOf(like.map(({top, bottom}, at) => (at > 0 ? bottom.mul(top.s) : bottom))),
+  like =>
+    totalOf(
+      like.map(({top, bottom}, at) => (at > 0 ? bottom.mul(top.s) : bottom)),
+    ),
   like => totalOf(like.map(({top, bottom}) => bottom.mul(top.s))).abs(),
   like => like.reduce((all, {bottom}) => all.mul(bottom), new Fraction(1)),
   like => like.reduce((all, {bottom}) => all.lcm(bottom), new Fraction(1)),
@@ -39,11 +56,23 @@ const WRONG_BOTTOMS: ((like: Written[]) => Fraction)[] = [
 
 function addedAcross(node: Expr): Expr[] {
   if (node.kind !== 'sum' || node.terms.length < 2) return [];
-  const groups = groupsBy(addendsOf(node).map(asWritten), ({rest}) => print(rest));
-  const addsFractions = (like: Written[]) => like.length > 1 && like.some(({bottom}) => !bottom.equals(1));
+  const groups = groupsBy(addendsOf(node).map(asWritten), ({rest}) =>
+    print(rest),
+  );
+  const addsFractions = (like: Written[]) =>
+    like.length > 1 && like.some(({top, bottom}) => !top.divisible(bottom));
   if (!groups.some(addsFractions)) return [];
-  return WRONG_BOTTOMS.filter(bottomOf => groups.every(like => bottomOf(like).n !== 0n)).map(bottomOf =>
-    plus(...groups.map(like => scaled(totalOf(like.map(({top}) => top)).div(bottomOf(like)), like[0].rest))),
+  return WRONG_BOTTOMS.filter(bottomOf =>
+    groups.every(like => bottomOf(like).n !== 0n),
+  ).map(bottomOf =>
+    plus(
+      ...groups.map(like =>
+        scaled(
+          totalOf(like.map(({top}) => top)).div(bottomOf(like)),
+          like[0].rest,
+        ),
+      ),
+    ),
   );
 }
 
@@ -55,17 +84,28 @@ export const addAcrossInMove: FaultyRule = ({steps, goal}) =>
   steps.flatMap(({work}) => {
     if (goal.task !== 'solve' || work?.kind !== 'relation') return [];
     return work.sides.flatMap((side, at) =>
-      hasLetters(side) ? [] : addedAcross(side).map(wrong => replaceAt(work, [at], wrong)),
+      hasLetters(side)
+        ? []
+        : addedAcross(side).map(wrong => replaceAt(work, [at], wrong)),
     );
   });
 
-const holdsFraction = (expr: Expr) => someNode(expr, node => isExpr(node) && ['quotient', 'mixed'].includes(node.kind));
+const holdsFraction = (expr: Expr) =>
+  someNode(
+    expr,
+    node => isExpr(node) && ['quotient', 'mixed'].includes(node.kind),
+  );
 
 /** Dividing with the first fraction flipped, with neither, or with both. */
 export const flipWrongFraction = atParts(node => {
   if (node.kind !== 'quotient') return [];
   const isPower = (expr: Expr) => someNode(expr, ({kind}) => kind === 'power');
-  if (!children(node).some(part => holdsFraction(part) && !isPower(part))) return [];
+  if (!children(node).some(part => holdsFraction(part) && !isPower(part)))
+    return [];
   const unflipped = timesOf(node.top, node.bottom);
-  return [quotient(node.bottom, node.top), unflipped, quotient(num(1), unflipped)];
+  return [
+    quotient(node.bottom, node.top),
+    unflipped,
+    quotient(num(1), unflipped),
+  ];
 });

@@ -1,4 +1,11 @@
-import {allFactors, hasOnlyNumbers, isLetter, isRoot, partsOfSum, type TermParts} from '../../moves/expressions/terms/parts';
+import {
+  allFactors,
+  hasOnlyNumbers,
+  isLetter,
+  isRoot,
+  partsOfSum,
+  type TermParts,
+} from '../../moves/expressions/terms/parts';
 import {writeSum} from '../../moves/expressions/terms/write';
 import type {Expr} from '../../syntax/tree';
 import type {FaultyRule} from '../types';
@@ -6,13 +13,21 @@ import {atParts, without} from '../where';
 import {groupsBy, pairsAmong, perPart, totalOf} from './terms';
 
 const kindOf = (term: TermParts) =>
-  allFactors(term).map(({key, exponent}) => `${key}^${exponent.toFraction()}`).sort().join();
+  allFactors(term)
+    .map(({key, exponent}) => `${key}^${exponent.toFraction()}`)
+    .sort()
+    .join();
 
 const isSimple = (term: TermParts) =>
-  !term.isPlusMinus && term.bottom.length === 0 && term.top.every(factor => isLetter(factor) || isRoot(factor));
+  !term.isPlusMinus &&
+  term.bottom.length === 0 &&
+  term.top.every(factor => isLetter(factor) || isRoot(factor));
 
 /** Some terms as one, with their coefficients added and these factors. */
-export const joinedAs = (terms: [TermParts, ...TermParts[]], top: TermParts['top']): TermParts => ({
+export const joinedAs = (
+  terms: [TermParts, ...TermParts[]],
+  top: TermParts['top'],
+): TermParts => ({
   ...terms[0],
   coefficient: totalOf(terms.map(term => term.coefficient)),
   top,
@@ -21,13 +36,17 @@ export const joinedAs = (terms: [TermParts, ...TermParts[]], top: TermParts['top
 const recallTerms = perPart(partsOfSum);
 
 /** The slip gives what a sum's terms without brackets become. */
-export function atSums(slip: (terms: TermParts[]) => TermParts[][]): FaultyRule {
+export function atSums(
+  slip: (terms: TermParts[]) => TermParts[][],
+): FaultyRule {
   return atParts((node): Expr[] => {
     if (node.kind !== 'sum' || node.terms.length < 2) return [];
     if (node.terms.every(({expr}) => hasOnlyNumbers(expr))) return [];
-const terms = recallTerms(node);
+    const terms = recallTerms(node);
     const rest = terms.filter(term => !isSimple(term));
-    return slip(terms.filter(isSimple).map(term => ({...term}))).map(changed => writeSum([...changed, ...rest]));
+    return slip(terms.filter(isSimple).map(term => ({...term}))).map(changed =>
+      writeSum([...changed, ...rest]),
+    );
   });
 }
 
@@ -41,22 +60,37 @@ function waysToJoin(terms: [TermParts, ...TermParts[]]): TermParts[] {
 export const joinUnlike = atSums(terms => {
   const inPairs = pairsAmong(terms)
     .filter(([a, b]) => kindOf(a) !== kindOf(b))
-    .flatMap(pair => waysToJoin(pair).map(one => [one, ...without(terms, ...pair)]));
+    .flatMap(pair =>
+      waysToJoin(pair).map(one => [one, ...without(terms, ...pair)]),
+    );
   const [first, ...others] = terms;
   const areAllUnlike = groupsBy(terms, kindOf).length === terms.length;
-  const allAtOnce = first && others.length > 1 && areAllUnlike ? waysToJoin([first, ...others]) : [];
+  const allAtOnce =
+    first && others.length > 1 && areAllUnlike
+      ? waysToJoin([first, ...others])
+      : [];
   return [...allAtOnce.map(one => [one]), ...inPairs];
 });
 
 const likeGroups = (terms: TermParts[]) =>
-  groupsBy(terms, kindOf).filter(like => like.length > 1 && like[0].top.length > 0);
+  groupsBy(terms, kindOf).filter(
+    like => like.length > 1 && like[0].top.length > 0,
+  );
 
 /** `x² + 2x²` as `3x⁴`. */
 export const addExponentsToo = atSums(terms => {
   const groups = likeGroups(terms).filter(([{top}]) => top.every(isLetter));
-  const choices = groups.length > 1 ? [groups, ...groups.map(like => [like])] : groups.map(like => [like]);
+  const choices =
+    groups.length > 1
+      ? [groups, ...groups.map(like => [like])]
+      : groups.map(like => [like]);
   return choices.map(chosen => [
-    ...chosen.map(like => joinedAs(like, like.flatMap(term => term.top))),
+    ...chosen.map(like =>
+      joinedAs(
+        like,
+        like.flatMap(term => term.top),
+      ),
+    ),
     ...without(terms, ...chosen.flat()),
   ]);
 });
@@ -67,7 +101,12 @@ export const bareLetterAsNothing = atSums(terms =>
     const bare = like.find(term => term.coefficient.abs().equals(1));
     const [first, ...others] = bare ? without(like, bare) : [];
     if (!bare || !first) return [];
-    const letterTaken = [joinedAs([first, ...others], []), ...without(terms, ...like)];
-    return bare.coefficient.equals(-1) ? [without(terms, bare), letterTaken] : [without(terms, bare)];
+    const letterTaken = [
+      joinedAs([first, ...others], []),
+      ...without(terms, ...like),
+    ];
+    return bare.coefficient.equals(-1)
+      ? [without(terms, bare), letterTaken]
+      : [without(terms, bare)];
   }),
 );

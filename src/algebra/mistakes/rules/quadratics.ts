@@ -1,12 +1,34 @@
 import type Fraction from 'fraction.js';
-import {coefficientsOn, differenceOf, quadraticOn, type Quadratic} from '../../moves/solving/shape/quadratic';
+import {
+  coefficientsOn,
+  differenceOf,
+  quadraticOn,
+  type Quadratic,
+} from '../../moves/solving/shape/quadratic';
 import {sidesWithUnknown} from '../../moves/solving/shape/spot';
 import {isMonomial} from '../../moves/solving/side/addend';
-import {equation, joined, letter, negative, num, plus, power, quotient, root} from '../../syntax/build';
+import {
+  equation,
+  joined,
+  letter,
+  negative,
+  num,
+  plus,
+  power,
+  quotient,
+  root,
+} from '../../syntax/build';
 import {isEquation} from '../../syntax/statements';
 import type {Expr, Line} from '../../syntax/tree';
 import {letters} from '../../syntax/walk';
-import {factorize, fractionExpr, polynomialExpr, polynomialOf, toExpr, asRational} from '../../value';
+import {
+  factorize,
+  fractionExpr,
+  polynomialExpr,
+  polynomialOf,
+  toExpr,
+  asRational,
+} from '../../value';
 import {isNegative, isOne, ZERO} from '../../value/rational';
 import {valuesOf} from '../outcome';
 import type {FaultyRule, Replay} from '../types';
@@ -17,7 +39,9 @@ import {scaled} from './terms';
 /** The first line that reads `ax² + bx + c` once its terms are on one side. */
 function firstQuadratic({spots}: Replay) {
   for (const spot of spots) {
-    const quadratic = isEquation(spot.relation) && quadraticOn(differenceOf(spot), spot.unknown);
+    const quadratic =
+      isEquation(spot.relation) &&
+      quadraticOn(differenceOf(spot), spot.unknown);
     if (quadratic) return {spot, quadratic};
   }
   return undefined;
@@ -28,7 +52,9 @@ function inQuadratic(slip: (quadratic: Quadratic) => Expr[]): FaultyRule {
   return replay => {
     const found = firstQuadratic(replay);
     if (!found || found.quadratic.b.n === 0n) return [];
-    return slip(found.quadratic).map(values => equation(letter(found.spot.unknown), values));
+    return slip(found.quadratic).map(values =>
+      equation(letter(found.spot.unknown), values),
+    );
   };
 }
 
@@ -36,17 +62,27 @@ const discriminantOf = ({a, b, c}: Quadratic) => b.mul(b).sub(a.mul(c).mul(4));
 
 const spread = (square: Fraction) => eitherSign(root(fractionExpr(square)));
 
-const around = (center: Fraction, offset: Expr) => plus(fractionExpr(center), offset);
+const around = (center: Fraction, offset: Expr) =>
+  plus(fractionExpr(center), offset);
 
-function byFormula(quadratic: Quadratic, discriminant = discriminantOf(quadratic)): Expr {
+function byFormula(
+  quadratic: Quadratic,
+  discriminant = discriminantOf(quadratic),
+): Expr {
   const {a, b} = quadratic;
-  return quotient(around(b.neg(), spread(discriminant)), fractionExpr(a.mul(2)));
+  return quotient(
+    around(b.neg(), spread(discriminant)),
+    fractionExpr(a.mul(2)),
+  );
 }
 
 /** `-b` as `b`, `-4ac` as `+4ac`, or the square of a negative `b` as negative. */
 export const misSignFormula = inQuadratic(quadratic => {
   const {b, c} = quadratic;
-  const ways = [byFormula({...quadratic, b: b.neg()}), byFormula({...quadratic, c: c.neg()})];
+  const ways = [
+    byFormula({...quadratic, b: b.neg()}),
+    byFormula({...quadratic, c: c.neg()}),
+  ];
   const withMinusKept = discriminantOf(quadratic).sub(b.mul(b).mul(2));
   return isNegative(b) ? [...ways, byFormula(quadratic, withMinusKept)] : ways;
 });
@@ -62,14 +98,23 @@ export const shortenBar = inQuadratic(quadratic => {
 export const solveWithoutLead = inQuadratic(quadratic => {
   const {a} = quadratic;
   if (isOne(a.abs())) return [];
-  return [scaled(a, byFormula(quadratic)), byFormula({...quadratic, a: a.div(a)})];
+  return [
+    scaled(a, byFormula(quadratic)),
+    byFormula({...quadratic, a: a.div(a)}),
+  ];
 });
 
 /** `√-24` as `√24`. */
-export const rootNegativeDiscriminant = inQuadratic(quadratic => [byFormula(quadratic, discriminantOf(quadratic).abs())]);
+export const rootNegativeDiscriminant = inQuadratic(quadratic => [
+  byFormula(quadratic, discriminantOf(quadratic).abs()),
+]);
 
 /** The roots of `(x + shift)² = -c/a + added`. */
-function byCompleting({a, c}: Quadratic, shift: Fraction, added: Fraction): Expr {
+function byCompleting(
+  {a, c}: Quadratic,
+  shift: Fraction,
+  added: Fraction,
+): Expr {
   return around(shift.neg(), spread(added.sub(c.div(a))));
 }
 
@@ -78,8 +123,12 @@ export const completeWrongly = inQuadratic(quadratic => {
   const whole = quadratic.b.div(quadratic.a);
   const half = whole.div(2);
   return [
-    ...[whole.mul(whole), half, half.abs(), whole.mul(half)].map(added => byCompleting(quadratic, half, added)),
-    ...[whole.mul(whole), half.mul(half)].map(added => byCompleting(quadratic, whole, added)),
+    ...[whole.mul(whole), half, half.abs(), whole.mul(half)].map(added =>
+      byCompleting(quadratic, half, added),
+    ),
+    ...[whole.mul(whole), half.mul(half)].map(added =>
+      byCompleting(quadratic, whole, added),
+    ),
   ];
 });
 
@@ -91,8 +140,11 @@ export const completeOneSide = inQuadratic(quadratic => [
 /** `2x² = 3x + 4` read as `b = 3` and `c = 4`. */
 export const readAcrossEquals: FaultyRule = replay => {
   const spot = firstQuadratic(replay)?.spot;
-  const sides = spot?.sides.map(side => coefficientsOn(side, spot.unknown) ?? []) ?? [];
-  const [[c = ZERO, b = ZERO, a] = [], far = []] = sides.sort((one, other) => other.length - one.length);
+  const sides =
+    spot?.sides.map(side => coefficientsOn(side, spot.unknown) ?? []) ?? [];
+  const [[c = ZERO, b = ZERO, a] = [], far = []] = sides.sort(
+    (one, other) => other.length - one.length,
+  );
   const [farC = ZERO, farB = ZERO, farA] = far;
   if (!spot || !a || farA || far.length === 0 || b.equals(farB)) return [];
   const readings = [
@@ -100,26 +152,47 @@ export const readAcrossEquals: FaultyRule = replay => {
     {a, b: b.sub(farB), c: c.add(farC)},
     {a, b: b.add(farB), c: c.sub(farC)},
   ];
-  return readings.map(reading => equation(letter(spot.unknown), byFormula(reading)));
+  return readings.map(reading =>
+    equation(letter(spot.unknown), byFormula(reading)),
+  );
 };
 
 /** `x(x + 3) = 40` as `x = 40 or x + 3 = 40`, or as if the 40 were 0. */
 export const splitAnyProduct = atRelations(spot => {
   const [home = 0, another] = sidesWithUnknown(spot);
-  const [side, other] = [spot.relation.sides[home], spot.relation.sides[1 - home]];
-  if (!isEquation(spot.relation) || another || !side || !other || spot.sides.some(each => each.length === 0)) return [];
+  const [side, other] = [
+    spot.relation.sides[home],
+    spot.relation.sides[1 - home],
+  ];
+  if (
+    !isEquation(spot.relation) ||
+    another ||
+    !side ||
+    !other ||
+    spot.sides.some(each => each.length === 0)
+  )
+    return [];
   const polynomial = spot.names.length === 1 && polynomialOf(side);
-  const factors = polynomial && polynomial.length > 1 ? factorize(polynomial).factors : [];
+  const factors =
+    polynomial && polynomial.length > 1 ? factorize(polynomial).factors : [];
   if (factors.length < 2) return [];
-  const eachEqualTo = (value: Expr) => factors.map(({factor}) => equation(polynomialExpr(factor), value));
-  return [joined('or', eachEqualTo(other)), joined('or', eachEqualTo(num(0))), ...eachEqualTo(other)];
+  const eachEqualTo = (value: Expr) =>
+    factors.map(({factor}) => equation(polynomialExpr(factor), value));
+  return [
+    joined('or', eachEqualTo(other)),
+    joined('or', eachEqualTo(num(0))),
+    ...eachEqualTo(other),
+  ];
 });
 
 function readsZeroOffFactor({steps, spots: [first]}: Replay): boolean {
   if (steps.some(({move}) => move.id === 'zero-product')) return true;
   if (!first || !isEquation(first.relation)) return false;
-  return first.sides.some(side => side.length === 0) && first.unknowns.length === 1 &&
-    (first.sides.flat().length === 1 || first.unknowns.every(isMonomial));
+  return (
+    first.sides.some(side => side.length === 0) &&
+    first.unknowns.length === 1 &&
+    (first.sides.flat().length === 1 || first.unknowns.every(isMonomial))
+  );
 }
 
 /** `x + 5 = 0` as `x = 5`. */
@@ -128,16 +201,24 @@ export const copyFactorSign: FaultyRule = replay => {
   const values = valuesOf(replay.answer);
   if (values.length === 0 || !values.every(asRational)) return [];
   const [name = 'x'] = letters(replay.start);
-const zeros = values.map(value => toExpr(value));
+  const zeros = values.map(value => toExpr(value));
   const singly = zeros.map((zero, at) => replaced(zeros, at, negative(zero)));
-  return [zeros.map(negative), ...singly].map(list => joined('or', list.map(zero => equation(letter(name), zero))));
+  return [zeros.map(negative), ...singly].map(list =>
+    joined(
+      'or',
+      list.map(zero => equation(letter(name), zero)),
+    ),
+  );
 };
 
 /** The slip gives the `h` and `k` of `y = a(x - h)² + k`. */
-function inVertexForm(slip: (quadratic: Quadratic, h: Fraction) => [h: Fraction, k: Fraction][]): FaultyRule {
+function inVertexForm(
+  slip: (quadratic: Quadratic, h: Fraction) => [h: Fraction, k: Fraction][],
+): FaultyRule {
   return ({goal, spots: [first]}): Line[] => {
     const [subject] = first?.relation.sides ?? [];
-    const quadratic = goal.form === 'vertex' && first && quadraticOn(first.sides[1] ?? [], 'x');
+    const quadratic =
+      goal.form === 'vertex' && first && quadraticOn(first.sides[1] ?? [], 'x');
     if (!quadratic || !subject) return [];
     const {a, b} = quadratic;
     return slip(quadratic, b.div(a.mul(-2))).map(([h, k]) => {
@@ -149,7 +230,9 @@ function inVertexForm(slip: (quadratic: Quadratic, h: Fraction) => [h: Fraction,
 
 const heightAt = ({a, c}: Quadratic, h: Fraction) => c.sub(a.mul(h).mul(h));
 
-export const shiftVertexBackward = inVertexForm((quadratic, h) => [[h.neg(), heightAt(quadratic, h)]]);
+export const shiftVertexBackward = inVertexForm((quadratic, h) => [
+  [h.neg(), heightAt(quadratic, h)],
+]);
 
 /** The square of all of `b`, or a corner that is added and never taken back. */
 export const completeVertexWrongly = inVertexForm((quadratic, h) => [
@@ -160,4 +243,6 @@ export const completeVertexWrongly = inVertexForm((quadratic, h) => [
 ]);
 
 /** The corner taken back without the `a` in front of it. */
-export const takeBackWithoutLead = inVertexForm(({c}, h) => [[h, c.sub(h.mul(h))]]);
+export const takeBackWithoutLead = inVertexForm(({c}, h) => [
+  [h, c.sub(h.mul(h))],
+]);

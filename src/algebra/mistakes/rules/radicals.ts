@@ -1,4 +1,10 @@
-import {factorOf, hasSeveralTerms, isRoot, partsOf, type TermParts} from '../../moves/expressions/terms/parts';
+import {
+  factorOf,
+  hasSeveralTerms,
+  isRoot,
+  partsOf,
+  type TermParts,
+} from '../../moves/expressions/terms/parts';
 import {writeTerm} from '../../moves/expressions/terms/write';
 import {num, plus, quotient, root, sum} from '../../syntax/build';
 import type {Expr} from '../../syntax/tree';
@@ -17,8 +23,12 @@ interface Radical {
 /** A term with just one square root in it. */
 function radicalIn(term: TermParts): Radical | undefined {
   const [factor, another] = term.top.filter(isRoot);
-  if (factor?.base.kind !== 'root' || another || !isOne(factor.exponent)) return undefined;
-  return {outside: {...term, top: without(term.top, factor)}, inside: factor.base.inner};
+  if (factor?.base.kind !== 'root' || another || !isOne(factor.exponent))
+    return undefined;
+  return {
+    outside: {...term, top: without(term.top, factor)},
+    inside: factor.base.inner,
+  };
 }
 
 /** `√12` as the `2` and `3` of `2√3`. */
@@ -33,8 +43,14 @@ const simplified = perPart((node): Radical | undefined => {
 export const halveForRoot = atParts(node => {
   if (node.kind !== 'root') return [];
   const term = partsOf(node.inner);
-  const lettersRooted = root(writeTerm({...term, coefficient: ONE}), node.index);
-  const ways = [quotient(node.inner, num(node.index)), scaled(term.coefficient.div(2), lettersRooted)];
+  const lettersRooted = root(
+    writeTerm({...term, coefficient: ONE}),
+    node.index,
+  );
+  const ways = [
+    quotient(node.inner, num(node.index)),
+    scaled(term.coefficient.div(2), lettersRooted),
+  ];
   const taken = simplified(node)?.outside.coefficient;
   return taken && !isOne(taken) ? [...ways, scaled(taken.div(2), node)] : ways;
 });
@@ -43,16 +59,24 @@ export const halveForRoot = atParts(node => {
 export const pullSquareWhole = atParts(node => {
   const outside = simplified(node)?.outside;
   if (!outside) return [];
-  const byNumber = isOne(outside.coefficient) ? [] : [scaled(outside.coefficient, node)];
+  const byNumber = isOne(outside.coefficient)
+    ? []
+    : [scaled(outside.coefficient, node)];
   if (outside.top.length === 0) return byNumber;
-  return [...byNumber, timesOf(writeTerm(outside), node), timesOf(writeTerm({...outside, coefficient: ONE}), node)];
+  return [
+    ...byNumber,
+    timesOf(writeTerm(outside), node),
+    timesOf(writeTerm({...outside, coefficient: ONE}), node),
+  ];
 });
 
 /** `√(9 + 16)` as `3 + 4`. */
 export const rootEachTerm = atParts(node => {
   if (node.kind !== 'root' || !hasSeveralTerms(node.inner)) return [];
   const terms = termsOf(ungroup(node.inner));
-  return [sum(terms.map(({sign, expr}) => ({sign, expr: root(expr, node.index)})))];
+  return [
+    sum(terms.map(({sign, expr}) => ({sign, expr: root(expr, node.index)}))),
+  ];
 });
 
 /** `√2 + √3` as `√5`, and `3√2 + 4√2` as `7√4`. */
@@ -61,11 +85,14 @@ export const addUnderRoots = atSums(terms =>
     const [first, second] = pair.map(radicalIn);
     if (!first || !second) return [];
     const sign = ONE.mul(pair[0].coefficient.s * pair[1].coefficient.s);
-    const under = (by = sign) => [factorOf(root(plus(first.inside, scaled(by, second.inside))))];
+    const under = (by = sign) => [
+      factorOf(root(plus(first.inside, scaled(by, second.inside)))),
+    ];
     const written = pair.filter(term => !term.coefficient.abs().equals(1));
     const front = written[0]?.coefficient.abs() ?? ONE;
     const ways = [joinedAs(pair, under()), joinedAs(pair, under(ONE))];
-    if (written.length < 2) ways.push({...pair[0], coefficient: front, top: under()});
+    if (written.length < 2)
+      ways.push({...pair[0], coefficient: front, top: under()});
     return ways.map(one => [one, ...without(terms, ...pair)]);
   }),
 );
@@ -79,8 +106,13 @@ export const mixInProduct = atParts(node => {
   const ways = [root(timesOf(outside, inside)), timesOf(inside, root(outside))];
   const reduced = simplified(root(inside));
   if (!reduced || isOne(reduced.outside.coefficient)) return ways;
-  const coefficient = radical.outside.coefficient.add(reduced.outside.coefficient);
-  return [...ways, timesOf(writeTerm({...reduced.outside, coefficient}), root(reduced.inside))];
+  const coefficient = radical.outside.coefficient.add(
+    reduced.outside.coefficient,
+  );
+  return [
+    ...ways,
+    timesOf(writeTerm({...reduced.outside, coefficient}), root(reduced.inside)),
+  ];
 });
 
 /** `√6/2` as `√3`, and `10/√5` as `√2` or `2`. */
@@ -99,7 +131,9 @@ export const mixInSum = atSums(terms => {
   return terms.flatMap(term => {
     const radical = radicalIn(term);
     if (!number || !radical) return [];
-    const under = factorOf(root(plus(radical.inside, fractionExpr(number.coefficient))));
+    const under = factorOf(
+      root(plus(radical.inside, fractionExpr(number.coefficient))),
+    );
     const ways = [joinedAs([term, number], term.top), {...term, top: [under]}];
     return ways.map(one => [one, ...without(terms, term, number)]);
   });

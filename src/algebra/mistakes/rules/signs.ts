@@ -2,7 +2,15 @@ import {afterMinus} from '../../moves/expressions/terms/numbers';
 import {hasSeveralTerms} from '../../moves/expressions/terms/parts';
 import {abs, negative, oppositeTerm, plus} from '../../syntax/build';
 import type {Expr, Line, Term} from '../../syntax/tree';
-import {children, hasLetters, isExpr, letters, someNode, termsOf, ungroup} from '../../syntax/walk';
+import {
+  children,
+  hasLetters,
+  isExpr,
+  letters,
+  someNode,
+  termsOf,
+  ungroup,
+} from '../../syntax/walk';
 import type {FaultyRule} from '../types';
 import {atParts, atTerms} from '../where';
 import {addendsOf, isMinus, signed} from './terms';
@@ -11,7 +19,8 @@ const flipped = (term: Term) => [signed(oppositeTerm(term))];
 
 const isNegated = (expr: Expr) => afterMinus(ungroup(expr)) !== undefined;
 
-const isMultiplied = ({kind}: Expr) => kind === 'product' || kind === 'quotient';
+const isMultiplied = ({kind}: Expr) =>
+  kind === 'product' || kind === 'quotient';
 
 function operandsOf(expr: Expr): Expr[] {
   const inner = ungroup(expr);
@@ -32,12 +41,15 @@ export const productSign = atTerms((term, {terms, line}, {start, goal}) => {
   // In `-4 × 6` the minus is a factor's. In `-4x`, or a result of `-2/3`, nothing is multiplied.
   const numbers = operands.filter(operand => !hasLetters(operand));
   const isSetWork = line === start && goal.task !== 'solve';
-  const leadsWithMinus = isSetWork && sign === '-' && terms.length === 1 && numbers.length > 1;
+  const leadsWithMinus =
+    isSetWork && sign === '-' && terms.length === 1 && numbers.length > 1;
   return leadsWithMinus || operands.some(isNegated) ? flipped(term) : [];
 });
 
 /** `-4²` as `16`. */
-export const minusIntoBase = atTerms(term => {
+export const minusIntoBase = atTerms((term, {line}, {start}) => {
+  // The `x² - 3²` of a pattern is the solver's own writing.
+  if (line !== start && hasLetters(line)) return [];
   const {sign, expr} = term;
   const isRaised = expr.kind === 'power' && !hasLetters(expr.base);
   return sign === '-' && isRaised ? flipped(term) : [];
@@ -51,22 +63,33 @@ export const minusOutOfBase = atParts(node =>
 /** `|5|` as `-5`, `|-5|` as `-5`, or `|2 - 7|` as `2 + 7`. */
 export const barsMisread = atParts(node => {
   if (node.kind !== 'abs' || hasLetters(node)) return [];
-  return [negative(node.inner), node.inner, plus(...addendsOf(node.inner).map(abs))];
+  return [
+    negative(node.inner),
+    node.inner,
+    plus(...addendsOf(node.inner).map(abs)),
+  ];
 });
 
-export const minusDropped = atTerms(term => (term.sign === '-' ? flipped(term) : []));
+export const minusDropped = atTerms(term =>
+  term.sign === '-' ? flipped(term) : [],
+);
 
 /** `-7 + 2` as `-9`. */
 export const minusSpread = atTerms((term, {terms, index}) => {
   const kind = letters(term.expr).join();
   const followsMinus = terms
     .slice(0, index)
-    .some(before => isMinus(signed(before)) && letters(before.expr).join() === kind);
+    .some(
+      before => isMinus(signed(before)) && letters(before.expr).join() === kind,
+    );
   return term.sign === '+' && followsMinus ? flipped(term) : [];
 });
 
 const hasMinus = (line: Line) =>
-  someNode(line, node => isExpr(node) && termsOf(node).some(({sign}) => sign === '-'));
+  someNode(
+    line,
+    node => isExpr(node) && termsOf(node).some(({sign}) => sign === '-'),
+  );
 
 /** `-3 + 8` as `-5`. */
 export const resultNegated: FaultyRule = ({start, answer}) =>

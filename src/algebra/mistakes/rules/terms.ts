@@ -1,7 +1,10 @@
 import type Fraction from 'fraction.js';
 import {MOST_TERMS_PAIRED} from '../../../config/diagnosis';
 import {numberOf} from '../../moves/expressions/terms/numbers';
-import {hasSeveralTerms, partsOfTerm} from '../../moves/expressions/terms/parts';
+import {
+  hasSeveralTerms,
+  partsOfTerm,
+} from '../../moves/expressions/terms/parts';
 import {group, num, product, quotient, sum} from '../../syntax/build';
 import type {Expr, Term} from '../../syntax/tree';
 import {factorsOf, termsOf, ungroup} from '../../syntax/walk';
@@ -12,11 +15,14 @@ export const signed = (term: Term) => sum([term]);
 
 export const addendsOf = (expr: Expr) => termsOf(ungroup(expr)).map(signed);
 
-export const timesOf = (...factors: Expr[]) => product(factors.map(group), 'dot');
+export const timesOf = (...factors: Expr[]) =>
+  product(factors.map(group), 'dot');
 
-export const scaled = (by: Fraction, expr: Expr) => timesOf(fractionExpr(by), expr);
+export const scaled = (by: Fraction, expr: Expr) =>
+  timesOf(fractionExpr(by), expr);
 
-export const isMinus = (expr: Expr) => isNegative(partsOfTerm({sign: '+', expr}).coefficient);
+export const isMinus = (expr: Expr) =>
+  isNegative(partsOfTerm({sign: '+', expr}).coefficient);
 
 export interface Bracket {
   /** All that multiplies the bracket, with the term's sign. */
@@ -31,7 +37,10 @@ export function bracketIn({sign, expr}: Term): Bracket | undefined {
   const [bracket, another] = factors.filter(hasSeveralTerms);
   if (!bracket || another) return undefined;
   const rest = product(factors.filter(factor => factor !== bracket));
-  const outside = signed({sign, expr: isOverBar ? quotient(rest, expr.bottom) : rest});
+  const outside = signed({
+    sign,
+    expr: isOverBar ? quotient(rest, expr.bottom) : rest,
+  });
   return {outside, inside: addendsOf(bracket)};
 }
 
@@ -45,14 +54,17 @@ export interface AreaBox {
 /** Two sums multiplied together, or one squared. */
 export function areaBoxOf(node: Expr): AreaBox | undefined {
   if (node.kind === 'power') {
-    const isSquare = hasSeveralTerms(node.base) && numberOf(node.exponent)?.equals(2);
+    const isSquare =
+      hasSeveralTerms(node.base) && numberOf(node.exponent)?.equals(2);
     const rows = addendsOf(node.base);
     return isSquare ? {rows, columns: rows, outside: num(1)} : undefined;
   }
   if (node.kind !== 'product') return undefined;
   const [first, second, third] = node.factors.filter(hasSeveralTerms);
   if (!first || !second || third) return undefined;
-  const outside = product(node.factors.filter(factor => !hasSeveralTerms(factor)));
+  const outside = product(
+    node.factors.filter(factor => !hasSeveralTerms(factor)),
+  );
   return {rows: addendsOf(first), columns: addendsOf(second), outside};
 }
 
@@ -60,11 +72,16 @@ export function areaBoxOf(node: Expr): AreaBox | undefined {
 export function pairsAmong<Item>(items: Item[]): [Item, Item][] {
   const reach = items.length > MOST_TERMS_PAIRED ? 1 : items.length;
   return items.flatMap((first, at) =>
-    items.slice(at + 1, at + 1 + reach).map((second): [Item, Item] => [first, second]),
+    items
+      .slice(at + 1, at + 1 + reach)
+      .map((second): [Item, Item] => [first, second]),
   );
 }
 
-export function groupsBy<Item>(items: readonly Item[], keyOf: (item: Item) => string): [Item, ...Item[]][] {
+export function groupsBy<Item>(
+  items: readonly Item[],
+  keyOf: (item: Item) => string,
+): [Item, ...Item[]][] {
   const groups = new Map<string, [Item, ...Item[]]>();
   for (const item of items) {
     const key = keyOf(item);
@@ -74,10 +91,13 @@ export function groupsBy<Item>(items: readonly Item[], keyOf: (item: Item) => st
   return [...groups.values()];
 }
 
-export const totalOf = (numbers: Fraction[]) => numbers.reduce((a, b) => a.add(b));
+export const totalOf = (numbers: Fraction[]) =>
+  numbers.reduce((a, b) => a.add(b));
 
 /** Several rules read each part the same way, so it is read once. */
-export function perPart<Reading>(read: (node: Expr) => Reading): (node: Expr) => Reading {
+export function perPart<Reading>(
+  read: (node: Expr) => Reading,
+): (node: Expr) => Reading {
   const known = new WeakMap<Expr, {reading: Reading}>();
   return node => {
     const entry = known.get(node) ?? {reading: read(node)};

@@ -7,7 +7,17 @@ import {group} from '../../../algebra/syntax/build';
 import {parse} from '../../../algebra/syntax/parse';
 import type {Line} from '../../../algebra/syntax/tree';
 import {isExpr, letters, mapChildren} from '../../../algebra/syntax/walk';
-import {asRational, fractionExpr, negate, rationalOf, roundedDigits, sameValue, toExpr, valueOf, type Value} from '../../../algebra/value';
+import {
+  asRational,
+  fractionExpr,
+  negate,
+  rationalOf,
+  roundedDigits,
+  sameValue,
+  toExpr,
+  valueOf,
+  type Value,
+} from '../../../algebra/value';
 import type {Problem} from '../../../course/problem';
 import {goalOf} from '../../../course/stage';
 
@@ -27,10 +37,17 @@ function withSwaps(line: Line, swaps: Swap[]): Line {
   const value = isExpr(line) && isNumber(line) && valueOf(line);
   if (!value) {
     // An exponent belongs to the formula, and is never a result.
-    return mapChildren(line, (child, at) => (line.kind === 'power' && at === 1 ? child : withSwaps(child, swaps)));
+    return mapChildren(line, (child, at) =>
+      line.kind === 'power' && at === 1 ? child : withSwaps(child, swaps),
+    );
   }
-  const opposites = swaps.map(({right, slipped}) => ({right: negate(right), slipped: negate(slipped)}));
-  const swap = [...swaps, ...opposites].find(({right}) => sameValue(right, value));
+  const opposites = swaps.map(({right, slipped}) => ({
+    right: negate(right),
+    slipped: negate(slipped),
+  }));
+  const swap = [...swaps, ...opposites].find(({right}) =>
+    sameValue(right, value),
+  );
   return swap ? group(toExpr(swap.slipped)) : line;
 }
 
@@ -44,14 +61,24 @@ function swapsFor({results}: Stretch, faulty: Line): Swap[] {
 }
 
 /** An answer that is a result itself, rounded as asked or to whole boxes. */
-function fromResult({form}: AnswerKey, answer: Line, {right, slipped}: Swap): Line[] {
+function fromResult(
+  {form}: AnswerKey,
+  answer: Line,
+  {right, slipped}: Swap,
+): Line[] {
   const expr = statedExpr(answer);
   const value = expr && valueOf(expr);
   if (!value) return [];
   const places = placesOf(form);
-  const isRounded = places !== undefined && roundedDigits(right, places) === roundedDigits(value, places);
+  const isRounded =
+    places !== undefined &&
+    roundedDigits(right, places) === roundedDigits(value, places);
   if (isRounded || sameValue(right, value)) return [toExpr(slipped)];
-  const [whole, exact, wrong] = [rationalOf(expr), asRational(right), asRational(slipped)];
+  const [whole, exact, wrong] = [
+    rationalOf(expr),
+    asRational(right),
+    asRational(slipped),
+  ];
   if (!whole || !exact || !wrong) return [];
   if (exact.floor().equals(whole)) return [fractionExpr(wrong.floor())];
   return exact.ceil().equals(whole) ? [fractionExpr(wrong.ceil())] : [];
@@ -62,20 +89,40 @@ function arithmeticIn({ending}: Problem): Line[] {
   return ending.flatMap(step => {
     const line = step.line === undefined ? undefined : parse(step.line);
     if (line?.kind !== 'relation') return [];
-    return line.sides.filter(side => letters(side).length === 0 && !isNumber(side)).slice(0, 1);
+    return line.sides
+      .filter(side => letters(side).length === 0 && !isNumber(side))
+      .slice(0, 1);
   });
 }
 
 /** Gives the answer that a faulty line in one stage leads to, when all later work is right. */
-export function carryingFrom(problem: Problem, key: AnswerKey, stageIndex: number): (faulty: Line) => Line {
-  const starts = problem.stages.slice(stageIndex).map(stage => withGivens(parse(stage.start), goalOf(problem, stage)));
-  const stretches = [...starts, ...arithmeticIn(problem)].map(line => ({line, results: valuesOf(line)}));
+export function carryingFrom(
+  problem: Problem,
+  key: AnswerKey,
+  stageIndex: number,
+): (faulty: Line) => Line {
+  const starts = problem.stages
+    .slice(stageIndex)
+    .map(stage => withGivens(parse(stage.start), goalOf(problem, stage)));
+  const stretches = [...starts, ...arithmeticIn(problem)].map(line => ({
+    line,
+    results: valuesOf(line),
+  }));
   const answer = parse(key.answer);
   return faulty => {
     const swaps = stretches.reduce<Swap[]>(
-      (earlier, stretch, at) => [...swapsFor(stretch, at === 0 ? faulty : withSwaps(stretch.line, earlier)), ...earlier],
+      (earlier, stretch, at) => [
+        ...swapsFor(
+          stretch,
+          at === 0 ? faulty : withSwaps(stretch.line, earlier),
+        ),
+        ...earlier,
+      ],
       [],
     );
-    return swaps.flatMap(swap => fromResult(key, answer, swap))[0] ?? withSwaps(answer, swaps);
+    return (
+      swaps.flatMap(swap => fromResult(key, answer, swap))[0] ??
+      withSwaps(answer, swaps)
+    );
   };
 }

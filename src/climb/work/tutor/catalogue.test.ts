@@ -20,14 +20,17 @@ test('every mistake in the catalogue belongs to a skill', () => {
   expect(Object.keys(catalogue).filter(id => !listed.has(id))).toEqual([]);
 });
 
-test.each(SKILLS)('$id names each of its mistakes, and none in a right answer', skill => {
-  let unseen = skill.mistakes;
-  for (let seed = 0; seed < MOST_SEEDS && unseen.length > 0; seed++) {
-    for (const tier of TIERS) {
-      const problem = buildProblem({skillId: skill.id, tier, seed});
-      expect(nameMistake(problem, rightResponse(problem))).toBeUndefined();
-      unseen = unseen.filter(id => !isDiagnosed(problem, id));
+test.each(SKILLS)(
+  '$id names each of its mistakes, and none in a right answer',
+  skill => {
+    let unseen = skill.mistakes;
+    for (let seed = 0; seed < MOST_SEEDS && unseen.length > 0; seed++) {
+      for (const tier of TIERS) {
+        const problem = buildProblem({skillId: skill.id, tier, seed});
+        expect(nameMistake(problem, rightResponse(problem))).toBeUndefined();
+        unseen = unseen.filter(id => !isDiagnosed(problem, id));
+      }
     }
-  }
-  expect(unseen).toEqual([]);
-});
+    expect(unseen).toEqual([]);
+  },
+);

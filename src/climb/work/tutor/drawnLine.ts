@@ -1,4 +1,12 @@
-import {joined, letter, negative, num, plus, product, relation} from '../../../algebra/syntax/build';
+import {
+  joined,
+  letter,
+  negative,
+  num,
+  plus,
+  product,
+  relation,
+} from '../../../algebra/syntax/build';
 import type {Line, RelationSign} from '../../../algebra/syntax/tree';
 import type {Interval} from '../../../drawing/figure';
 import type {Drawing, DrawnCurve} from '../../../drawing/types';
@@ -7,10 +15,22 @@ const coordinate = (value: number) => num(Number(value.toFixed(4)));
 
 function stretchOf({from, to}: Interval, name: string): Line {
   const bounds = [
-    ...(from ? [relation(letter(name), from.isClosed ? '>=' : '>', coordinate(from.at))] : []),
-    ...(to ? [relation(letter(name), to.isClosed ? '<=' : '<', coordinate(to.at))] : []),
+    ...(from
+      ? [
+          relation(
+            letter(name),
+            from.isClosed ? '>=' : '>',
+            coordinate(from.at),
+          ),
+        ]
+      : []),
+    ...(to
+      ? [relation(letter(name), to.isClosed ? '<=' : '<', coordinate(to.at))]
+      : []),
   ];
-  return bounds.length > 0 ? joined('and', bounds) : {kind: 'phrase', phrase: 'all-real-numbers'};
+  return bounds.length > 0
+    ? joined('and', bounds)
+    : {kind: 'phrase', phrase: 'all-real-numbers'};
 }
 
 function signOfShading(isAbove: boolean, isDashed = false): RelationSign {
@@ -21,18 +41,33 @@ function signOfShading(isAbove: boolean, isDashed = false): RelationSign {
 /** `run · y = rise · x + offset`, which keeps a slope such as 1/3 exact. */
 function edgeOf({handles, inside, isDashed}: DrawnCurve): Line | undefined {
   if (!handles) return undefined;
-  const [[x1, y1], [x2, y2]] = handles[0][0] < handles[1][0] ? handles : [handles[1], handles[0]];
+  const [[x1, y1], [x2, y2]] =
+    handles[0][0] < handles[1][0] ? handles : [handles[1], handles[0]];
   const [run, rise] = [x2 - x1, y2 - y1];
   const offset = run * y1 - rise * x1;
-  const sign = inside ? signOfShading(run * inside[1] - rise * inside[0] > offset, isDashed) : '=';
-  const term = (size: number, name: string) => product([coordinate(size), letter(name)]);
-  return relation(plus(term(run, 'y'), negative(term(rise, 'x'))), sign, coordinate(offset));
+  const sign = inside
+    ? signOfShading(run * inside[1] - rise * inside[0] > offset, isDashed)
+    : '=';
+  const term = (size: number, name: string) =>
+    product([coordinate(size), letter(name)]);
+  return relation(
+    plus(term(run, 'y'), negative(term(rise, 'x'))),
+    sign,
+    coordinate(offset),
+  );
 }
 
 /** What a shaded number line, a line or a half-plane says, as algebra. */
-export function drawnLine([part, another]: Drawing, unknown = 'x'): Line | undefined {
+export function drawnLine(
+  [part, another]: Drawing,
+  unknown = 'x',
+): Line | undefined {
   if (another) return undefined;
   if (part?.kind === 'curve') return edgeOf(part);
-  if (part?.kind !== 'intervals' || part.intervals.length === 0) return undefined;
-  return joined('or', part.intervals.map(interval => stretchOf(interval, unknown)));
+  if (part?.kind !== 'intervals' || part.intervals.length === 0)
+    return undefined;
+  return joined(
+    'or',
+    part.intervals.map(interval => stretchOf(interval, unknown)),
+  );
 }

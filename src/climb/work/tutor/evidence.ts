@@ -16,7 +16,7 @@ function lineInView(problem: Problem): Line | undefined {
   const [stage] = problem.stages;
   if (!stage || stage.opening || stage.givens?.length) return undefined;
   const start = parse(stage.start);
-if (problem.math === undefined && start.kind !== 'joined') return undefined;
+  if (problem.math === undefined && start.kind !== 'joined') return undefined;
   const isRearranged = start.kind === 'relation' && letters(start).length > 1;
   return !isRearranged && endsAtAnswer(problem, stage) ? start : undefined;
 }
@@ -29,7 +29,10 @@ function isSafeToSay(problem: Problem, sentence: Sentence): boolean {
 }
 
 /** The first fact that does not happen to hold the answer. */
-export function safeEvidence(problem: Problem, comparison: Comparison): Sentence | undefined {
+export function safeEvidence(
+  problem: Problem,
+  comparison: Comparison,
+): Sentence | undefined {
   function search() {
     for (const message of evidenceAgainst(comparison)) {
       const sentence = say(message);
@@ -47,7 +50,11 @@ function encouragement({stages}: Problem): Sentence {
 }
 
 /** What a wrong answer does, for when no mistake explains it. */
-export function whatItDoes(problem: Problem, key: AnswerKey, typed: Line): Sentence {
+export function whatItDoes(
+  problem: Problem,
+  key: AnswerKey,
+  typed: Line,
+): Sentence {
   const shown = lineInView(problem);
   const found = safeEvidence(problem, {
     right: shown ?? parse(key.answer),
@@ -60,8 +67,16 @@ export function whatItDoes(problem: Problem, key: AnswerKey, typed: Line): Sente
 }
 
 /** A right answer, written into its equation. */
-export function howItChecksOut(problem: Problem, typed: Line): Sentence | undefined {
+export function howItChecksOut(
+  problem: Problem,
+  typed: Line,
+): Sentence | undefined {
   const shown = lineInView(problem);
-  const message = shown && unlessUnreadable(() => checksOut(shown, typed), () => undefined);
+  const message =
+    shown &&
+    unlessUnreadable(
+      () => checksOut(shown, typed),
+      () => undefined,
+    );
   return message && say(message);
 }

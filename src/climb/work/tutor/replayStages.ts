@@ -13,7 +13,9 @@ import {carryingFrom} from './carry';
 import {givesAnswerAway} from '../veil';
 
 export function usualMistakes({origin}: Problem): MistakeId[] {
-  return origin && isSkillId(origin.skillId) ? skillById(origin.skillId).mistakes : [];
+  return origin && isSkillId(origin.skillId)
+    ? skillById(origin.skillId).mistakes
+    : [];
 }
 
 /** Whether nothing is left to do once a stage's algebra is done. */
@@ -21,24 +23,46 @@ export function endsAtAnswer(problem: Problem, stage: Stage): boolean {
   if (stage !== problem.stages.at(-1)) return false;
   if (problem.ending.length === 0) return true;
   const solution = solve(parse(stage.start), goalOf(problem, stage));
-  return solution.kind === 'solved' && givesAnswerAway(problem, solution.answer);
+  return (
+    solution.kind === 'solved' && givesAnswerAway(problem, solution.answer)
+  );
 }
 
-function throughLaterWork(problem: Problem, key: AnswerKey, stageIndex: number, typed: Line): Matcher {
+function throughLaterWork(
+  problem: Problem,
+  key: AnswerKey,
+  stageIndex: number,
+  typed: Line,
+): Matcher {
   const carry = carryingFrom(problem, key, stageIndex);
   const {form, unknown} = key;
-  const matches = matcherFor(parse(key.answer), {task: 'solve', form, unknown, givens: [], moves: []}, typed);
+  const matches = matcherFor(
+    parse(key.answer),
+    {task: 'solve', form, unknown, givens: [], moves: []},
+    typed,
+  );
   return faulty => matches(carry(faulty));
 }
 
 /** The slip in any stage's algebra that ends in this answer. */
-export function slipInStages(problem: Problem, typed: Line): MistakeId | undefined {
+export function slipInStages(
+  problem: Problem,
+  typed: Line,
+): MistakeId | undefined {
   const {expected} = problem;
   const likely = usualMistakes(problem);
   for (const [index, stage] of problem.stages.entries()) {
     const goesOn = expected.kind === 'typed' && !endsAtAnswer(problem, stage);
-    const matcher = goesOn ? throughLaterWork(problem, expected, index, typed) : undefined;
-    const found = findMistake({start: parse(stage.start), goal: goalOf(problem, stage), typed, likely, matcher});
+    const matcher = goesOn
+      ? throughLaterWork(problem, expected, index, typed)
+      : undefined;
+    const found = findMistake({
+      start: parse(stage.start),
+      goal: goalOf(problem, stage),
+      typed,
+      likely,
+      matcher,
+    });
     if (found) return found;
   }
   return undefined;

@@ -48,8 +48,12 @@ export function noteFor(
   const {feedback, status, mode} = open.work;
   if (status === 'correct') {
     // A drawing's own words are praise enough.
-const isDrawn = open.work.problem.expected.kind === 'drawn';
-const said = [feedback?.text, !isDrawn && praise(open.work), wayUp(open, testAhead)];
+    const isDrawn = open.work.problem.expected.kind === 'drawn';
+    const said = [
+      feedback?.text,
+      !isDrawn && praise(open.work),
+      wayUp(open, testAhead),
+    ];
     return said.filter(Boolean).join(' ');
   }
   if (status === 'given-up') {

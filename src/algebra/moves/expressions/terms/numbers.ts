@@ -51,7 +51,8 @@ export function numberOfTerm({sign, expr}: Term): Fraction | undefined {
   return sign === '-' ? numberOf(expr)?.neg() : numberOf(expr);
 }
 
-export const hasDecimals = (line: Line) => someNode(line, node => node.kind === 'number' && !isWholeNumber(node));
+export const hasDecimals = (line: Line) =>
+  someNode(line, node => node.kind === 'number' && !isWholeNumber(node));
 
 /** A result is a decimal if the numbers that it came from were. */
 export function numberLike(source: Expr, value: Fraction): Expr {

@@ -22,8 +22,8 @@ const product: Draw = random => {
     ...calculation(start, a * b),
     hasNothingToChoose: true,
     hints: signRuleHints(a, '×', b),
-// A lone minus in front is more often overlooked than miscounted.
-mistakes: b > 0 ? [{id: 'sign-dropped', answer: `${-a * b}`}] : [],
+    // A lone minus in front is more often overlooked than miscounted.
+    mistakes: b > 0 ? [{id: 'sign-dropped', answer: `${-a * b}`}] : [],
   };
 };
 
