@@ -31,5 +31,9 @@ const BY_LEG: (() => Record<string, SkillGenerator>)[] = [
 
 export function generatorFor(skillId: string): SkillGenerator {
   const {legIndex} = skillById(skillId);
-  return BY_LEG[legIndex - 1]?.()[skillId] ?? equations['two-step-equations'];
+  const generator = BY_LEG[legIndex - 1]?.()[skillId];
+  if (!generator) {
+    throw new Error(`There is no generator for "${skillId}".`);
+  }
+  return generator;
 }

@@ -29,7 +29,7 @@ const LESSONS = [
 ] as Lesson[];
 
 export function lessonFor(skillId: string): Lesson {
-  const lesson = LESSONS.find(({id}) => id === skillId) ?? LESSONS[0];
+  const lesson = LESSONS.find(({id}) => id === skillId);
   if (!lesson) {
     throw new Error(`There is no lesson for "${skillId}".`);
   }
