@@ -4,6 +4,9 @@ export const MOST_OUTCOMES_PER_RULE = 40;
 /** A slip is looked for in this many parts of a solution, earliest first. */
 export const MOST_SITES = 80;
 
+/** A slip on both sides is looked for in this many first and last equations. */
+export const RELATIONS_AT_EACH_END = 6;
+
 /** In a longer sum, only neighbors are tried as a pair that was wrongly joined. */
 export const MOST_TERMS_PAIRED = 4;
 

@@ -11,6 +11,8 @@ export const WRONG_ANSWERS = {
   'product-sign': [
     'evaluate (-3)(-4) → -12',
     'evaluate -35/5 → 7',
+    'expand (5x + 3)(5x - 3) → 25x^2 + 9',
+    'simplify (18y^2 - 12y)/(-3y) → -6y - 4',
     'expand (x - 3)(x - 5) → x^2 - 8x - 15',
   ],
   'abs-as-opposite': ['evaluate |5| → -5', 'evaluate -|-8| → 8'],
@@ -37,6 +39,7 @@ export const WRONG_ANSWERS = {
   ],
   'operation-order': [
     'evaluate 3 + 4 × 5 → 35',
+    'evaluate 18 + 12/3 → 10',
     'evaluate 24 ÷ 4 × 2 → 3',
     'simplify 7 - 3(2x - 5) → 8x - 20',
   ],
@@ -66,6 +69,7 @@ export const WRONG_ANSWERS = {
     'solve x + 7 = 12 → x = 19',
     'solve 2x + 3 = 11 → 14/2',
     'solve x/3 = 12 → 4',
+    'solve 3x + 7 = 22 → 9.66',
     'solve 5x = 35 → 30',
     'solve 7x + 2 = 3x + 18 → 2',
   ],
@@ -125,6 +129,7 @@ export const WRONG_ANSWERS = {
   ],
   'cancel-term': [
     'simplify (8x + 12)/4 → 2x + 12',
+    'solve 5x^2 - 10x - 4 = 0 → (5 ± 6sqrt(5))/5',
     'solve x^2 - 6x + 1 = 0 → 3 ± 4sqrt(2)',
   ],
   'factor-incomplete': ['factor 3x^2 - 12 → 3(x^2 - 4)'],

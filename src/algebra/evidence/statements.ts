@@ -1,13 +1,12 @@
 import Fraction from 'fraction.js';
 import {TRIAL_INPUTS} from '../../config/diagnosis';
 import type {Message} from '../../i18n';
-import {comesTo} from '../mistakes/match';
 import {holdsFor, placesWritten, pointsOf, valuesOf} from '../mistakes/outcome';
 import {num, pair} from '../syntax/build';
 import {print} from '../syntax/print';
 import type {Line} from '../syntax/tree';
 import {children, letters, substitute} from '../syntax/walk';
-import {asRational, fromRational, toExpr} from '../value';
+import {asRational, fromRational, roundedDigits, toExpr} from '../value';
 import {notateInputs, unequalSides} from './sides';
 
 export const trialValue = (input: number) => fromRational(new Fraction(input));
@@ -25,7 +24,12 @@ export function* trySolutions(
   const solutions = places > 0 ? valuesOf(start) : [];
   for (const value of values) {
     // A solution that is only rounded is not the one at fault.
-    if (solutions.some(exact => comesTo(exact, value, places))) continue;
+    if (
+      solutions.some(
+        exact => roundedDigits(exact, places) === roundedDigits(value, places),
+      )
+    )
+      continue;
     const given = {[name]: value};
     const found = unequalSides(start, given, typed, {
       key: `tutor.subjects.${isOwnLine ? 'ownLine' : asAnswer}`,

@@ -10,10 +10,12 @@ import * as fractions from './rules/fractions';
 import * as inequalities from './rules/inequalities';
 import * as likeTerms from './rules/likeTerms';
 import * as order from './rules/order';
+import * as powers from './rules/powers';
 import * as quadratics from './rules/quadratics';
 import * as radicals from './rules/radicals';
 import * as signs from './rules/signs';
 import * as systems from './rules/systems';
+import * as vertexForm from './rules/vertexForm';
 import type {FaultyRule} from './types';
 import {onlyIf} from './where';
 
@@ -59,9 +61,9 @@ export const SUSPECTS: Suspect[] = [
   ['square-term', quadratics.completeWrongly],
   ['lead-ignored', quadratics.solveWithoutLead],
   ['root-as-half', cases.halveSquare],
-  ['shift-direction', quadratics.shiftVertexBackward],
-  ['lead-ignored', quadratics.takeBackWithoutLead],
-  ['square-term', quadratics.completeVertexWrongly],
+  ['shift-direction', vertexForm.shiftVertexBackward],
+  ['lead-ignored', vertexForm.takeBackWithoutLead],
+  ['square-term', vertexForm.completeVertexWrongly],
 
   ['xy-swap', systems.swapCoordinates],
   ['not-opposites', systems.cancelEqualTerms],
@@ -87,25 +89,25 @@ export const SUSPECTS: Suspect[] = [
   ['point-direction', decimals.movePointBackward],
   ['abs-as-opposite', signs.barsMisread],
   ['hidden-one', exponents.cancelToNothing],
-  ['zero-exponent', exponents.misreadZeroExponent],
+  ['zero-exponent', powers.misreadZeroExponent],
   ['negative-base', signs.minusIntoBase],
   ['negative-base', signs.minusOutOfBase],
   ['product-sign', signs.productSign],
   ['product-sign', brackets.cellSign],
   ['product-sign', brackets.distributedSign],
-  ['negative-exponent', exponents.misreadNegativeExponent],
-  ['negative-exponent', exponents.sinkCoefficient],
+  ['negative-exponent', powers.misreadNegativeExponent],
+  ['negative-exponent', powers.sinkCoefficient],
   ['negative-exponent', exponents.keepAboveBar],
   ['subtract-negative', signs.subtractNegative],
   ['cancel-term', brackets.divideSomeTerms],
   ['hidden-one', exponents.bareExponentAsZero],
   ['hidden-one', likeTerms.bareLetterAsNothing],
   ['exponent-rule-swap', exponents.swapMergeRule],
-  ['exponent-rule-swap', exponents.swapPowerRule],
+  ['exponent-rule-swap', powers.swapPowerRule],
   ['coefficient-as-exponent', exponents.mergeCoefficients],
-  ['factor-not-raised', exponents.raiseSomeFactors],
-  ['power-as-product', exponents.multiplyByExponent],
-  ['root-index-swap', exponents.swapRootIndex],
+  ['factor-not-raised', powers.raiseSomeFactors],
+  ['power-as-product', powers.multiplyByExponent],
+  ['root-index-swap', powers.swapRootIndex],
   ['root-as-half', radicals.halveForRoot],
   ['square-not-rooted', radicals.pullSquareWhole],
   ['root-over-sum', radicals.rootEachTerm],

@@ -31,15 +31,18 @@ function roundingOf(typed: Line, {form}: Goal): number | undefined {
   return placesWritten(typed) || placesOf(form);
 }
 
-/** How far a value can be from what it rounds to. */
-const slackOf = (places?: number) =>
-  places === undefined ? 0 : 0.5 * 10 ** -places;
+/** How far a value can be from the decimal that is written for it. */
+const slackOf = (places?: number) => (places === undefined ? 0 : 10 ** -places);
 
 export function comesTo(exact: Value, typed: Value, places?: number): boolean {
   if (sameValue(exact, typed)) return true;
   if (places === undefined || isZero(typed)) return false;
-  const digits = roundedDigits(exact, places);
-  return digits !== undefined && digits === roundedDigits(typed, places);
+  const digits = roundedDigits(typed, places);
+  if (digits === undefined) return false;
+  // A longer decimal may also have been cut off, as 9.66 is.
+  const isCutOff =
+    places > 1 && roundedDigits(exact, 2 * places)?.startsWith(digits);
+  return isCutOff || digits === roundedDigits(exact, places);
 }
 
 function matchValue(typed: Line, places?: number): Matcher {

@@ -1,4 +1,3 @@
-import {subjectOf} from '../check/intent';
 import {negative, plus} from '../syntax/build';
 import {linksOf} from '../syntax/relations';
 import {isEquation} from '../syntax/statements';
@@ -19,9 +18,9 @@ import {sizeOf} from './estimate';
 /** The `3` of `3`, `m = 3` or `f(2) = 3`. */
 export function statedExpr(line: Line): Expr | undefined {
   if (isExpr(line)) return line;
-  return line.kind === 'relation' && subjectOf(line)
-    ? line.sides[1]
-    : undefined;
+  const [link] = isEquation(line) ? linksOf(line) : [];
+  const isNamed = link?.left.kind === 'letter' || link?.left.kind === 'call';
+  return isNamed ? link.right : undefined;
 }
 
 /** A polynomial equation needs no sign chart, which is slow on surds. */

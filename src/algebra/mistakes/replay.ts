@@ -1,4 +1,4 @@
-import {MOST_SITES} from '../../config/diagnosis';
+import {MOST_SITES, RELATIONS_AT_EACH_END} from '../../config/diagnosis';
 import type {MoveId} from '../moves/ids';
 import {spotsIn, type Spot} from '../moves/solving/shape/spot';
 import {isSystem} from '../moves/solving/shape/system';
@@ -97,7 +97,14 @@ function freshSites(lines: Line[]): Site[] {
     fresh.forEach(({node}) => seen.add(node));
     sites.push(...fresh);
   }
-  return sites;
+  return sites.slice(0, MOST_SITES);
+}
+
+/** The middle of a long solution only tidies, and its slips show at the sites. */
+function firstAndLast(spots: Spot[]): Spot[] {
+  return spots.filter(
+    (_, at) => Math.min(at, spots.length - 1 - at) < RELATIONS_AT_EACH_END,
+  );
 }
 
 export function replayOf(
@@ -126,7 +133,7 @@ export function replayOf(
     answer: solution.answer,
     steps,
     sites: freshSites(lines),
-    spots: distinct(spots, outlineOf),
+    spots: firstAndLast(distinct(spots, outlineOf)),
     typed,
   };
 }

@@ -2,7 +2,6 @@ import {judgeLine} from '../../algebra/check/judge';
 import {statedExpr} from '../../algebra/mistakes/outcome';
 import type {Rewrite} from '../../algebra/moves/types';
 import {print} from '../../algebra/syntax/print';
-import {isEquation} from '../../algebra/syntax/statements';
 import type {Line, Notation} from '../../algebra/syntax/tree';
 import type {Problem} from '../../course/problem';
 import {blankOut, blankRadicands} from './blanks';

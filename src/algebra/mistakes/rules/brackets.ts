@@ -145,13 +145,15 @@ export const divideSomeTerms = atParts(node => {
   if (node.kind !== 'quotient' || !hasSeveralTerms(node.top)) return [];
   const terms = addendsOf(node.top);
   const divided = terms.map(term => quotient(term, node.bottom));
-  const divisor = partsOf(node.bottom).coefficient;
+  const sizes = termsOf(ungroup(node.top)).map(
+    ({expr}) => partsOf(expr).coefficient,
+  );
+  const divisor = partsOf(node.bottom).coefficient.abs();
+  const inAll = sizes.reduce((shared, size) => shared.gcd(size), divisor);
   return terms.flatMap((term, at) => {
     const ways = [plus(...replaced(terms, at, quotient(term, node.bottom)))];
     if (terms.length > 2) ways.push(plus(...replaced(divided, at, term)));
-    const shared = partsOf(termsOf(term)[0]?.expr ?? term).coefficient.gcd(
-      divisor,
-    );
+    const shared = inAll.equals(1) ? divisor.gcd(sizes[at] ?? 1) : inAll;
     if (shared.equals(1) || shared.equals(divisor)) return ways;
     const uncanceled = terms.map(other =>
       other === term ? other : scaled(shared, other),

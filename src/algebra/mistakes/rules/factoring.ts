@@ -76,6 +76,13 @@ function inTrinomial(
 const unsigned = (terms: Polynomial) =>
   idOf(terms.map(term => ({...term, coefficient: term.coefficient.abs()})));
 
+/** A slip in signs keeps the sizes at both ends, and that is quicker to see than factors. */
+function haveSameEnds(a: Polynomial, b: Polynomial): boolean {
+  const endsOf = (terms: Polynomial) =>
+    unsigned([...terms.slice(0, 1), ...terms.slice(-1)]);
+  return endsOf(a) === endsOf(b);
+}
+
 /** The factors with their signs left out, and how many of them are sums. */
 function outlineOf(polynomial: Polynomial) {
   const {coefficient, factors} = factorize(polynomial);
@@ -90,6 +97,7 @@ function outlineOf(polynomial: Polynomial) {
 
 /** `x² - x - 6` as `(x + 3)(x - 2)`. */
 export const misplaceSigns = whenFactors((asked, typed) => {
+  if (!haveSameEnds(asked, typed)) return false;
   const right = outlineOf(asked);
   return right.sums > 1 && right.id === outlineOf(typed).id;
 });
@@ -107,17 +115,22 @@ export const loseFactor = whenFactors((asked, typed) => {
 });
 
 /** `x² - 49` as `(x - 7)²`, and `x² + 9` as `(x + 3)²`. */
-export const rootEachSquare = whenFactors((asked, typed) =>
-  factorize(typed).factors.some(({factor, count}) => {
-    if (count < 2 || factor.length !== 2) return false;
-    const squares = factor.flatMap(
-      term => polynomialOf(timesOf(termsExpr([term]), termsExpr([term]))) ?? [],
-    );
-    const difference = squares.map((term, at) =>
-      at > 0 ? {...term, coefficient: term.coefficient.neg()} : term,
-    );
-    return [squares, difference].some(divisor => divideExactly(asked, divisor));
-  }),
+export const rootEachSquare = whenFactors(
+  (asked, typed) =>
+    haveSameEnds(asked, typed) &&
+    factorize(typed).factors.some(({factor, count}) => {
+      if (count < 2 || factor.length !== 2) return false;
+      const squares = factor.flatMap(
+        term =>
+          polynomialOf(timesOf(termsExpr([term]), termsExpr([term]))) ?? [],
+      );
+      const difference = squares.map((term, at) =>
+        at > 0 ? {...term, coefficient: term.coefficient.neg()} : term,
+      );
+      return [squares, difference].some(divisor =>
+        divideExactly(asked, divisor),
+      );
+    }),
 );
 
 /** `x² - 36` as `(x - 18)(x + 18)`. */
