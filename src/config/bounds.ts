@@ -20,4 +20,6 @@ export const BOUNDS = {
   degreeUnderRoot: 4,
   /** The cases that `or` and `±` split one line into. */
   cases: 64,
+  /** The factors in a table of signs, and the cases that its bars may open. */
+  signs: 6,
 } as const;

@@ -12,5 +12,5 @@ export {decimalDigits, fromDigits} from './rational';
 export * from './toExpr';
 export type * from './types';
 export {expandPlusMinus} from '../syntax/plusMinus';
-export {areEquivalent} from './solutions/equivalence';
+export {areEquivalent, compareLines} from './solutions/equivalence';
 export {solutionsOf, type Interval} from './solutions/intervals';

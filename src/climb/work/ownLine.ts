@@ -1,6 +1,7 @@
 import {followsFrom} from '../../algebra/solver/followsFrom';
 import {solve} from '../../algebra/solver';
 import {print} from '../../algebra/syntax/print';
+import {unlessUnreadable} from '../../algebra/syntax/unreadable';
 import {say, type Sentence} from '../../i18n';
 import {checkResponse} from './check';
 import {diagnoseLine} from './diagnosis';
@@ -34,9 +35,14 @@ export function writeOwnLine(work: Work, text: string): Work {
   if (print(line) === print(place.line)) {
     return refuse(work, say({key: 'radio.ownLine.unchanged'}));
   }
-  if (!followsFrom(place.line, line, place.goal.givens)) {
-    return refuse(work, diagnoseLine(problem, place, line));
-  }
+  const objection = unlessUnreadable(
+    () =>
+      followsFrom(place.line, line, place.goal.givens)
+        ? undefined
+        : diagnoseLine(problem, place, line),
+    say,
+  );
+  if (objection) return refuse(work, objection);
   if (solve(line, place.goal).kind === 'unsupported') {
     return refuse(work, say({key: 'radio.ownLine.deadEnd'}));
   }

@@ -38,8 +38,8 @@ function factorOfSquares(
   return middle && [a, middle, b];
 }
 
-/** By Capelli's theorem, two terms with nothing in common split only as like powers. */
-export function factorOfBinomial(
+/** `a + b` for `a³ + b³`, and likewise for any odd power. */
+export function oddRootsOf(
   first: Monomial,
   second: Monomial,
 ): Polynomial | undefined {
@@ -49,5 +49,13 @@ export function factorOfBinomial(
     const b = a && rootOfTerm(second, index);
     if (a && b) return [a, b];
   }
-  return factorOfSquares(first, second);
+  return undefined;
+}
+
+/** By Capelli's theorem, two terms with nothing in common split only as like powers. */
+export function factorOfBinomial(
+  first: Monomial,
+  second: Monomial,
+): Polynomial | undefined {
+  return oddRootsOf(first, second) ?? factorOfSquares(first, second);
 }

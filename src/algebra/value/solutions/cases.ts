@@ -32,7 +32,14 @@ export function truthOf(link: Link, given?: Assignment): boolean | undefined {
   return sign === undefined ? undefined : fitsOrder(link.sign, sign);
 }
 
-function bothOf(a: Cases, b: Cases): Cases {
+export function holdsFor(cases: Cases, given: Assignment): boolean {
+  return cases.some(links => links.every(link => truthOf(link, given)));
+}
+
+export const sidesIn = (cases: Cases) =>
+  cases.flat().flatMap(({left, right}) => [left, right]);
+
+export function bothOf(a: Cases, b: Cases): Cases {
   if (a.length * b.length > BOUNDS.cases) throw new Unreadable('tooBig');
   return a.flatMap(mine => b.map(theirs => [...mine, ...theirs]));
 }

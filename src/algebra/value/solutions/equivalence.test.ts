@@ -1,6 +1,7 @@
 import {parse} from '../../syntax/parse';
 import {print} from '../../syntax/print';
-import {areEquivalent, solutionsOf, toExpr} from '..';
+import {unlessUnreadable} from '../../syntax/unreadable';
+import {areEquivalent, compareLines, solutionsOf, toExpr} from '..';
 
 const bothWays = (a, b) => [
   areEquivalent(parse(a), parse(b)),
@@ -33,6 +34,15 @@ test.each([
   ['x + y = 2; 3x + 3y = 6', 'infinitely many solutions'],
   ['x + y = 2; 0 = 4', 'no solution'],
   ['7/0', 'undefined'],
+  ['p^3 = 8q^3', 'p = 2q'],
+  ['m^5 < n^5', 'n > m'],
+  ['p^4 = q^4', '|p| = |q|'],
+  ['m/n < 0', 'mn < 0'],
+  ['|t - c| <= 5', 'c - 5 <= t <= c + 5'],
+  ['|t - c| > 1', 't < c - 1 or t > c + 1'],
+  ['p^2 + 4q^2 = 0', 'p = 0 and q = 0'],
+  ['y >= 3x', 'y > 3x or y = 3x'],
+  ['y > x; y > x - 2', 'y > x'],
 ])('%s is equivalent to %s', (a, b) => {
   expect(bothWays(a, b)).toEqual([true, true]);
 });
@@ -53,8 +63,28 @@ test.each([
   ['y = x^2 - 3; y = 2x', '(3, 6)'],
   ['7/0', 'no solution'],
   ['▢', 'undefined'],
+  ['p^2 = q^2', 'p = q'],
+  ['m/n <= 0', 'mn <= 0'],
+  ['m/n > 1', 'm > n'],
+  ['|t - c| < 5', 't - c < 5'],
+  ['y = 3(2^x)', 'y = 2(3^x)'],
+  ['f{x} = x^2', 'f{x} = x^2 + 1'],
+  ['3^x = 27', 'x = 9'],
 ])('%s is not equivalent to %s', (a, b) => {
   expect(bothWays(a, b)).toEqual([false, false]);
+  expect(compareLines(parse(a), parse(b))).toBe(false);
+});
+
+test.each([
+  ['y = x^3', 'x = cbrt(y)'],
+  ['y = 5(3^x)', 'y/3^x = 5'],
+  ['x^2 + y^2 = 13; xy = 6', '(x - y)^2 = 1; xy = 6'],
+])('%s against %s is declined, and not called wrong', (a, b) => {
+  const outcome = unlessUnreadable<unknown>(
+    () => compareLines(parse(a), parse(b)),
+    fix => fix.key,
+  );
+  expect(outcome).toBe('answers.unreadable.undecided');
 });
 
 test('solutions come as intervals from left to right', () => {

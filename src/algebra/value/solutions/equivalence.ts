@@ -5,10 +5,12 @@ import {unlessUnreadable, Unreadable} from '../../syntax/unreadable';
 import {isExpr, letters, places, someNode, substitute} from '../../syntax/walk';
 import {rationalOf, valueOf} from '../evaluate';
 import {sameValue} from '../order';
-import {casesOf, isEquality, type Cases} from './cases';
+import {casesOf, isEquality, sidesIn, type Cases} from './cases';
+import {hasCounterexample} from './counterexample';
 import {sameGraph, sameSet} from './graphs';
 import {intervalsOf, sameIntervals} from './intervals';
 import {sameLinear} from './linear';
+import {sameSignTable} from './signTable';
 import {sameSystem, solveSystem} from './systems';
 import {allFound} from './zeros';
 
@@ -63,47 +65,50 @@ function sameItem(a: Line, b: Line): boolean {
   return isSame ?? (isUndefined(a) && isUndefined(b));
 }
 
-const hasLetterInExponent = (expr: Expr) =>
-  someNode(expr, node => node.kind === 'power' && has(node.exponent, 'letter'));
-
 function isSystem(cases: Cases): boolean {
   return (
     cases.some(links => links.length > 1) && cases.flat().every(isEquality)
   );
 }
 
-function sameStatement(a: Line, b: Line, unknown?: string): boolean {
+/** Two statements that are neither solved nor shown to be the same. */
+type Unsettled = [Cases, Cases];
+
+/** Nothing, where the solutions cannot be listed. */
+function sameSolutions(a: Line, mine: Cases, b: Line, theirs: Cases) {
+  const [name = 'x', ...others] = letters(...sidesIn([...mine, ...theirs]));
+  if (others.length === 0) {
+    const myIntervals = intervalsOf(mine, name);
+    const theirIntervals = myIntervals && intervalsOf(theirs, name);
+    return theirIntervals && sameIntervals(myIntervals, theirIntervals);
+  }
+  if (!isSystem([...mine, ...theirs])) return undefined;
+  const leavesOneFree = (cases: Cases) =>
+    solveSystem(cases)?.some(
+      found => Object.keys(found).length <= others.length,
+    ) ?? false;
+  if (says(a, 'infinitely-many')) return leavesOneFree(theirs);
+  if (says(b, 'infinitely-many')) return leavesOneFree(mine);
+  return sameSystem(mine, theirs);
+}
+
+function sameStatement(
+  a: Line,
+  b: Line,
+  unknown?: string,
+): boolean | Unsettled {
   const names = letters(a, b);
   const mine = casesOf(a, names, unknown);
   const theirs = casesOf(b, names, unknown);
   if (!mine || !theirs) return false;
-
-  const sides = [...mine, ...theirs]
-    .flat()
-    .flatMap(({left, right}) => [left, right]);
-  const [name = 'x', ...others] = letters(...sides);
-  if (others.length === 0) {
-    const myIntervals = intervalsOf(mine, name);
-    const theirIntervals = myIntervals && intervalsOf(theirs, name);
-    if (myIntervals && theirIntervals)
-      return sameIntervals(myIntervals, theirIntervals);
-    // `2^x = 8` cannot be solved here, so it must not be called wrong.
-    if (sides.some(hasLetterInExponent) && !sameGraph(mine, theirs))
-      throw new Unreadable('unsupported');
-  } else if (isSystem([...mine, ...theirs])) {
-    const leavesOneFree = (cases: Cases) =>
-      solveSystem(cases)?.some(
-        found => Object.keys(found).length <= others.length,
-      ) ?? false;
-    if (says(a, 'infinitely-many')) return leavesOneFree(theirs);
-    if (says(b, 'infinitely-many')) return leavesOneFree(mine);
-    return sameSystem(mine, theirs) ?? sameGraph(mine, theirs);
-  }
-  return sameGraph(mine, theirs);
+  const isSame = sameSolutions(a, mine, b, theirs);
+  if (isSame !== undefined) return isSame;
+  if (sameGraph(mine, theirs)) return true;
+  const hasRoots = someNode(a, isRoot) || someNode(b, isRoot);
+  return (!hasRoots && sameSignTable(mine, theirs)) || [mine, theirs];
 }
 
-/** As `areEquivalent`, but it throws `Unreadable` past a bound. */
-export function compareLines(a: Line, b: Line, unknown?: string): boolean {
+function sameLine(a: Line, b: Line, unknown?: string): boolean | Unsettled {
   const isSame =
     isExpr(a) && isExpr(b) ? sameExpression(a, b) : sameLinear(a, b);
   if (isSame !== undefined) return isSame;
@@ -122,7 +127,18 @@ export function compareLines(a: Line, b: Line, unknown?: string): boolean {
  */
 export function areEquivalent(a: Line, b: Line, unknown?: string): boolean {
   return unlessUnreadable(
-    () => compareLines(a, b, unknown),
+    () => sameLine(a, b, unknown) === true,
     () => false,
   );
+}
+
+/**
+ * As `areEquivalent`, but false only where the lines are shown to differ.
+ * Throws `Unreadable` where neither can be shown.
+ */
+export function compareLines(a: Line, b: Line, unknown?: string): boolean {
+  const outcome = sameLine(a, b, unknown);
+  if (typeof outcome === 'boolean') return outcome;
+  if (hasCounterexample(...outcome)) return false;
+  throw new Unreadable('undecided');
 }

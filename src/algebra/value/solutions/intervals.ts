@@ -14,7 +14,7 @@ import {compareValues, sameValue} from '../order';
 import {variable} from '../polynomial';
 import {HALF, ONE, ZERO} from '../rational';
 import type {Value} from '../types';
-import {casesOf, differenceOf, truthOf, type Cases} from './cases';
+import {casesOf, differenceOf, holdsFor, type Cases} from './cases';
 import {allFound, possibleZeros} from './zeros';
 
 interface End {
@@ -83,8 +83,7 @@ export function intervalsOf(
         found.findIndex(other => sameValue(other, point)) === index,
     )
     .sort((a, b) => compareValues(a, b) ?? 0);
-  const holdsAt = (value: Value) =>
-    cases.some(links => links.every(link => truthOf(link, {[name]: value})));
+  const holdsAt = (value: Value) => holdsFor(cases, {[name]: value});
 
   let open: Interval | undefined = holdsAt(between(undefined, points[0]))
     ? {}

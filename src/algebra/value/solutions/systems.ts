@@ -5,7 +5,7 @@ import {collect, isNumeric, lettersIn} from '../coefficients';
 import {valueOf, type Assignment} from '../evaluate';
 import {toExpr} from '../toExpr';
 import type {Polynomial, Value} from '../types';
-import {differenceOf, truthOf, type Cases} from './cases';
+import {differenceOf, holdsFor, type Cases} from './cases';
 import {allFound, zerosOf} from './zeros';
 
 interface Isolated {
@@ -75,8 +75,6 @@ export function sameSystem(a: Cases, b: Cases): boolean | undefined {
   const theirs = solveSystem(b);
   if (!mine || !theirs) return undefined;
   const solves = (cases: Cases) => (solution: Assignment) =>
-    cases.some(equations =>
-      equations.every(equation => truthOf(equation, solution)),
-    );
+    holdsFor(cases, solution);
   return mine.every(solves(b)) && theirs.every(solves(a));
 }

@@ -1,0 +1,72 @@
+import {letter, num} from '../../syntax/build';
+import {print} from '../../syntax/print';
+import type {Expr} from '../../syntax/tree';
+import {unlessUnreadable} from '../../syntax/unreadable';
+import {letters, mapChildren, substitute} from '../../syntax/walk';
+import {valueOf} from '../evaluate';
+import {holdsFor, sidesIn, type Cases} from './cases';
+import {intervalsOf, sameIntervals} from './intervals';
+
+/** Zero is left out, since a formula may divide by a letter. */
+const PROBES = [2, 3, 5, 1, -2, -3, 12, -1, 7, -12];
+
+function mapSides(cases: Cases, change: (side: Expr) => Expr): Cases {
+  return cases.map(links =>
+    links.map(({left, sign, right}) => ({
+      left: change(left),
+      sign,
+      right: change(right),
+    })),
+  );
+}
+
+/** With no rule for `f`, `f(x)` can be any number, as a letter can. */
+function callsAsLetters(expr: Expr): Expr {
+  return expr.kind === 'call'
+    ? letter(print(expr))
+    : mapChildren(expr, callsAsLetters);
+}
+
+function differInOneLetter(a: Cases, b: Cases, name: string): boolean {
+  const [mine, theirs] = [intervalsOf(a, name), intervalsOf(b, name)];
+  if (mine && theirs) return !sameIntervals(mine, theirs);
+  const ends = (mine ?? theirs ?? []).flatMap(({from, to}) => [
+    from?.value,
+    to?.value,
+  ]);
+  return [...ends, ...PROBES.map(probe => valueOf(num(probe)))].some(
+    value =>
+      value && holdsFor(a, {[name]: value}) !== holdsFor(b, {[name]: value}),
+  );
+}
+
+/** Gives a value to every letter but one. Each round gives other values. */
+function fixing(names: string[], free: string, round: number) {
+  const values = Object.fromEntries(
+    names
+      .filter(name => name !== free)
+      .map((name, index) => [
+        name,
+        num(PROBES[(round + index) % PROBES.length] ?? 1),
+      ]),
+  );
+  return (side: Expr) => substitute(side, values);
+}
+
+/** Whether some numbers are found that fit just one of two statements. */
+export function hasCounterexample(a: Cases, b: Cases): boolean {
+  const [mine, theirs] = [
+    mapSides(a, callsAsLetters),
+    mapSides(b, callsAsLetters),
+  ];
+  const names = letters(...sidesIn([...mine, ...theirs]));
+  const differAlong = (free: string, round: number) => {
+    const fix = fixing(names, free, round);
+    return unlessUnreadable(
+      () => differInOneLetter(mapSides(mine, fix), mapSides(theirs, fix), free),
+      () => false,
+    );
+  };
+  const rounds = names.length > 1 ? [...PROBES.keys()] : [0];
+  return rounds.some(round => names.some(free => differAlong(free, round)));
+}
