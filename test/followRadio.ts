@@ -3,6 +3,7 @@ import {advance} from '../src/climb/work/advance';
 import {offersFor} from '../src/climb/work/offers';
 import {placeOf} from '../src/climb/work/place';
 import type {Offer, Work} from '../src/climb/work/types';
+import {givesAnswerAway} from '../src/climb/work/veil';
 
 export interface AdvisedMove {
   offer: Offer;
@@ -26,6 +27,10 @@ export function advisedMove(work: Work): AdvisedMove | undefined {
     return {offer, reply: offer.question && place.start};
   }
   if (place.kind !== 'line') return undefined;
+  const isLeftToType =
+    givesAnswerAway(work.problem, place.next.result) &&
+    offersFor(work).length === 0;
+  if (isLeftToType) return undefined;
   const {move} = place.next;
   const offer = offerWhere(
     work,

@@ -7,7 +7,7 @@ import {offersFor} from '../../src/climb/work/offers';
 import {placeOf} from '../../src/climb/work/place';
 import {hintsFor} from '../../src/climb/work/radio';
 import {workedSolution} from '../../src/climb/work/solution';
-import {givesAnswerAway} from '../../src/climb/work/veil';
+import {statesAnswer} from '../../src/climb/work/veil';
 import {mathIn, promptOf} from '../../src/course/prompt';
 import {goalOf} from '../../src/course/stage';
 import {entryToNotation} from '../../src/typeset/entry/notation';
@@ -110,9 +110,7 @@ function stagesAreSolvable(problem) {
 export function solverReachesAnswer(problem) {
   const stage = problem.stages.at(-1);
   const solution = stage && solve(parse(stage.start), goalOf(problem, stage));
-  return (
-    solution?.kind === 'solved' && givesAnswerAway(problem, solution.answer)
-  );
+  return solution?.kind === 'solved' && statesAnswer(problem, solution.answer);
 }
 
 export const PROBLEM_CHECKS = [

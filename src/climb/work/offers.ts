@@ -1,10 +1,11 @@
 import type {Move, Question} from '../../algebra/moves/types';
 import {describeMove, offerMoves} from '../../algebra/solver';
-import type {Opening} from '../../course/problem';
+import type {Opening, Problem} from '../../course/problem';
 import {createRandom, hashText} from '../../course/random';
 import {say, type Sentence} from '../../i18n';
 import {placeOf, type AtLine, type Place} from './place';
 import type {Offer, Work} from './types';
+import {givesAnswerAway} from './veil';
 
 type Chip = Omit<Offer, 'afterSteps'>;
 
@@ -41,10 +42,15 @@ function openingOffers(opening: Opening): Chip[] {
   return [right, ...wrongTurns];
 }
 
-function offersAt(place: Place): Chip[] {
+function offersAt(problem: Problem, place: Place): Chip[] {
   if (place.kind === 'opening') return openingOffers(place.opening);
   if (place.kind !== 'line') return [];
-  return offerMoves(place.line, place.goal).map(move => offerOf(place, move));
+  const chips = offerMoves(place.line, place.goal).map(move =>
+    offerOf(place, move),
+  );
+  const hasChoice = chips.length > 1 || chips.some(chip => chip.question);
+  // On `30 + 12`, all that is left is to type the answer.
+  return hasChoice || !givesAnswerAway(problem, place.next.result) ? chips : [];
 }
 
 /** The row of moves, in an order that holds for as long as the line does. */
@@ -53,6 +59,6 @@ export function offersFor(work: Work): Offer[] {
   if (status !== 'open') return [];
   const line = steps.at(-1)?.line ?? problem.stages[0]?.start;
   const random = createRandom(hashText(`${problem.origin?.seed} ${line}`));
-  const chips = random.shuffle(offersAt(placeOf(work)));
+  const chips = random.shuffle(offersAt(problem, placeOf(work)));
   return chips.map(chip => ({...chip, afterSteps: steps.length}));
 }

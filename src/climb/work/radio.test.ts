@@ -1,6 +1,7 @@
 import {followRadio} from '../../../test/followRadio';
 import {hint, linesOf, move, solving, workOn} from '../../../test/working';
 import {exercise} from '../../course/kit';
+import {offersFor} from './offers';
 import {hintsFor} from './radio';
 
 test('with one step left, the third hint shows the work undone', () => {
@@ -48,4 +49,28 @@ test.each([
   const unknown = task === 'solve' ? 't' : undefined;
   const work = workOn(exercise({task, form, unknown, start, answer}));
   expect(linesOf(followRadio(work).at(-1)).at(-1)).toMatch(veiled);
+});
+
+test('a root that a story asks for is not shown beside the other one', () => {
+  const width = solving('x^2 + 3x = 40', '5', {
+    skill: 'factoring-word-problems',
+  });
+  const last = followRadio(width).at(-1);
+  expect(last.steps.at(-1).line).toContain('x = 5');
+  expect(linesOf(last).join()).not.toContain('x = 5');
+});
+
+test('a last sum offers no move, and Radio leaves its result blank', () => {
+  const sketch = {
+    task: 'evaluate',
+    form: 'lowest-terms',
+    start: '3 + 4 × 5',
+    answer: '23',
+  };
+  const work = move(
+    workOn(exercise(sketch), {skill: 'order-of-operations'}),
+    '4 × 5',
+  );
+  expect(offersFor(work)).toEqual([]);
+  expect(hintsFor(work)[2].line).toBe('3 + 20 = ▢');
 });

@@ -61,7 +61,7 @@ export function hintsFor(work: Work): HintLevels {
     case 'line':
       return moveHints(problem, place);
     case 'last-step':
-      return lastStepHints(place.veiled);
+      return problem.hints ?? lastStepHints(place.veiled);
     case 'end':
       return problem.hints ?? readOffHints();
   }

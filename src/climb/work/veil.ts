@@ -1,8 +1,11 @@
 import {judgeLine} from '../../algebra/check/judge';
 import {statedExpr} from '../../algebra/mistakes/outcome';
-import type {Rewrite} from '../../algebra/moves/types';
+import type {Step} from '../../algebra/moves/types';
+import {BLANK, equation} from '../../algebra/syntax/build';
 import {print} from '../../algebra/syntax/print';
 import type {Line, Notation} from '../../algebra/syntax/tree';
+import {isExpr} from '../../algebra/syntax/walk';
+import {expandPlusMinus} from '../../algebra/value';
 import type {Problem} from '../../course/problem';
 import {blankOut, blankRadicands} from './blanks';
 
@@ -13,11 +16,21 @@ export function isAccepted({expected}: Problem, line: Line): boolean {
 }
 
 /** Whether a line is the answer that was asked for, or names it. */
-export function givesAnswerAway(problem: Problem, line: Line): boolean {
+export function statesAnswer(problem: Problem, line: Line): boolean {
   if (problem.expected.kind !== 'typed') return false;
   const asked = {...problem, expected: {...problem.expected, exact: undefined}};
   const value = line.kind === 'relation' && statedExpr(line);
   return isAccepted(asked, line) || (!!value && isAccepted(asked, value));
+}
+
+/** Also where it is one case of several, as `x = 5 or x = -8` is for a width. */
+export function givesAnswerAway(problem: Problem, line: Line): boolean {
+  if (statesAnswer(problem, line)) return true;
+  const cases =
+    line.kind === 'joined' && line.by === 'or'
+      ? line.parts
+      : expandPlusMinus(line);
+  return cases.length > 1 && cases.some(one => statesAnswer(problem, one));
 }
 
 /**
@@ -26,7 +39,7 @@ export function givesAnswerAway(problem: Problem, line: Line): boolean {
  */
 export function veil(
   problem: Problem,
-  {work, result}: Pick<Rewrite, 'work' | 'result'>,
+  {before, work, result}: Partial<Step> & Pick<Step, 'result'>,
 ): Notation | undefined {
   if (!givesAnswerAway(problem, result)) {
     // An exact root on the way to a rounded answer.
@@ -35,5 +48,8 @@ export function veil(
   }
   const canShowWork =
     work && !givesAnswerAway(problem, work) && !isAccepted(problem, work);
-  return print(canShowWork ? work : blankOut(result));
+  if (!canShowWork) return print(blankOut(result));
+  // Bare arithmetic, written out, would only repeat the line above.
+  const repeats = before && print(work) === print(before);
+  return print(repeats && isExpr(work) ? equation(work, BLANK) : work);
 }
