@@ -1,5 +1,4 @@
 import {workedSolution} from '../../src/climb/work/solution';
-import {skillById} from '../../src/course/route';
 import {speakSentence} from '../../src/typeset/sentence';
 import {openProblem} from './support/answering';
 import {button, openApp, shownText} from './support/app';
@@ -32,7 +31,7 @@ test('a test’s result lists every miss, works it out and leads to its skill', 
   }
   await button(page, 'Practice this skill').tap();
   await button(page, 'Radio').waitFor();
-  await expect(
-    shownText(page, skillById(missed.origin.skillId).title),
-  ).toBeVisible();
+  await expect
+    .poll(async () => (await openProblem(page)).origin.skillId)
+    .toBe(missed.origin.skillId);
 });
