@@ -1,6 +1,6 @@
 // Gathers the licenses of the fonts and icons for the Credits screen.
 import {readFileSync, writeFileSync} from 'node:fs';
-import {openSync, type Font} from 'fontkit';
+import {create, type Font} from 'fontkit';
 
 /** Undoes a license file's hard wrapping and drops its ruled lines. */
 function paragraphsOf(file: string): string[] {
@@ -14,8 +14,8 @@ function paragraphsOf(file: string): string[] {
 const fredoka = paragraphsOf('assets/fonts/OFL.txt');
 const [, ...openFontLicense] = fredoka;
 // KaTeX's fonts have a license of their own, which only the font files name.
-const mathFont = openSync(
-  'node_modules/katex/dist/fonts/KaTeX_Main-Regular.ttf',
+const mathFont = create(
+  readFileSync('node_modules/katex/dist/fonts/KaTeX_Main-Regular.ttf'),
 ) as Font;
 
 writeFileSync(
