@@ -104,6 +104,9 @@ function positiveLetters(nodes: Line[]): string[] {
   return letters(...nodes.filter(isRootLike));
 }
 
+/** School lets a formula be divided by one of its letters. */
+const hasZero = (values: Values) => Object.values(values).includes(0);
+
 function differAt(a: Line, b: Line, values: Values): boolean {
   if (isExpr(a) && isExpr(b)) {
     const mine = estimate(a, values);
@@ -136,6 +139,7 @@ export function disprove(a: Line, b: Line): Values | undefined {
     ...free.flatMap((name, index) => pointsAlong(name, samples[index], links)),
   ]
     .filter(values => positive.every(name => values[name] > 0))
+    .filter(values => isSolvable || !hasZero(values))
     .find(values => differAt(a, b, values));
 }
 

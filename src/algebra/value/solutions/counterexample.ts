@@ -60,13 +60,21 @@ export function hasCounterexample(a: Cases, b: Cases): boolean {
     mapSides(b, callsAsLetters),
   ];
   const names = letters(...sidesIn([...mine, ...theirs]));
-  const differAlong = (free: string, round: number) => {
-    const fix = fixing(names, free, round);
-    return unlessUnreadable(
-      () => differInOneLetter(mapSides(mine, fix), mapSides(theirs, fix), free),
-      () => false,
-    );
-  };
   const rounds = names.length > 1 ? [...PROBES.keys()] : [0];
-  return rounds.some(round => names.some(free => differAlong(free, round)));
+  const differAlong = (free: string) =>
+    rounds.some(round => {
+      const fix = fixing(names, free, round);
+      return differInOneLetter(
+        mapSides(mine, fix),
+        mapSides(theirs, fix),
+        free,
+      );
+    });
+  // The last letter is usually y, which is the easiest to solve for.
+  return names.reverse().some(free =>
+    unlessUnreadable(
+      () => differAlong(free),
+      () => false,
+    ),
+  );
 }

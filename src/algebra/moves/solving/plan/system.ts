@@ -1,5 +1,6 @@
 import type Fraction from 'fraction.js';
 import {hasPlusMinus} from '../../../syntax/plusMinus';
+import {isEquation} from '../../../syntax/statements';
 import type {Line} from '../../../syntax/tree';
 import {letters} from '../../../syntax/walk';
 import {fractionExpr} from '../../../value';
@@ -130,6 +131,8 @@ function* planTogether(line: Line, goal: Goal, spots: Spot[]): Plan {
 export function planSystem(line: Line, goal: Goal): Plan {
   if (letters(line).length > 2 || hasRestrictions(line)) return [];
   const spots = spotsIn(line, goal);
+  // The cases of `|x| = 2 - x` come with conditions, which no point could carry.
+  if (!spots.every(({relation}) => isEquation(relation))) return [];
   const mixed = spots.filter(hasBothLetters);
   const single = spots.filter(spot => !mixed.includes(spot) && !isTruism(spot));
   return firstOf(
