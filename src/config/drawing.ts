@@ -52,6 +52,8 @@ export const FIGURE = {
   maxTextScale: 1.35,
   widest: 460,
   compactSide: 170,
+  /** A graph that is short of room shrinks to this, and then scrolls. */
+  smallestSide: 150,
   /** A graph's side, as a share of the window's height and within limits. */
   graphSide: {share: 0.34, least: 230, most: 400},
   numberLineHeight: 76,

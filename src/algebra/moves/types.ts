@@ -64,6 +64,8 @@ export interface MoveWords {
   openLabel?: Message;
   /** A word or two for the chip: "Subtract". */
   verb: Message;
+  /** Which of the line's relations the chip acts on, where it has several. */
+  part?: Message;
   operation?: Operation;
   question?: Question;
   /** Radio's first level: what we are after. */

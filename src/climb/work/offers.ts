@@ -25,6 +25,7 @@ function offerOf({line, goal}: AtLine, move: Move): Chip {
     source: {kind: 'rule', move},
     label: say(words.openLabel ?? words.label),
     verb: say(words.verb),
+    part: words.part && say(words.part),
     operation: words.operation,
     question: words.question && inWords(words.question),
   };

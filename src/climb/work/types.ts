@@ -66,6 +66,8 @@ export interface Offer {
   label: Sentence;
   /** The chip's word under its operation. Without one it shows the label. */
   verb?: Sentence;
+  /** Goes under the verb: "equation 2". */
+  part?: string;
   operation?: Operation;
   question?: Question<Sentence>;
 }

@@ -16,6 +16,7 @@ interface FigureViewProps {
   figure: Figure;
   /** Small enough to sit inside a choice's option. */
   isCompact?: boolean;
+  maxHeight?: number;
 }
 
 function pictureOf(figure: Figure, room: Room) {
@@ -42,9 +43,13 @@ function pictureOf(figure: Figure, room: Room) {
 export const FigureView = memo(function FigureView({
   figure,
   isCompact,
+  maxHeight,
 }: FigureViewProps) {
   return (
-    <PictureSlot description={describeFigure(figure)} isCompact={isCompact}>
+    <PictureSlot
+      description={describeFigure(figure)}
+      isCompact={isCompact}
+      maxHeight={maxHeight}>
       {room => pictureOf(figure, room)}
     </PictureSlot>
   );

@@ -11,6 +11,8 @@ import {useFigureFontSize} from './useFigureFontSize';
 interface PictureSlotProps {
   description: Sentence;
   isCompact?: boolean;
+  /** Heeded only as far as the picture stays readable. */
+  maxHeight?: number;
   children(room: Room): ReactNode;
 }
 
@@ -18,15 +20,17 @@ interface PictureSlotProps {
 export function PictureSlot({
   description,
   isCompact,
+  maxHeight = Infinity,
   children,
 }: PictureSlotProps) {
   const [size, handleLayout] = useMeasuredSize();
   const window = useWindowDimensions();
   const fontSize = useFigureFontSize();
   const {share, least, most} = FIGURE.graphSide;
+  const fullSide = clamp(window.height * share, least, most);
   const limits = isCompact
     ? {height: FIGURE.compactSide, fontSize: FIGURE.compactFontSize}
-    : {height: clamp(window.height * share, least, most), fontSize};
+    : {height: clamp(maxHeight, FIGURE.smallestSide, fullSide), fontSize};
   return (
     <View
       accessible

@@ -58,8 +58,7 @@ export function Home({
         onPress={onWindow}
       />
       {!climber.hasSeenTip && <FirstTip onDismiss={onDismissTip} />}
-      <HomeLinks links={['RouteMap', 'Patches', 'Settings']} onOpen={onOpen} />
-      <HomeLinks links={['Homework', 'Logbook']} onOpen={onOpen} />
+      <HomeLinks onOpen={onOpen} />
     </HomeFrame>
   );
 }

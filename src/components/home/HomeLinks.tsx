@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSizes} from '../../hooks/useSizes';
-import {useHasLargeText} from '../../hooks/useTextScale';
+import {useHasLargeText, useTextScale} from '../../hooks/useTextScale';
 import {Icon, type IconName} from '../common/Icon';
 import {Label} from '../common/Label';
 import {Lipped} from '../common/Lipped';
@@ -16,13 +16,26 @@ const LINK_ICONS = {
 
 export type HomeLink = keyof typeof LINK_ICONS;
 
+const ONE_ROW: HomeLink[][] = [
+  ['RouteMap', 'Homework', 'Logbook', 'Patches', 'Settings'],
+];
+const TWO_ROWS: HomeLink[][] = [
+  ['RouteMap', 'Homework', 'Logbook'],
+  ['Patches', 'Settings'],
+];
+/** The narrowest window in which all five labels fit side by side. */
+const ONE_ROW_WIDTH = 360;
+
 interface HomeLinksProps {
-  links: HomeLink[];
   onOpen(link: HomeLink): void;
 }
 
+interface LinkRowProps extends HomeLinksProps {
+  links: HomeLink[];
+}
+
 /** A row of quiet buttons. Two have room for their icons beside their labels. */
-export function HomeLinks({links, onOpen}: HomeLinksProps) {
+function LinkRow({links, onOpen}: LinkRowProps) {
   const {t} = useTranslation();
   const {buttonHeight} = useSizes();
   const isRow = !useHasLargeText();
@@ -38,7 +51,10 @@ export function HomeLinks({links, onOpen}: HomeLinksProps) {
           style={isRow && styles.share}
           faceStyle={isIconAbove ? styles.above : styles.beside}>
           <Icon name={LINK_ICONS[link]} color="white" size={21} />
-          <Label variant="caption" weight="medium" color="white">
+          <Label
+            variant={links.length > 3 ? 'tool' : 'caption'}
+            weight="medium"
+            color="white">
             {t(`home.links.${link}`)}
           </Label>
         </Lipped>
@@ -47,10 +63,21 @@ export function HomeLinks({links, onOpen}: HomeLinksProps) {
   );
 }
 
+/** One row where it fits, which leaves the mountain more height. */
+export function HomeLinks({onOpen}: HomeLinksProps) {
+  const {width, hasTwoColumns} = useSizes();
+  const hasLargeText = useHasLargeText();
+  const isWide = width / useTextScale() >= ONE_ROW_WIDTH;
+  const rows = isWide && !hasTwoColumns && !hasLargeText ? ONE_ROW : TWO_ROWS;
+  return rows.map(links => (
+    <LinkRow key={links[0]} links={links} onOpen={onOpen} />
+  ));
+}
+
 const styles = StyleSheet.create({
   links: {gap: 8},
-  row: {flexDirection: 'row'},
+  row: {flexDirection: 'row', gap: 6},
   share: {flex: 1},
-  above: {gap: 1},
+  above: {gap: 2, paddingHorizontal: 0},
   beside: {flexDirection: 'row', gap: 8, paddingVertical: 6},
 });

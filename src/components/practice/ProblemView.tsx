@@ -4,6 +4,7 @@ import type {OpenProblem} from '../../climb/types';
 import {helpFor} from '../../climb/work/help';
 import {useBackOverride} from '../../hooks/useBackOverride';
 import {useScreenAwake} from '../../hooks/useScreenAwake';
+import {useSizes} from '../../hooks/useSizes';
 import {KeyboardScope} from '../keypad/KeyboardScope';
 import {ActionRow} from './ActionRow';
 import {AnswerArea} from './answer/AnswerArea';
@@ -41,6 +42,13 @@ export function ProblemView({open}: ProblemViewProps) {
   const note = useNote(open, view);
   const offersSolution = help.showMeHow && !(isTight && shown.keypad);
   const ask = view.asking?.question?.ask ?? t('practice.fields.askOwnLine');
+  const {hasTwoColumns} = useSizes();
+  const isKeypadInTheWay =
+    shown.keypad && !fitsAll && !hasTwoColumns && !view.isScratching;
+  const makeRoom =
+    isKeypadInTheWay && view.field === 'answer'
+      ? controls.showMoves
+      : undefined;
 
   function backHandler() {
     if (view.isScratching) {
@@ -71,11 +79,13 @@ export function ProblemView({open}: ProblemViewProps) {
       onEnter={controls.enter}>
       <Layout
         open={open}
+        onMakeRoom={makeRoom}
         page={
           <WorkPage
             id={id}
             work={work}
             shown={shown}
+            onMakeRoom={makeRoom}
             isBrief={
               !fitsAll && (shown.keypad || shown.board || view.isScratching)
             }

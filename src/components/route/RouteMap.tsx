@@ -22,6 +22,8 @@ interface RouteMapProps {
   onBack(): void;
 }
 
+const HEM_HEIGHT = 28;
+
 export function RouteMap({
   climb,
   isUnlocked,
@@ -83,11 +85,26 @@ export function RouteMap({
           />
         )}
       />
-      <Fade edge="top" color={FIXED_COLORS.dim} height={belowTopBar * 1.6} />
+      <View style={[styles.band, {height: belowTopBar}]} />
+      <View style={[styles.hem, {top: belowTopBar}]}>
+        <Fade edge="top" color={FIXED_COLORS.night} height={HEM_HEIGHT} />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   screen: {flex: 1, backgroundColor: FIXED_COLORS.night},
+  // Signs pass behind this, or their words would show through the top bar's.
+  band: {
+    position: 'absolute',
+    width: '100%',
+    backgroundColor: FIXED_COLORS.night,
+  },
+  hem: {
+    position: 'absolute',
+    width: '100%',
+    height: HEM_HEIGHT,
+    pointerEvents: 'none',
+  },
 });

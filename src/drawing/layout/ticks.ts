@@ -62,11 +62,11 @@ export function gridNumbers(frame: Frame): Caption[] {
   const {grid, fontSize} = frame;
   const [originX, originY] = originOf(frame);
   const across = numbersUnder(frame, originY, GRID_NUMBER_GAP);
-  const upward = numbersBeside(
-    frame,
-    originX,
-    textWidth('−0', fontSize) + GRID_NUMBER_GAP,
-  );
+  // A square grid numbers both axes alike. A story's may be wide and low.
+  const rowHeight = grid.x.title
+    ? fontSize + 2
+    : textWidth('−0', fontSize) + GRID_NUMBER_GAP;
+  const upward = numbersBeside(frame, originX, rowHeight);
   return [
     ...across.filter(({text}) => text !== '0' || grid.y.min >= 0),
     ...upward.filter(({text}) => text !== '0' || grid.x.min >= 0),

@@ -18,6 +18,9 @@ interface CardHeaderProps {
   canUndo: boolean;
 }
 
+/** In capitals, a formula's letters would be other variables. */
+const FORMULA = /[=+]/;
+
 export const CardHeader = memo(function CardHeader({
   problem,
   topic,
@@ -32,7 +35,11 @@ export const CardHeader = memo(function CardHeader({
     <View style={styles.header}>
       <View style={styles.words}>
         {topic !== undefined && (
-          <Label variant="overline" color="accent" maxScale={1.3}>
+          <Label
+            variant="overline"
+            color="accent"
+            maxScale={1.3}
+            style={FORMULA.test(topic) && styles.asWritten}>
             {topic}
           </Label>
         )}
@@ -42,7 +49,6 @@ export const CardHeader = memo(function CardHeader({
             sentence={problem.title}
             variant="heading"
             size={isTight ? 19 : undefined}
-            maxScale={1.5}
           />
           {form !== undefined && (
             <Label variant="caption" color="muted" maxScale={1.3}>
@@ -71,6 +77,7 @@ const styles = StyleSheet.create({
     marginBottom: 4,
   },
   words: {flex: 1},
+  asWritten: {textTransform: 'none', letterSpacing: 0.4},
   task: {
     flexDirection: 'row',
     flexWrap: 'wrap',

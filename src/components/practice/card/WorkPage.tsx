@@ -15,6 +15,7 @@ import {CardHeader} from './CardHeader';
 import {LookAhead} from './LookAhead';
 import {MasteryBar} from './MasteryBar';
 import {StepList} from './StepList';
+import {useFigureFit} from './useFigureFit';
 import {useFolding} from './useFolding';
 
 interface WorkPageProps {
@@ -23,6 +24,7 @@ interface WorkPageProps {
   shown: ShownParts;
   /** Leaves out what can wait, while something large has its turn. */
   isBrief: boolean;
+  onMakeRoom?(): void;
 }
 
 /** In a test, solutions wait for the result. A board or a choice shows its own. */
@@ -32,12 +34,19 @@ function showsSolution({mode, status, problem}: Work): boolean {
 }
 
 /** The problem and the work on it: what the work card holds. */
-export function WorkPage({id, work, shown, isBrief}: WorkPageProps) {
+export function WorkPage({
+  id,
+  work,
+  shown,
+  isBrief,
+  onMakeRoom,
+}: WorkPageProps) {
   const {t} = useTranslation();
   const climb = useClimb();
   const {height, isTight} = useSizes();
   const {problem, steps, status, mode} = work;
   const room = [id, height, status, isBrief, ...Object.values(shown)].join();
+  const figureFit = useFigureFit(room);
   const {capacity, fold, unfold} = useFolding(room, steps.length);
   const skill = problem.origin && skillById(problem.origin.skillId);
   const isReview =
@@ -54,6 +63,14 @@ export function WorkPage({id, work, shown, isBrief}: WorkPageProps) {
     steps.length === 0 &&
     !shown.board &&
     !isTight;
+  const isTitleOnly =
+    !problem.text && !problem.math && !problem.figure && steps.length === 0;
+
+  function handleOverflow(excess: number) {
+    figureFit.shrinkBy(excess);
+    fold();
+  }
+
   return (
     <>
       <CardHeader
@@ -65,8 +82,9 @@ export function WorkPage({id, work, shown, isBrief}: WorkPageProps) {
         key={id}
         ground="card"
         followsEnd={steps.length > 0 && !isSolutionShown}
-        onOverflow={fold}
-        style={styles.page}>
+        onOverflow={handleOverflow}
+        onMakeRoom={onMakeRoom}
+        style={[styles.page, !isTitleOnly && styles.filled]}>
         {skill && mode === 'window' && isLookAhead(climb, skill.id) && (
           <LookAhead skillId={skill.id} />
         )}
@@ -78,8 +96,11 @@ export function WorkPage({id, work, shown, isBrief}: WorkPageProps) {
           />
         )}
         {problem.figure && (
-          <View style={styles.given}>
-            <FigureView figure={problem.figure} />
+          <View onLayout={figureFit.handleLayout} style={styles.given}>
+            <FigureView
+              figure={problem.figure}
+              maxHeight={figureFit.maxHeight}
+            />
           </View>
         )}
         <View
@@ -102,11 +123,11 @@ export function WorkPage({id, work, shown, isBrief}: WorkPageProps) {
 
 const styles = StyleSheet.create({
   page: {
-    minHeight: 34,
     flexGrow: 1,
     justifyContent: 'center',
     flexShrink: GIVES_WAY.second,
   },
+  filled: {minHeight: 34},
   given: {flexShrink: 0, marginBottom: 6},
   airy: {paddingVertical: 12},
 });

@@ -50,8 +50,9 @@ export function shownParts(
 ) {
   const kind = view.field === 'answer' ? work.problem.expected.kind : 'typed';
   const isOpen = work.status === 'open';
-  // On a small phone the keypad would leave a diagnosis no room.
-  const needsRoom = isTight && work.feedback?.kind === 'wrong';
+  // On a small phone, or under a figure, the keypad would leave a diagnosis no room.
+  const isCrowded = isTight || work.problem.figure !== undefined;
+  const needsRoom = isCrowded && work.feedback?.kind === 'wrong';
   const hasMovesFirst =
     hasOffers && (kind !== 'drawn' || work.steps.length > 0);
   const leadsWithMoves =

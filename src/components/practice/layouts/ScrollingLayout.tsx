@@ -7,6 +7,8 @@ import {useScreenEdges} from '../../../hooks/useScreenEdges';
 import {useSizes} from '../../../hooks/useSizes';
 import {Card} from '../../common/Card';
 import {Dock} from '../../common/Dock';
+import {MoreBelow} from '../parts/MoreBelow';
+import {useScrollRoom} from '../parts/useScrollRoom';
 import {Sky} from '../sky/Sky';
 import {useSceneLeg} from '../sky/useSceneLeg';
 import {InputPanel} from './InputPanel';
@@ -16,28 +18,29 @@ import type {LayoutProps} from './types';
 const WORK_SHARE = 0.3;
 
 /** For large text or a very short phone: all that is read scrolls as one, above the input. */
-export function ScrollingLayout({open, ...parts}: LayoutProps) {
+export function ScrollingLayout({open, onMakeRoom, ...parts}: LayoutProps) {
   const leg = useSceneLeg(open);
   const {gutter} = useSizes();
-  const {bottom} = useScreenEdges();
+  const {bottom, belowTopBar} = useScreenEdges();
   const insets = useSafeAreaInsets();
   const colors = sceneColors(leg.index);
   const scroller = useRef<ScrollView>(null);
   const heights = useRef({room: 0, content: 0, afterWork: 0});
+  const {scrollProps, isCutAbove, hasMoreBelow} = useScrollRoom(
+    handleResize,
+    open.id,
+  );
   const {problem, steps, feedback} = open.work;
   const options =
     problem.expected.kind === 'choice' && !parts.ask && parts.answer;
   const hasNews =
     steps.length > 0 ||
-    [
-      feedback,
-      parts.help,
-      parts.note,
-      parts.ask,
-      parts.board,
-      parts.scratchpad,
-    ].some(Boolean);
-  const column = [styles.column, {gap: gutter, padding: gutter}];
+    [feedback, parts.help, parts.note, parts.ask, parts.scratchpad].some(
+      Boolean,
+    );
+  const hasPanel = !parts.scratchpad && (parts.note || parts.ask || options);
+  const column = [styles.column, {paddingHorizontal: gutter}];
+  const spaced = {marginBottom: gutter};
 
   function showNews() {
     const {room, content, afterWork} = heights.current;
@@ -49,50 +52,59 @@ export function ScrollingLayout({open, ...parts}: LayoutProps) {
     Object.assign(heights.current, change);
     if (hasNews) {
       showNews();
+    } else if (parts.board) {
+      // Above a board there is room for the question or the top bar, not both.
+      scroller.current?.scrollTo({
+        y: belowTopBar - insets.top,
+        animated: false,
+      });
     }
   }
 
   return (
     <View style={[styles.screen, {backgroundColor: colors.near}]}>
-      <ScrollView
-        key={open.id}
-        ref={scroller}
-        bounces={false}
-        keyboardShouldPersistTaps="always"
-        onLayout={event =>
-          handleResize({room: event.nativeEvent.layout.height})
-        }
-        onContentSizeChange={(_, content) => handleResize({content})}
-        contentContainerStyle={styles.page}
-        style={styles.reading}>
-        <Sky leg={leg} />
-        <View style={[column, styles.above]}>
-          <Card>{parts.page}</Card>
-        </View>
-        <View
-          onLayout={event =>
-            handleResize({afterWork: event.nativeEvent.layout.height})
-          }
-          style={column}>
-          {parts.help}
-          {!parts.scratchpad && (parts.note || parts.ask || options) && (
-            <InputPanel>
-              {parts.note}
-              {parts.ask}
-              {options}
-            </InputPanel>
-          )}
-          {parts.moves && <Card>{parts.moves}</Card>}
-        </View>
-      </ScrollView>
-      <View
-        style={[
-          styles.statusBar,
-          {height: insets.top, backgroundColor: colors.top},
-        ]}
-      />
+      <View style={styles.reading}>
+        <ScrollView
+          key={open.id}
+          ref={scroller}
+          {...scrollProps}
+          contentContainerStyle={styles.page}>
+          <Sky leg={leg} />
+          <View style={column}>
+            <Card style={[styles.card, spaced]}>{parts.page}</Card>
+          </View>
+          <View
+            onLayout={event =>
+              handleResize({afterWork: event.nativeEvent.layout.height})
+            }
+            style={column}>
+            {parts.help && <View style={spaced}>{parts.help}</View>}
+            {hasPanel && (
+              <InputPanel style={[styles.panel, spaced]}>
+                {parts.note}
+                {parts.ask}
+                {options}
+              </InputPanel>
+            )}
+            {parts.moves && (
+              <Card style={[styles.card, spaced]}>{parts.moves}</Card>
+            )}
+          </View>
+        </ScrollView>
+        {isCutAbove && (
+          <View
+            style={[
+              styles.statusBar,
+              {height: insets.top, backgroundColor: colors.top},
+            ]}
+          />
+        )}
+        {hasMoreBelow && (
+          <MoreBelow onMakeRoom={onMakeRoom} style={styles.more} />
+        )}
+      </View>
       {parts.board && (
-        <View style={[column, styles.board]}>
+        <View style={[column, spaced, styles.board]}>
           <Card style={styles.boardCard}>{parts.board}</Card>
         </View>
       )}
@@ -116,8 +128,10 @@ const styles = StyleSheet.create({
   statusBar: {position: 'absolute', width: '100%'},
   page: {flexGrow: 1},
   column: {width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center'},
-  above: {paddingTop: 0, paddingBottom: 0},
-  board: {flexShrink: 1, maxHeight: '58%'},
+  card: {paddingHorizontal: 12, paddingVertical: 10},
+  panel: {padding: 8},
+  more: {right: 18, bottom: 6},
+  board: {flexShrink: 1, maxHeight: '58%', marginTop: 4},
   boardCard: {flexShrink: 1, padding: 4},
   scratchpad: {flex: 2},
   dock: {gap: 6},

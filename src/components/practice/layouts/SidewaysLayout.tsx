@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import {GIVES_WAY} from '../../../config/practice';
 import {useScreenEdges} from '../../../hooks/useScreenEdges';
 import {Card} from '../../common/Card';
 import {Scenery} from '../../scenery/Scenery';
@@ -59,6 +60,6 @@ const styles = StyleSheet.create({
   work: {flexShrink: 1, gap: GAP, marginRight: GAP},
   turn: {justifyContent: 'flex-end', gap: GAP},
   card: {flexShrink: 1, paddingHorizontal: 12, paddingVertical: 10},
-  page: {flexShrink: 4, minHeight: 86},
+  page: {flexShrink: GIVES_WAY.second, minHeight: 86},
   shrinking: {flexShrink: 1},
 });

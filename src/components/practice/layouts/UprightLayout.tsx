@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
   },
   filling: {height: '100%'},
-  card: {flexShrink: GIVES_WAY.second, minHeight: 86, paddingVertical: 14},
+  card: {flexShrink: GIVES_WAY.second, paddingVertical: 14},
   tightCard: {paddingHorizontal: 12, paddingVertical: 10},
   briefCard: {maxHeight: '38%'},
   dock: {flexShrink: 1},

@@ -4,6 +4,8 @@ import type {OpenProblem} from '../../../climb/types';
 /** The screen's parts, which each layout arranges. One that is not showing is `false`. */
 export interface LayoutProps {
   open: OpenProblem;
+  /** Puts the keypad away, where that gives the problem more room. */
+  onMakeRoom?(): void;
   page: ReactNode;
   moves: ReactNode;
   board: ReactNode;

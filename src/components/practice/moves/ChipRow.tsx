@@ -47,6 +47,7 @@ export const ChipRow = memo(function ChipRow({
               key={place}
               label={offer.label}
               verb={offer.verb}
+              part={offer.part}
               operation={offer.operation}
               minWidth={
                 sharesRow || offer.source.kind === 'rule'

@@ -4,11 +4,15 @@ import {usePalette} from '../../../hooks/usePalette';
 import {useSizes} from '../../../hooks/useSizes';
 import {useTextScale} from '../../../hooks/useTextScale';
 import {speakSentence} from '../../../typeset/sentence';
+import {Label} from '../../common/Label';
 import {Lipped} from '../../common/Lipped';
 import {OperationView} from '../../math/OperationView';
 import {SentenceView} from '../../math/SentenceView';
 
-interface MoveChipProps extends Pick<Offer, 'label' | 'verb' | 'operation'> {
+interface MoveChipProps extends Pick<
+  Offer,
+  'label' | 'verb' | 'part' | 'operation'
+> {
   minWidth?: DimensionValue;
   onPress(): void;
 }
@@ -22,6 +26,7 @@ const WORDY_WIDTH = 130;
 export function MoveChip({
   label,
   verb,
+  part,
   operation,
   minWidth = '30%',
   onPress,
@@ -56,6 +61,11 @@ export function MoveChip({
         color="accent"
         align="center"
       />
+      {isTile && part !== undefined && (
+        <Label variant="tool" color="muted">
+          {part}
+        </Label>
+      )}
     </Lipped>
   );
 }

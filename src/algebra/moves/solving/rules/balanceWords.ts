@@ -25,7 +25,7 @@ import {
 import {multiplyAddends} from '../side/arithmetic';
 import {readAddend} from '../side/read';
 import {writeAddend} from '../side/write';
-import {nameOf, operandOf, type Words} from './shared';
+import {nameOf, operandOf, tagOf, type Words} from './shared';
 
 const SIGNS = {
   'add-both': '+',
@@ -139,6 +139,7 @@ export function describeBalance(
   const words: MoveWords = {
     label,
     verb: {key: `solvingMoves.balance.${id}.verb`},
+    part: tagOf(spot),
     operation: {
       sign: SIGNS[id],
       math: hasSeveralTerms(expr) ? print(group(expr)) : operand,

@@ -40,13 +40,24 @@ export function ordinalOf(index: number): Sentence {
   return say({key: `solvingMoves.ordinals.${ORDINALS[index] ?? 'next'}`});
 }
 
+function kindOf({path, relation}: Spot) {
+  if (path.length > 1) return 'case';
+  return isInequality(relation) ? 'inequality' : 'equation';
+}
+
 /** "the second equation", on a line that has several. */
-export function nameOf({path, relation}: Spot): Sentence {
-  const kind = isInequality(relation) ? 'inequality' : 'equation';
+export function nameOf(spot: Spot): Sentence {
   return say({
-    key: `solvingMoves.parts.${path.length > 1 ? 'case' : kind}`,
-    values: {ordinal: ordinalOf(path.at(-1) ?? 0)},
+    key: `solvingMoves.parts.${kindOf(spot)}`,
+    values: {ordinal: ordinalOf(spot.path.at(-1) ?? 0)},
   });
+}
+
+/** "equation 2", for a chip. A line's only relation needs no tag. */
+export function tagOf(spot: Spot): Message | undefined {
+  const index = spot.path.at(-1);
+  if (index === undefined) return undefined;
+  return {key: `solvingMoves.tags.${kindOf(spot)}`, values: {place: index + 1}};
 }
 
 export function operandOf({operand}: Move): Expr | undefined {

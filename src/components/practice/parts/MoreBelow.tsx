@@ -1,0 +1,68 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import {RADIUS} from '../../../config/spacing';
+import {useIsSettled} from '../../../hooks/useIsSettled';
+import {usePalette} from '../../../hooks/usePalette';
+import {Icon} from '../../common/Icon';
+import {Label} from '../../common/Label';
+import {PILL_TEXT_SCALE} from '../../common/Pill';
+import {Tappable} from '../../common/Tappable';
+
+interface MoreBelowProps {
+  /** Puts away what is taking the room. Without it, the rest is a scroll away. */
+  onMakeRoom?(): void;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Marks the edge where content is cut off. */
+export function MoreBelow({onMakeRoom, style}: MoreBelowProps) {
+  const {t} = useTranslation();
+  const {primary, keyAlt} = usePalette();
+  // Steps fold and figures shrink a moment after they overflow.
+  const isLasting = useIsSettled('cut');
+  if (!isLasting) {
+    return null;
+  }
+  if (!onMakeRoom) {
+    return (
+      <View
+        aria-hidden
+        style={[styles.corner, styles.cue, {backgroundColor: keyAlt}, style]}>
+        <Icon name="chevronDown" color="accent" size={18} />
+      </View>
+    );
+  }
+  return (
+    <Tappable onPress={onMakeRoom} style={[styles.corner, style]}>
+      <View style={[styles.pill, {backgroundColor: primary}]}>
+        <Label
+          variant="caption"
+          weight="medium"
+          color="white"
+          maxScale={PILL_TEXT_SCALE}>
+          {t('practice.card.seeAll')}
+        </Label>
+        <Icon name="chevronDown" color="white" size={18} />
+      </View>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  corner: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    justifyContent: 'flex-end',
+  },
+  cue: {padding: 2, borderRadius: RADIUS.pill, pointerEvents: 'none'},
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: 6,
+    paddingLeft: 12,
+    paddingRight: 8,
+    borderRadius: RADIUS.pill,
+  },
+});
