@@ -10,7 +10,7 @@ import type {Problem, Stage} from '../../../course/problem';
 import {isSkillId, skillById} from '../../../course/route';
 import {goalOf} from '../../../course/stage';
 import {carryingFrom} from './carry';
-import {givesAnswerAway} from '../veil';
+import {statesAnswer} from '../veil';
 
 export function usualMistakes({origin}: Problem): MistakeId[] {
   return origin && isSkillId(origin.skillId)
@@ -23,9 +23,7 @@ export function endsAtAnswer(problem: Problem, stage: Stage): boolean {
   if (stage !== problem.stages.at(-1)) return false;
   if (problem.ending.length === 0) return true;
   const solution = solve(parse(stage.start), goalOf(problem, stage));
-  return (
-    solution.kind === 'solved' && givesAnswerAway(problem, solution.answer)
-  );
+  return solution.kind === 'solved' && statesAnswer(problem, solution.answer);
 }
 
 function throughLaterWork(
