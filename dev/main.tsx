@@ -2,6 +2,7 @@ import {AppRegistry} from 'react-native';
 import {App} from '../App';
 import {name} from '../app.json';
 import {changeConditions, prepareDevice} from './device';
+import {supportKeyboard} from './keyboard';
 import './page.css';
 import {services} from './services';
 import {readShortcuts} from './shortcuts';
@@ -16,6 +17,7 @@ await prepareDevice(readShortcuts(location.search));
 // With the shortcuts gone from the address, a reload is a plain relaunch.
 history.replaceState(null, '', location.pathname);
 
+supportKeyboard();
 AppRegistry.registerComponent(name, () => App);
 AppRegistry.runApplication(name, {
   rootTag: document.getElementById('app'),

@@ -2,7 +2,9 @@ import {AccessibilityInfo, Dimensions} from 'react-native';
 import type {Accessibility} from '../src/services/accessibility';
 
 export const accessibility: Accessibility = {
-  announce: text => AccessibilityInfo.announceForAccessibility(text),
+  // Unqueued, VoiceOver would cut a verdict short to name the patch that it earned.
+  announce: text =>
+    AccessibilityInfo.announceForAccessibilityWithOptions(text, {queue: true}),
   textScale: () => Dimensions.get('window').fontScale,
   onTextScaleChange(listener) {
     const subscription = Dimensions.addEventListener('change', listener);

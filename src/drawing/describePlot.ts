@@ -21,11 +21,18 @@ function shadedSide({through, inside: [x, y]}: HalfPlane) {
   return y > heightAt(through, x) ? 'above' : 'below';
 }
 
+function kindOfDots({isOpen, showsPairs}: Extract<Plot, {kind: 'dots'}>) {
+  if (isOpen) {
+    return 'openDots';
+  }
+  return showsPairs ? 'labeledDots' : 'dots';
+}
+
 function describeShape(plot: Plot, points: Sentence): Sentence {
   switch (plot.kind) {
     case 'dots':
       return say({
-        key: plot.isOpen ? 'figures.plot.openDots' : 'figures.plot.dots',
+        key: `figures.plot.${kindOfDots(plot)}`,
         values: {points, count: plot.points.length},
       });
     case 'half-plane':
@@ -46,8 +53,11 @@ function describeShape(plot: Plot, points: Sentence): Sentence {
 export const withName = (name: string | undefined, text: Sentence) =>
   name ? say({key: 'figures.named', values: {name, text}}) : text;
 
-export const describePlot = (grid: Grid, plot: Plot, points = readablePoints(grid, plot)): Sentence =>
-  withName(plot.name, describeShape(plot, pointsAsMath(points)));
+export const describePlot = (
+  grid: Grid,
+  plot: Plot,
+  points = readablePoints(grid, plot),
+): Sentence => withName(plot.name, describeShape(plot, pointsAsMath(points)));
 
 const describeEndpoint = ({at, isClosed}: Endpoint) =>
   say({

@@ -1,4 +1,6 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {useReducedMotion} from 'react-native-reanimated';
+import {DURATION} from '../config/motion';
 import {CertificateRoute} from './routes/CertificateRoute';
 import {ClimbersRoute} from './routes/ClimbersRoute';
 import {ClimberNameRoute} from './routes/ClimberNameRoute';
@@ -23,13 +25,19 @@ const Stack = createNativeStackNavigator<StackParams>();
 /** A swipe would interrupt a drawing, or drop what is half typed. */
 const NO_SWIPE_BACK = {gestureEnabled: false};
 
+const FADE = {
+  animation: 'fade',
+  animationDuration: DURATION.reducedFade,
+} as const;
+
 /**
  * Metro loads an import where it is first used, so `getComponent` keeps a
  * screen's code from running until that screen opens.
  */
 export function Screens() {
+  const transition = useReducedMotion() ? FADE : undefined;
   return (
-    <Stack.Navigator screenOptions={{headerShown: false}}>
+    <Stack.Navigator screenOptions={{headerShown: false, ...transition}}>
       <Stack.Screen name="Climbers" getComponent={() => ClimbersRoute} />
       <Stack.Screen name="ClimberName" getComponent={() => ClimberNameRoute} />
       <Stack.Screen name="Home" getComponent={() => HomeRoute} />

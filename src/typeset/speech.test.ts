@@ -1,5 +1,5 @@
 import {speakSentence} from './sentence';
-import {speakEntry, speakMath} from './speech';
+import {speakEntry, speakMath, speakTyping} from './speech';
 
 const entryOf = row => ({row, caret: {within: [], offset: 0}});
 
@@ -17,6 +17,7 @@ test.each([
   ['(2, -3)', 'the point 2 comma negative 3'],
   ['x = 2 or x = -3', 'x equals 2 or x equals negative 3'],
   ['x = 1; y = 2', 'x equals 1 and y equals 2'],
+  ['A = 5m + a', 'capital A equals 5 “m” plus “a”'],
   ['no solution', 'no solution'],
   ['>=', 'is greater than or equal to'],
 ])('says %s', (math, words) => {
@@ -47,6 +48,15 @@ test('says an entry, finished or not', () => {
   expect(speakEntry(entryOf(['-', halfTyped]))).toBe('negative 12 over blank');
   expect(speakEntry(entryOf(['(', 'x', '+']))).toBe('open parenthesis x plus');
   expect(speakEntry(entryOf([]))).toBe('empty');
+});
+
+test('says where the caret is, unless it is at the end', () => {
+  const row = [{kind: 'fraction', slots: [['1'], ['2']]}];
+  const inBottom = {within: [{atom: 0, slot: 1}], offset: 1};
+  expect(speakTyping({row, caret: inBottom})).toBe(
+    'the fraction 1, over 2 cursor, end fraction',
+  );
+  expect(speakTyping({row, caret: {within: [], offset: 1}})).toBe('1 over 2');
 });
 
 test('says the math in a sentence', () => {

@@ -12,6 +12,18 @@ function isShort(marks: readonly Mark[]): boolean {
   return kind === 'number' || kind === 'letter' || kind === 'blank';
 }
 
+/** Unquoted, a voice takes these for an article or a unit: "5 m" is "5 meters". */
+const WORDLIKE_LETTER = /^[aghlms]$/;
+
+function speakLetter(letter: string): string {
+  if (/^[A-Z]$/.test(letter)) {
+    return say({key: 'speech.capital', values: {letter}});
+  }
+  return WORDLIKE_LETTER.test(letter)
+    ? say({key: 'speech.quoted', values: {letter}})
+    : letter;
+}
+
 function speakSign(text: string, isPrefix: boolean): string {
   const name = SIGNS[text]?.name;
   if (name === 'minus' && isPrefix) {
@@ -47,8 +59,9 @@ function speakMark({mark, role}: CastMark): string {
   const innerValues = (marks: readonly Mark[]) => ({inner: speakRow(marks)});
   switch (mark.kind) {
     case 'number':
-    case 'letter':
       return mark.text;
+    case 'letter':
+      return speakLetter(mark.text);
     case 'sign':
       return speakSign(mark.text, role === 'prefix');
     case 'word':
@@ -78,7 +91,7 @@ function speakMark({mark, role}: CastMark): string {
         values: innerValues(mark.inner),
       });
     case 'caret':
-      return '';
+      return say({key: 'speech.caret'});
     case 'active':
       return speakRow(mark.inner);
   }
@@ -126,4 +139,11 @@ export function speakMath(math: Notation): string {
 
 export function speakEntry({row}: Entry): string {
   return speakRow(entryMarks(row)) || say({key: 'speech.empty'});
+}
+
+/** An entry with its caret, unless that stands at the very end. */
+export function speakTyping(entry: Entry): string {
+  const {row, caret} = entry;
+  const isAtEnd = caret.within.length === 0 && caret.offset === row.length;
+  return isAtEnd ? speakEntry(entry) : speakRow(entryMarks(row, caret));
 }

@@ -116,6 +116,8 @@ export function Lipped({
             />
           )}
           <View
+            // Math on a labeled face would be a second stop for TalkBack.
+            aria-hidden={pressableProps['aria-label'] !== undefined}
             style={[
               styles.face,
               {minHeight: height - lip, marginBottom: lip},

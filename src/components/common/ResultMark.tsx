@@ -8,6 +8,8 @@ interface ResultMarkProps {
   size?: number;
   /** Hides the mark from screen readers, where words beside it say the same. */
   isDecorative?: boolean;
+  /** Has it spoken with the button around it, and not as a stop of its own. */
+  isInControl?: boolean;
 }
 
 /** A tick in a circle or a cross in a square, so that color is never the only sign. */
@@ -15,6 +17,7 @@ export function ResultMark({
   isRight,
   size = 26,
   isDecorative = false,
+  isInControl = false,
 }: ResultMarkProps) {
   const {t} = useTranslation();
   const palette = usePalette();
@@ -23,7 +26,7 @@ export function ResultMark({
     : {borderRadius: size / 4, backgroundColor: palette.wrong};
   return (
     <View
-      accessible={!isDecorative}
+      accessible={!isDecorative && !isInControl}
       aria-hidden={isDecorative}
       role="img"
       aria-label={t(isRight ? 'common.right' : 'common.wrong')}

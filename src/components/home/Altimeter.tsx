@@ -18,7 +18,7 @@ export function Altimeter({
   const {t} = useTranslation();
   const {isTight} = useSizes();
   return (
-    <View accessible style={style}>
+    <View style={style}>
       <Label variant="overline" color="gold">
         {t('home.altitude')}
       </Label>

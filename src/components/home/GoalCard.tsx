@@ -28,7 +28,7 @@ export function GoalCard({goal, onContinue, onOffer}: GoalCardProps) {
   return (
     <Card style={isTight ? styles.tightCard : styles.card}>
       <View style={styles.words}>
-        <View accessible style={styles.name}>
+        <View style={styles.name}>
           <Label variant="overline" color="accent" style={styles.overline}>
             {overline}
           </Label>

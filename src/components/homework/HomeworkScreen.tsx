@@ -51,6 +51,7 @@ export function HomeworkScreen({onGo, onBack}: HomeworkScreenProps) {
   return (
     <KeyboardScope
       scene={`${isEmpty} ${isLeaving}`}
+      hasField={!isLeaving}
       onEdit={edit}
       onEnter={handleStart}>
       <HomeworkFrame

@@ -12,6 +12,7 @@ import type {Entry} from '../../typeset/entry/types';
 import {speakEntry} from '../../typeset/speech';
 import {Label} from '../common/Label';
 import {EntryView} from '../math/EntryView';
+import {useTypingEcho} from './useTypingEcho';
 
 export const FIELD_TONES = {
   idle: {border: 'outline', fill: 'card'},
@@ -58,11 +59,13 @@ export function EntryField({
     borderColor: palette[border],
     backgroundColor: palette[fill],
   };
+  useTypingEcho(entry, hasCaret && verdict === undefined);
   return (
     <Pressable
       role="button"
+      testID="math-field"
       aria-label={t('keypad.field', {name, content})}
-      disabled={!onPress}
+      disabled={!onPress && !hasCaret}
       onPress={onPress}
       style={[styles.field, look, tone === 'idle' && styles.idle]}>
       <EntryView

@@ -14,8 +14,11 @@ interface KeyboardInputProps extends KeyboardHandlers {
   ref: Ref<TextInput>;
 }
 
-/** Android reports a hardware Backspace only as shorter text, so there is always some. */
-const PADDING = '_'.repeat(MAX_ENTRY_ATOMS);
+/**
+ * Android reports a hardware Backspace only as shorter text, so there is always
+ * some: zero-width spaces, which a screen reader passes over.
+ */
+const PADDING = '\u200b'.repeat(MAX_ENTRY_ATOMS);
 
 /** An unseen text input: the one way that React Native hears a keyboard everywhere. */
 export const KeyboardInput = memo(function KeyboardInput({

@@ -11,6 +11,8 @@ import {KeyboardInput, type KeyboardHandlers} from './KeyboardInput';
 interface KeyboardScopeProps extends KeyboardHandlers {
   /** When this changes, the control that had the focus may be gone. */
   scene: string;
+  /** Without a field to type in, keys stay with the focused control. */
+  hasField: boolean;
   children: ReactNode;
 }
 
@@ -20,6 +22,7 @@ const EDITING_KEY = /^(\S|Backspace|ArrowLeft|ArrowRight)$/;
 /** Lets a hardware keyboard type math from anywhere in a screen. */
 export function KeyboardScope({
   scene,
+  hasField,
   children,
   ...handlers
 }: KeyboardScopeProps) {
@@ -30,7 +33,7 @@ export function KeyboardScope({
   const listeners = {
     onPointerUp: () => input.current?.focus(),
     onKeyDown(event: TextInputKeyPressEvent) {
-      if (EDITING_KEY.test(event.nativeEvent.key)) {
+      if (hasField && EDITING_KEY.test(event.nativeEvent.key)) {
         input.current?.focus();
       }
     },

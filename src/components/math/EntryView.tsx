@@ -14,7 +14,6 @@ import {usePalette} from '../../hooks/usePalette';
 import type {Entry} from '../../typeset/entry/types';
 import type {Area} from '../../typeset/layout/trace';
 import {outlineEntry, UNITS_PER_EM} from '../../typeset/outline';
-import {speakEntry} from '../../typeset/speech';
 import {OutlineView} from './OutlineView';
 import {useMathScale} from './useMathScale';
 
@@ -73,7 +72,7 @@ export const EntryView = memo(function EntryView({
       onContentSizeChange={showCaret}
       contentContainerStyle={styles.content}
       style={[styles.scroller, style]}>
-      <View accessible role="math" aria-label={speakEntry(entry)}>
+      <View aria-hidden>
         <OutlineView
           outline={{
             ...outline,

@@ -1,9 +1,10 @@
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import Animated, {FadeIn, FadeOut} from 'react-native-reanimated';
+import Animated, {FadeIn, FadeOut, ReduceMotion} from 'react-native-reanimated';
 import {newPatchesOf} from '../../climb/patches';
 import {FIXED_COLORS} from '../../config/palette';
+import {DURATION} from '../../config/motion';
 import {CARD_SHADOW, MIN_TARGET, RADIUS} from '../../config/spacing';
 import {useActions} from '../../hooks/useActions';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
@@ -14,6 +15,13 @@ import {PILL_TEXT_SCALE} from '../common/Pill';
 import {StampedPatch} from './StampedPatch';
 
 const SHOWN_FOR_MS = 3600;
+// Fades this short suit reduced motion as they are.
+const APPEAR = FadeIn.duration(DURATION.reducedFade).reduceMotion(
+  ReduceMotion.Never,
+);
+const VANISH = FadeOut.duration(DURATION.reducedFade).reduceMotion(
+  ReduceMotion.Never,
+);
 
 /** Celebrates new patches over any screen, and lets every touch through. */
 export function PatchToast() {
@@ -38,7 +46,7 @@ export function PatchToast() {
   }
   return (
     <View style={[styles.lane, {top, left: left + MIN_TARGET, right}]}>
-      <Animated.View entering={FadeIn} exiting={FadeOut} style={styles.toast}>
+      <Animated.View entering={APPEAR} exiting={VANISH} style={styles.toast}>
         <StampedPatch key={first.id} id={first.id} size={48} />
         <View style={styles.words}>
           <Label variant="overline" color="gold" maxScale={PILL_TEXT_SCALE}>

@@ -22,7 +22,7 @@ import {MovesPanel} from './moves/MovesPanel';
 import {useOffers} from './moves/useOffers';
 import {useControls} from './controls/useControls';
 import {useWorkAnnouncements} from './useWorkAnnouncements';
-import {shownParts} from './controls/view';
+import {shownParts, takesTyping} from './controls/view';
 
 interface ProblemViewProps {
   open: OpenProblem;
@@ -57,14 +57,15 @@ export function ProblemView({open}: ProblemViewProps) {
     if (shown.radio || shown.why) {
       return controls.closeHelp;
     }
-    return view.asking || view.field !== 'answer'
-      ? controls.backToAnswer
-      : undefined;
+    if (view.asking || view.field !== 'answer') {
+      return controls.backToAnswer;
+    }
+    return shown.keypad && !fitsAll ? controls.showMoves : undefined;
   }
 
   useScreenAwake();
   useBackOverride(backHandler());
-  useWorkAnnouncements(open);
+  useWorkAnnouncements(open, view.keyRefusal);
 
   return (
     <KeyboardScope
@@ -75,6 +76,7 @@ export function ProblemView({open}: ProblemViewProps) {
         view.field,
         view.isScratching,
       ].join()}
+      hasField={takesTyping(work, view)}
       onEdit={controls.edit}
       onEnter={controls.enter}>
       <Layout

@@ -1,38 +1,24 @@
-import {useMemo} from 'react';
+import {useEffect, useRef} from 'react';
 import type {OpenProblem} from '../../climb/types';
-import {shownLine} from '../../climb/work/help';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
-import {say, type Sentence} from '../../i18n';
+import {useServices} from '../../hooks/useServices';
+import {say, type Message} from '../../i18n';
 import {speakSentence} from '../../typeset/sentence';
+import {speakNews} from './news';
 
-function latestNews({work, gainM}: OpenProblem): (Sentence | undefined)[] {
-  const {feedback, problem, status} = work;
-  const step = work.steps.at(-1);
-  if (status === 'given-up') {
-    return [say({key: 'practice.result.shown'})];
-  }
-  if (feedback?.kind === 'correct' || feedback?.kind === 'wrong') {
-    const gain = say({key: 'practice.sky.gainSpoken', values: {meters: gainM}});
-    return [
-      say({key: `practice.marks.${feedback.kind}`}),
-      feedback.text,
-      gainM > 0 ? gain : undefined,
-    ];
-  }
-  if (feedback) {
-    return [feedback.text];
-  }
-  if (step) {
-    return [step.label, `\`${shownLine(work, step)}\``];
-  }
-  return [problem.title, problem.text, problem.math && `\`${problem.math}\``];
-}
-
-/** Has a screen reader say each new problem, line and verdict. */
-export function useWorkAnnouncements(open: OpenProblem): void {
-  const news = useMemo(
-    () => speakSentence(latestNews(open).filter(Boolean).join('. ')),
-    [open],
-  );
-  useAnnouncement(news);
+/** Has a screen reader say each new problem, line, verdict and refused key, once. */
+export function useWorkAnnouncements(
+  open: OpenProblem,
+  keyRefusal?: Message,
+): void {
+  const {accessibility} = useServices();
+  const told = useRef<OpenProblem>(undefined);
+  useEffect(() => {
+    const news = speakNews(open, told.current);
+    told.current = open;
+    if (news) {
+      accessibility.announce(news);
+    }
+  }, [accessibility, open]);
+  useAnnouncement(keyRefusal && speakSentence(say(keyRefusal)));
 }

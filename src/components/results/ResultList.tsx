@@ -46,7 +46,11 @@ function ResultRow({work, onPress}: {work: Work; onPress(): void}) {
   const {math, title, origin} = work.problem;
   return (
     <Tappable onPress={onPress} style={styles.row}>
-      <ResultMark isRight={work.grade?.isCorrect === true} size={24} />
+      <ResultMark
+        isRight={work.grade?.isCorrect === true}
+        size={24}
+        isInControl
+      />
       <View style={styles.words}>
         <View style={styles.summary}>
           <SentenceView sentence={math ? `\`${math}\`` : title} variant="row" />

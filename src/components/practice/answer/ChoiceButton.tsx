@@ -78,7 +78,7 @@ export function ChoiceButton({
         )}
       </View>
       {option.figure && (
-        <View style={!isTile && styles.beside}>
+        <View aria-hidden style={!isTile && styles.beside}>
           <FigureView figure={option.figure} isCompact />
         </View>
       )}

@@ -76,9 +76,11 @@ export function createControls({
     show('radio');
   }
 
-  /** Enter is Check, then Next. Pressed twice, it does not skip the result. */
+  /** Enter is Close on the scratchpad, Check, then Next. Pressed twice, it does not skip the result. */
   function enter() {
-    if (readWork()?.status === 'open') {
+    if (view.getState().isScratching) {
+      view.setState({isScratching: false});
+    } else if (readWork()?.status === 'open') {
       typing.check();
     } else if (enterEcho === undefined) {
       next();

@@ -6,7 +6,12 @@ import {entryToNotation} from '../../../typeset/entry/notation';
 import {pressKey, type Editor} from '../../../typeset/entry/press';
 import {EMPTY_ENTRY} from '../../../typeset/entry/rows';
 import {responseFrom} from './reading';
-import {BACK_TO_ANSWER, type Field, type PracticeView} from './view';
+import {
+  BACK_TO_ANSWER,
+  takesTyping,
+  type Field,
+  type PracticeView,
+} from './view';
 
 /** Typing into the field in hand, and handing it in. */
 export function typingControls(
@@ -16,10 +21,8 @@ export function typingControls(
 ) {
   function edit(editor: Editor) {
     const work = actions.readProblem()?.work;
-    const {field, isScratching, panel, keyRefusal} = view.getState();
-    const takesKeys =
-      field !== 'answer' || work?.problem.expected.kind === 'typed';
-    if (work?.status !== 'open' || isScratching || !takesKeys) {
+    const {field, panel, keyRefusal} = view.getState();
+    if (!work || !takesTyping(work, view.getState())) {
       return;
     }
     const {entry, refusal} = editor(actions.readDraft()[field] ?? EMPTY_ENTRY);

@@ -35,6 +35,15 @@ export const BACK_TO_ANSWER: Partial<PracticeView> = {
   panel: undefined,
 };
 
+/** Whether a field is waiting for keys. */
+export function takesTyping(
+  work: Work,
+  {field, isScratching}: PracticeView,
+): boolean {
+  const hasField = field !== 'answer' || work.problem.expected.kind === 'typed';
+  return hasField && work.status === 'open' && !isScratching;
+}
+
 interface Room {
   isTight: boolean;
   /** Whether moves and input can stay open together. */
