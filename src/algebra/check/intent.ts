@@ -1,8 +1,12 @@
 import {equation} from '../syntax/build';
+import {parse} from '../syntax/parse';
 import {hasPlusMinus} from '../syntax/plusMinus';
+import {print} from '../syntax/print';
 import type {ReadOptions} from '../syntax/spelling';
-import type {Expr, Line} from '../syntax/tree';
-import {letters} from '../syntax/walk';
+import type {Expr, Line, Relation} from '../syntax/tree';
+import {hasLetters, isExpr, letters, someNode} from '../syntax/walk';
+import {areEquivalent} from '../value';
+import type {AnswerKey} from './types';
 
 const FUNCTION_NAMES = ['f', 'g', 'h'];
 
@@ -31,13 +35,56 @@ export function subjectOf(line: Line): Expr | undefined {
   return left?.kind === 'letter' || left?.kind === 'call' ? left : undefined;
 }
 
-/** `f(x) = 2x` names its value as `y = 2x` does, or needs no name at all. */
-export function withAnswersSubject(typed: Line, answer: Line): Line {
-  const value =
-    typed.kind === 'relation' &&
-    subjectOf(typed)?.kind === 'call' &&
-    typed.sides[1];
-  if (!value) return typed;
+/** The same writing, whatever its parentheses and times signs. */
+export const wording = (line: Line) => print(line).replace(/[ *×()]/g, '');
+
+/** `f⁻¹(x)`, as `wording` has it. */
+const INVERSE_NAME = /^[fgh]\^-1[a-z]$/;
+
+/** `y`, `a_n` or `A(x)`, as `wording` has it. */
+const RULE_NAME = /^[a-z]_?[a-z]?$/i;
+
+type Asking = Pick<AnswerKey, 'question' | 'isRule'>;
+
+const isCall = (node: Line) => node.kind === 'call';
+
+/** Whether a left side only gives a name to the answer on the right. */
+function isNameFor(answer: Line, left: Expr, asking: Asking): boolean {
+  const isOutputs = !hasLetters(left) && someNode(left, isCall);
+  if (isCall(left) || isOutputs) return true;
+  const name = wording(left);
+  if (INVERSE_NAME.test(name)) return true;
+  if (!isExpr(answer)) return false;
+  if (asking.isRule)
+    return RULE_NAME.test(name) && !letters(answer).includes(name.charAt(0));
+  return (
+    asking.question !== undefined && name === wording(parse(asking.question))
+  );
+}
+
+/** `7 + (-5) = 2` shows sound work on the way to its last side. */
+function showsWorkFor(answer: Line, typed: Relation): boolean {
+  const known = letters(answer);
+  return (
+    isExpr(answer) &&
+    letters(typed).every(name => known.includes(name)) &&
+    typed.sides.slice(0, -1).every(side => areEquivalent(side, answer))
+  );
+}
+
+/** What was typed, without any name or work that stands before the answer. */
+export function withAnswersSubject(
+  typed: Line,
+  answer: Line,
+  asking: Asking,
+): Line {
+  if (typed.kind !== 'relation' || typed.signs.some(sign => sign !== '='))
+    return typed;
+  const [left] = typed.sides;
+  const value = typed.sides.at(-1);
+  if (!left || !value) return typed;
+  const isNamed = typed.sides.length === 2 && isNameFor(answer, left, asking);
+  if (!isNamed && !showsWorkFor(answer, typed)) return typed;
   const subject = subjectOf(answer);
   return subject ? equation(subject, value) : value;
 }

@@ -30,6 +30,24 @@ describe.each([
     {answer: '-2.83, 2.83', form: 'rounded-2', exact: '±2sqrt(2)'},
     ['±2.83', '±√8', '2√2, -2√2'],
   ],
+  [
+    {answer: '4n + 11', form: 'any', isRule: true},
+    ['a_n = 4n + 11', 'an = 15 + 4(n - 1)', 'a(n) = 4n + 11', 'y = 11 + 4n'],
+  ],
+  [
+    {answer: 'x^2 + 3x', form: 'standard', isRule: true},
+    ['A = x^2 + 3x', 'A(x) = x^2 + 3x'],
+  ],
+  [
+    {answer: 'y = x - 9', form: 'solved-for'},
+    ['f^-1(x) = x - 9', 'f⁻¹(x) = x - 9'],
+  ],
+  [{answer: '19', question: '4m - 9'}, ['4m - 9 = 19']],
+  [{answer: '2'}, ['f(3) - f(1) = 2', '7 + (-5) = 2', '7 + (-5) = 7 - 5 = 2']],
+  [
+    {answer: 'x <= 5', form: 'simplified', alsoRight: ['0 <= x <= 5']},
+    ['x ≤ 5', '5 ≥ x ≥ 0'],
+  ],
   [{answer: '2.50', form: 'rounded-2'}, ['2.5', '2.50']],
 ])('the answer %j', (key, spellings) => {
   test.each(spellings)('may be typed as %s', typed => {
@@ -42,6 +60,13 @@ test.each([
   [{answer: '1'}, '2 1/2'],
   [{answer: '2, 3'}, '2'],
   [{answer: '0'}, '1/0'],
+  [{answer: '2'}, '7 + (-5) = 12'],
+  [{answer: '2'}, '7 + 5 = 2'],
+  [{answer: '7x', form: 'any'}, 'y = 7x'],
+  [{answer: '4n + 11', form: 'any', isRule: true}, 'n = 4n + 11'],
+  [{answer: '4n + 11', form: 'any', isRule: true}, 'a_n = 4n + 15'],
+  [{answer: 'x >= 8'}, '9'],
+  [{answer: 'x <= 5', alsoRight: ['0 <= x <= 5']}, '1 <= x <= 5'],
   [{answer: 'no solution'}, '0'],
   [{answer: '3 < x < 7'}, '3 ≤ x ≤ 7'],
   [{answer: 'A = ab', form: 'any'}, 'a = Ab'],
@@ -56,6 +81,9 @@ test.each([
   [{answer: '12'}, '12%', 'percent sign'],
   [{answer: '-3/2'}, '-1,5', 'not a comma'],
   [{answer: '7', unknown: 'x'}, 'x <= 7', 'one number'],
+  [{answer: 'x >= 8', unknown: 'x'}, '8', 'as an inequality'],
+  [{answer: '2 < x < 5'}, '(2, 5)', 'as an inequality'],
+  [{answer: '2 < x < 5'}, 'x > 2, x < 5', 'one chain'],
   [{answer: '(3, 5)'}, '3, 5', 'in parentheses'],
   [{answer: '3, 5'}, '(3, 5)', 'without them'],
   [{answer: 'no solution'}, '0 = 5', 'in words'],

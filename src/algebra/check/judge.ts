@@ -1,13 +1,12 @@
 import type {Message} from '../../i18n';
 import {parse, read} from '../syntax/parse';
-import {print} from '../syntax/print';
 import type {Line, RelationSign} from '../syntax/tree';
 import {unlessUnreadable, Unreadable} from '../syntax/unreadable';
 import {mapChildren, someNode} from '../syntax/walk';
 import {compareLines} from '../value/solutions/equivalence';
 import {formFault, formFix, placesOf} from './forms';
 import {describeFault, type Fault} from './forms/fault';
-import {readOptionsFor, subjectOf, withAnswersSubject} from './intent';
+import {readOptionsFor, subjectOf, withAnswersSubject, wording} from './intent';
 import {nearMissFix} from './nearMiss';
 import {roundLine} from './rounding';
 import type {AnswerKey, Form, Verdict} from './types';
@@ -41,9 +40,6 @@ function unknownOf(key: AnswerKey, answer: Line): string | undefined {
   return key.unknown ?? (subject?.kind === 'letter' ? subject.name : undefined);
 }
 
-/** The same writing, whatever its parentheses and times signs. */
-const wording = (line: Line) => print(line).replace(/[ *×()]/g, '');
-
 /** A prime polynomial is its own answer, so there the question does score. */
 function isEcho({question}: AnswerKey, answer: Line, typed: Line): boolean {
   if (!question) return false;
@@ -65,7 +61,7 @@ function asCompared(line: Line, {form, anyEndpoints}: AnswerKey): Line {
 }
 
 function verdictOn(key: AnswerKey, answer: Line, line: Line): Verdict {
-  const typed = withAnswersSubject(line, answer);
+  const typed = withAnswersSubject(line, answer, key);
   const unknown = unknownOf(key, answer);
   if (compareLines(asCompared(answer, key), asCompared(typed, key), unknown)) {
     if (isEcho(key, answer, typed))
@@ -82,7 +78,11 @@ function verdictOn(key: AnswerKey, answer: Line, line: Line): Verdict {
   if (someNode(typed, node => node.kind === 'blank'))
     throw new Unreadable('blank');
   const fix = nearMissFix(typed, answer, unknown);
-  return fix ? {kind: 'wrong-form', fix} : {kind: 'wrong'};
+  if (fix) return {kind: 'wrong-form', fix};
+  const [other, ...alsoRight] = key.alsoRight ?? [];
+  return other
+    ? verdictOn({...key, alsoRight}, parse(other), line)
+    : {kind: 'wrong'};
 }
 
 /** As `judge`, for a line that has been read already. */

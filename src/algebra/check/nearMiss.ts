@@ -2,8 +2,9 @@ import type {Message} from '../../i18n';
 import {joined, letter, pair} from '../syntax/build';
 import {read} from '../syntax/parse';
 import {print} from '../syntax/print';
+import {isEquation} from '../syntax/statements';
 import type {Line, Relation} from '../syntax/tree';
-import {isExpr, letters, substitute} from '../syntax/walk';
+import {hasLetters, isExpr, letters, substitute} from '../syntax/walk';
 import {areEquivalent} from '../value';
 import {describeFault, type Fault} from './forms/fault';
 
@@ -35,6 +36,20 @@ function guessesForBound(typed: Relation): Guess[] {
     : [];
 }
 
+/** `8` for `x ≥ 8`, and `(2, 5)` or `x > 2, x < 5` for `2 < x < 5`. */
+function guessesForBoundaries(typed: Line, answer: Line): Guess[] {
+  if (answer.kind !== 'relation' || isEquation(answer)) return [];
+  if (typed.kind === 'joined' && typed.by === 'list' && hasLetters(typed))
+    return [[{...typed, by: 'and'}, 'commaForAnd']];
+  const numbers = typed.kind === 'pair' ? [typed.x, typed.y] : [typed];
+  const boundaries = answer.sides.filter(side => !hasLetters(side));
+  const areFound =
+    !hasLetters(typed) &&
+    boundaries.length > 0 &&
+    areEquivalent(joined('list', numbers), joined('list', boundaries));
+  return areFound ? [[answer, 'boundariesOnly']] : [];
+}
+
 function guessesFor(typed: Line, unknown?: string): Guess[] {
   switch (typed.kind) {
     case 'percent':
@@ -63,7 +78,11 @@ export function nearMissFix(
   answer: Line,
   unknown?: string,
 ): Message | undefined {
-  const guess = guessesFor(typed, unknown).find(([meant]) =>
+  const guesses = [
+    ...guessesFor(typed, unknown),
+    ...guessesForBoundaries(typed, answer),
+  ];
+  const guess = guesses.find(([meant]) =>
     areEquivalent(meant, answer, unknown),
   );
   return (

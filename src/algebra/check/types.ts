@@ -26,6 +26,10 @@ export interface AnswerKey {
   exact?: Notation;
   /** `3 < x < 7` and `3 <= x <= 7` both pass. */
   anyEndpoints?: boolean;
+  /** The answer is a rule for some amount, so `y =` or `a_n =` may name it. */
+  isRule?: boolean;
+  /** Other true answers to the question, as `0 <= x <= 5` is for a weight. */
+  alsoRight?: Notation[];
 }
 
 /** A wrong form and an unreadable answer say what to fix, and cost nothing. */

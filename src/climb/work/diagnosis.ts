@@ -1,5 +1,5 @@
 import {placesOf} from '../../algebra/check/forms';
-import {readOptionsFor} from '../../algebra/check/intent';
+import {readOptionsFor, withAnswersSubject} from '../../algebra/check/intent';
 import {judge} from '../../algebra/check/judge';
 import type {AnswerKey} from '../../algebra/check/types';
 import {findMistake} from '../../algebra/mistakes';
@@ -21,12 +21,10 @@ import {howItChecksOut, safeEvidence, whatItDoes} from './tutor/evidence';
 import type {AtLine} from './place';
 import {slipInStages, usualMistakes} from './tutor/replayStages';
 
-function readAnswer(
-  {answer, unknown}: AnswerKey,
-  text: string,
-): Line | undefined {
-  const reading = read(text, readOptionsFor(parse(answer), unknown));
-  return reading.ok ? reading.line : undefined;
+function readAnswer(key: AnswerKey, text: string): Line | undefined {
+  const answer = parse(key.answer);
+  const reading = read(text, readOptionsFor(answer, key.unknown));
+  return reading.ok ? withAnswersSubject(reading.line, answer, key) : undefined;
 }
 
 const isRoundedOff = (key: AnswerKey, typed: Line) =>
@@ -46,10 +44,11 @@ function mistakeInText(
   if (kind === 'wrong-form')
     return unfinishedAs(parse(key.answer), typed, key.form, key.unknown);
   if (kind !== 'wrong') return undefined;
+  const {unknown, isRule} = key;
   const listed = problem.mistakes.find(
     mistake =>
       'answer' in mistake &&
-      judge({answer: mistake.answer, form: 'any', unknown: key.unknown}, text)
+      judge({answer: mistake.answer, form: 'any', unknown, isRule}, text)
         .kind === 'correct',
   );
   if (listed) return listed.id;

@@ -1,6 +1,8 @@
+import {withAnswersSubject} from '../../algebra/check/intent';
 import {parse} from '../../algebra/syntax/parse';
 import {print} from '../../algebra/syntax/print';
 import type {Line} from '../../algebra/syntax/tree';
+import {isExpr} from '../../algebra/syntax/walk';
 import {areEquivalent} from '../../algebra/value';
 import type {Problem} from '../../course/problem';
 import {say} from '../../i18n';
@@ -34,7 +36,10 @@ export function openStage(
 
   const reading = readTypedLine(problem, reply);
   if (!reading.ok) return {reason: say(reading.fix)};
-  const model = reading.line;
+  // `A = x(x + 3)` is as good a model of an area as `x(x + 3)`.
+  const model = isExpr(start)
+    ? withAnswersSubject(reading.line, start, {isRule: true})
+    : reading.line;
   // Judging `x = 7` here would let answers be tried for free.
   if (hasAnswerShape(problem, model)) {
     return {reason: say({key: 'radio.model.isAnAnswer'})};

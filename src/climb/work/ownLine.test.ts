@@ -90,6 +90,19 @@ describe('a written model', () => {
     expect(linesOf(model('71 = 8x + 15'))).toEqual(['71 = 8x + 15']);
   });
 
+  test('may be given a name', () => {
+    const area = storyProblem({
+      text: 'A floor is `x` feet by `x + 3` feet. What is its area?',
+      model: 'x(x + 3)',
+      modelWords: {},
+      goal: {task: 'expand', form: 'standard'},
+      answer: 'x^2 + 3x',
+      slips: [],
+    });
+    const work = move(workOn(area), 'Write it in algebra', 'A = x(x + 3)');
+    expect(linesOf(work)).toEqual(['x(x + 3)']);
+  });
+
   test('is told its mistake', () => {
     expect(model('15x + 8 = 71').feedback.text).toContain('which repeats');
   });

@@ -24,6 +24,11 @@ export function calculationStage(
   return {...EVALUATE, opening: pickOpening(openingWords), start};
 }
 
-export function expectNumber(value: Amount): Expected {
-  return {kind: 'typed', answer: numeral(value), form: 'lowest-terms'};
+export function expectNumber(value: Amount, alsoRight?: Notation[]): Expected {
+  return {
+    kind: 'typed',
+    answer: numeral(value),
+    form: 'lowest-terms',
+    alsoRight,
+  };
 }

@@ -42,6 +42,7 @@ interface Story extends Pick<Sketch, 'figure' | 'hints' | 'ending'> {
   /** Without them, the model is an equation in x, solved in lowest terms. */
   goal?: {task: Task; form: Form; unknown?: string};
   answer: Notation;
+  alsoRight?: Notation[];
   slips: Slip[];
 }
 
@@ -61,6 +62,7 @@ export function storyProblem(story: Story): Sketch {
     modelWords,
     goal = SOLVE_FOR_X,
     answer,
+    alsoRight,
     slips,
     ...shown
   } = story;
@@ -68,7 +70,14 @@ export function storyProblem(story: Story): Sketch {
     title: words.titles.story,
     ...shown,
     stages: [{...goal, opening: writeOpening(modelWords, slips), start: model}],
-    expected: {kind: 'typed', answer, form: goal.form, unknown: goal.unknown},
+    expected: {
+      kind: 'typed',
+      answer,
+      form: goal.form,
+      unknown: goal.unknown,
+      isRule: goal.task !== 'solve',
+      alsoRight,
+    },
     mistakes: slips.map(slip => ({id: slip.id, answer: slip.answer})),
   };
 }

@@ -1,20 +1,59 @@
 import {z} from 'zod/v3';
 import type {Form} from '../../algebra/check/types';
 import {MOVE_IDS} from '../../algebra/moves/ids';
-import {TIERS, type Expected, type Problem, type Stage} from '../../course/problem';
+import {
+  TIERS,
+  type Expected,
+  type Problem,
+  type Stage,
+} from '../../course/problem';
 import type {ExtraKey} from '../../typeset/entry/types';
-import {count, flag, mistakeId, number, ofKind, schemaOf, skillId, text} from './basics';
+import {
+  count,
+  flag,
+  mistakeId,
+  number,
+  ofKind,
+  schemaOf,
+  skillId,
+  text,
+} from './basics';
 import {board, figure, target} from './drawing';
 
 const form = schemaOf<Form>()(
   z.union([
-    z.enum(['any', 'solved-for', 'lowest-terms', 'simplified', 'factored', 'scientific', 'slope-intercept', 'point-slope', 'standard', 'vertex']),
+    z.enum([
+      'any',
+      'solved-for',
+      'lowest-terms',
+      'simplified',
+      'factored',
+      'scientific',
+      'slope-intercept',
+      'point-slope',
+      'standard',
+      'vertex',
+    ]),
     z.custom<`rounded-${number}`>(value => /^rounded--?\d+$/.test(value)),
   ]),
 );
 
 const extraKey = schemaOf<ExtraKey>()(
-  z.enum(['<', '<=', '>', '>=', ',', '±', 'or', 'times', 'times-ten', 'no-solution', 'all-real-numbers', 'infinitely-many', 'undefined']),
+  z.enum([
+    '<',
+    '<=',
+    '>',
+    '>=',
+    ',',
+    '±',
+    'or',
+    'times',
+    'times-ten',
+    'no-solution',
+    'all-real-numbers',
+    'infinitely-many',
+    'undefined',
+  ]),
 );
 
 const expected = schemaOf<Expected>()(
@@ -26,12 +65,18 @@ const expected = schemaOf<Expected>()(
       question: text.optional(),
       exact: text.optional(),
       anyEndpoints: flag.optional(),
+      isRule: flag.optional(),
+      alsoRight: z.array(text).optional(),
     }),
     ofKind('choice', {
       options: z.object({text, figure, mistake: mistakeId}).partial().array(),
       rightIndex: count,
     }),
-    ofKind('drawn', {board, targets: target.array(), names: text.array().optional()}),
+    ofKind('drawn', {
+      board,
+      targets: target.array(),
+      names: text.array().optional(),
+    }),
   ]),
 );
 
@@ -67,7 +112,11 @@ const stage = schemaOf<Stage>()(
 
 const hint = z.object({text, line: text.optional()});
 
-const workedStep = z.object({label: text, line: text.optional(), note: text.optional()});
+const workedStep = z.object({
+  label: text,
+  line: text.optional(),
+  note: text.optional(),
+});
 
 export const origin = z.object({skillId, tier: z.enum(TIERS), seed: number});
 

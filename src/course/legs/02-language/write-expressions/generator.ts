@@ -19,7 +19,7 @@ function writing({stories, ...shape}: Shape, slip?: MistakeId): Draw {
     return {
       title: words.title,
       text,
-      expected: {kind: 'typed', answer: line, form: 'any'},
+      expected: {kind: 'typed', answer: line, form: 'any', isRule: true},
       hints,
       ending,
       mistakes: slip && misread ? [{id: slip, answer: misread.line}] : [],

@@ -76,11 +76,22 @@ function tell({text}: Story, facts: Limit) {
   };
 }
 
+/** No amount in these stories is negative, and an answer may say so. */
+function startingFromZero(facts: Limit) {
+  if (meansGreater(signAfterScaling(facts.sign, facts.rate))) return undefined;
+  const {answer} = modelAndAnswer(facts);
+  return [`0 <= ${answer}`, `0 < ${answer}`];
+}
+
 /** The answer is the solved inequality. */
 function range(stories: Story[], sign: RelationSign): Draw[] {
   return stories.map(story => random => {
-    const told = tell(story, drawLimit(random, story, sign));
-    return storyProblem({...told, title: words.titles.range});
+    const facts = drawLimit(random, story, sign);
+    return storyProblem({
+      ...tell(story, facts),
+      title: words.titles.range,
+      alsoRight: startingFromZero(facts),
+    });
   });
 }
 

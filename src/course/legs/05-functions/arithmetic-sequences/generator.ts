@@ -90,7 +90,7 @@ function askForFormula(sequence: Sequence, ...firstStages: Stage[]): Sketch {
       ...firstStages,
       {...applyFormula(sequence), task: 'simplify', form: 'simplified'},
     ],
-    expected: {kind: 'typed', answer, form: 'any'},
+    expected: {kind: 'typed', answer, form: 'any', isRule: true},
     mistakes: formulaSlips(sequence, 'n'),
   };
 }

@@ -79,6 +79,7 @@ function ruleFor(sequence: Sequence, before: Stage[] = []): Sketch {
     expected: {
       kind: 'typed',
       form: 'any',
+      isRule: true,
       answer: exponential(first, ratio, '(n - 1)'),
     },
     mistakes: [

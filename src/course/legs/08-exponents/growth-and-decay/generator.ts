@@ -18,6 +18,7 @@ function modeling(
     expected: {
       kind: 'typed',
       form: 'any',
+      isRule: true,
       answer: exponential(start, factor, 't'),
     },
     mistakes: [

@@ -84,7 +84,7 @@ const countSolutions: Draw = random => {
       {start, task: 'solve', form: 'standard', unknown: 'x'},
       formulaStage(quadratic),
     ],
-    expected: expectNumber(count),
+    expected: expectNumber(count, count === 0 ? ['no solution'] : []),
     mistakes: COUNTS.filter(other => other !== count).map(other => ({
       id: other === countAsWritten ? 'not-standard' : 'discriminant-meaning',
       answer: numeral(other),

@@ -52,6 +52,7 @@ const zerosByFactoring: Draw = random => {
       ...TYPED,
       unknown: 'x',
       answer: listZeros([1, -first], [1, -second]),
+      alsoRight: [`${pairOf([first, 0])}, ${pairOf([second, 0])}`],
     },
   };
 };
