@@ -1,7 +1,10 @@
 import {I18nextProvider} from 'react-i18next';
 import {StatusBar} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
-import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
 import {DisplayProvider} from './src/components/common/DisplayProvider';
 import {AppProvider} from './src/hooks/AppProvider';
 import {i18n} from './src/i18n';
@@ -16,7 +19,7 @@ export function App({services}: AppProps) {
   return (
     <GestureHandlerRootView>
       <StatusBar barStyle="light-content" />
-      <SafeAreaProvider>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <I18nextProvider i18n={i18n}>
           <AppProvider services={services}>
             <DisplayProvider>

@@ -1,7 +1,7 @@
 /** Older Android binds at most 999 variables in one SQL statement. */
 export const MAX_KEYS_PER_CALL = 500;
 
-/** A problem reopens at launch if it was touched within this time. */
+/** A problem reopens at launch if it was opened or worked on within this time. */
 export const SNAPSHOT_LIFE_MS = 24 * 60 * 60 * 1000;
 
 /** How often the app looks at the date and tries a failed save again. */

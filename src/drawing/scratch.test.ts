@@ -13,7 +13,7 @@ test('thinning drops crowded points and keeps both ends', () => {
 
 test('the eraser cuts a gap in one stroke and leaves the others alone', () => {
   const far = across(150);
-  const [left, right, other] = erase(
+  const [left, other, right] = erase(
     [across(50), far],
     vertical(100, 0, 100),
     10,
@@ -21,6 +21,15 @@ test('the eraser cuts a gap in one stroke and leaves the others alone', () => {
   expect(endsOf(left.points)).toEqual(horizontal(50, 0, 88));
   expect(endsOf(right.points)).toEqual(horizontal(50, 112, 200));
   expect(other).toBe(far);
+});
+
+test('the last stroke takes the place of one that is rubbed out', () => {
+  const [first, second, third, last] = [0, 50, 100, 150].map(across);
+  expect(erase([first, second, third, last], first.points, 10)).toEqual([
+    last,
+    second,
+    third,
+  ]);
 });
 
 test('a tap of the eraser removes a dot', () => {

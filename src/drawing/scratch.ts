@@ -40,6 +40,22 @@ function piecesLeft(stroke: Stroke, isErased: (point: Point) => boolean) {
     : pieces.filter(left => left.length > 1).map(thinStroke);
 }
 
+/**
+ * Strokes are saved and drawn by their place, and their order does not show. So
+ * those left whole keep their places, and the others fill the gaps.
+ */
+function inOldPlaces(left: Stroke[], before: Stroke[]): Stroke[] {
+  const isLeft = new Set(left);
+  const staying = new Set(
+    before.slice(0, left.length).filter(stroke => isLeft.has(stroke)),
+  );
+  const moving = left.filter(stroke => !staying.has(stroke));
+  return left.flatMap((_, place) => {
+    const old = before[place];
+    return old && staying.has(old) ? [old] : moving.splice(0, 1);
+  });
+}
+
 /** Rubs out the ink along a path. A stroke that it misses stays the same object. */
 export function erase(
   strokes: Stroke[],
@@ -50,11 +66,12 @@ export function erase(
   const area = boundsOf(path);
   const isErased = (point: Point) =>
     rubbed.some(center => distance(center, point) <= radius);
-  return strokes.flatMap(stroke =>
+  const left = strokes.flatMap(stroke =>
     areBoxesNear(boundsOf(stroke.points), area, radius)
       ? piecesLeft(stroke, isErased)
       : [stroke],
   );
+  return inOldPlaces(left, strokes);
 }
 
 /** How far the page must shrink for all of its ink to show in a smaller room. */

@@ -1,20 +1,35 @@
 import {useCallback, useState} from 'react';
 import type {LayoutChangeEvent} from 'react-native';
+import {shallow} from 'zustand/vanilla/shallow';
 
 export interface Size {
   width: number;
   height: number;
 }
 
-/** A view's size, null until it is laid out, and the handler for its `onLayout`. */
-export function useMeasuredSize() {
-  const [size, setSize] = useState<Size | null>(null);
-  const handleLayout = useCallback((event: LayoutChangeEvent) => {
-    const {width, height} = event.nativeEvent.layout;
-    // A screen that is covered by another reports no width.
-    if (width > 0) {
-      setSize({width, height});
-    }
-  }, []);
-  return [size, handleLayout] as const;
+/**
+ * What `pick` makes of a view's size, null until it is laid out, and the handler
+ * for its `onLayout`. A new size renders nothing unless that value changes.
+ */
+export function useMeasured<Value>(pick: (size: Size) => Value) {
+  const [value, setValue] = useState<Value | null>(null);
+  const handleLayout = useCallback(
+    (event: LayoutChangeEvent) => {
+      const {width, height} = event.nativeEvent.layout;
+      // A screen that is covered by another reports no width.
+      if (width > 0) {
+        const picked = pick({width, height});
+        setValue(known => (shallow(known, picked) ? known : picked));
+      }
+    },
+    [pick],
+  );
+  return [value, handleLayout] as const;
 }
+
+const wholeSize = (size: Size) => size;
+const widthOf = (size: Size) => size.width;
+
+export const useMeasuredSize = () => useMeasured(wholeSize);
+
+export const useMeasuredWidth = () => useMeasured(widthOf);

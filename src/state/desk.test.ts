@@ -23,6 +23,14 @@ test('a key press changes the drafts and nothing else', () => {
   expect(changed).toEqual(['drafts']);
 });
 
+test('a key press writes one record', async () => {
+  await settle();
+  device.storage.calls.splice(0);
+  device.actions.updateDraft({choiceIndex: 1});
+  await settle();
+  expect(device.storage.calls.flatMap(call => call.keys)).toHaveLength(1);
+});
+
 test('each problem has its own draft and scratchpad', () => {
   device.actions.updateDraft({choiceIndex: 1});
   device.actions.setStrokes(strokes(2));

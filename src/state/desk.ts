@@ -1,7 +1,6 @@
 import type {Stroke} from '../drawing/types';
 import {saveDraft, savePad, slotOf, type Seat} from '../storage/desk';
 import type {Desk, Draft} from '../storage/types';
-import {saveSnapshot} from './commit';
 import {selectDraft, selectProblem} from './selectors';
 import type {Kit} from './types';
 
@@ -18,7 +17,6 @@ export function deskActions(kit: Kit) {
         slot: slotOf(state.climb, state.mode),
       };
       kit.set(change(seat, problem.id));
-      saveSnapshot(kit);
     }
   }
 

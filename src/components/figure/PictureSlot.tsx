@@ -3,7 +3,7 @@ import {StyleSheet, View, useWindowDimensions} from 'react-native';
 import {FIGURE} from '../../config/drawing';
 import {clamp} from '../../drawing/geometry';
 import type {Room} from '../../drawing/layout/frame';
-import {useMeasuredSize} from '../../hooks/useMeasuredSize';
+import {useMeasuredWidth} from '../../hooks/useMeasuredSize';
 import type {Sentence} from '../../i18n';
 import {speakSentence} from '../../typeset/sentence';
 import {useFigureFontSize} from './useFigureFontSize';
@@ -23,7 +23,7 @@ export function PictureSlot({
   maxHeight = Infinity,
   children,
 }: PictureSlotProps) {
-  const [size, handleLayout] = useMeasuredSize();
+  const [width, handleLayout] = useMeasuredWidth();
   const window = useWindowDimensions();
   const fontSize = useFigureFontSize();
   const {share, least, most} = FIGURE.graphSide;
@@ -39,8 +39,8 @@ export function PictureSlot({
       onLayout={handleLayout}
       style={styles.slot}>
       <View aria-hidden>
-        {size &&
-          children({...limits, width: Math.min(size.width, FIGURE.widest)})}
+        {width !== null &&
+          children({...limits, width: Math.min(width, FIGURE.widest)})}
       </View>
     </View>
   );

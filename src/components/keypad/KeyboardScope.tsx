@@ -1,5 +1,11 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useEffect, useRef, type ReactNode} from 'react';
+import {
+  useCallback,
+  useEffect,
+  useRef,
+  type ReactNode,
+  type SyntheticEvent,
+} from 'react';
 import {
   StyleSheet,
   View,
@@ -28,13 +34,22 @@ export function KeyboardScope({
 }: KeyboardScopeProps) {
   const input = useRef<TextInput>(null);
   const isInFront = useIsFocused();
-  useEffect(() => input.current?.focus(), [scene, isInFront]);
+  const takeFocus = useCallback(() => {
+    if (!input.current?.isFocused()) {
+      input.current?.focus();
+    }
+  }, []);
+  useEffect(takeFocus, [takeFocus, scene, isInFront]);
 
   const listeners = {
-    onPointerUp: () => input.current?.focus(),
+    // As on a phone, a press leaves the focus in the input.
+    onMouseDown(event: SyntheticEvent) {
+      event.preventDefault();
+      takeFocus();
+    },
     onKeyDown(event: TextInputKeyPressEvent) {
       if (hasField && EDITING_KEY.test(event.nativeEvent.key)) {
-        input.current?.focus();
+        takeFocus();
       }
     },
   };

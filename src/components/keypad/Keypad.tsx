@@ -22,6 +22,22 @@ interface KeypadProps extends KeySet {
   onHide?(): void;
 }
 
+const HideKey = memo(function HideKey({onPress}: {onPress(): void}) {
+  const {t} = useTranslation();
+  return (
+    <Lipped
+      kind="keyAlt"
+      aria-label={t('keypad.hide')}
+      onPress={onPress}
+      style={styles.hide}>
+      <Icon name="keyboard" size={20} />
+      <View style={styles.chevron}>
+        <Icon name="chevronDown" size={14} strokeWidth={3} />
+      </View>
+    </Lipped>
+  );
+});
+
 export const Keypad = memo(function Keypad({
   isOpen,
   onKey,
@@ -61,16 +77,7 @@ export const Keypad = memo(function Keypad({
               />
             ))}
             {onHide && row === 0 && page === 'numbers' && (
-              <Lipped
-                kind="keyAlt"
-                aria-label={t('keypad.hide')}
-                onPress={onHide}
-                style={styles.hide}>
-                <Icon name="keyboard" size={20} />
-                <View style={styles.chevron}>
-                  <Icon name="chevronDown" size={14} strokeWidth={3} />
-                </View>
-              </Lipped>
+              <HideKey onPress={onHide} />
             )}
           </View>
         ))}

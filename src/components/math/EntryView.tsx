@@ -3,13 +3,13 @@ import {
   ScrollView,
   StyleSheet,
   View,
+  type LayoutChangeEvent,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
 import {Rect} from 'react-native-svg';
 import type {Notation} from '../../algebra/syntax/tree';
 import type {ColorName} from '../../config/palette';
-import {useMeasuredSize} from '../../hooks/useMeasuredSize';
 import {usePalette} from '../../hooks/usePalette';
 import type {Entry} from '../../typeset/entry/types';
 import type {Area} from '../../typeset/layout/trace';
@@ -49,17 +49,27 @@ export const EntryView = memo(function EntryView({
 }: EntryViewProps) {
   const {accent} = usePalette();
   const scaledSize = size * useMathScale(maxScale);
-  const [room, handleLayout] = useMeasuredSize();
+  const room = useRef(Infinity);
   const scroller = useRef<ScrollView>(null);
+  const hasRunOver = useRef(false);
   const outline = outlineEntry(entry, {lead, hasCaret});
   const {caret, active, ascent, descent} = outline;
   const caretX = ((caret?.x ?? 0) * scaledSize) / UNITS_PER_EM;
-  const scrollX = room ? Math.max(0, caretX + scaledSize - room.width) : 0;
 
+  // Scrolling forces a layout, so a field that never ran over is left alone.
   const showCaret = useCallback(() => {
-    scroller.current?.scrollTo({x: scrollX, animated: false});
-  }, [scrollX]);
+    const x = Math.max(0, caretX + scaledSize - room.current);
+    hasRunOver.current ||= x > 0;
+    if (hasRunOver.current) {
+      scroller.current?.scrollTo({x, animated: false});
+    }
+  }, [caretX, scaledSize]);
   useEffect(showCaret, [showCaret]);
+
+  function handleLayout(event: LayoutChangeEvent) {
+    room.current = event.nativeEvent.layout.width;
+    showCaret();
+  }
 
   return (
     <ScrollView

@@ -2,7 +2,7 @@ import {useMemo} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import type {Notation} from '../../algebra/syntax/tree';
 import type {ColorName} from '../../config/palette';
-import {useMeasuredSize} from '../../hooks/useMeasuredSize';
+import {useMeasuredWidth} from '../../hooks/useMeasuredSize';
 import {fitMath, type Axis} from '../../typeset/fit';
 import {OutlineView} from './OutlineView';
 
@@ -12,6 +12,7 @@ interface FittedMathProps {
   fontScale: number;
   color?: ColorName;
   axis?: Axis;
+  room?: number;
 }
 
 export function FittedMath({
@@ -20,9 +21,10 @@ export function FittedMath({
   fontScale,
   color,
   axis,
+  room,
 }: FittedMathProps) {
-  const [room, handleLayout] = useMeasuredSize();
-  const width = room?.width ?? Infinity;
+  const [measured, handleLayout] = useMeasuredWidth();
+  const width = room ?? measured ?? Infinity;
   const fitted = useMemo(
     () => fitMath(math, size, {width, fontScale, axis}),
     [math, size, width, fontScale, axis],
@@ -31,7 +33,7 @@ export function FittedMath({
     <OutlineView outline={fitted.outline} size={fitted.size} color={color} />
   );
   return (
-    <View onLayout={handleLayout}>
+    <View onLayout={room === undefined ? handleLayout : undefined}>
       {fitted.overflows ? (
         <ScrollView
           horizontal

@@ -17,6 +17,8 @@ interface MathViewProps {
   fit?: boolean;
   /** From `sharedAxis`: fits the line, with its relation sign on that axis. */
   axis?: Axis;
+  /** The row's width, where it is known. The line then need not be drawn twice. */
+  room?: number;
   /** Limits growth where the space is fixed, as on a key. */
   maxScale?: number;
   style?: StyleProp<ViewStyle>;
@@ -27,6 +29,7 @@ export const MathView = memo(function MathView({
   size,
   color,
   axis,
+  room,
   fit = axis !== undefined,
   maxScale,
   style,
@@ -45,6 +48,7 @@ export const MathView = memo(function MathView({
           fontScale={fontScale}
           color={color}
           axis={axis}
+          room={room}
         />
       ) : (
         <OutlineView

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {RADIUS} from '../../config/spacing';
 import {usePalette} from '../../hooks/usePalette';
@@ -11,7 +12,10 @@ interface MoveLabelProps {
 }
 
 /** Names the move that leads from the line above to the line below. */
-export function MoveLabel({label, icon = 'arrowDown'}: MoveLabelProps) {
+export const MoveLabel = memo(function MoveLabel({
+  label,
+  icon = 'arrowDown',
+}: MoveLabelProps) {
   const {divider, tint} = usePalette();
   const rule = <View style={[styles.rule, {backgroundColor: divider}]} />;
   return (
@@ -29,7 +33,7 @@ export function MoveLabel({label, icon = 'arrowDown'}: MoveLabelProps) {
       {rule}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: 8},

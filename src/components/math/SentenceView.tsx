@@ -10,7 +10,7 @@ import type {ColorName} from '../../config/palette';
 import {TYPESET} from '../../config/typeset';
 import {useTypeStyle, type TypeOptions} from '../../hooks/useTypeStyle';
 import type {Sentence} from '../../i18n';
-import {clustersOf} from '../../typeset/clusters';
+import {clustersOf, type Cluster} from '../../typeset/clusters';
 import {UNITS_PER_EM, type Outline} from '../../typeset/outline';
 import {hasMath, speakSentence} from '../../typeset/sentence';
 import {Label} from '../common/Label';
@@ -64,27 +64,38 @@ export const SentenceView = memo(function SentenceView({
     justifyContent: JUSTIFY[align],
     columnGap: fontSize * WORD_SPACE,
   };
+
+  function renderPart(part: Cluster[number], index: number) {
+    return typeof part === 'string' ? (
+      <Label key={index} {...type} color={color}>
+        {part}
+      </Label>
+    ) : (
+      <OutlineView
+        key={index}
+        outline={balanced(part)}
+        size={fontSize * TYPESET.inlineScale}
+        color={color}
+      />
+    );
+  }
+
+  // Most clusters are one word, which needs no view around it.
+  function renderCluster(cluster: Cluster, place: number) {
+    const [first] = cluster;
+    return cluster.length === 1 && typeof first === 'string' ? (
+      renderPart(first, place)
+    ) : (
+      <View key={place} style={[styles.cluster, {minHeight: lineHeight}]}>
+        {cluster.map(renderPart)}
+      </View>
+    );
+  }
+
   return (
     <View style={[styles.sentence, style]}>
       <View aria-hidden style={[styles.words, flow]}>
-        {clustersOf(sentence).map((cluster, place) => (
-          <View key={place} style={[styles.cluster, {minHeight: lineHeight}]}>
-            {cluster.map((part, index) =>
-              typeof part === 'string' ? (
-                <Label key={index} {...type} color={color}>
-                  {part}
-                </Label>
-              ) : (
-                <OutlineView
-                  key={index}
-                  outline={balanced(part)}
-                  size={fontSize * TYPESET.inlineScale}
-                  color={color}
-                />
-              ),
-            )}
-          </View>
-        ))}
+        {clustersOf(sentence).map(renderCluster)}
       </View>
       <SpokenText role={role}>{speakSentence(sentence)}</SpokenText>
     </View>

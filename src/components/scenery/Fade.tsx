@@ -1,16 +1,21 @@
-import {useId} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {memo, useId} from 'react';
+import {StyleSheet, View, type DimensionValue} from 'react-native';
 import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 
 interface FadeProps {
   /** The parent's edge where the color is strongest. */
   edge: 'top' | 'bottom';
   color: string;
-  height: number;
+  height: DimensionValue;
   opacity?: number;
 }
 
-export function Fade({edge, color, height, opacity = 1}: FadeProps) {
+export const Fade = memo(function Fade({
+  edge,
+  color,
+  height,
+  opacity = 1,
+}: FadeProps) {
   const id = useId();
   return (
     <View aria-hidden style={[styles.fade, {height, [edge]: 0}]}>
@@ -37,7 +42,7 @@ export function Fade({edge, color, height, opacity = 1}: FadeProps) {
       </Svg>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   fade: {position: 'absolute', left: 0, right: 0, pointerEvents: 'none'},

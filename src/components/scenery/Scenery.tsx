@@ -2,7 +2,7 @@ import {memo} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
 import {FIXED_COLORS} from '../../config/palette';
 import {sceneColors} from '../../config/scenery';
-import {useMeasuredSize} from '../../hooks/useMeasuredSize';
+import {useMeasured, type Size} from '../../hooks/useMeasuredSize';
 import {Fade} from './Fade';
 import {sceneImages} from './sceneImages';
 
@@ -18,12 +18,17 @@ const WIDE_ASPECT = 1.5;
 /** In a taller space the sky goes on above the scene. */
 const TALLEST_ASPECT = 0.92;
 
+/** Without the height, which changes on every frame while the keypad rises. */
+function shapeOf({width, height}: Size) {
+  return {width, isWide: width > height * WIDE_ASPECT};
+}
+
 /** A leg's scene, filling its parent and melting into the ground below it. */
 export const Scenery = memo(function Scenery({
   legIndex,
   hasTitle,
 }: SceneryProps) {
-  const [size, handleLayout] = useMeasuredSize();
+  const [shape, handleLayout] = useMeasured(shapeOf);
   const {top, near} = sceneColors(legIndex);
   const {phone, wide} = sceneImages(legIndex);
   return (
@@ -31,24 +36,24 @@ export const Scenery = memo(function Scenery({
       aria-hidden
       onLayout={handleLayout}
       style={[StyleSheet.absoluteFill, styles.sky, {backgroundColor: top}]}>
-      {size && (
+      {shape && (
         <>
           <Image
-            source={size.width > size.height * WIDE_ASPECT ? wide : phone}
+            source={shape.isWide ? wide : phone}
             fadeDuration={0}
-            style={[styles.scene, {maxHeight: size.width / TALLEST_ASPECT}]}
+            style={[styles.scene, {maxHeight: shape.width / TALLEST_ASPECT}]}
           />
           {hasTitle ? (
-            <Fade edge="top" color={top} height={size.height / 5} />
+            <Fade edge="top" color={top} height="20%" />
           ) : (
             <Fade
               edge="top"
               color={FIXED_COLORS.dim}
               opacity={0.4}
-              height={size.height / 3}
+              height="33%"
             />
           )}
-          <Fade edge="bottom" color={near} height={size.height / 10} />
+          <Fade edge="bottom" color={near} height="10%" />
         </>
       )}
     </View>

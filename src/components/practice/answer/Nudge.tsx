@@ -1,10 +1,5 @@
-import {useEffect, type ReactNode} from 'react';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withSequence,
-  withTiming,
-} from 'react-native-reanimated';
+import {useEffect, useState, type ReactNode} from 'react';
+import Animated, {css, useReducedMotion} from 'react-native-reanimated';
 import {DURATION} from '../../../config/motion';
 
 interface NudgeProps {
@@ -13,18 +8,25 @@ interface NudgeProps {
   children: ReactNode;
 }
 
-const SWINGS = [6, -6, 6, 0];
+const SWING = 6;
+
+const SHAKE = {
+  animationName: css.keyframes({
+    '25%': {transform: [{translateX: SWING}]},
+    '50%': {transform: [{translateX: -SWING}]},
+    '75%': {transform: [{translateX: SWING}]},
+  }),
+  animationDuration: DURATION.nudge,
+  animationTimingFunction: 'ease-in-out',
+} as const;
 
 export function Nudge({cause, children}: NudgeProps) {
-  const shift = useSharedValue(0);
+  const isStill = useReducedMotion();
+  const [shakenAt, setShakenAt] = useState<object>();
+  const isShaking = cause !== undefined && cause !== shakenAt && !isStill;
   useEffect(() => {
-    if (cause) {
-      const duration = DURATION.nudge / SWINGS.length;
-      shift.set(withSequence(...SWINGS.map(to => withTiming(to, {duration}))));
-    }
-  }, [cause, shift]);
-  const style = useAnimatedStyle(() => ({
-    transform: [{translateX: shift.get()}],
-  }));
-  return <Animated.View style={style}>{children}</Animated.View>;
+    const timer = setTimeout(() => setShakenAt(cause), DURATION.nudge);
+    return () => clearTimeout(timer);
+  }, [cause]);
+  return <Animated.View style={isShaking && SHAKE}>{children}</Animated.View>;
 }

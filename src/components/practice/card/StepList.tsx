@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Work} from '../../../climb/work/types';
 import {MATH_SIZE} from '../../../config/practice';
-import {useMeasuredSize} from '../../../hooks/useMeasuredSize';
+import {useMeasuredWidth} from '../../../hooks/useMeasuredSize';
 import {useSizes} from '../../../hooks/useSizes';
 import {sharedAxis} from '../../../typeset/fit';
 import {Tappable} from '../../common/Tappable';
@@ -29,7 +29,7 @@ export function StepList({work, capacity, onUnfold}: StepListProps) {
   const roomyFit = sizeClass === 'wide' ? 'wide' : 'regular';
   const fit = isTight ? 'tight' : roomyFit;
   const sizes = MATH_SIZE[fit];
-  const [room, handleLayout] = useMeasuredSize();
+  const [width, handleLayout] = useMeasuredWidth();
   const count = work.steps.length;
   const firstShown = Math.max(1, count - capacity + 1);
   const lines = linesOf(work).filter(
@@ -69,9 +69,13 @@ export function StepList({work, capacity, onUnfold}: StepListProps) {
         {note !== undefined && (
           <MathView math={note} size={NOTE_SIZE} color="accent" fit />
         )}
-        <MathView {...drawn} color={place === count ? 'ink' : 'muted'} />
-        {operation && room && (
-          <BothSides {...drawn} operation={operation} width={room.width} />
+        <MathView
+          {...drawn}
+          room={width ?? Infinity}
+          color={place === count ? 'ink' : 'muted'}
+        />
+        {operation && width !== null && (
+          <BothSides {...drawn} operation={operation} width={width} />
         )}
       </Entrance>
     );
