@@ -66,7 +66,7 @@ function spell(line: Line): Key[] {
     case 'pair':
       return ['(', ...spell(line.x), ',', ...spell(line.y), ')'];
     case 'relation':
-      return spellBetween(line.sides, index => line.signs[index]);
+      return spellBetween(line.sides, index => line.signs[index] ?? '=');
     case 'joined':
       return spellBetween(line.parts, () => JOINERS[line.by]);
     default:
@@ -74,7 +74,7 @@ function spell(line: Line): Key[] {
   }
 }
 
-function spellBetween(parts: Line[], keyAfter): Key[] {
+function spellBetween(parts: Line[], keyAfter: (index: number) => Key): Key[] {
   return parts.flatMap((part, index) =>
     index === 0 ? spell(part) : [keyAfter(index - 1), ...spell(part)],
   );

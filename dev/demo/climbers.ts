@@ -2,7 +2,6 @@ import {lightFormat} from 'date-fns/lightFormat';
 import {parseISO} from 'date-fns/parseISO';
 import {subDays} from 'date-fns/subDays';
 import {newClimb} from '../../src/climb/climber';
-import {markPatchesSeen} from '../../src/climb/patches';
 import {randomFrom} from '../../src/climb/problems';
 import {FINAL_TEST} from '../../src/climb/tests';
 import type {Climb, LocalDate} from '../../src/climb/types';
@@ -12,7 +11,7 @@ import type {KeyValueStorage} from '../../src/services/storage';
 import {saveClimb} from '../../src/storage/climbs';
 import {loadDevice, saveDevice} from '../../src/storage/device';
 import type {Records} from '../../src/storage/records';
-import {passTest, study, takeWindow, type Outing} from './history';
+import {backAtHome, passTest, study, takeWindow, type Outing} from './history';
 import {editRecords} from './records';
 
 interface DemoClimber {
@@ -87,10 +86,8 @@ function writeClimber(
   });
 
   moveOn({
-    ...markPatchesSeen(climb),
+    ...backAtHome(climb),
     climber: {...climb.climber, hasSeenTip: demo.outings.length > 0},
-    guide: {...climb.guide, pause: undefined},
-    problems: {},
   });
 }
 

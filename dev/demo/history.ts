@@ -1,4 +1,5 @@
 import {workOn} from '../../src/climb/answer';
+import {markPatchesSeen} from '../../src/climb/patches';
 import {drawProblem, serveProblem} from '../../src/climb/problems';
 import {serveFromSet} from '../../src/climb/sets';
 import {answersToMaster} from '../../src/climb/skills';
@@ -35,7 +36,10 @@ function answer(climb: Climb, mode: Mode, isRight: boolean, moment: Moment) {
   );
 }
 
-export function study(skill: Skill, answersShort = 0): Outing {
+function practiceWhile(
+  skill: Skill,
+  goesOn: (climb: Climb, answers: number) => boolean,
+): Outing {
   return (start, moment, random) => {
     // One problem serves for every answer, which keeps a long past quick to make.
     const {problem} = drawProblem(
@@ -45,12 +49,23 @@ export function study(skill: Skill, answersShort = 0): Outing {
     );
     const next = {problem, mode: 'practice', legIndex: skill.legIndex} as const;
     let climb = start;
-    while (answersToMaster(climb, skill.id) > answersShort) {
+    for (let answers = 0; goesOn(climb, answers); answers++) {
       const served = serveProblem(climb, next, moment);
       climb = answer(served.climb, 'practice', random.chance(ACCURACY), moment);
     }
     return climb;
   };
+}
+
+export function study(skill: Skill, answersShort = 0): Outing {
+  return practiceWhile(
+    skill,
+    climb => answersToMaster(climb, skill.id) > answersShort,
+  );
+}
+
+export function review(skill: Skill, total: number): Outing {
+  return practiceWhile(skill, (_, answers) => answers < total);
 }
 
 function playSet(start: Served, mode: SetMode, moment: Moment, random: Random) {
@@ -70,3 +85,12 @@ export function passTest(legIndex: number): Outing {
 
 export const takeWindow: Outing = (climb, moment, random) =>
   playSet(startWindow(climb, moment), 'window', moment, random);
+
+/** With no problem open, and nothing left to celebrate. */
+export function backAtHome(climb: Climb): Climb {
+  return {
+    ...markPatchesSeen(climb),
+    guide: {...climb.guide, pause: undefined},
+    problems: {},
+  };
+}

@@ -1,4 +1,4 @@
-import type {Grid, Interval, Point} from '../../src/drawing/figure';
+import type {Grid, HalfPlane, Interval, Point} from '../../src/drawing/figure';
 import {dotsOf, endpointsOf} from '../../src/drawing/drawings';
 import {
   along,
@@ -36,13 +36,15 @@ function intervalGestures({x}: Grid, interval: Interval): Gesture[] {
   ];
 }
 
-function deepestCorner({x, y}: Grid, {through, inside}): Point {
+function deepestCorner({x, y}: Grid, {through, inside}: HalfPlane): Point {
   const corners = [x.min, x.max].flatMap((across): Point[] => [
     [across, y.min],
     [across, y.max],
   ]);
   const side = Math.sign(offsetFrom(through, inside));
-  return cheapest(corners, corner => -side * offsetFrom(through, corner));
+  return (
+    cheapest(corners, corner => -side * offsetFrom(through, corner)) ?? inside
+  );
 }
 
 function gesturesForTarget(grid: Grid, target: Target): Gesture[] {
@@ -87,7 +89,10 @@ export function pathOf(
   misses: Point[] = aims.map(() => [0, 0]),
 ): Point[] {
   const blend = (points: Point[], place: number) =>
-    along([points[Math.floor(place)], points[Math.ceil(place)]], place % 1);
+    along(
+      endsOf(points.slice(Math.floor(place), Math.ceil(place) + 1)),
+      place % 1,
+    );
 
   return Array.from({length: (aims.length - 1) * steps + 1}, (_, index) => {
     const [x, y] = blend(aims, index / steps);

@@ -1,6 +1,7 @@
 import {SAMPLE_KEYS} from '../drawing/keys';
 import {button, openApp, shownText} from './support/app';
-import {answerByControls, touchBoard, touchPixels} from './support/drawing';
+import {answerByControls} from './support/boardControls';
+import {touchBoard, touchPixels} from './support/drawing';
 import {expect, test} from './support/fixture';
 
 /** The example's line, y = 2x − 3. */

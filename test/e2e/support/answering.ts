@@ -2,7 +2,11 @@ import {expect, type Page} from '@playwright/test';
 import type {Notation} from '../../../src/algebra/syntax/tree';
 import type {Problem} from '../../../src/course/problem';
 import {climberKeys, DEVICE_KEYS} from '../../../src/storage/keys';
-import {cellLabel, type KeySet} from '../../../src/typeset/entry/pages';
+import {
+  cellLabel,
+  type Cell,
+  type KeySet,
+} from '../../../src/typeset/entry/pages';
 import {speakMath} from '../../../src/typeset/speech';
 import {keysFor} from '../../keysFor';
 import {button} from './app';
@@ -21,13 +25,13 @@ export function workLine(page: Page, math: Notation) {
 
 async function storedRecord(page: Page, key: string) {
   const text = await page.evaluate(async name => {
-    const outcomeOf = request =>
-      new Promise((resolve, reject) => {
+    const outcomeOf = <Result>(request: IDBRequest<Result>) =>
+      new Promise<Result>((resolve, reject) => {
         request.onsuccess = () => resolve(request.result);
         request.onerror = () => reject(request.error);
       });
     const database = await outcomeOf(indexedDB.open('upslope'));
-    const [table] = database.objectStoreNames;
+    const [table = ''] = database.objectStoreNames;
     const record = database.transaction(table).objectStore(table).get(name);
     database.close();
     return outcomeOf(record);
@@ -51,12 +55,15 @@ export async function openProblem(page: Page): Promise<Problem> {
   return (await savedWork()).problem;
 }
 
+export function keypadKey(page: Page, cell: Cell) {
+  return page
+    .getByRole('group', {name: 'Math keypad'})
+    .getByRole('button', {name: cellLabel(cell), exact: true});
+}
+
 export async function tapKeys(page: Page, math: Notation, keySet: KeySet) {
-  const keypad = page.getByRole('group', {name: 'Math keypad'});
   for (const cell of keysFor(math, keySet)) {
-    await keypad
-      .getByRole('button', {name: cellLabel(cell), exact: true})
-      .tap();
+    await keypadKey(page, cell).tap();
   }
 }
 

@@ -1,10 +1,9 @@
 import type {Page} from '@playwright/test';
-import type {Point} from '../../../src/drawing/figure';
+import type {Grid, Point} from '../../../src/drawing/figure';
 import {gridOf} from '../../../src/drawing/grid';
 import type {DrawingKey} from '../../../src/drawing/types';
 import {i18n} from '../../../src/i18n';
 import {gesturesFor, pathOf} from '../../drawing/gestures';
-import {pressesFor} from '../../drawing/presses';
 import {button} from './app';
 
 const EVENTS_BETWEEN_AIMS = 3;
@@ -39,8 +38,12 @@ export async function touchBoard(
   // A trial waits until the board has stopped moving and nothing covers it.
   await page.getByTestId('board').click({trial: true});
   const box = await page.getByTestId('board-axes').boundingBox();
+  if (!box) {
+    throw new Error('The board is not on the screen.');
+  }
   const grid = gridOf(board);
-  const share = ({min, max}, value) => (value - min) / (max - min || 1);
+  const share = ({min, max}: Grid['x'], value: number) =>
+    (value - min) / (max - min || 1);
   await touchPixels(
     page,
     path.map(([x, y]) => [
@@ -50,7 +53,7 @@ export async function touchBoard(
   );
 }
 
-const pressButton = (page: Page, name: string) =>
+export const pressButton = (page: Page, name: string) =>
   button(page, name).press('Enter');
 
 /** Gives a key's answer by real touches. It does not press Check. */
@@ -59,17 +62,6 @@ export async function drawAnswer(page: Page, key: DrawingKey) {
     await touchBoard(page, key.board, pathOf(gesture, EVENTS_BETWEEN_AIMS));
     if (gesture.isThenDashed) {
       await pressButton(page, i18n.t('drawing.controls.solidSpoken'));
-    }
-  }
-}
-
-/** Gives a key's answer with the keyboard and the board's buttons alone. */
-export async function answerByControls(page: Page, key: DrawingKey) {
-  for (const press of pressesFor(key).presses) {
-    if ('tab' in press) {
-      await page.getByRole('tab').nth(press.tab).press('Enter');
-    } else {
-      await pressButton(page, press.button);
     }
   }
 }
