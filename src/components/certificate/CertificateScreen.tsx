@@ -9,6 +9,7 @@ import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useMeasuredSize, type Size} from '../../hooks/useMeasuredSize';
 import {useScreenEdges} from '../../hooks/useScreenEdges';
 import {useServices} from '../../hooks/useServices';
+import {useSizes} from '../../hooks/useSizes';
 import type {ImageSharing} from '../../services';
 import {Button} from '../common/Button';
 import {ButtonRow} from '../common/ButtonRow';
@@ -23,7 +24,7 @@ interface CertificateScreenProps {
   onBack(): void;
 }
 
-const WIDTHS = {legible: 250, largest: 480};
+const WIDTHS = {legible: 190, largest: 480};
 const GLOW_HEIGHT = 420;
 
 /** The whole certificate shows, unless that would make it too small to read. */
@@ -43,6 +44,7 @@ export function CertificateScreen({
   const {t} = useTranslation();
   const {imageSharing} = useServices();
   const edges = useScreenEdges();
+  const isSideways = useSizes().sizeClass === 'landscape';
   const [room, handleLayout] = useMeasuredSize();
   const picture = useRef<View>(null);
   const [status, setStatus] = useState<'ready' | 'busy' | 'failed'>('ready');
@@ -65,13 +67,13 @@ export function CertificateScreen({
   const {top, mid} = sceneColors(LEGS.length);
   const sky = {
     backgroundColor: top,
-    paddingTop: edges.belowTopBar,
+    paddingTop: isSideways ? edges.top : edges.belowTopBar,
     paddingLeft: edges.left,
     paddingRight: edges.right,
     paddingBottom: edges.bottom,
   };
   return (
-    <View style={[styles.screen, sky]}>
+    <View style={[styles.screen, isSideways && styles.sideways, sky]}>
       <Fade edge="bottom" color={mid} opacity={0.3} height={GLOW_HEIGHT} />
       <TopBar title={t('certificate.title')} onBack={onBack} />
       <ScrollView
@@ -89,7 +91,7 @@ export function CertificateScreen({
           </View>
         )}
       </ScrollView>
-      <View style={styles.actions}>
+      <View style={[styles.actions, isSideways && styles.beside]}>
         {failure !== undefined && (
           <Label color="gold" centered>
             {failure}
@@ -118,6 +120,8 @@ export function CertificateScreen({
 
 const styles = StyleSheet.create({
   screen: {flex: 1, gap: 14},
+  sideways: {flexDirection: 'row-reverse'},
+  beside: {width: '42%', alignSelf: 'flex-end'},
   stage: {flexGrow: 1, alignItems: 'center', justifyContent: 'center'},
   mount: {
     borderRadius: RADIUS.pill,

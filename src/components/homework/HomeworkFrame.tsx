@@ -12,7 +12,7 @@ import {Card} from '../common/Card';
 import {Dock} from '../common/Dock';
 import {TopBar} from '../common/TopBar';
 import {InputPanel} from '../practice/layouts/InputPanel';
-import {Overflow} from '../practice/parts/Overflow';
+import {Overflow} from '../common/Overflow';
 import {Scenery} from '../scenery/Scenery';
 
 interface HomeworkFrameProps {
@@ -24,7 +24,7 @@ interface HomeworkFrameProps {
 
 const StillTopBar = memo(TopBar);
 
-/** A card over the keypad, or beside it where a phone lies on its side. */
+/** A card over the keypad, or beside it where the device lies on its side. */
 export function HomeworkFrame({
   input,
   buttons,
@@ -32,11 +32,10 @@ export function HomeworkFrame({
   children,
 }: HomeworkFrameProps) {
   const {t} = useTranslation();
-  const {sizeClass, gutter} = useSizes();
+  const {hasTwoColumns: isSideways, gutter} = useSizes();
   const {belowTopBar, left, right, bottom} = useScreenEdges();
   const isUnlocked = useAppStore(state => state.isUnlocked);
   const legIndex = playingLeg(useClimb().standing, isUnlocked).index;
-  const isSideways = sizeClass === 'landscape';
   const scenery = <Scenery legIndex={legIndex} />;
   const column = {
     maxWidth: COLUMN_WIDTH + 2 * gutter,

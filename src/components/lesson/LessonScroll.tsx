@@ -1,8 +1,9 @@
 import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
-import {ScrollView, StyleSheet} from 'react-native';
+import {ActivityIndicator, ScrollView, StyleSheet} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 import {SPACE} from '../../config/spacing';
 import {useMeasuredSize} from '../../hooks/useMeasuredSize';
+import {usePalette} from '../../hooks/usePalette';
 import type {PageLayout} from '../../typeset/page/document';
 import {TypesetPage} from './TypesetPage';
 import type {Block, Spotlight} from './types';
@@ -16,6 +17,7 @@ interface LessonScrollProps {
 const BEFORE_LOADING: PageLayout = {height: 1, places: {}};
 
 export function LessonScroll({blocksFor, spotlight}: LessonScrollProps) {
+  const {accent} = usePalette();
   const [viewport, handleLayout] = useMeasuredSize();
   const [layout, setLayout] = useState(BEFORE_LOADING);
   const scroller = useRef<ScrollView>(null);
@@ -51,6 +53,14 @@ export function LessonScroll({blocksFor, spotlight}: LessonScrollProps) {
       }}
       scrollEventThrottle={16}
       contentContainerStyle={styles.content}>
+      {layout === BEFORE_LOADING && (
+        <ActivityIndicator
+          aria-hidden
+          size="large"
+          color={accent}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
       {blocks && (
         <TypesetPage blocks={blocks} layout={layout} onLayout={setLayout} />
       )}
@@ -59,5 +69,5 @@ export function LessonScroll({blocksFor, spotlight}: LessonScrollProps) {
 }
 
 const styles = StyleSheet.create({
-  content: {padding: SPACE.cardPadding},
+  content: {flexGrow: 1, padding: SPACE.cardPadding},
 });

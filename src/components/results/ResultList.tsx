@@ -44,6 +44,7 @@ function TypedAnswers({work}: {work: Work}) {
 
 function ResultRow({work, onPress}: {work: Work; onPress(): void}) {
   const {math, title, origin} = work.problem;
+  const topic = origin && skillById(origin.skillId).title;
   return (
     <Tappable onPress={onPress} style={styles.row}>
       <ResultMark
@@ -56,9 +57,9 @@ function ResultRow({work, onPress}: {work: Work; onPress(): void}) {
           <SentenceView sentence={math ? `\`${math}\`` : title} variant="row" />
           <TypedAnswers work={work} />
         </View>
-        {origin && (
+        {topic !== undefined && topic !== title && (
           <Label variant="caption" color="muted">
-            {skillById(origin.skillId).title}
+            {topic}
           </Label>
         )}
       </View>

@@ -1,8 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {nextCamp} from '../../climb/legs';
 import type {Climb} from '../../climb/types';
 import {FIXED_COLORS} from '../../config/palette';
+import {sceneColors} from '../../config/scenery';
 import {LEGS, type Leg} from '../../course/route';
 import {useScreenEdges} from '../../hooks/useScreenEdges';
 import {useSizes} from '../../hooks/useSizes';
@@ -22,8 +24,9 @@ interface RouteMapProps {
   onBack(): void;
 }
 
-const HEM_HEIGHT = 28;
+const HEM_HEIGHT = 20;
 
+/** The route scrolls below the top bar, since a sign's words would show through its pills. */
 export function RouteMap({
   climb,
   isUnlocked,
@@ -33,6 +36,7 @@ export function RouteMap({
 }: RouteMapProps) {
   const {t} = useTranslation();
   const {belowTopBar} = useScreenEdges();
+  const insets = useSafeAreaInsets();
   const screen = useSizes();
   const shape = stretchShape(useTextScale());
   const {height, markerY} = shape;
@@ -40,7 +44,7 @@ export function RouteMap({
   const here = currentPlace(climb, isUnlocked);
   const count = {reached: climb.standing.camps.length, total: LEGS.length};
 
-  const stopsInView = screen.height / height;
+  const stopsInView = (screen.height - belowTopBar) / height;
   const centeredOnHere =
     stops.length - here + markerY / height - stopsInView / 2;
   const firstInView = Math.max(
@@ -65,28 +69,30 @@ export function RouteMap({
           aria-label={t('route.campsReached', count)}
         />
       </TopBar>
-      <FlatList
-        data={stops}
-        bounces={false}
-        keyExtractor={stop => String(stop.place)}
-        getItemLayout={(_, index) => ({
-          index,
-          length: height,
-          offset: index * height,
-        })}
-        initialScrollIndex={firstInView}
-        initialNumToRender={Math.ceil(stopsInView) + 1}
-        renderItem={({item}) => (
-          <Stretch
-            stop={item}
-            currentPlace={here}
-            shape={shape}
-            onPress={actionFor(item)}
-          />
-        )}
-      />
-      <View style={[styles.band, {height: belowTopBar}]} />
-      <View style={[styles.hem, {top: belowTopBar}]}>
+      <View style={[styles.route, {marginTop: belowTopBar}]}>
+        <FlatList
+          data={stops}
+          bounces={false}
+          keyExtractor={stop => String(stop.place)}
+          getItemLayout={(_, index) => ({
+            index,
+            length: height,
+            offset: index * height,
+          })}
+          initialScrollIndex={firstInView}
+          initialNumToRender={Math.ceil(stopsInView) + 1}
+          ListFooterComponent={
+            <View style={[styles.shore, {height: insets.bottom}]} />
+          }
+          renderItem={({item}) => (
+            <Stretch
+              stop={item}
+              currentPlace={here}
+              shape={shape}
+              onPress={actionFor(item)}
+            />
+          )}
+        />
         <Fade edge="top" color={FIXED_COLORS.night} height={HEM_HEIGHT} />
       </View>
     </View>
@@ -95,16 +101,6 @@ export function RouteMap({
 
 const styles = StyleSheet.create({
   screen: {flex: 1, backgroundColor: FIXED_COLORS.night},
-  // Signs pass behind this, or their words would show through the top bar's.
-  band: {
-    position: 'absolute',
-    width: '100%',
-    backgroundColor: FIXED_COLORS.night,
-  },
-  hem: {
-    position: 'absolute',
-    width: '100%',
-    height: HEM_HEIGHT,
-    pointerEvents: 'none',
-  },
+  route: {flex: 1},
+  shore: {backgroundColor: sceneColors(1).near},
 });

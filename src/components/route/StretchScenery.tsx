@@ -34,6 +34,6 @@ export function StretchScenery({leg}: {leg?: Leg}) {
 }
 
 const styles = StyleSheet.create({
-  sky: {alignItems: 'center', paddingTop: 120, backgroundColor: OPEN_SKY},
+  sky: {alignItems: 'center', paddingTop: 40, backgroundColor: OPEN_SKY},
   scene: {height: SCENE_HEIGHT},
 });

@@ -1,7 +1,7 @@
-export const SCENE_HEIGHT = 270;
+export const SCENE_HEIGHT = 190;
 
 /** A sign starts this far up the dark ground of its scene. */
-const SIGN_OVERLAP = 64;
+const SIGN_OVERLAP = 76;
 const SIGN_HEIGHT = 156;
 
 /** Larger text also wraps more, so a sign grows faster than its letters. */

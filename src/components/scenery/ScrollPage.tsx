@@ -1,40 +1,39 @@
-import {useState, type ReactNode} from 'react';
-import {ScrollView, StyleSheet} from 'react-native';
+import type {ReactNode} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import Animated from 'react-native-reanimated';
 import {DURATION} from '../../config/motion';
 import {useScreenEdges} from '../../hooks/useScreenEdges';
+import {useScrollRoom} from '../../hooks/useScrollRoom';
+import {MoreBelow} from '../common/MoreBelow';
 
 interface ScrollPageProps {
   skyColor: string;
+  /** Above a dock, a page that is cut off can look complete. */
+  isDocked?: boolean;
   children: ReactNode;
 }
 
-const SHADE_FROM = 12;
-
 /** Once it scrolls, a band of sky keeps the top bar and the status bar legible. */
-export function ScrollPage({skyColor, children}: ScrollPageProps) {
+export function ScrollPage({skyColor, isDocked, children}: ScrollPageProps) {
   const {belowTopBar} = useScreenEdges();
-  const [isScrolled, setScrolled] = useState(false);
+  const {scrollProps, isCutAbove, hasMoreBelow} = useScrollRoom();
   return (
-    <>
+    <View style={styles.room}>
       <ScrollView
-        tabIndex={0}
-        bounces={false}
+        {...scrollProps}
         keyboardShouldPersistTaps="handled"
-        scrollEventThrottle={32}
-        onScroll={({nativeEvent}) =>
-          setScrolled(nativeEvent.contentOffset.y > SHADE_FROM)
-        }
+        persistentScrollbar={false}
         contentContainerStyle={styles.page}>
         {children}
       </ScrollView>
+      {isDocked && hasMoreBelow && <MoreBelow isCentered />}
       <Animated.View
         style={[
           styles.band,
           {
             height: belowTopBar,
             backgroundColor: skyColor,
-            opacity: isScrolled ? 1 : 0,
+            opacity: isCutAbove ? 1 : 0,
           },
           {
             transitionProperty: 'opacity',
@@ -42,11 +41,12 @@ export function ScrollPage({skyColor, children}: ScrollPageProps) {
           },
         ]}
       />
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  room: {flex: 1},
   page: {flexGrow: 1},
   band: {position: 'absolute', top: 0, left: 0, right: 0},
 });

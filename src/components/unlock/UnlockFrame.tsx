@@ -27,8 +27,8 @@ export function UnlockFrame({
   onClose,
   children,
 }: UnlockFrameProps) {
-  const {sizeClass} = useSizes();
-  const isDocked = !useHasLargeText() && sizeClass === 'compact';
+  const {isTight} = useSizes();
+  const isDocked = !useHasLargeText() && isTight;
   return (
     <ScreenFrame
       legIndex={UNLOCK_SCENE}

@@ -6,7 +6,7 @@ import {useActions} from '../../../hooks/useActions';
 import {useDraft} from '../../../hooks/useProblem';
 import {useHasLargeText} from '../../../hooks/useTextScale';
 import {plainSentence} from '../../../typeset/sentence';
-import {Overflow} from '../parts/Overflow';
+import {Overflow} from '../../common/Overflow';
 import {ChoiceButton} from './ChoiceButton';
 
 interface ChoicesProps {

@@ -6,7 +6,7 @@ import {useHasLargeText} from '../../../hooks/useTextScale';
 import {TextButton} from '../../common/TextButton';
 import {FIELD_TONES} from '../../keypad/EntryField';
 import {SentenceView} from '../../math/SentenceView';
-import {Overflow} from '../parts/Overflow';
+import {Overflow} from '../../common/Overflow';
 import {useControls} from '../controls/useControls';
 import type {Note} from './useNote';
 import {VerdictMark} from './VerdictMark';

@@ -9,7 +9,7 @@ import {useSizes} from '../../../hooks/useSizes';
 import {FigureView} from '../../figure/FigureView';
 import {SentenceView} from '../../math/SentenceView';
 import {WorkedSolution} from '../../results/WorkedSolution';
-import {Overflow} from '../parts/Overflow';
+import {Overflow} from '../../common/Overflow';
 import type {ShownParts} from '../controls/view';
 import {CardHeader} from './CardHeader';
 import {LookAhead} from './LookAhead';

@@ -17,7 +17,7 @@ import {Tappable} from '../../common/Tappable';
 import {MathView} from '../../math/MathView';
 import {SentenceView} from '../../math/SentenceView';
 import {CornerButton} from '../parts/CornerButton';
-import {Overflow} from '../parts/Overflow';
+import {Overflow} from '../../common/Overflow';
 import {Entrance} from '../parts/Entrance';
 import {useControls} from '../controls/useControls';
 import {Handset} from './Handset';

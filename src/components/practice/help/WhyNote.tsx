@@ -11,7 +11,7 @@ import {Label} from '../../common/Label';
 import {TextButton} from '../../common/TextButton';
 import {SentenceView} from '../../math/SentenceView';
 import {CornerButton} from '../parts/CornerButton';
-import {Overflow} from '../parts/Overflow';
+import {Overflow} from '../../common/Overflow';
 import {Entrance} from '../parts/Entrance';
 import {useControls} from '../controls/useControls';
 

@@ -6,7 +6,7 @@ import type {Offer} from '../../../climb/work/types';
 import {Icon} from '../../common/Icon';
 import {Label} from '../../common/Label';
 import {Tappable} from '../../common/Tappable';
-import {Overflow} from '../parts/Overflow';
+import {Overflow} from '../../common/Overflow';
 import {useControls} from '../controls/useControls';
 import type {PracticeView} from '../controls/view';
 import {Ask} from './Ask';

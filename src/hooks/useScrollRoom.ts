@@ -15,7 +15,7 @@ export interface ScrollRoom {
 
 /** Watches where a scroll view cuts its content off. A new `viewKey` means a new view, at its top. */
 export function useScrollRoom(
-  onResize: (measures: ScrollRoom) => void,
+  onResize?: (measures: ScrollRoom) => void,
   viewKey?: string,
 ) {
   const measures = useRef({room: 0, content: 0, scrolled: 0});
@@ -39,7 +39,10 @@ export function useScrollRoom(
   // Content and room report apart, so they are compared once both are in.
   function handleResize(change: Partial<typeof measures.current>) {
     Object.assign(measures.current, change);
-    setTimeout(() => onResize(measure({})));
+    setTimeout(() => {
+      const settled = measure({});
+      onResize?.(settled);
+    });
   }
 
   const scrollProps: ScrollViewProps = {

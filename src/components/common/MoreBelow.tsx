@@ -1,23 +1,29 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
-import {RADIUS} from '../../../config/spacing';
-import {useIsSettled} from '../../../hooks/useIsSettled';
-import {usePalette} from '../../../hooks/usePalette';
-import {Icon} from '../../common/Icon';
-import {Label} from '../../common/Label';
-import {PILL_TEXT_SCALE} from '../../common/Pill';
-import {Tappable} from '../../common/Tappable';
+import {RADIUS} from '../../config/spacing';
+import {useIsSettled} from '../../hooks/useIsSettled';
+import {usePalette} from '../../hooks/usePalette';
+import {Icon} from './Icon';
+import {Label} from './Label';
+import {PILL_TEXT_SCALE} from './Pill';
+import {Tappable} from './Tappable';
 
 interface MoreBelowProps {
   /** Puts away what is taking the room. Without it, the rest is a scroll away. */
   onMakeRoom?(): void;
+  isCentered?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Marks the edge where content is cut off. */
-export function MoreBelow({onMakeRoom, style}: MoreBelowProps) {
+export function MoreBelow({onMakeRoom, isCentered, style}: MoreBelowProps) {
   const {t} = useTranslation();
-  const {primary, keyAlt} = usePalette();
+  const {primary, key, outline} = usePalette();
+  const place = [
+    styles.edge,
+    isCentered ? styles.middle : styles.corner,
+    style,
+  ];
   // Steps fold and figures shrink a moment after they overflow.
   const isLasting = useIsSettled('cut');
   if (!isLasting) {
@@ -27,20 +33,24 @@ export function MoreBelow({onMakeRoom, style}: MoreBelowProps) {
     return (
       <View
         aria-hidden
-        style={[styles.corner, styles.cue, {backgroundColor: keyAlt}, style]}>
+        style={[
+          place,
+          styles.cue,
+          {backgroundColor: key, borderColor: outline},
+        ]}>
         <Icon name="chevronDown" color="accent" size={18} />
       </View>
     );
   }
   return (
-    <Tappable onPress={onMakeRoom} style={[styles.corner, style]}>
+    <Tappable onPress={onMakeRoom} style={place}>
       <View style={[styles.pill, {backgroundColor: primary}]}>
         <Label
           variant="caption"
           weight="medium"
           color="white"
           maxScale={PILL_TEXT_SCALE}>
-          {t('practice.card.seeAll')}
+          {t('common.seeAll')}
         </Label>
         <Icon name="chevronDown" color="white" size={18} />
       </View>
@@ -49,13 +59,15 @@ export function MoreBelow({onMakeRoom, style}: MoreBelowProps) {
 }
 
 const styles = StyleSheet.create({
-  corner: {
-    position: 'absolute',
-    right: 0,
-    bottom: 0,
-    justifyContent: 'flex-end',
+  edge: {position: 'absolute', justifyContent: 'flex-end'},
+  corner: {right: 0, bottom: 0},
+  middle: {alignSelf: 'center', bottom: 4},
+  cue: {
+    padding: 2,
+    borderWidth: 1,
+    borderRadius: RADIUS.pill,
+    pointerEvents: 'none',
   },
-  cue: {padding: 2, borderRadius: RADIUS.pill, pointerEvents: 'none'},
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -6,11 +6,11 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import type {ColorName} from '../../../config/palette';
-import {usePalette} from '../../../hooks/usePalette';
-import {Fade} from '../../scenery/Fade';
+import type {ColorName} from '../../config/palette';
+import {usePalette} from '../../hooks/usePalette';
+import {Fade} from '../scenery/Fade';
 import {MoreBelow} from './MoreBelow';
-import {useScrollRoom, type ScrollRoom} from './useScrollRoom';
+import {useScrollRoom, type ScrollRoom} from '../../hooks/useScrollRoom';
 
 interface OverflowProps {
   /** The color behind the content, into which what is cut off fades. */
