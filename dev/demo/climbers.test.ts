@@ -1,4 +1,4 @@
-import {streakOn} from '../../src/climb/streak';
+import {streakOn} from '../../src/climb/history/streak';
 import {TestDevice} from '../../test/store/device';
 import {EXAMPLE_LINE} from '../exampleProblems';
 import {writeDemoClimbers} from './climbers';

@@ -3,7 +3,7 @@ import {parseISO} from 'date-fns/parseISO';
 import {subDays} from 'date-fns/subDays';
 import {newClimb} from '../../src/climb/climber';
 import {randomFrom} from '../../src/climb/problems';
-import {FINAL_TEST} from '../../src/climb/tests';
+import {FINAL_TEST} from '../../src/climb/sets/tests';
 import type {Climb, LocalDate} from '../../src/climb/types';
 import {LEGS, legAt} from '../../src/course/route';
 import type {Clock} from '../../src/services';

@@ -1,11 +1,11 @@
 import {workOn} from '../../src/climb/answer';
-import {markPatchesSeen} from '../../src/climb/patches';
+import {markPatchesSeen} from '../../src/climb/history/patches';
 import {drawProblem, serveProblem} from '../../src/climb/problems';
-import {serveFromSet} from '../../src/climb/sets';
-import {answersToMaster} from '../../src/climb/skills';
-import {startTest} from '../../src/climb/tests';
+import {serveFromSet} from '../../src/climb/sets/sets';
+import {answersToMaster} from '../../src/climb/practice/skills';
+import {startTest} from '../../src/climb/sets/tests';
 import type {Climb, Moment, Served, SetMode} from '../../src/climb/types';
-import {startWindow} from '../../src/climb/window';
+import {startWindow} from '../../src/climb/sets/window';
 import type {Mode} from '../../src/climb/work/types';
 import type {Problem, Response} from '../../src/course/problem';
 import type {Random} from '../../src/course/random';

@@ -1,14 +1,14 @@
 import {MISS_RUN} from '../config/climb';
 import {nextGain} from './altitude';
-import {logAltitude, logAnswer} from './log';
-import {afterPractice} from './mastery';
-import {countAnswer, countCorrection, countWindow} from './habits';
-import {awardPatches} from './patches';
+import {logAltitude, logAnswer} from './history/log';
+import {afterPractice} from './practice/mastery';
+import {countAnswer, countCorrection, countWindow} from './history/habits';
+import {awardPatches} from './history/patches';
 import {problemIn, withProblem} from './problems';
-import {isFinished} from './sets';
-import {nextInLeg, progressOf, withProgress} from './skills';
-import {extendStreak} from './streak';
-import {finishTest} from './tests';
+import {isFinished} from './sets/sets';
+import {nextInLeg, progressOf, withProgress} from './practice/skills';
+import {extendStreak} from './history/streak';
+import {finishTest} from './sets/tests';
 import type {Climb, Guide, Moment, OpenProblem, SetMode} from './types';
 import {advance} from './work/advance';
 import type {Grade, Mode, WorkAction} from './work/types';
@@ -77,12 +77,16 @@ function enterGrade(climb: Climb, open: OpenProblem, moment: Moment): Climb {
   if (mode !== 'practice') {
     return enterSet(counted, mode, open, moment);
   }
-  return origin ? enterMastery(counted, origin.skillId, grade, moment) : counted;
+  return origin
+    ? enterMastery(counted, origin.skillId, grade, moment)
+    : counted;
 }
 
 function rise(climb: Climb, gainM: number): Climb {
   const altitudeM = climb.standing.altitudeM + gainM;
-  return gainM > 0 ? {...climb, standing: {...climb.standing, altitudeM}} : climb;
+  return gainM > 0
+    ? {...climb, standing: {...climb.standing, altitudeM}}
+    : climb;
 }
 
 /** Does one thing to the open problem, with all that follows for the climb. */

@@ -3,7 +3,7 @@ import {deviceWithSam} from '../../test/store/device';
 import {legAt, skillById} from '../course/route';
 import {selectProblem} from '../state/selectors';
 import {legAccess, nextCamp, playingLeg} from './legs';
-import {FINAL_TEST, testAhead} from './tests';
+import {FINAL_TEST, testAhead} from './sets/tests';
 
 const [paidSkill, nextPaidSkill] = legAt(4).skills;
 const [freeSkill] = legAt(3).skills;

@@ -1,5 +1,5 @@
-import {servePractice} from './guide';
-import {serveHomework} from './homework';
+import {servePractice} from './practice/guide';
+import {serveHomework} from './homework/serve';
 import {
   drawProblem,
   isSetMode,
@@ -7,7 +7,7 @@ import {
   randomFrom,
   withProblem,
 } from './problems';
-import {serveFromSet} from './sets';
+import {serveFromSet} from './sets/sets';
 import type {Climb, Moment, Served} from './types';
 import type {Mode} from './work/types';
 

@@ -1,50 +1,60 @@
 import {nameFault, newClimb} from '../climb/climber';
 import type {Climber, DayLog} from '../climb/types';
-import {loadClimb, loadEarlierDays, saveClimb, saveClimber} from '../storage/climbs';
+import {
+  loadClimb,
+  loadEarlierDays,
+  saveClimb,
+  saveClimber,
+} from '../storage/climbs';
 import {loadDesk} from '../storage/desk';
 import {saveDevice} from '../storage/device';
 import type {Records} from '../storage/records';
 import {clearSnapshot, withSummary} from './commit';
-import type {Kit} from './types';
+import type {StoreContext} from './types';
 
 const NOBODY_OPEN = {climb: undefined, pause: undefined, drafts: {}, pads: {}};
 
 /** All of the state that belongs to the open climber. */
 export async function loadClimberState(records: Records, id: string) {
-  const [climb, desk] = await Promise.all([loadClimb(records, id), loadDesk(records, id)]);
+  const [climb, desk] = await Promise.all([
+    loadClimb(records, id),
+    loadDesk(records, id),
+  ]);
   return {...NOBODY_OPEN, ...desk, climb};
 }
 
-function saveRoster({get, records}: Kit) {
+function saveRoster({get, records}: StoreContext) {
   const {climbers, leavingIds} = get();
   const ids = climbers.map(({climber}) => climber.id);
   saveDevice(records, 'roster', {ids, leaving: leavingIds});
 }
 
 /** Tells the owner if a read fails, and gives nothing in that case. */
-async function tryRead<Value>(kit: Kit, reading: Promise<Value>) {
+async function tryRead<Value>(context: StoreContext, reading: Promise<Value>) {
   try {
     const value = await reading;
-    kit.setNotice('unread', false);
+    context.setNotice('unread', false);
     return value;
   } catch {
-    kit.setNotice('unread', true);
+    context.setNotice('unread', true);
     return undefined;
   }
 }
 
 /** The roster names the climber as leaving until the last key is gone. */
-export async function finishDeletion(kit: Kit, id: string) {
+export async function finishDeletion(context: StoreContext, id: string) {
   async function removeRecords() {
-    await kit.records.removeAllOf(id);
-    kit.set({leavingIds: kit.get().leavingIds.filter(other => other !== id)});
-    saveRoster(kit);
+    await context.records.removeAllOf(id);
+    context.set({
+      leavingIds: context.get().leavingIds.filter(other => other !== id),
+    });
+    saveRoster(context);
   }
-  await tryRead(kit, removeRecords());
+  await tryRead(context, removeRecords());
 }
 
-export function climberActions(kit: Kit) {
-  const {get, set, records} = kit;
+export function climberActions(context: StoreContext) {
+  const {get, set, records} = context;
   let openings = 0;
 
   function summaryOf(id: string | undefined) {
@@ -73,10 +83,14 @@ export function climberActions(kit: Kit) {
       }
       const climb = newClimb(records.newId(), name);
       const {climber, standing} = climb;
-      set({...NOBODY_OPEN, climb, climbers: [...get().climbers, {climber, standing}]});
+      set({
+        ...NOBODY_OPEN,
+        climb,
+        climbers: [...get().climbers, {climber, standing}],
+      });
       saveClimb(records, climb);
-      saveRoster(kit);
-      clearSnapshot(kit);
+      saveRoster(context);
+      clearSnapshot(context);
     },
 
     /** False if the climb could not be read, or another was asked for since. */
@@ -85,13 +99,13 @@ export function climberActions(kit: Kit) {
       if (get().climb?.climber.id === id) {
         return true;
       }
-      const opened = await tryRead(kit, loadClimberState(records, id));
+      const opened = await tryRead(context, loadClimberState(records, id));
       const summary = summaryOf(id);
       if (!opened || !summary || opening !== openings) {
         return false;
       }
       set({...opened, climb: {...opened.climb, climber: summary.climber}});
-      clearSnapshot(kit);
+      clearSnapshot(context);
       return true;
     },
 
@@ -101,20 +115,21 @@ export function climberActions(kit: Kit) {
       }
     },
 
-    dismissTip: () => changeClimber(get().climb?.climber.id, {hasSeenTip: true}),
+    dismissTip: () =>
+      changeClimber(get().climb?.climber.id, {hasSeenTip: true}),
 
     async deleteClimber(id: string) {
       const {climb, climbers, leavingIds} = get();
       if (climb?.climber.id === id) {
         set(NOBODY_OPEN);
-        clearSnapshot(kit);
+        clearSnapshot(context);
       }
       set({
         climbers: climbers.filter(({climber}) => climber.id !== id),
         leavingIds: [...leavingIds, id],
       });
-      saveRoster(kit);
-      await finishDeletion(kit, id);
+      saveRoster(context);
+      await finishDeletion(context, id);
     },
 
     /** Every day on which the open climber has answered. */
@@ -123,7 +138,10 @@ export function climberActions(kit: Kit) {
       if (!climb) {
         return [];
       }
-      const earlier = await tryRead(kit, loadEarlierDays(records, climb.climber.id));
+      const earlier = await tryRead(
+        context,
+        loadEarlierDays(records, climb.climber.id),
+      );
       return (earlier ?? []).concat(climb.latestDay ?? []);
     },
   };

@@ -1,5 +1,5 @@
 import {TestDevice, deviceWithSam, settle} from '../../test/store/device';
-import {skillState} from '../climb/skills';
+import {skillState} from '../climb/practice/skills';
 import {offersFor} from '../climb/work/offers';
 import {SKILLS} from '../course/route';
 import {typeText} from '../typeset/entry/keyboard';

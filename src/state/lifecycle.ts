@@ -6,9 +6,12 @@ import type {Snapshot} from '../storage/types';
 import {finishDeletion, loadClimberState} from './climbers';
 import {saveSnapshot} from './commit';
 import {DEFAULT_SETTINGS} from './settings';
-import type {AppState, Kit} from './types';
+import type {AppState, StoreContext} from './types';
 
-function freshSnapshot({snapshot, roster}: Device, now: number): Snapshot | undefined {
+function freshSnapshot(
+  {snapshot, roster}: Device,
+  now: number,
+): Snapshot | undefined {
   const isFresh =
     snapshot &&
     roster.ids.includes(snapshot.climberId) &&
@@ -18,7 +21,7 @@ function freshSnapshot({snapshot, roster}: Device, now: number): Snapshot | unde
 
 /** The problem of a fresh snapshot, else an only climber's Home, else the picker. */
 async function loadFirstScreen(
-  {records, services}: Kit,
+  {records, services}: StoreContext,
   device: Device,
   isUnlocked: boolean,
 ): Promise<Partial<AppState>> {
@@ -30,16 +33,21 @@ async function loadFirstScreen(
   }
   const opened = await loadClimberState(records, id);
   return snapshot && problemIn(opened.climb, snapshot.mode, isUnlocked)
-    ? {...opened, firstScreen: 'practice', mode: snapshot.mode, isPracticing: true}
+    ? {
+        ...opened,
+        firstScreen: 'practice',
+        mode: snapshot.mode,
+        isPracticing: true,
+      }
     : {...opened, firstScreen: 'home'};
 }
 
-async function loadState(kit: Kit): Promise<Partial<AppState>> {
-  const device = await loadDevice(kit.records);
+async function loadState(context: StoreContext): Promise<Partial<AppState>> {
+  const device = await loadDevice(context.records);
   const isUnlocked = device.entitlement?.fullRouteUnlocked ?? false;
-  const climbers = await loadSummaries(kit.records, device.roster.ids);
+  const climbers = await loadSummaries(context.records, device.roster.ids);
   return {
-    ...(await loadFirstScreen(kit, device, isUnlocked)),
+    ...(await loadFirstScreen(context, device, isUnlocked)),
     status: 'ready',
     climbers,
     leavingIds: device.roster.leaving,
@@ -49,8 +57,11 @@ async function loadState(kit: Kit): Promise<Partial<AppState>> {
 }
 
 /** `chores` run after the launch and on each return to the foreground. */
-export function lifecycleActions(kit: Kit, chores: (() => Promise<void>)[]) {
-  const {get, set, records, services} = kit;
+export function lifecycleActions(
+  context: StoreContext,
+  chores: (() => Promise<void>)[],
+) {
+  const {get, set, records, services} = context;
   let launching: Promise<void> | undefined;
 
   /** Turns the date over, and tries again whatever is not saved. */
@@ -66,17 +77,17 @@ export function lifecycleActions(kit: Kit, chores: (() => Promise<void>)[]) {
     if (get().status !== 'ready') {
       return;
     }
-    saveSnapshot(kit);
+    saveSnapshot(context);
     await Promise.all([
       tick(),
       ...chores.map(chore => chore()),
-      ...get().leavingIds.map(id => finishDeletion(kit, id)),
+      ...get().leavingIds.map(id => finishDeletion(context, id)),
     ]);
   }
 
   async function load() {
     set({status: 'launching'});
-    set(await loadState(kit).catch(() => ({status: 'failed' as const})));
+    set(await loadState(context).catch(() => ({status: 'failed' as const})));
     launching = undefined;
     // Not awaited: a slow store must not hold up the launch.
     enterForeground();

@@ -1,39 +1,45 @@
 import {workOn} from '../climb/answer';
-import {continueClimb, dismissPause, practiceSkill, retryMiss, returnFromLesson} from '../climb/guide';
-import {serveHomework, startHomework} from '../climb/homework';
-import {markPatchesSeen} from '../climb/patches';
+import {
+  continueClimb,
+  dismissPause,
+  practiceSkill,
+  retryMiss,
+  returnFromLesson,
+} from '../climb/practice/guide';
+import {serveHomework, startHomework} from '../climb/homework/serve';
+import {markPatchesSeen} from '../climb/history/patches';
 import {discardProblem, serveNext} from '../climb/serve';
-import {startTest} from '../climb/tests';
+import {startTest} from '../climb/sets/tests';
 import type {Climb, Destination, Miss, Moment, Served} from '../climb/types';
-import {startWindow} from '../climb/window';
+import {startWindow} from '../climb/sets/window';
 import type {Mode, WorkAction} from '../climb/work/types';
 import type {Problem} from '../course/problem';
 import {changeClimb, clearSnapshot, commit, saveSnapshot} from './commit';
-import type {Kit} from './types';
+import type {StoreContext} from './types';
 
-export function playActions(kit: Kit) {
+export function playActions(context: StoreContext) {
   function serve(
     mode: Mode,
     rule: (climb: Climb, moment: Moment) => Served,
   ): Destination {
-    const before = kit.get().climb;
+    const before = context.get().climb;
     if (!before) {
       return {screen: 'home'};
     }
-    const {climb, to, pause} = rule(before, kit.moment());
+    const {climb, to, pause} = rule(before, context.moment());
     if (to.screen === 'practice') {
-      commit(kit, climb, {mode, pause, isPracticing: true});
-      saveSnapshot(kit);
+      commit(context, climb, {mode, pause, isPracticing: true});
+      saveSnapshot(context);
     } else {
       // Practice keeps what it shows while the next screen slides over it.
-      commit(kit, climb);
+      commit(context, climb);
     }
     return to;
   }
 
   function leave() {
-    if (kit.get().isPracticing) {
-      clearSnapshot(kit);
+    if (context.get().isPracticing) {
+      clearSnapshot(context);
     }
   }
 
@@ -43,7 +49,7 @@ export function playActions(kit: Kit) {
     continueClimb: () => serve('practice', continueClimb),
 
     practiceSkill(skillId: string) {
-      const {isPracticing} = kit.get();
+      const {isPracticing} = context.get();
       const rule = isPracticing ? returnFromLesson : practiceSkill;
       return serve('practice', (climb, moment) => rule(climb, skillId, moment));
     },
@@ -52,7 +58,9 @@ export function playActions(kit: Kit) {
       serve('practice', (climb, moment) => retryMiss(climb, miss, moment)),
 
     dismissPause: () =>
-      serve('practice', (climb, moment) => dismissPause(climb, kit.get().pause, moment)),
+      serve('practice', (climb, moment) =>
+        dismissPause(climb, context.get().pause, moment),
+      ),
 
     startTest: (legIndex: number) =>
       serve('test', (climb, moment) => startTest(climb, legIndex, moment)),
@@ -60,29 +68,35 @@ export function playActions(kit: Kit) {
     startWindow: () => serve('window', startWindow),
 
     startHomework: (problem: Problem, legIndex: number) =>
-      serve('homework', (climb, moment) => startHomework(climb, {problem, legIndex}, moment)),
+      serve('homework', (climb, moment) =>
+        startHomework(climb, {problem, legIndex}, moment),
+      ),
 
     resumeHomework: () => serve('homework', serveHomework),
 
     next() {
-      const {mode} = kit.get();
+      const {mode} = context.get();
       return serve(mode, (climb, moment) => serveNext(climb, mode, moment));
     },
 
     act(action: WorkAction) {
-      changeClimb(kit, climb => workOn(climb, kit.get().mode, action, kit.moment()));
-      saveSnapshot(kit);
+      changeClimb(context, climb =>
+        workOn(climb, context.get().mode, action, context.moment()),
+      );
+      saveSnapshot(context);
     },
 
     /** After a screen has thrown: the problem in hand must not come back. */
     discardProblem() {
-      const {mode, isPracticing} = kit.get();
+      const {mode, isPracticing} = context.get();
       if (isPracticing) {
-        changeClimb(kit, climb => discardProblem(climb, mode, kit.moment()));
+        changeClimb(context, climb =>
+          discardProblem(climb, mode, context.moment()),
+        );
         leave();
       }
     },
 
-    markPatchesSeen: () => changeClimb(kit, markPatchesSeen),
+    markPatchesSeen: () => changeClimb(context, markPatchesSeen),
   };
 }

@@ -1,6 +1,6 @@
 import {saveDevice} from '../storage/device';
 import type {Settings} from '../storage/types';
-import type {Kit} from './types';
+import type {StoreContext} from './types';
 
 export const DEFAULT_SETTINGS: Settings = {
   soundOn: true,
@@ -10,7 +10,7 @@ export const DEFAULT_SETTINGS: Settings = {
   isReminderBlocked: false,
 };
 
-export function settingsActions({get, set, records, services}: Kit) {
+export function settingsActions({get, set, records, services}: StoreContext) {
   const {reminders} = services;
   let lastSync = Promise.resolve();
 

@@ -6,18 +6,18 @@ import {deskActions} from './desk';
 import {lifecycleActions} from './lifecycle';
 import {playActions} from './play';
 import {DEFAULT_SETTINGS, settingsActions} from './settings';
-import type {AppState, Kit, Notice, StoreServices} from './types';
+import type {AppState, Notice, StoreContext, StoreServices} from './types';
 import {unlockActions} from './unlock';
 
 export type AppStore = ReturnType<typeof createAppStore>;
 
 export type Actions = AppStore['actions'];
 
-function createKit(
+function createStoreContext(
   {getState: get, setState: set}: StoreApi<AppState>,
   services: StoreServices,
   newId: () => string,
-): Kit {
+): StoreContext {
   function setNotice(notice: Notice, isShown: boolean) {
     const {notices} = get();
     if (notices.includes(notice) !== isShown) {
@@ -59,18 +59,18 @@ export function createAppStore(
     settings: DEFAULT_SETTINGS,
     notices: [],
   }));
-  const kit = createKit(store, services, newId);
-  const {checkEntitlement, ...unlock} = unlockActions(kit);
-  const {syncReminder, ...settings} = settingsActions(kit);
+  const context = createStoreContext(store, services, newId);
+  const {checkEntitlement, ...unlock} = unlockActions(context);
+  const {syncReminder, ...settings} = settingsActions(context);
 
   const actions = {
-    ...lifecycleActions(kit, [checkEntitlement, syncReminder]),
-    ...climberActions(kit),
-    ...playActions(kit),
-    ...deskActions(kit),
+    ...lifecycleActions(context, [checkEntitlement, syncReminder]),
+    ...climberActions(context),
+    ...playActions(context),
+    ...deskActions(context),
     ...unlock,
     ...settings,
-    dismissNotice: (notice: Notice) => kit.setNotice(notice, false),
+    dismissNotice: (notice: Notice) => context.setNotice(notice, false),
   };
   return {...store, actions};
 }

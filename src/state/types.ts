@@ -1,4 +1,10 @@
-import type {Climb, ClimberSummary, LocalDate, Moment, Pause} from '../climb/types';
+import type {
+  Climb,
+  ClimberSummary,
+  LocalDate,
+  Moment,
+  Pause,
+} from '../climb/types';
 import type {Mode} from '../climb/work/types';
 import type {Services} from '../services';
 import type {Records} from '../storage/records';
@@ -34,7 +40,7 @@ export type StoreServices = Pick<
 >;
 
 /** What every group of actions works with. */
-export interface Kit {
+export interface StoreContext {
   get(): AppState;
   set(change: Partial<AppState>): void;
   services: StoreServices;

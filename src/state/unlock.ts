@@ -1,11 +1,11 @@
 import type {PurchaseOutcome, RestoreOutcome} from '../services/billing';
 import {saveDevice} from '../storage/device';
 import type {Entitlement} from '../storage/types';
-import type {Kit} from './types';
+import type {StoreContext} from './types';
 
 const unreachable = () => 'unreachable' as const;
 
-export function unlockActions({get, set, records, services}: Kit) {
+export function unlockActions({get, set, records, services}: StoreContext) {
   const {billing, clock} = services;
   /** Counts what the store has told us, so that a slow check can tell it is stale. */
   let news = 0;

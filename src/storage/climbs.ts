@@ -1,12 +1,18 @@
 import {newClimb} from '../climb/climber';
-import {standingFromScores} from '../climb/tests';
+import {standingFromScores} from '../climb/sets/tests';
 import type {Climb, Climber, ClimberSummary, DayLog} from '../climb/types';
 import {SKILLS} from '../course/route';
 import {say} from '../i18n';
 import {climberKeys} from './keys';
 import type {Change, Records} from './records';
 import {MODES} from './schemas/basics';
-import {PART_SCHEMAS, dayLog, openProblem, skillProgress, type Part} from './schemas/climb';
+import {
+  PART_SCHEMAS,
+  dayLog,
+  openProblem,
+  skillProgress,
+  type Part,
+} from './schemas/climb';
 
 const PARTS = Object.keys(PART_SCHEMAS) as Part[];
 const SKILL_IDS = SKILLS.map(skill => skill.id);
@@ -77,7 +83,10 @@ export async function loadClimb(records: Records, id: string): Promise<Climb> {
   if (parts.climber && parts.standing) {
     return climb;
   }
-  const mended = {...climb, standing: parts.standing ?? standingFromScores(climb)};
+  const mended = {
+    ...climb,
+    standing: parts.standing ?? standingFromScores(climb),
+  };
   saveClimb(records, mended);
   return mended;
 }
@@ -88,7 +97,9 @@ export async function loadSummaries(
   ids: string[],
 ): Promise<ClimberSummary[]> {
   const take = await records.read(
-    ids.map(climberKeys).flatMap(({part}) => [part('climber'), part('standing')]),
+    ids
+      .map(climberKeys)
+      .flatMap(({part}) => [part('climber'), part('standing')]),
   );
   const summaries = ids.map(id => {
     const {part} = climberKeys(id);

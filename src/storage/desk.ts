@@ -1,4 +1,4 @@
-import {FINAL_TEST} from '../climb/tests';
+import {FINAL_TEST} from '../climb/sets/tests';
 import type {Climb} from '../climb/types';
 import type {Mode} from '../climb/work/types';
 import {LEGS} from '../course/route';

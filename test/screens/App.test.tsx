@@ -2,7 +2,7 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {Dimensions} from 'react-native';
 import {writeOpenProblem} from '../../dev/demo/openProblem';
 import {EXAMPLE_EQUATION} from '../../dev/exampleProblems';
-import {FINAL_TEST} from '../../src/climb/tests';
+import {FINAL_TEST} from '../../src/climb/sets/tests';
 import {LEGS} from '../../src/course/route';
 import {deviceWithSam, TestDevice} from '../store/device';
 import {buttons, launch, pressBack, tap} from './phone';

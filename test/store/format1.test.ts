@@ -1,6 +1,6 @@
-import {accuracyOf} from '../../src/climb/logbook';
-import {skillState} from '../../src/climb/skills';
-import {streakOn} from '../../src/climb/streak';
+import {accuracyOf} from '../../src/climb/history/logbook';
+import {skillState} from '../../src/climb/practice/skills';
+import {streakOn} from '../../src/climb/history/streak';
 import {SKILLS} from '../../src/course/route';
 import {selectDraft, selectStrokes} from '../../src/state/selectors';
 import {createMemoryStorage} from '../standIns/storage';

@@ -1,8 +1,8 @@
 import {isDeepStrictEqual} from 'node:util';
 import fc from 'fast-check';
 import {isSkillOpen, nextCamp} from '../../src/climb/legs';
-import {accuracyOf} from '../../src/climb/logbook';
-import {skillState} from '../../src/climb/skills';
+import {accuracyOf} from '../../src/climb/history/logbook';
+import {skillState} from '../../src/climb/practice/skills';
 import {SKILLS} from '../../src/course/route';
 import {loadClimberState} from '../../src/state/climbers';
 import {selectProblem} from '../../src/state/selectors';

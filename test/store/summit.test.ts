@@ -1,5 +1,5 @@
-import {patchesOf} from '../../src/climb/patches';
-import {unmastered} from '../../src/climb/skills';
+import {patchesOf} from '../../src/climb/history/patches';
+import {unmastered} from '../../src/climb/practice/skills';
 import {createRandom} from '../../src/course/random';
 import {SKILLS} from '../../src/course/route';
 import {deviceWithSam} from './device';

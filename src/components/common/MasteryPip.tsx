@@ -1,6 +1,6 @@
 import {View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
-import type {SkillState} from '../../climb/skills';
+import type {SkillState} from '../../climb/practice/skills';
 import {usePalette} from '../../hooks/usePalette';
 
 interface MasteryPipProps {

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {playingLeg} from '../../climb/legs';
-import {streakOn} from '../../climb/streak';
+import {streakOn} from '../../climb/history/streak';
 import type {Climb, LocalDate} from '../../climb/types';
-import {windowStatus} from '../../climb/window';
+import {windowStatus} from '../../climb/sets/window';
 import {FirstTip} from './FirstTip';
 import {describeGoal, type Offer} from './goal';
 import {GoalCard} from './GoalCard';

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {scoreOf} from '../../climb/sets';
+import {scoreOf} from '../../climb/sets/sets';
 import type {ProblemSet} from '../../climb/types';
-import type {WindowStatus} from '../../climb/window';
+import type {WindowStatus} from '../../climb/sets/window';
 import {useSizes} from '../../hooks/useSizes';
 import {useHasLargeText} from '../../hooks/useTextScale';
 import {Badge} from '../common/Badge';

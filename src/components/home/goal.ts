@@ -1,8 +1,8 @@
 import {parseISO} from 'date-fns/parseISO';
 import type {TFunction} from 'i18next';
 import {isLegOpen, nextCamp} from '../../climb/legs';
-import {legRemainder} from '../../climb/skills';
-import {FINAL_TEST, testRules} from '../../climb/tests';
+import {legRemainder} from '../../climb/practice/skills';
+import {FINAL_TEST, testRules} from '../../climb/sets/tests';
 import type {Climb} from '../../climb/types';
 import {LEGS, type Leg} from '../../course/route';
 

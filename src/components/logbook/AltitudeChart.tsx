@@ -5,7 +5,7 @@ import {parseISO} from 'date-fns/parseISO';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Svg, {Circle, G, Line, Path, Text} from 'react-native-svg';
-import type {DayAltitude} from '../../climb/logbook';
+import type {DayAltitude} from '../../climb/history/logbook';
 import {FACES, TYPE_SCALE} from '../../config/typography';
 import {useMeasuredSize} from '../../hooks/useMeasuredSize';
 import {usePalette} from '../../hooks/usePalette';

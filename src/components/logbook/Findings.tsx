@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {frequentMistakes, weakestSkills} from '../../climb/logbook';
+import {frequentMistakes, weakestSkills} from '../../climb/history/logbook';
 import type {Climb} from '../../climb/types';
 import {Section} from './Section';
 import {SkillLinks, type SkillActions} from './SkillLinks';

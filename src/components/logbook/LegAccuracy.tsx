@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {accuracyOf} from '../../climb/logbook';
+import {accuracyOf} from '../../climb/history/logbook';
 import type {Climb} from '../../climb/types';
 import type {Leg} from '../../course/route';
 import {usePalette} from '../../hooks/usePalette';

@@ -1,5 +1,9 @@
 import {useTranslation} from 'react-i18next';
-import {accuracyOf, altitudeByDay, daysPracticed} from '../../climb/logbook';
+import {
+  accuracyOf,
+  altitudeByDay,
+  daysPracticed,
+} from '../../climb/history/logbook';
 import type {Climb, DayLog, Miss} from '../../climb/types';
 import {LEGS, SKILLS} from '../../course/route';
 import {Button} from '../common/Button';

@@ -9,7 +9,7 @@ import Svg, {
   Rect,
   Text,
 } from 'react-native-svg';
-import type {Patch} from '../../climb/patches';
+import type {Patch} from '../../climb/history/patches';
 import {FIXED_COLORS} from '../../config/palette';
 import {FACES} from '../../config/typography';
 import {ICONS} from '../common/icons';

@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import type {Patch} from '../../climb/patches';
+import type {Patch} from '../../climb/history/patches';
 import {COLUMN_WIDTH} from '../../config/spacing';
 import {useSizes} from '../../hooks/useSizes';
 import {useHasLargeText} from '../../hooks/useTextScale';

@@ -1,7 +1,7 @@
 import {parseISO} from 'date-fns/parseISO';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import type {Patch} from '../../climb/patches';
+import type {Patch} from '../../climb/history/patches';
 import {legAt} from '../../course/route';
 import {Label} from '../common/Label';
 import {SegmentedProgress} from '../common/SegmentedProgress';

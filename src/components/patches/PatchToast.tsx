@@ -2,7 +2,7 @@ import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Animated, {FadeIn, FadeOut, ReduceMotion} from 'react-native-reanimated';
-import {newPatchesOf} from '../../climb/patches';
+import {newPatchesOf} from '../../climb/history/patches';
 import {FIXED_COLORS} from '../../config/palette';
 import {DURATION} from '../../config/motion';
 import {CARD_SHADOW, MIN_TARGET, RADIUS} from '../../config/spacing';

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import type {Patch} from '../../climb/patches';
+import type {Patch} from '../../climb/history/patches';
 import {Card} from '../common/Card';
 import {Divider} from '../common/Divider';
 import {Label} from '../common/Label';

@@ -15,7 +15,7 @@ import {PatchArt, type PatchArtProps} from './PatchArt';
 const SPARK_ANGLES = [35, 58, 80, 102, 125, -125, -102, -80, -58, -35];
 const HALO_SCALE = 1.7;
 
-function Sparks({size}: {size: number}) {
+function Halo({size}: {size: number}) {
   const glowId = useId();
   return (
     <Svg width={size} height={size} viewBox="-100 -100 200 200">
@@ -60,8 +60,8 @@ export function StampedPatch(patch: PatchArtProps) {
 
   return (
     <View aria-hidden style={styles.stage}>
-      <Animated.View style={[styles.sparks, burst]}>
-        <Sparks size={patch.size * HALO_SCALE} />
+      <Animated.View style={[styles.halo, burst]}>
+        <Halo size={patch.size * HALO_SCALE} />
       </Animated.View>
       <Animated.View style={stamp}>
         <PatchArt {...patch} />
@@ -76,5 +76,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     pointerEvents: 'none',
   },
-  sparks: {position: 'absolute'},
+  halo: {position: 'absolute'},
 });

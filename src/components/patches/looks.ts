@@ -1,4 +1,4 @@
-import type {Patch} from '../../climb/patches';
+import type {Patch} from '../../climb/history/patches';
 import type {PatchId} from '../../climb/types';
 import {sceneColors} from '../../config/scenery';
 import {legAt, LEGS} from '../../course/route';

@@ -1,7 +1,7 @@
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import type {Patch} from '../../climb/patches';
+import type {Patch} from '../../climb/history/patches';
 import {MIN_TARGET} from '../../config/spacing';
 import {LEGS, type Leg} from '../../course/route';
 import {usePlaySound} from '../../hooks/usePlaySound';

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {scoreOf} from '../../climb/sets';
-import {isPassed, testRules} from '../../climb/tests';
+import {scoreOf} from '../../climb/sets/sets';
+import {isPassed, testRules} from '../../climb/sets/tests';
 import type {ProblemSet} from '../../climb/types';
 import {Label} from '../common/Label';
 import {ResultMark} from '../common/ResultMark';

@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import type {Onward} from '../../climb/onward';
-import type {Patch} from '../../climb/patches';
-import {scoreOf} from '../../climb/sets';
-import {FINAL_TEST, testRules} from '../../climb/tests';
+import type {Onward} from '../../climb/sets/onward';
+import type {Patch} from '../../climb/history/patches';
+import {scoreOf} from '../../climb/sets/sets';
+import {FINAL_TEST, testRules} from '../../climb/sets/tests';
 import type {ProblemSet} from '../../climb/types';
 import {legAt, LEGS} from '../../course/route';
 import {Button} from '../common/Button';

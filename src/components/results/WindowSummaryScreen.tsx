@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {scoreOf} from '../../climb/sets';
+import {scoreOf} from '../../climb/sets/sets';
 import type {ProblemSet} from '../../climb/types';
 import {Button} from '../common/Button';
 import {ButtonRow} from '../common/ButtonRow';

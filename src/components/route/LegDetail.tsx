@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {testRules} from '../../climb/tests';
+import {testRules} from '../../climb/sets/tests';
 import type {Climb} from '../../climb/types';
 import {legAt, type Leg} from '../../course/route';
 import {Button} from '../common/Button';

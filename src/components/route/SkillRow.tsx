@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {answersToMaster, skillState} from '../../climb/skills';
+import {answersToMaster, skillState} from '../../climb/practice/skills';
 import type {Climb} from '../../climb/types';
 import {MASTERY} from '../../config/climb';
 import {RADIUS} from '../../config/spacing';

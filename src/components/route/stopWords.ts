@@ -1,5 +1,5 @@
 import type {TFunction} from 'i18next';
-import {testRules} from '../../climb/tests';
+import {testRules} from '../../climb/sets/tests';
 import type {IconName} from '../common/Icon';
 import type {Stop} from './stops';
 

@@ -1,6 +1,6 @@
 import {isLegOpen, playingLeg} from '../../climb/legs';
-import {skillState, type SkillState} from '../../climb/skills';
-import {FINAL_TEST, testAhead} from '../../climb/tests';
+import {skillState, type SkillState} from '../../climb/practice/skills';
+import {FINAL_TEST, testAhead} from '../../climb/sets/tests';
 import type {Climb} from '../../climb/types';
 import {LEGS, type Leg} from '../../course/route';
 

@@ -1,5 +1,5 @@
 import {playingLeg} from '../../climb/legs';
-import {patchesOf} from '../../climb/patches';
+import {patchesOf} from '../../climb/history/patches';
 import {PatchesScreen} from '../../components/patches/PatchesScreen';
 import {useAppStore} from '../../hooks/useAppStore';
 import {useClimb} from '../../hooks/useClimb';

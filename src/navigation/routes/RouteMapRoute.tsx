@@ -1,5 +1,5 @@
 import {legAccess} from '../../climb/legs';
-import {FINAL_TEST} from '../../climb/tests';
+import {FINAL_TEST} from '../../climb/sets/tests';
 import {RouteMap} from '../../components/route/RouteMap';
 import type {Leg} from '../../course/route';
 import {useActions} from '../../hooks/useActions';

@@ -1,7 +1,7 @@
 import {useState} from 'react';
-import {onwardFrom, type Onward} from '../../climb/onward';
-import {patchesOf} from '../../climb/patches';
-import {FINAL_TEST, isPassed} from '../../climb/tests';
+import {onwardFrom, type Onward} from '../../climb/sets/onward';
+import {patchesOf} from '../../climb/history/patches';
+import {FINAL_TEST, isPassed} from '../../climb/sets/tests';
 import {TestResultScreen} from '../../components/results/TestResultScreen';
 import {useActions} from '../../hooks/useActions';
 import {useAppStore} from '../../hooks/useAppStore';

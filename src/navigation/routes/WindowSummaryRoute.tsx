@@ -1,5 +1,5 @@
-import {streakOn} from '../../climb/streak';
-import {windowStatus} from '../../climb/window';
+import {streakOn} from '../../climb/history/streak';
+import {windowStatus} from '../../climb/sets/window';
 import {WindowSummaryScreen} from '../../components/results/WindowSummaryScreen';
 import {useActions} from '../../hooks/useActions';
 import {useAppStore} from '../../hooks/useAppStore';

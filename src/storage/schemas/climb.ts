@@ -1,8 +1,25 @@
 import {z} from 'zod/v3';
 import {nameFault} from '../../climb/climber';
-import {FINAL_TEST} from '../../climb/tests';
-import type {Climb, DayLog, Guide, OpenProblem, SkillProgress} from '../../climb/types';
-import {count, flag, legIndex, localDate, mistakeId, number, ofKind, schemaOf, skillId, text} from './basics';
+import {FINAL_TEST} from '../../climb/sets/tests';
+import type {
+  Climb,
+  DayLog,
+  Guide,
+  OpenProblem,
+  SkillProgress,
+} from '../../climb/types';
+import {
+  count,
+  flag,
+  legIndex,
+  localDate,
+  mistakeId,
+  number,
+  ofKind,
+  schemaOf,
+  skillId,
+  text,
+} from './basics';
 import {origin} from './problem';
 import {work} from './work';
 

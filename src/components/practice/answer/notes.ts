@@ -1,4 +1,4 @@
-import {FINAL_TEST} from '../../../climb/tests';
+import {FINAL_TEST} from '../../../climb/sets/tests';
 import type {OpenProblem} from '../../../climb/types';
 import type {Feedback, Work} from '../../../climb/work/types';
 import {say, type Sentence} from '../../../i18n';

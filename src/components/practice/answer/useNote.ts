@@ -1,4 +1,4 @@
-import {testAhead} from '../../../climb/tests';
+import {testAhead} from '../../../climb/sets/tests';
 import type {OpenProblem} from '../../../climb/types';
 import {useAppStore} from '../../../hooks/useAppStore';
 import type {Sentence} from '../../../i18n';

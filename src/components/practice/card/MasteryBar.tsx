@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {answersToMaster} from '../../../climb/skills';
+import {answersToMaster} from '../../../climb/practice/skills';
 import {MASTERY} from '../../../config/climb';
 import {useClimb} from '../../../hooks/useClimb';
 import {Label} from '../../common/Label';

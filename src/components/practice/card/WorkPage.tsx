@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {isLookAhead, progressOf} from '../../../climb/skills';
+import {isLookAhead, progressOf} from '../../../climb/practice/skills';
 import type {Work} from '../../../climb/work/types';
 import {GIVES_WAY} from '../../../config/practice';
 import {skillById} from '../../../course/route';

@@ -1,14 +1,14 @@
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {legRemainder} from '../../../climb/skills';
+import {legRemainder} from '../../../climb/practice/skills';
 import {legAt, skillById} from '../../../course/route';
 import {useClimb} from '../../../hooks/useClimb';
 import {usePlaySound} from '../../../hooks/usePlaySound';
 import {Button} from '../../common/Button';
 import {Label} from '../../common/Label';
 import {SegmentedProgress} from '../../common/SegmentedProgress';
-import {SkillRow} from '../parts/SkillRow';
+import {SkillStatus} from '../parts/SkillStatus';
 import {GainBadge} from '../sky/GainBadge';
 import {PauseFrame} from './PauseFrame';
 
@@ -55,9 +55,9 @@ export function MasteredPause({
       }
       onClose={onClose}>
       <View role="list">
-        <SkillRow title={title} state="mastered" />
+        <SkillStatus title={title} state="mastered" />
         {nextSkillId !== undefined && (
-          <SkillRow title={skillById(nextSkillId).title} state="new" />
+          <SkillStatus title={skillById(nextSkillId).title} state="new" />
         )}
       </View>
       <SegmentedProgress segments={total} filled={mastered} />

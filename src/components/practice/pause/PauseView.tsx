@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {FINAL_TEST, testRules} from '../../../climb/tests';
+import {FINAL_TEST, testRules} from '../../../climb/sets/tests';
 import type {Destination, Pause} from '../../../climb/types';
 import {legAt, LEGS, skillById} from '../../../course/route';
 import {useActions} from '../../../hooks/useActions';

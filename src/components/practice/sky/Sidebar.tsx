@@ -1,8 +1,8 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {legRemainder, skillState} from '../../../climb/skills';
-import {streakOn} from '../../../climb/streak';
+import {legRemainder, skillState} from '../../../climb/practice/skills';
+import {streakOn} from '../../../climb/history/streak';
 import {FIXED_COLORS} from '../../../config/palette';
 import {RADIUS} from '../../../config/spacing';
 import type {Leg} from '../../../course/route';
@@ -12,7 +12,7 @@ import {Icon} from '../../common/Icon';
 import {Label} from '../../common/Label';
 import {PILL_TEXT_SCALE, PillButton} from '../../common/Pill';
 import {SegmentedProgress} from '../../common/SegmentedProgress';
-import {SkillRow} from '../parts/SkillRow';
+import {SkillStatus} from '../parts/SkillStatus';
 import {useControls} from '../controls/useControls';
 import {useCampDistance} from './useCampDistance';
 import {useOccasion} from './useOccasion';
@@ -23,7 +23,7 @@ interface SidebarProps {
   skillId?: string;
 }
 
-const Altimeter = memo(function Altimeter() {
+const AltitudeToCamp = memo(function AltitudeToCamp() {
   const {t} = useTranslation();
   const {meters, toCamp} = useCampDistance();
   return (
@@ -63,7 +63,7 @@ export function Sidebar({leg, skillId}: SidebarProps) {
         </View>
       </View>
       <View style={styles.gauge}>
-        <Altimeter />
+        <AltitudeToCamp />
         <SegmentedProgress
           isOnScenery
           segments={progress?.total ?? 1}
@@ -73,7 +73,7 @@ export function Sidebar({leg, skillId}: SidebarProps) {
       <ScrollView tabIndex={0} style={styles.fill}>
         <View role="list">
           {leg.skills.map(({id, title}) => (
-            <SkillRow
+            <SkillStatus
               key={id}
               title={title}
               state={skillState(climb, id)}

@@ -1,7 +1,7 @@
 import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, type LayoutChangeEvent} from 'react-native';
-import {legRemainder} from '../../../climb/skills';
+import {legRemainder} from '../../../climb/practice/skills';
 import {PILL_DETAIL_WIDTH, SKY_HEIGHT} from '../../../config/practice';
 import {sceneColors} from '../../../config/scenery';
 import type {Leg} from '../../../course/route';

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {placeInSet} from '../../../climb/sets';
-import {FINAL_TEST} from '../../../climb/tests';
+import {placeInSet} from '../../../climb/sets/sets';
+import {FINAL_TEST} from '../../../climb/sets/tests';
 import {useAppStore} from '../../../hooks/useAppStore';
 import {selectProblem} from '../../../state/selectors';
 import type {IconName} from '../../common/Icon';

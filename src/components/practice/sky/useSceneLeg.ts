@@ -1,5 +1,5 @@
 import {playingLeg} from '../../../climb/legs';
-import {progressOf} from '../../../climb/skills';
+import {progressOf} from '../../../climb/practice/skills';
 import type {Climb, OpenProblem} from '../../../climb/types';
 import type {Problem} from '../../../course/problem';
 import {legAt, skillById, type Leg} from '../../../course/route';

@@ -1,8 +1,8 @@
-import type {MistakeId} from '../algebra/mistakes/ids';
-import {LOGBOOK} from '../config/climb';
-import {SKILLS, type Skill} from '../course/route';
-import {progressOf} from './skills';
-import type {Climb, DayLog, LocalDate, Tally} from './types';
+import type {MistakeId} from '../../algebra/mistakes/ids';
+import {LOGBOOK} from '../../config/climb';
+import {SKILLS, type Skill} from '../../course/route';
+import {progressOf} from '../practice/skills';
+import type {Climb, DayLog, LocalDate, Tally} from '../types';
 
 export interface SkillAccuracy extends Tally {
   skill: Skill;
@@ -58,7 +58,11 @@ export function weakestSkills(climb: Climb): SkillAccuracy[] {
 
 function mistakesIn(climb: Climb, skill: Skill): MistakeCount[] {
   const counts = Object.entries(progressOf(climb, skill.id).mistakes);
-  return counts.map(([id, count]) => ({mistake: id as MistakeId, count, skill}));
+  return counts.map(([id, count]) => ({
+    mistake: id as MistakeId,
+    count,
+    skill,
+  }));
 }
 
 function mostFirst(one: MistakeCount, other: MistakeCount): number {

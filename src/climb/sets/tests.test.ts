@@ -1,12 +1,12 @@
-import {deviceWithSam} from '../../test/store/device';
-import {buildProblem} from '../course/build';
-import {promptOf} from '../course/prompt';
-import {LEGS, SKILLS, legAt, skillById} from '../course/route';
-import {nextGain} from './altitude';
-import {newClimb} from './climber';
-import {playingLeg} from './legs';
+import {deviceWithSam} from '../../../test/store/device';
+import {buildProblem} from '../../course/build';
+import {promptOf} from '../../course/prompt';
+import {LEGS, SKILLS, legAt, skillById} from '../../course/route';
+import {nextGain} from '../altitude';
+import {newClimb} from '../climber';
+import {playingLeg} from '../legs';
 import {placeInSet} from './sets';
-import {skillState} from './skills';
+import {skillState} from '../practice/skills';
 import {FINAL_TEST, startTest} from './tests';
 
 const ALL_CAMPS = LEGS.map(leg => leg.index);

@@ -1,8 +1,8 @@
-import {LOGBOOK} from '../config/climb';
-import type {Problem} from '../course/problem';
-import {progressOf, withProgress} from './skills';
-import type {Climb, DayLog, LocalDate, SkillProgress, Tally} from './types';
-import type {Grade} from './work/types';
+import {LOGBOOK} from '../../config/climb';
+import type {Problem} from '../../course/problem';
+import {progressOf, withProgress} from '../practice/skills';
+import type {Climb, DayLog, LocalDate, SkillProgress, Tally} from '../types';
+import type {Grade} from '../work/types';
 
 function tallied<Counts extends Tally>(tally: Counts, grade: Grade): Counts {
   return {

@@ -1,7 +1,7 @@
 import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
 import {parseISO} from 'date-fns/parseISO';
-import {MAX_ZONE_SHIFT_DAYS, REMEMBERED_DATES} from '../config/climb';
-import type {LocalDate, Streak} from './types';
+import {MAX_ZONE_SHIFT_DAYS, REMEMBERED_DATES} from '../../config/climb';
+import type {LocalDate, Streak} from '../types';
 
 function daysBetween(from: LocalDate, to: LocalDate): number {
   return differenceInCalendarDays(parseISO(to), parseISO(from));

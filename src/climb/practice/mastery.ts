@@ -1,6 +1,6 @@
-import {MASTERY, MISS_RUN, TIER_FROM} from '../config/climb';
-import {TIERS, type Tier} from '../course/problem';
-import type {Result, SkillProgress} from './types';
+import {MASTERY, MISS_RUN, TIER_FROM} from '../../config/climb';
+import {TIERS, type Tier} from '../../course/problem';
+import type {Result, SkillProgress} from '../types';
 
 const CLEAN_ANSWER: Result = {isCorrect: true, isHintFree: true};
 

@@ -1,7 +1,7 @@
-import type {Problem} from '../course/problem';
-import {isLegOpen} from './legs';
-import {serveProblem, waitingProblem} from './problems';
-import type {Climb, Moment, Served} from './types';
+import type {Problem} from '../../course/problem';
+import {isLegOpen} from '../legs';
+import {serveProblem, waitingProblem} from '../problems';
+import type {Climb, Moment, Served} from '../types';
 
 /** `legIndex` is the leg that teaches the problem's topic. */
 export function startHomework(

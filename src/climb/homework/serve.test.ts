@@ -1,5 +1,5 @@
-import {EXAMPLE_EQUATION} from '../../dev/exampleProblems';
-import {deviceWithSam} from '../../test/store/device';
+import {EXAMPLE_EQUATION} from '../../../dev/exampleProblems';
+import {deviceWithSam} from '../../../test/store/device';
 
 const HOMEWORK = {...EXAMPLE_EQUATION, origin: undefined};
 

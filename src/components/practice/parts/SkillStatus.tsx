@@ -1,25 +1,25 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import type {SkillState} from '../../../climb/skills';
+import type {SkillState} from '../../../climb/practice/skills';
 import {FIXED_COLORS} from '../../../config/palette';
 import {RADIUS} from '../../../config/spacing';
 import {Label} from '../../common/Label';
 import {MasteryPip} from '../../common/MasteryPip';
 
-interface SkillRowProps {
+interface SkillStatusProps {
   title: string;
   state: SkillState;
   isOnScenery?: boolean;
   isCurrent?: boolean;
 }
 
-export const SkillRow = memo(function SkillRow({
+export const SkillStatus = memo(function SkillStatus({
   title,
   state,
   isOnScenery,
   isCurrent,
-}: SkillRowProps) {
+}: SkillStatusProps) {
   const {t} = useTranslation();
   return (
     <View

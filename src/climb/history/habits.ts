@@ -1,6 +1,6 @@
-import {scoreOf} from './sets';
-import type {Habits, ProblemSet} from './types';
-import type {Grade} from './work/types';
+import {scoreOf} from '../sets/sets';
+import type {Habits, ProblemSet} from '../types';
+import type {Grade} from '../work/types';
 
 export function countAnswer(habits: Habits, grade: Grade): Habits {
   const {isCorrect, isHintFree, response} = grade;

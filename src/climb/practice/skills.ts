@@ -1,7 +1,7 @@
-import {MASTERY} from '../config/climb';
-import {legAt, skillById, type Leg, type Skill} from '../course/route';
+import {MASTERY} from '../../config/climb';
+import {legAt, skillById, type Leg, type Skill} from '../../course/route';
 import {answersLeft} from './mastery';
-import type {Climb, SkillProgress} from './types';
+import type {Climb, SkillProgress} from '../types';
 
 /** A `later` skill waits its turn, though its lesson can be picked. */
 export type SkillState = 'later' | 'new' | 'learning' | 'mastered';

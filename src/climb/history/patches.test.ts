@@ -1,11 +1,11 @@
-import {EXAMPLE_LINE} from '../../dev/exampleProblems';
-import {rightResponse} from '../../test/responses';
-import {deviceWithSam} from '../../test/store/device';
-import {SKILLS} from '../course/route';
-import words from '../i18n/locales/en/patches.json';
-import {workOn} from './answer';
+import {EXAMPLE_LINE} from '../../../dev/exampleProblems';
+import {rightResponse} from '../../../test/responses';
+import {deviceWithSam} from '../../../test/store/device';
+import {SKILLS} from '../../course/route';
+import words from '../../i18n/locales/en/patches.json';
+import {workOn} from '../answer';
 import {newPatchesOf, patchesOf} from './patches';
-import {serveProblem} from './problems';
+import {serveProblem} from '../problems';
 
 const SKILL = 'two-step-equations';
 let device;

@@ -1,9 +1,9 @@
-import {deviceWithSam} from '../../test/store/device';
-import {buildProblem} from '../course/build';
-import {promptOf} from '../course/prompt';
-import {SKILLS, legAt, skillById} from '../course/route';
-import {isLookAhead, skillState} from './skills';
-import {streakOn} from './streak';
+import {deviceWithSam} from '../../../test/store/device';
+import {buildProblem} from '../../course/build';
+import {promptOf} from '../../course/prompt';
+import {SKILLS, legAt, skillById} from '../../course/route';
+import {isLookAhead, skillState} from '../practice/skills';
+import {streakOn} from '../history/streak';
 import {windowOrigins, windowStatus} from './window';
 
 let device;

@@ -1,5 +1,5 @@
-import {deviceWithSam} from '../../test/store/device';
-import {SKILLS} from '../course/route';
+import {deviceWithSam} from '../../../test/store/device';
+import {SKILLS} from '../../course/route';
 import {extendStreak, streakOn} from './streak';
 
 function readings(dates) {

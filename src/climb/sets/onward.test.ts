@@ -1,4 +1,4 @@
-import {newClimb} from './climber';
+import {newClimb} from '../climber';
 import {onwardFrom} from './onward';
 import {FINAL_TEST, testRules} from './tests';
 

@@ -1,6 +1,6 @@
-import {deviceWithSam} from '../../test/store/device';
-import {promptOf} from '../course/prompt';
-import {SKILLS, legAt} from '../course/route';
+import {deviceWithSam} from '../../../test/store/device';
+import {promptOf} from '../../course/prompt';
+import {SKILLS, legAt} from '../../course/route';
 import {logAnswer} from './log';
 import {
   accuracyOf,

@@ -1,9 +1,9 @@
-import {MIX, REVIEWS_BETWEEN_TEST_OFFERS} from '../config/climb';
-import {buildProblem} from '../course/build';
-import {TIERS, type Problem} from '../course/problem';
-import {promptOf} from '../course/prompt';
-import {skillById} from '../course/route';
-import {isSkillOpen} from './legs';
+import {MIX, REVIEWS_BETWEEN_TEST_OFFERS} from '../../config/climb';
+import {buildProblem} from '../../course/build';
+import {TIERS, type Problem} from '../../course/problem';
+import {promptOf} from '../../course/prompt';
+import {skillById} from '../../course/route';
+import {isSkillOpen} from '../legs';
 import {tierFor} from './mastery';
 import {
   drawProblem,
@@ -12,10 +12,10 @@ import {
   skillIdOf,
   waitingProblem,
   type Topic,
-} from './problems';
+} from '../problems';
 import {progressOf} from './skills';
 import {skillToLearn, skillToReview, testToOffer} from './syllabus';
-import type {Climb, Guide, Miss, Moment, Pause, Served} from './types';
+import type {Climb, Guide, Miss, Moment, Pause, Served} from '../types';
 
 function withGuide(climb: Climb, change: Partial<Guide>): Climb {
   return {...climb, guide: {...climb.guide, ...change}};
@@ -131,7 +131,11 @@ export function practiceSkill(
 }
 
 /** Looking up the open problem's lesson picks nothing: the mix goes on. */
-export function returnFromLesson(climb: Climb, skillId: string, moment: Moment): Served {
+export function returnFromLesson(
+  climb: Climb,
+  skillId: string,
+  moment: Moment,
+): Served {
   return isWaitingOn(climb, skillId, moment)
     ? servePractice(climb, moment)
     : practiceSkill(climb, skillId, moment);

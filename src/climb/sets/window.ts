@@ -1,8 +1,8 @@
-import {REMEMBERED_DATES, WINDOW} from '../config/climb';
-import {TIERS, type Origin} from '../course/problem';
-import {SKILLS, legAt} from '../course/route';
-import {isLegOpen, playingLeg} from './legs';
-import {randomFrom, type Topic} from './problems';
+import {REMEMBERED_DATES, WINDOW} from '../../config/climb';
+import {TIERS, type Origin} from '../../course/problem';
+import {SKILLS, legAt} from '../../course/route';
+import {isLegOpen, playingLeg} from '../legs';
+import {randomFrom, type Topic} from '../problems';
 import {
   beginSet,
   dealSkills,
@@ -10,7 +10,7 @@ import {
   isFinished,
   serveFromSet,
 } from './sets';
-import type {Climb, LocalDate, Moment, Served} from './types';
+import type {Climb, LocalDate, Moment, Served} from '../types';
 
 export type WindowStatus = 'ready' | 'started' | 'done';
 

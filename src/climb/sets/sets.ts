@@ -1,10 +1,10 @@
-import {buildProblem} from '../course/build';
-import type {Origin} from '../course/problem';
-import type {Random} from '../course/random';
-import {LEGS, type Skill} from '../course/route';
-import {drawProblem, serveProblem, withProblem, type Topic} from './problems';
-import type {Climb, Moment, ProblemSet, Served, SetMode} from './types';
-import type {Work} from './work/types';
+import {buildProblem} from '../../course/build';
+import type {Origin} from '../../course/problem';
+import type {Random} from '../../course/random';
+import {LEGS, type Skill} from '../../course/route';
+import {drawProblem, serveProblem, withProblem, type Topic} from '../problems';
+import type {Climb, Moment, ProblemSet, Served, SetMode} from '../types';
+import type {Work} from '../work/types';
 
 const RESULT_SCREENS = {test: 'test-result', window: 'window-summary'} as const;
 

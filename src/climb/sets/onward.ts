@@ -1,7 +1,7 @@
-import type {Leg} from '../course/route';
-import {isLegOpen, nextCamp} from './legs';
+import type {Leg} from '../../course/route';
+import {isLegOpen, nextCamp} from '../legs';
 import {FINAL_TEST, isPassed} from './tests';
-import type {Climb, ProblemSet} from './types';
+import type {Climb, ProblemSet} from '../types';
 
 /** Where a test's result points the climber. */
 export interface Onward {

@@ -1,7 +1,7 @@
-import {CAMP_TEST_RULES, WINDOW} from '../config/climb';
-import {LEGS} from '../course/route';
+import {CAMP_TEST_RULES, WINDOW} from '../../config/climb';
+import {LEGS} from '../../course/route';
 import {streakOn} from './streak';
-import type {Climb, LocalDate, PatchId} from './types';
+import type {Climb, LocalDate, PatchId} from '../types';
 
 export interface Patch {
   id: PatchId;
@@ -29,14 +29,12 @@ function bestCampScore(climb: Climb): number {
   return Math.max(...LEGS.map(leg => climb.scores[leg.index] ?? 0));
 }
 
-const CAMP_RULES = LEGS.map(
-  ({index}): PatchRule => ({
-    id: `camp-${index}` as PatchId,
-    legIndex: index,
-    goal: 1,
-    measure: climb => (climb.standing.camps.includes(index) ? 1 : 0),
-  }),
-);
+const CAMP_RULES = LEGS.map(({index}): PatchRule => ({
+  id: `camp-${index}` as PatchId,
+  legIndex: index,
+  goal: 1,
+  measure: climb => (climb.standing.camps.includes(index) ? 1 : 0),
+}));
 
 const RULES: PatchRule[] = [
   ...CAMP_RULES,
@@ -82,7 +80,10 @@ function sewOn(climb: Climb, sewn: Patch[], isSeen: boolean): Climb {
     return climb;
   }
   const entries = sewn.map(({id, earnedOn}) => [id, {date: earnedOn, isSeen}]);
-  return {...climb, patches: {...climb.patches, ...Object.fromEntries(entries)}};
+  return {
+    ...climb,
+    patches: {...climb.patches, ...Object.fromEntries(entries)},
+  };
 }
 
 export function awardPatches(climb: Climb, today: LocalDate): Climb {

@@ -1,9 +1,9 @@
-import type {Skill} from '../course/route';
-import {isSkillOpen, openLegs, playingLeg} from './legs';
-import {randomFrom} from './problems';
+import type {Skill} from '../../course/route';
+import {isSkillOpen, openLegs, playingLeg} from '../legs';
+import {randomFrom} from '../problems';
 import {progressOf, unmastered} from './skills';
-import {FINAL_TEST, testAhead} from './tests';
-import type {Climb, Moment} from './types';
+import {FINAL_TEST, testAhead} from '../sets/tests';
+import type {Climb, Moment} from '../types';
 
 function openSkills(isUnlocked: boolean): Skill[] {
   return openLegs(isUnlocked).flatMap(leg => leg.skills);
@@ -48,5 +48,6 @@ export function skillToReview(
     return undefined;
   }
   const random = randomFrom(`${moment.id}/review`);
-  return random.weighted(newestFirst, skill => newestFirst.indexOf(skill) + 1).id;
+  return random.weighted(newestFirst, skill => newestFirst.indexOf(skill) + 1)
+    .id;
 }

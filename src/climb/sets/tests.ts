@@ -1,10 +1,10 @@
-import {CAMP_TEST_RULES, FINAL_TEST_RULES} from '../config/climb';
-import {promptOf} from '../course/prompt';
-import type {Random} from '../course/random';
-import {LEGS, legAt} from '../course/route';
-import {reachCamp} from './altitude';
-import {isLegOpen, nextCamp} from './legs';
-import {randomFrom, skillIdOf, withProblem, type Topic} from './problems';
+import {CAMP_TEST_RULES, FINAL_TEST_RULES} from '../../config/climb';
+import {promptOf} from '../../course/prompt';
+import type {Random} from '../../course/random';
+import {LEGS, legAt} from '../../course/route';
+import {reachCamp} from '../altitude';
+import {isLegOpen, nextCamp} from '../legs';
+import {randomFrom, skillIdOf, withProblem, type Topic} from '../problems';
 import {
   beginSet,
   dealSkills,
@@ -13,7 +13,7 @@ import {
   scoreOf,
   serveFromSet,
 } from './sets';
-import type {Climb, Moment, ProblemSet, Served, Standing} from './types';
+import type {Climb, Moment, ProblemSet, Served, Standing} from '../types';
 
 /** Stands where a camp test has its leg's index. */
 export const FINAL_TEST = 0;
