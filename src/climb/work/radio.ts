@@ -11,6 +11,7 @@ import {veil} from './veil';
 const hasBlanks = (line: Notation) => line.includes('▢');
 
 function showVeiled(line: Notation): Hint {
+  if (line === '▢') return {text: say({key: 'radio.oneBlank'}), line};
   const key = hasBlanks(line) ? 'radio.blanks' : 'radio.workUndone';
   return {text: say({key}), line};
 }

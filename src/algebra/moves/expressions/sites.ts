@@ -72,7 +72,7 @@ function termsFor(site: Site, part: Expr, takesSign: boolean): Term[] {
 }
 
 function withFactor(around: NodeOf<'product'>, site: Site, part: Expr): Expr {
-  // `(x³)²(x²)⁴` reads better as `(x⁶)(x⁸)` than as `x⁶x⁸`.
+  // `(x³)²(x²)⁴` reads better as `(x⁶)(x⁸)` than as `x⁶x⁸`, and `(-5)(7)` than `(-5)7`.
   const hadParentheses =
     site.node.kind === 'group' ||
     (site.node.kind === 'power' && site.node.base.kind === 'group');
@@ -81,7 +81,7 @@ function withFactor(around: NodeOf<'product'>, site: Site, part: Expr): Expr {
     hadParentheses &&
     part.kind !== 'group' &&
     !(part.kind === 'power' && part.base.kind === 'group') &&
-    letters(part).length > 0;
+    (letters(part).length > 0 || indexOf(site) > 0);
   const factors = [...around.factors];
   const isGrouped = keepsThem || part.kind === 'sum';
   factors[indexOf(site)] = isGrouped ? group(part) : part;

@@ -197,6 +197,20 @@ describe('choosing a move', () => {
   });
 
   test.each([
+    ['x^2 = 1500', /formula/],
+    ['(x - 7)(x + 7) = 0', /formula/],
+    ['1 = -(1/2)(8) + b', /`4`/],
+    ['x + 2 = ±sqrt(10)', /÷/],
+  ])('%s is offered no move like %s', (text, silly) => {
+    const [line, goal] = [parse(text), goalWith()];
+    const labels = offerMoves(line, goal).map(move =>
+      say(describeMove(line, move, goal).label),
+    );
+    expect(labels.length).toBeGreaterThan(1);
+    expect(labels.join()).not.toMatch(silly);
+  });
+
+  test.each([
     ['5x >= -20', 'option', /keep|flip/],
     ['|x| < 4', 'option', /and|or/],
     ['x^2 + 6x = 1', 'operand', /9/],

@@ -62,8 +62,11 @@ export function reduceFraction(site: Site<'quotient'>): Edit | undefined {
       const dividing = (part: Expr) => quotient(part, num(by), 'obelus');
       const divided = (terms: TermParts[]) =>
         terms.map(term => ({...term, coefficient: term.coefficient.div(by)}));
+      const clearsBar = countingNumberOf(node.bottom) === by;
       return {
-        work: quotient(dividing(node.top), dividing(node.bottom)),
+        work: clearsBar
+          ? dividing(node.top)
+          : quotient(dividing(node.top), dividing(node.bottom)),
         result: signedFraction(divided(top), divided(bottom)),
       };
     },

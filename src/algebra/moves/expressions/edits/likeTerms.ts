@@ -1,4 +1,4 @@
-import {group, joined, plus, product, sum} from '../../../syntax/build';
+import {group, plus, product, sum} from '../../../syntax/build';
 import type {Expr, Term} from '../../../syntax/tree';
 import {fractionExpr} from '../../../value';
 import {ONE} from '../../../value/rational';
@@ -103,11 +103,8 @@ function combineAmong(
     id: 'combine-like',
     name: isRadical ? 'combineRadicals' : 'combineLike',
     mentions: () => ({
-      like: joined(
-        'list',
-        example.slice(0, -1).map(term => sum([term])),
-      ),
-      last: sum(example.slice(-1)),
+      first: sum(example.slice(0, 1)),
+      second: sum(example.slice(1, 2)),
     }),
     make() {
       const totals = kinds.flatMap(combined);

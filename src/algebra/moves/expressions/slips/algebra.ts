@@ -1,6 +1,7 @@
 import {sum} from '../../../syntax/build';
+import {print} from '../../../syntax/print';
 import type {Expr, Term} from '../../../syntax/tree';
-import {termsOf, ungroup} from '../../../syntax/walk';
+import {factorsOf, termsOf, ungroup} from '../../../syntax/walk';
 import {isOne} from '../../../value/rational';
 import {splitAnyFraction} from '../edits/dividing';
 import {isSquaredSum, outsideAndSum, twoSums} from '../edits/expanding';
@@ -128,8 +129,10 @@ export function divideOneTerm(site: Site<'quotient'>): Slip | undefined {
 export function moveUnderRoot(site: Site<'product'>): Slip | undefined {
   // In `2(3√2)`, “multiply 3 by 2” could just as well mean the right move.
   if (!isWholeTerm(site)) return undefined;
-  const [outside, radical] = site.node.factors;
+  const [outside, radical, ...others] = factorsOf(site.node);
   if (outside?.kind !== 'number' || radical?.kind !== 'root') return undefined;
+  // And so could “multiply 4 by 3” in `4√3 · 3√5`.
+  if (others.map(print).includes(print(radical.inner))) return undefined;
   return {
     id: 'evaluate',
     name: 'moveUnderRoot',

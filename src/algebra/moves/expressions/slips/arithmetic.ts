@@ -14,6 +14,7 @@ import {toScientific} from '../edits/decimalPoint';
 import {reduceFraction} from '../edits/dividing';
 import {multiplyByReciprocal, writtenFractions} from '../edits/fractions';
 import {allows} from '../sites';
+import {dueEdits} from '../survey';
 import {afterMinus, numberOf} from '../terms/numbers';
 import {hasSeveralTerms} from '../terms/parts';
 import type {Site, Slip} from '../types';
@@ -110,7 +111,10 @@ export function misreadExponent(site: Site<'power'>): Slip | undefined {
   return workingOut('powerAsProduct', misread, node);
 }
 
-export function halveForRoot({node}: Site<'root'>): Slip | undefined {
+export function halveForRoot(site: Site<'root'>): Slip | undefined {
+  const {node} = site;
+  // A root that is to stay as it is tempts nobody.
+  if (dueEdits(site).length === 0) return undefined;
   const value = numberOf(node.inner);
   // Half of 4 happens to be its root.
   if (!value?.gt(4) || !value.divisible(node.index)) return undefined;

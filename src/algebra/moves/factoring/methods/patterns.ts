@@ -84,7 +84,8 @@ export const TWO_CUBES: Method = {
   id: 'use-pattern',
   name: 'two-cubes',
   chip: 'A^3 ± B^3',
-  isTempting: ({terms}) => terms.length === 2 && degreeOf(terms) === 3,
+  // The course does not teach it, so it shows only where homework needs it.
+  isTempting: () => false,
   make(sum) {
     const roots = twoRoots(sum, 3);
     if (!Array.isArray(roots)) return roots;

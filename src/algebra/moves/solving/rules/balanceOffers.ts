@@ -1,4 +1,6 @@
 import {letter} from '../../../syntax/build';
+import {factorsOf} from '../../../syntax/walk';
+import {numberOf} from '../../expressions/terms/numbers';
 import type {Move} from '../../types';
 import {SOLVING_PLANNER} from '../plan';
 import {scaling} from '../plan/basics';
@@ -17,9 +19,15 @@ import {readAddend, readSide} from '../side/read';
 import {writeUnsigned} from '../side/write';
 import {operandOf} from './shared';
 
+/** `(1/2)(8)` comes to 4, but a chip may not name a number that is not on the line. */
+function isWorkedOut({written}: Addend): boolean {
+  return !written || factorsOf(written.expr).filter(numberOf).length < 2;
+}
+
 /** What is written beside the unknown: the 2 of `2x`, and the 4 of `x/4`. */
 function companionsOf({unknowns, unknown}: Spot): Addend[] {
   return unknowns
+    .filter(isWorkedOut)
     .map(addend => multiplierOf(addend, unknown))
     .filter(
       multiplier => !isUnit(multiplier) && multiplier.coefficient.n !== 0n,
@@ -38,7 +46,7 @@ function termsInTheWay(spot: Spot): Addend[] {
   const homes = sidesWithUnknown(spot);
   const beside = homes
     .flatMap(index => sides[index] ?? [])
-    .filter(addend => !unknowns.includes(addend));
+    .filter(addend => !unknowns.includes(addend) && isWorkedOut(addend));
   return homes.length > 1
     ? [...unknowns.filter(isMonomial), ...beside]
     : beside;
@@ -75,7 +83,7 @@ export function shiftingOffers(
     [...planned, ...termsInTheWay(spot)],
     numbersInBrackets(spot),
     companionsOf(spot),
-    spot.sides.flat().filter(isNumber),
+    spot.sides.flat().filter(isNumber).filter(isWorkedOut),
   ];
   return (tempting.find(terms => terms.length > 0) ?? [])
     .filter(addend => !addend.isEitherSign && addend.coefficient.n !== 0n)

@@ -78,11 +78,19 @@ export const rootBoth: Rule = {
   },
 };
 
+/** Nobody reaches for the formula on `x² = 45`, or once the factors equal zero. */
+function invitesFormula(spot: Spot): boolean {
+  const {relation, unknown} = spot;
+  const side = sideAt(spot, sideFacingZero(spot) ?? -1);
+  return (
+    writtenDegree(relation.sides, unknown) === 2 &&
+    !soleCore(spot) &&
+    !factorsOn(side, unknown)
+  );
+}
+
 export const quadraticFormula: Rule = {
-  candidates: offeredWhen(
-    'use-formula',
-    ({relation, unknown}) => writtenDegree(relation.sides, unknown) === 2,
-  ),
+  candidates: offeredWhen('use-formula', invitesFormula),
   apply(line, {target}, goal) {
     const spot = spotAt(line, target, goal);
     const side = sideAt(spot, sideFacingZero(spot) ?? -1);
