@@ -1,6 +1,6 @@
 import {linearRegression, rootMeanSquare, sum} from 'simple-statistics';
 import type {Parabola, Point} from './figure';
-import {heightAt, mapPair, transpose, type Pair} from './geometry';
+import {heightAt, slopeOf, mapPair, transpose, type Pair} from './geometry';
 
 /** The least-squares line of y on x. */
 export function fitLine(points: Point[]): Pair {
@@ -15,8 +15,12 @@ export function fitLine(points: Point[]): Pair {
 export const fitUprightLine = (points: Point[]) =>
   mapPair(fitLine(points.map(transpose)), transpose);
 
-export const residualOf = (line: Pair, points: Point[]) =>
-  rootMeanSquare(points.map(([x, y]) => y - heightAt(line, x)));
+export function residualOf(line: Pair, points: Point[]): number {
+  const slope = slopeOf(line);
+  const intercept = heightAt(line, 0);
+  const missOf = (point: Point) => point[1] - (slope * point[0] + intercept);
+  return rootMeanSquare(points.map(missOf));
+}
 
 export function parabolaThrough([vertex, [x, y]]: Pair): Parabola {
   const leading = (y - vertex[1]) / (x - vertex[0]) ** 2;

@@ -27,11 +27,17 @@ i18n.init({
   lng: 'en',
   resources: {en: {translation: en}},
   initAsync: false,
+  // Unless it is stated, each lookup first tests whether its key is a sentence.
+  keySeparator: '.',
   // Nothing here becomes markup: the lesson page does its own escaping.
   interpolation: {escapeValue: false},
 });
 
 export function say({key, values}: Message): Sentence {
   const translate = i18n.t as (key: WordKey, options: object) => string;
-  return translate(key, {replace: values, count: values?.count});
+  return translate(key, {
+    replace: values,
+    count: values?.count,
+    skipInterpolation: !values,
+  });
 }

@@ -1,4 +1,4 @@
-import {judge, judgeLine} from '../../src/algebra/check/judge';
+import {judge, isCorrectLine} from '../../src/algebra/check/judge';
 import {solve} from '../../src/algebra/solver';
 import {parse} from '../../src/algebra/syntax/parse';
 import {advance, startWork} from '../../src/climb/work/advance';
@@ -19,8 +19,7 @@ import {rightResponse} from '../responses';
 import {expectTidyMath, expectTidySentence} from './wording';
 
 const accepts = ({expected}, notation) =>
-  expected.kind === 'typed' &&
-  judgeLine(expected, parse(notation)).kind === 'correct';
+  expected.kind === 'typed' && isCorrectLine(expected, parse(notation));
 
 function isWordedWell(problem) {
   const prompt = promptOf(problem);

@@ -1,3 +1,5 @@
+import isEqual from 'fast-deep-equal';
+import memoizeOne from 'memoize-one';
 import type {Message} from '../../i18n';
 import {parse, read} from '../syntax/parse';
 import type {Line, RelationSign} from '../syntax/tree';
@@ -25,6 +27,9 @@ const STRICT: Partial<Record<RelationSign, RelationSign>> = {
   '>=': '>',
 };
 
+// One key is often held against many lines in a row.
+const parseAnswer = memoizeOne(parse);
+
 const unreadable = (fix: Message): Verdict => ({kind: 'unreadable', fix});
 
 function withOpenEnds(line: Line): Line {
@@ -42,15 +47,19 @@ function unknownOf(key: AnswerKey, answer: Line): string | undefined {
 
 /** A prime polynomial is its own answer, so there the question does score. */
 function isEcho({question}: AnswerKey, answer: Line, typed: Line): boolean {
-  if (!question) return false;
+  if (!question || isEqual(typed, answer)) return false;
   const asked = wording(parse(question));
   return wording(typed) === asked && wording(answer) !== asked;
 }
 
-function isExactAnswer({exact, unknown}: AnswerKey, typed: Line): boolean {
-  if (!exact || !compareLines(parse(exact), typed, unknown)) return false;
+function looksExact(typed: Line, unknown?: string): boolean {
   const fault = formFault(typed, 'simplified', unknown);
   return !fault || UNTIDY_RADICALS.includes(fault);
+}
+
+function isExactAnswer({exact, unknown}: AnswerKey, typed: Line): boolean {
+  if (!exact || !looksExact(typed, unknown)) return false;
+  return compareLines(parse(exact), typed, unknown);
 }
 
 /** A line with whatever this key does not ask about taken away. */
@@ -85,17 +94,22 @@ function verdictOn(key: AnswerKey, answer: Line, line: Line): Verdict {
     : {kind: 'wrong'};
 }
 
-/** As `judge`, for a line that has been read already. */
-export function judgeLine(key: AnswerKey, line: Line): Verdict {
+/** Whether `judge` would call a line correct. Its form rules most lines out quickly. */
+export function isCorrectLine(key: AnswerKey, line: Line): boolean {
+  const answer = parseAnswer(key.answer);
+  const typed = withAnswersSubject(line, answer, key);
+  const hasFormToPass = () =>
+    !formFault(typed, key.form, unknownOf(key, answer)) ||
+    (key.exact !== undefined && looksExact(typed, key.unknown));
   return unlessUnreadable(
-    () => verdictOn(key, parse(key.answer), line),
-    unreadable,
+    () => hasFormToPass() && verdictOn(key, answer, line).kind === 'correct',
+    () => false,
   );
 }
 
 /** Holds what was typed against a key: first its value, exactly, and then its form. */
 export function judge(key: AnswerKey, typed: string): Verdict {
-  const answer = parse(key.answer);
+  const answer = parseAnswer(key.answer);
   const reading = read(typed, readOptionsFor(answer, key.unknown));
   if (!reading.ok) return unreadable(reading.fix);
   return unlessUnreadable(

@@ -1,3 +1,3 @@
 export {applyMove, describeMove} from './apply';
-export {offerMoves} from './offers';
+export {offerMoves, type OfferedMove} from './offers';
 export {nextStep, solve, type Solution} from './solve';

@@ -1,21 +1,45 @@
+import isEqual from 'fast-deep-equal';
 import {MOST_OFFERS} from '../../config/solver';
-import {say} from '../../i18n';
+import {say, type Sentence} from '../../i18n';
 import {PLANNERS, rulesWithId} from '../moves/registry';
 import type {Goal, Move, MoveWords, Step} from '../moves/types';
+import {wholePlan} from '../moves/wholePlan';
 import type {Line, Path} from '../syntax/tree';
 import {unlessUnreadable} from '../syntax/unreadable';
 import {applyMove, describeMove} from './apply';
-import {nextStep} from './solve';
 
-function identityOf({id, target, operand, option}: Move): string {
-  return JSON.stringify([id, target, operand, option]);
+export interface OfferedMove {
+  move: Move;
+  words: MoveWords;
+  /** What its chip says aloud. */
+  label: Sentence;
+  verb: Sentence;
 }
 
-/** What a chip says aloud, and what it shows. Neither may repeat in a row. */
-function looksOf({label, openLabel, verb, operation}: MoveWords): string[] {
-  const spoken = say(openLabel ?? label);
-  if (!operation) return [spoken];
-  return [spoken, [operation.sign, operation.math, say(verb)].join()];
+function isSameMove(a: Move, b: Move): boolean {
+  return (
+    a.id === b.id &&
+    a.option === b.option &&
+    isEqual(a.target, b.target) &&
+    isEqual(a.operand, b.operand)
+  );
+}
+
+function putInWords(line: Line, move: Move, goal: Goal): OfferedMove {
+  const words = describeMove(line, move, goal);
+  const label = say(words.openLabel ?? words.label);
+  return {move, words, label, verb: say(words.verb)};
+}
+
+/** Whether two chips say or show the same, which no two in a row may. */
+function lookAlike(a: OfferedMove, b: OfferedMove): boolean {
+  if (a.label === b.label) return true;
+  const {operation} = a.words;
+  return (
+    operation !== undefined &&
+    a.verb === b.verb &&
+    isEqual(operation, b.words.operation)
+  );
 }
 
 /** Each list's first, then each list's second, so that no rule fills the row. */
@@ -33,6 +57,7 @@ function sharedDepth(a: Path, b: Path): number {
 
 /** The best wrong turn is a slip that looks like the usual move, near the same part. */
 function mostTempting(wrongTurns: Move[], usual: Step, goal: Goal): Move[] {
+  if (wrongTurns.length < 2) return wrongTurns;
   const {id, target} = usual.move;
   const pullOf = (move: Move) => {
     const isSlip = applyMove(usual.before, move, goal).kind === 'refusal';
@@ -46,48 +71,61 @@ function mostTempting(wrongTurns: Move[], usual: Step, goal: Goal): Move[] {
     .map(({move}) => move);
 }
 
-function fillRow(usual: Step, goal: Goal): Move[] {
-  const line = usual.before;
-  const offers: Move[] = [];
-  const seen = new Set<string>();
-  const looksOfMove = (move: Move) => looksOf(describeMove(line, move, goal));
-  function offer(move: Move): boolean {
-    if (offers.length === MOST_OFFERS) return false;
-    const looks = looksOfMove(move);
-    if (looks.some(look => seen.has(look))) return false;
-    looks.forEach(look => seen.add(look));
-    offers.push(move);
-    return true;
-  }
-
-  const planned = [...(PLANNERS[goal.task]?.plan(line, goal) ?? [])];
-  const identities = new Set(planned.map(identityOf));
-  const isHelpful = (move: Move) => identities.has(identityOf(move));
+/** The moves besides the usual one, and which of them help. */
+function otherMoves({before: line, move: usual}: Step, goal: Goal) {
+  const planner = PLANNERS[goal.task];
+  const planned = planner ? wholePlan(planner, line, goal) : [];
   const candidates = takeTurns(
     goal.moves.flatMap(rulesWithId).map(rule => rule.candidates(line, goal)),
   );
-  const helpful = candidates.filter(isHelpful);
-  // In `2³ + 2 × 3`, “Work out 2 × 3” must be the legal move and not the slip.
-  const helpfulLabels = helpful.map(move => looksOfMove(move)[0]);
-  const unhelpful = candidates.filter(
-    move => !isHelpful(move) && !helpfulLabels.includes(looksOfMove(move)[0]),
+  const others = [usual, ...candidates]
+    .filter(
+      (move, at, all) => all.findIndex(each => isSameMove(each, move)) === at,
+    )
+    .slice(1);
+  const helpful = others.filter(move =>
+    planned.some(each => isSameMove(each, move)),
   );
-  const wrongTurns = mostTempting(unhelpful, usual, goal);
-  offer(usual.move);
-  wrongTurns.some(offer);
-  [...helpful, ...wrongTurns].forEach(offer);
-  return offers;
+  return {helpful, unhelpful: others.filter(move => !helpful.includes(move))};
+}
+
+function fillRow(usual: Step, first: OfferedMove, goal: Goal): OfferedMove[] {
+  const inWords = (move: Move) => putInWords(usual.before, move, goal);
+  const others = otherMoves(usual, goal);
+  const helpful = others.helpful.map(inWords);
+  const wrongTurns = mostTempting(others.unhelpful, usual, goal);
+  const row = [first];
+
+  function offer(offered: OfferedMove): boolean {
+    const fits =
+      row.length < MOST_OFFERS && !row.some(each => lookAlike(each, offered));
+    if (fits) row.push(offered);
+    return fits;
+  }
+
+  function offerWrongTurn(move: Move): boolean {
+    if (row.length === MOST_OFFERS) return false;
+    const offered = inWords(move);
+    // In `2³ + 2 × 3`, “Work out 2 × 3” must be the legal move and not the slip.
+    return (
+      !helpful.some(({label}) => label === offered.label) && offer(offered)
+    );
+  }
+
+  const tempter = wrongTurns.findIndex(offerWrongTurn);
+  helpful.forEach(offer);
+  if (tempter >= 0) wrongTurns.slice(tempter + 1).forEach(offerWrongTurn);
+  return row;
 }
 
 /**
  * The row of moves: the usual next step, a tempting wrong turn, then others.
- * It is empty on a finished line, and has one move where there is no choice.
+ * It has one move where there is no choice.
  */
-export function offerMoves(line: Line, goal: Goal): Move[] {
-  const usual = nextStep(line, goal);
-  if (!usual) return [];
+export function offerMoves(usual: Step, goal: Goal): OfferedMove[] {
+  const first = putInWords(usual.before, usual.move, goal);
   return unlessUnreadable(
-    () => fillRow(usual, goal),
-    () => [usual.move],
+    () => fillRow(usual, first, goal),
+    () => [first],
   );
 }

@@ -115,7 +115,11 @@ export function places(line: Line): Place[] {
 }
 
 export function someNode(line: Line, test: (node: Line) => boolean): boolean {
-  return test(line) || children(line).some(child => someNode(child, test));
+  if (test(line)) return true;
+  for (const child of children(line)) {
+    if (someNode(child, test)) return true;
+  }
+  return false;
 }
 
 function collectLetters(node: Line, names: string[]): void {

@@ -1,12 +1,25 @@
 import {BOUNDS} from '../../config/bounds';
 import {Unreadable} from '../syntax/unreadable';
 
+/** Up to this, plain numbers are exact, and on Hermes far quicker than BigInt. */
+const PLAIN_LIMIT = 2 ** 32;
+
+/** Far more than a float's error, so that a guess cannot fall short. */
+const MARGIN = 1 + 1e-9;
+
+function guessAboveRoot(whole: bigint, index: number): bigint {
+  const estimate = Number(whole) ** (1 / index) * MARGIN;
+  return Number.isFinite(estimate)
+    ? BigInt(Math.ceil(estimate))
+    : 1n << BigInt(Math.ceil(whole.toString(2).length / index));
+}
+
 /** The root of a whole number, rounded down. */
 export function integerRoot(whole: bigint, index: number): bigint {
   if (whole < 2n) return whole;
   const k = BigInt(index);
   // Newton's method falls steadily to the root from any start above it.
-  let guess = 1n << BigInt(Math.ceil(whole.toString(2).length / index));
+  let guess = guessAboveRoot(whole, index);
   for (;;) {
     const next = ((k - 1n) * guess + whole / guess ** (k - 1n)) / k;
     if (next >= guess) return guess;
@@ -15,6 +28,11 @@ export function integerRoot(whole: bigint, index: number): bigint {
 }
 
 export function exactRoot(whole: bigint, index: number): bigint | undefined {
+  const plain = Number(whole);
+  if (plain >= 0 && plain <= PLAIN_LIMIT) {
+    const nearest = Math.round(plain ** (1 / index));
+    return Math.round(nearest ** index) === plain ? BigInt(nearest) : undefined;
+  }
   const root = integerRoot(whole, index);
   return root ** BigInt(index) === whole ? root : undefined;
 }

@@ -1,9 +1,9 @@
-import type {Move, Question} from '../../algebra/moves/types';
-import {describeMove, offerMoves} from '../../algebra/solver';
+import type {Question} from '../../algebra/moves/types';
+import {offerMoves, type OfferedMove} from '../../algebra/solver';
 import type {Opening, Problem} from '../../course/problem';
 import {createRandom, hashText} from '../../course/random';
 import {say, type Sentence} from '../../i18n';
-import {placeOf, type AtLine, type Place} from './place';
+import {placeOf, type Place} from './place';
 import type {Offer, Work} from './types';
 import {givesAnswerAway} from './veil';
 
@@ -19,12 +19,11 @@ function inWords(question: Question): Question<Sentence> {
   return {kind: 'option', ask, options};
 }
 
-function offerOf({line, goal}: AtLine, move: Move): Chip {
-  const words = describeMove(line, move, goal);
+function chipOf({move, words, label, verb}: OfferedMove): Chip {
   return {
     source: {kind: 'rule', move},
-    label: say(words.openLabel ?? words.label),
-    verb: say(words.verb),
+    label,
+    verb,
     part: words.part && say(words.part),
     operation: words.operation,
     question: words.question && inWords(words.question),
@@ -46,9 +45,7 @@ function openingOffers(opening: Opening): Chip[] {
 function offersAt(problem: Problem, place: Place): Chip[] {
   if (place.kind === 'opening') return openingOffers(place.opening);
   if (place.kind !== 'line') return [];
-  const chips = offerMoves(place.line, place.goal).map(move =>
-    offerOf(place, move),
-  );
+  const chips = offerMoves(place.next, place.goal).map(chipOf);
   const hasChoice = chips.length > 1 || chips.some(chip => chip.question);
   // On `30 + 12`, all that is left is to type the answer.
   return hasChoice || !givesAnswerAway(problem, place.next.result) ? chips : [];

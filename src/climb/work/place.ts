@@ -1,3 +1,4 @@
+import memoizeOne from 'memoize-one';
 import type {Goal, Step} from '../../algebra/moves/types';
 import {nextStep} from '../../algebra/solver';
 import {parse} from '../../algebra/syntax/parse';
@@ -38,7 +39,7 @@ function beforeStage(problem: Problem, index: number): Place {
   return {kind: 'opening', stage: index, opening, start};
 }
 
-export function placeOf({problem, steps}: Work): Place {
+function findPlace(problem: Problem, steps: Work['steps']): Place {
   const last = steps.at(-1);
   const index = last?.stage ?? 0;
   const stage = problem.stages[index];
@@ -54,3 +55,8 @@ export function placeOf({problem, steps}: Work): Place {
   if (!next) return beforeStage(problem, index + 1);
   return {kind: 'line', stage: index, line, goal, next};
 }
+
+// The chips, Radio and the help buttons all ask about the same steps.
+const lastPlace = memoizeOne(findPlace);
+
+export const placeOf = ({problem, steps}: Work) => lastPlace(problem, steps);

@@ -1,4 +1,4 @@
-import {judgeLine} from '../../algebra/check/judge';
+import {isCorrectLine} from '../../algebra/check/judge';
 import {statedExpr} from '../../algebra/mistakes/outcome';
 import type {Step} from '../../algebra/moves/types';
 import {BLANK, equation} from '../../algebra/syntax/build';
@@ -10,9 +10,7 @@ import type {Problem} from '../../course/problem';
 import {blankOut, blankRadicands} from './blanks';
 
 export function isAccepted({expected}: Problem, line: Line): boolean {
-  return (
-    expected.kind === 'typed' && judgeLine(expected, line).kind === 'correct'
-  );
+  return expected.kind === 'typed' && isCorrectLine(expected, line);
 }
 
 /** Whether a line is the answer that was asked for, or names it. */

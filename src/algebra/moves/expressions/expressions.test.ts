@@ -1,11 +1,6 @@
+import {movesOffered} from '../../../../test/movesOffered';
 import {say} from '../../../i18n';
-import {
-  applyMove,
-  describeMove,
-  nextStep,
-  offerMoves,
-  solve,
-} from '../../solver';
+import {applyMove, describeMove, nextStep, solve} from '../../solver';
 import {parse} from '../../syntax/parse';
 import {print} from '../../syntax/print';
 import {MOVE_IDS} from '../ids';
@@ -141,7 +136,7 @@ describe('the row of moves', () => {
   ])('%s offers the usual move and a slip', (text, id, ...labels) => {
     const line = parse(text);
     const goal = goalOf({moves: [id]});
-    const offers = offerMoves(line, goal);
+    const offers = movesOffered(line, goal);
     expect(
       offers.map(move => say(describeMove(line, move, goal).label)),
     ).toEqual(labels);
@@ -151,7 +146,7 @@ describe('the row of moves', () => {
   it('never refuses words that also name a legal move', () => {
     const line = parse('2^3 + 2 × 3');
     const goal = goalOf({moves: ['evaluate']});
-    const move = offerMoves(line, goal).find(
+    const move = movesOffered(line, goal).find(
       offer =>
         say(describeMove(line, offer, goal).label) === 'Work out `2 × 3`',
     );
@@ -160,11 +155,11 @@ describe('the row of moves', () => {
 
   it('joins digits only to a whole number', () => {
     const goal = goalOf({moves: ['substitute'], givens: [parse('x = 100')]});
-    expect(offerMoves(parse('3x'), goal)).toHaveLength(2);
-    expect(offerMoves(parse('0.28x'), goal)).toHaveLength(1);
+    expect(movesOffered(parse('3x'), goal)).toHaveLength(2);
+    expect(movesOffered(parse('0.28x'), goal)).toHaveLength(1);
   });
 
   it('is empty on a finished line', () => {
-    expect(offerMoves(parse('4x - 5'), goalOf())).toEqual([]);
+    expect(movesOffered(parse('4x - 5'), goalOf())).toEqual([]);
   });
 });

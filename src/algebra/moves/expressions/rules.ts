@@ -1,3 +1,4 @@
+import memoizeOne from 'memoize-one';
 import type {Line} from '../../syntax/tree';
 import {children} from '../../syntax/walk';
 import type {MoveId} from '../ids';
@@ -115,19 +116,13 @@ function firstOfEachName(found: Located[]): Located[] {
 }
 
 // Every rule asks about the same line in turn, and one search serves them all.
-const searched = new WeakMap<Line, {goal: Goal; moves: Move[]}>();
-
-function movesOn(line: Line, goal: Goal): Move[] {
-  const known = searched.get(line);
-  if (known?.goal === goal) return known.moves;
+const movesOn = memoizeOne((line: Line, goal: Goal): Move[] => {
   const sites = outerSites(line, goal);
-  const moves = [
+  return [
     ...sites.flatMap(dueEdits),
     ...firstOfEachName(sites.flatMap(wrongTurnsIn)),
   ].map(({site, edit}) => moveFor(site, edit));
-  searched.set(line, {goal, moves});
-  return moves;
-}
+});
 
 function ruleOfEdits(id: MoveId): Rule {
   return {

@@ -1,10 +1,11 @@
+import {movesOffered} from '../../../../test/movesOffered';
 import {
   ATOMS,
   randomExpression,
 } from '../../../../test/algebra/randomExpression';
 import {createRandom} from '../../../course/random';
 import {say} from '../../../i18n';
-import {applyMove, describeMove, offerMoves, solve} from '../../solver';
+import {applyMove, describeMove, solve} from '../../solver';
 import {parse} from '../../syntax/parse';
 import {print} from '../../syntax/print';
 import {areEquivalent} from '../../value';
@@ -29,7 +30,7 @@ function solvableLines(atoms) {
 function wander({line, random}) {
   const lines = [line];
   for (let count = 0; count < RANDOM_MOVES; count++) {
-    const offers = offerMoves(lines.at(-1), GOAL);
+    const offers = movesOffered(lines.at(-1), GOAL);
     if (offers.length === 0) break;
     const step = applyMove(lines.at(-1), {...random.pick(offers)}, GOAL);
     if (step.kind === 'rewrite') lines.push(step.result);
@@ -63,7 +64,7 @@ describe.each(Object.entries(ATOMS))('random %s', (_name, atoms) => {
 
   it('offer moves that differ, with every word filled in', () => {
     for (const line of walks.flat()) {
-      const words = offerMoves(line, GOAL).map(move =>
+      const words = movesOffered(line, GOAL).map(move =>
         describeMove(line, move, GOAL),
       );
       const labels = words.map(({label, openLabel}) => say(openLabel ?? label));

@@ -1,12 +1,7 @@
+import {movesOffered} from '../../../../test/movesOffered';
 import {createRandom} from '../../../course/random';
 import {say} from '../../../i18n';
-import {
-  applyMove,
-  describeMove,
-  nextStep,
-  offerMoves,
-  solve,
-} from '../../solver';
+import {applyMove, describeMove, nextStep, solve} from '../../solver';
 import {parse} from '../../syntax/parse';
 import {print} from '../../syntax/print';
 import {areEquivalent} from '../../value';
@@ -105,7 +100,7 @@ test.each([
   ['x^2 + 5x + 6', 'factor-trinomial'],
 ])('%s has a wrong turn beside its one method', (text, id) => {
   const goal = {...GOAL, moves: [id]};
-  const outcomes = offerMoves(parse(text), goal).map(
+  const outcomes = movesOffered(parse(text), goal).map(
     move => applyMove(parse(text), move, goal).kind,
   );
   expect(outcomes).toEqual(['rewrite', 'refusal']);
@@ -125,7 +120,7 @@ test('from wherever the offered moves lead, the value holds and there is a way o
       form: 'standard',
     }).answer;
     for (let turn = 0; turn < 5; turn++) {
-      const offers = offerMoves(line, GOAL);
+      const offers = movesOffered(line, GOAL);
       if (offers.length === 0) break;
       line = applyMove(line, random.pick(offers), GOAL).result ?? line;
       expect(areEquivalent(line, factored)).toBe(true);

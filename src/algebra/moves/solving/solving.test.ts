@@ -1,11 +1,6 @@
+import {movesOffered} from '../../../../test/movesOffered';
 import {say} from '../../../i18n';
-import {
-  applyMove,
-  describeMove,
-  nextStep,
-  offerMoves,
-  solve,
-} from '../../solver';
+import {applyMove, describeMove, nextStep, solve} from '../../solver';
 import {parse} from '../../syntax/parse';
 import {print} from '../../syntax/print';
 import {MOVE_IDS} from '../ids';
@@ -185,7 +180,7 @@ describe('the lines on the board', () => {
 describe('choosing a move', () => {
   test('the row has the wrong inverse, and dividing too soon', () => {
     const [line, goal] = [parse('2x + 3 = 11'), goalWith(teaching())];
-    const labels = offerMoves(line, goal).map(move =>
+    const labels = movesOffered(line, goal).map(move =>
       say(describeMove(line, move, goal).label),
     );
     expect(labels).toEqual([

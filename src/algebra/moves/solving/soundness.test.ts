@@ -1,7 +1,8 @@
 import fc from 'fast-check';
+import {movesOffered} from '../../../../test/movesOffered';
 import {say} from '../../../i18n';
 import {isInForm} from '../../check/forms';
-import {applyMove, describeMove, offerMoves, solve} from '../../solver';
+import {applyMove, describeMove, solve} from '../../solver';
 import {parse} from '../../syntax/parse';
 import {print} from '../../syntax/print';
 import {substitute} from '../../syntax/walk';
@@ -69,7 +70,7 @@ function wander(start, taps, goal) {
   const steps = [];
   for (const tap of taps) {
     const line = steps.at(-1)?.result ?? start;
-    const offers = offerMoves(line, goal);
+    const offers = movesOffered(line, goal);
     if (offers.length === 0) break;
     const outcome = applyMove(line, offers[tap % offers.length], goal);
     if (outcome.kind === 'rewrite') steps.push(outcome);

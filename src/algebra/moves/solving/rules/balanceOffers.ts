@@ -2,6 +2,7 @@ import {letter} from '../../../syntax/build';
 import {factorsOf} from '../../../syntax/walk';
 import {numberOf} from '../../expressions/terms/numbers';
 import type {Move} from '../../types';
+import {wholePlan} from '../../wholePlan';
 import {SOLVING_PLANNER} from '../plan';
 import {scaling} from '../plan/basics';
 import {writtenDegree} from '../shape/degree';
@@ -62,7 +63,7 @@ function numbersInBrackets({unknowns}: Spot): Addend[] {
 
 /** What the usual moves use, so that each comes with its wrong inverse. */
 function plannedShifts({line, goal, path}: Spot): Addend[] {
-  return [...SOLVING_PLANNER.plan(line, goal)]
+  return wholePlan(SOLVING_PLANNER, line, goal)
     .filter(({id}) => id === 'add-both' || id === 'subtract-both')
     .filter(({target}) => target.join() === path.join())
     .flatMap(move => operandOf(move) ?? [])

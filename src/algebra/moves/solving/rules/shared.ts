@@ -1,3 +1,4 @@
+import memoizeOne from 'memoize-one';
 import {say, type Message, type Sentence} from '../../../../i18n';
 import type words from '../../../../i18n/locales/en/solvingMoves.json';
 import {joined} from '../../../syntax/build';
@@ -65,7 +66,7 @@ export function operandOf({operand}: Move): Expr | undefined {
 }
 
 /** The relation that is being worked on. Chips act on it alone, so none is ambiguous. */
-export function focusOf(line: Line, goal: Goal): Spot | undefined {
+const focusOf = memoizeOne((line: Line, goal: Goal): Spot | undefined => {
   if (goal.task !== 'solve') return undefined;
   const spots = spotsIn(line, goal);
   if (spots.length < 2) return spots[0];
@@ -73,7 +74,7 @@ export function focusOf(line: Line, goal: Goal): Spot | undefined {
   return spots.find(({path}) =>
     path.every((index, depth) => next?.target[depth] === index),
   );
-}
+});
 
 export function offersAtFocus(offers: (spot: Spot) => Move[]) {
   return (line: Line, goal: Goal): Move[] => {
