@@ -10,6 +10,8 @@ export const BOUNDS = {
   exponent: 1000,
   /** Pairs of terms multiplied in one expansion. */
   expansion: 2500,
+  /** The same, in a step that is written out. */
+  writtenExpansion: 64,
   /** The degree of a polynomial that is solved or factored. */
   degree: 40,
   /** The largest divisor tried when a number is split into primes. */

@@ -89,7 +89,10 @@ export function commonFactor(terms: readonly Monomial[]): Monomial {
     }));
   return {
     coefficient: terms.reduce(
-      (gcd, term) => (isOne(gcd) ? gcd : gcd.gcd(term.coefficient)),
+      (gcd, term) =>
+        isOne(gcd) && term.coefficient.d === 1n
+          ? gcd
+          : gcd.gcd(term.coefficient),
       first.coefficient,
     ),
     powers: powers.filter(({whole}) => whole > 0),

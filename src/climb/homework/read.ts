@@ -1,14 +1,17 @@
+import {judge} from '../../algebra/check/judge';
 import {MOVE_IDS} from '../../algebra/moves/ids';
 import {solve} from '../../algebra/solver';
 import {read} from '../../algebra/syntax/parse';
 import {print} from '../../algebra/syntax/print';
 import {isInequality} from '../../algebra/syntax/statements';
 import type {Line, Notation} from '../../algebra/syntax/tree';
-import {someNode} from '../../algebra/syntax/walk';
+import {unlessUnreadable} from '../../algebra/syntax/unreadable';
+import {children, isExpr, someNode} from '../../algebra/syntax/walk';
+import {valueOf} from '../../algebra/value';
 import {completeSketch} from '../../course/complete';
 import {exercise} from '../../course/kit';
 import type {Problem} from '../../course/problem';
-import {say, type Sentence, type WordKey} from '../../i18n';
+import {say, type Message, type Sentence, type WordKey} from '../../i18n';
 import type {ExtraKey} from '../../typeset/entry/types';
 import {choicesFor, type HomeworkChoice} from './choices';
 import {interpret, type Question} from './question';
@@ -46,7 +49,10 @@ export function planHomework(
 ): Plan[] {
   const solution = solve(line, {...choice, givens, moves: MOVE_IDS});
   if (solution.kind === 'unsupported') return [];
+
   const answer = print(solution.answer);
+  // An answer that Check cannot take, such as one too long to read, is a dead end.
+  if (judge({...choice, answer}, answer).kind !== 'correct') return [];
   const sketch = exercise({
     ...choice,
     start: print(line),
@@ -68,6 +74,15 @@ function endsAnew({answer}: Plan, index: number, plans: Plan[]): boolean {
   return plans.findIndex(other => other.answer === answer) === index;
 }
 
+/** What Check would say to a line that is too big for it. */
+function passedBound(line: Line): Message | undefined {
+  if (!isExpr(line)) return children(line).map(passedBound).find(Boolean);
+  return unlessUnreadable<Message | undefined>(
+    () => void valueOf(line),
+    fix => fix,
+  );
+}
+
 function refusal(key: WordKey): HomeworkReading {
   return {kind: 'refused', reason: say({key})};
 }
@@ -79,17 +94,20 @@ export function readHomework(
 ): HomeworkReading {
   const reading = read(text);
   if (!reading.ok) return {kind: 'refused', reason: say(reading.fix)};
+  const excess = passedBound(reading.line);
+  if (excess) return {kind: 'refused', reason: say(excess)};
   const question = interpret(reading.line);
   const possible =
     question.givens.length > 0 ? [EVALUATE] : choicesFor(question.line);
-  const plans = (chosen ? [chosen] : possible).flatMap(choice =>
-    planHomework(question, choice),
-  );
-  if (plans.length === 0) return refusal('radio.homework.unsupported');
+  const tried = chosen ? [chosen] : possible;
+  const plans = tried.flatMap(choice => planHomework(question, choice));
 
   const workable = plans.filter(({hasSteps}) => hasSteps).filter(endsAnew);
   const [only, another] = workable;
-  if (!only) return refusal('radio.homework.finished');
+  if (!only) {
+    const isDeclined = plans.length === 0 || plans.length < tried.length;
+    return refusal(`radio.homework.${isDeclined ? 'unsupported' : 'finished'}`);
+  }
   if (!another) {
     return {kind: 'problem', problem: only.problem, legIndex: only.legIndex};
   }

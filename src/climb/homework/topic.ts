@@ -67,6 +67,7 @@ const SIGNS_OF_LEG: [legIndex: number, ...signs: Sign[]][] = [
   [
     11,
     uses('root-both', 'complete-square', 'use-formula'),
+    ({steps}) => steps.some(({move}) => move.option === 'sign-chart'),
     solved => isSystem(solved.start) && uses('zero-product')(solved),
   ],
   [10, ({task}) => task === 'factor', uses('zero-product')],

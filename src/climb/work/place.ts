@@ -29,6 +29,8 @@ export type Place =
   | AtLine
   /** The last move is made, and its arithmetic is left to the climber. */
   | {kind: 'last-step'; veiled: Notation}
+  /** The last line is always or never true, and the climber is to say which. */
+  | {kind: 'verdict'}
   /** No algebra is left, or there never was any. */
   | {kind: 'end'};
 
@@ -48,6 +50,7 @@ function findPlace(problem: Problem, steps: Work['steps']): Place {
 
   const line = parse(last?.line ?? stage.start);
   if (last?.veiled && givesAnswerAway(problem, line)) {
+    if (line.kind === 'phrase') return {kind: 'verdict'};
     return {kind: 'last-step', veiled: last.veiled};
   }
   const goal = goalOf(problem, stage);

@@ -31,7 +31,10 @@ function openingHints(problem: Problem, place: AtOpening): HintLevels {
 
 function moveHints(problem: Problem, {line, goal, next}: AtLine): HintLevels {
   const {aim, advice} = describeMove(line, next.move, goal);
-  const shown = showNext(print(next.result), veil(problem, next));
+  const shown =
+    next.result.kind === 'phrase'
+      ? {text: say({key: 'radio.verdict.next'})}
+      : showNext(print(next.result), veil(problem, next));
   return [{text: say(aim)}, {text: say(advice)}, shown];
 }
 
@@ -44,11 +47,11 @@ function lastStepHints(veiled: Notation): HintLevels {
   ];
 }
 
-function readOffHints(): HintLevels {
+function readingHints(topic: 'readOff' | 'verdict'): HintLevels {
   return [
-    {text: say({key: 'radio.readOff.aim'})},
-    {text: say({key: 'radio.readOff.advice'})},
-    {text: say({key: 'radio.readOff.next'})},
+    {text: say({key: `radio.${topic}.aim`})},
+    {text: say({key: `radio.${topic}.advice`})},
+    {text: say({key: `radio.${topic}.next`})},
   ];
 }
 
@@ -63,7 +66,9 @@ export function hintsFor(work: Work): HintLevels {
       return moveHints(problem, place);
     case 'last-step':
       return problem.hints ?? lastStepHints(place.veiled);
+    case 'verdict':
+      return readingHints('verdict');
     case 'end':
-      return problem.hints ?? readOffHints();
+      return problem.hints ?? readingHints('readOff');
   }
 }

@@ -44,6 +44,7 @@ export function veil(
     const isExact = isAccepted(problem, result);
     return isExact ? print(blankRadicands(result)) : undefined;
   }
+  if (work && result.kind === 'phrase') return print(work);
   const canShowWork =
     work && !givesAnswerAway(problem, work) && !isAccepted(problem, work);
   if (!canShowWork) return print(blankOut(result));

@@ -73,6 +73,7 @@ export function powerFault(power: NodeOf<'power'>): Fault | undefined {
   }
   const number = isLowestNumber(base) && rationalOf(base);
   if (!number) return letters(base).length > 0 ? 'raiseGroup' : 'numberPower';
+  if (number.equals(1)) return 'numberPower';
   if (!exponent) return growthFault(number, power.exponent);
   const canWorkOut = rationalOf(power) || canExtract(base, Number(exponent.d));
   return canWorkOut ? 'numberPower' : exponentFault(exponent);

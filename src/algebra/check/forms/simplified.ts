@@ -1,6 +1,12 @@
 import {sum} from '../../syntax/build';
 import type {Expr, Line} from '../../syntax/tree';
-import {letters, someNode, termsOf, ungroup} from '../../syntax/walk';
+import {
+  hasLetters,
+  letters,
+  someNode,
+  termsOf,
+  ungroup,
+} from '../../syntax/walk';
 import {
   asPolynomial,
   compareTerms,
@@ -111,6 +117,8 @@ function termFault(expr: Expr): Fault | undefined {
     return 'severalRoots';
   }
   if (somePair(factors, haveOneBase)) return 'repeatedBase';
+  if (factors.length > 1 && !hasLetters(expr) && rationalOf(expr))
+    return 'workOut';
   return hasNeedlessOne(term) ? 'timesOne' : undefined;
 }
 

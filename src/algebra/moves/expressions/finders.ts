@@ -4,6 +4,8 @@ import * as dividing from './edits/dividing';
 import * as expanding from './edits/expanding';
 import * as exponents from './edits/exponents';
 import * as fractions from './edits/fractions';
+import {shareExponent, splitHigherRoot} from './edits/higherRoots';
+import {combineLetterExponents} from './edits/letterExponents';
 import {joinFractions} from './edits/letterFractions';
 import * as like from './edits/likeTerms';
 import * as negative from './edits/negativeExponents';
@@ -11,6 +13,7 @@ import * as patterns from './edits/patterns';
 import * as powers from './edits/powers';
 import * as products from './edits/products';
 import * as radicals from './edits/radicalArithmetic';
+import * as rational from './edits/rationalExpressions';
 import {multiplyByConjugate, rationalize} from './edits/rationalizing';
 import * as roots from './edits/roots';
 import * as sums from './edits/sums';
@@ -46,12 +49,18 @@ export const BEFORE_THE_INSIDE: FinderTable = {
     point.fromScientific,
     negative.liftNumberPower,
     radicals.multiplyRoots,
+    shareExponent,
+    combineLetterExponents,
+    rational.reduceByFactoring,
   ],
   quotient: [
     point.toScientific,
     powers.combineNumberPowers,
     negative.liftNumberPower,
     radicals.divideRoots,
+    shareExponent,
+    combineLetterExponents,
+    rational.reduceByFactoring,
   ],
   power: [point.toScientific, radicals.undoRoot],
 };
@@ -66,13 +75,20 @@ export const AFTER_THE_INSIDE: FinderTable = {
   percent: [point.percentAsDecimal],
   group: [expanding.dropIdleParentheses],
   abs: [roots.absoluteValue],
-  root: [roots.takeRoot, roots.extractPerfectPower, roots.splitRoot],
+  root: [
+    roots.takeRoot,
+    roots.extractPerfectPower,
+    roots.splitRoot,
+    roots.factorUnderRoot,
+  ],
   power: [
     exponents.writeOutPower,
     exponents.raiseNumber,
     exponents.zeroOrFirstPower,
     negative.flipBase,
     exponents.fractionalExponent,
+    splitHigherRoot,
+    exponents.powerOfOne,
     patterns.expandSquare,
     expanding.multiplySquare,
     exponents.peelFactor,
@@ -86,14 +102,15 @@ export const AFTER_THE_INSIDE: FinderTable = {
     patterns.expandConjugates,
     expanding.multiplySums,
     expanding.distributeFactor,
-    powers.combineLetterExponents,
+
     powers.combinePowers,
   ],
   quotient: [
     fractions.multiplyByReciprocal,
+    rational.clearSmallFractions,
     products.divideNumbers,
     dividing.splitFraction,
-    powers.combineLetterExponents,
+
     powers.combinePowers,
     dividing.reduceFraction,
     rationalize,
@@ -118,5 +135,5 @@ export const LAST_OF_ALL: FinderTable = {
     negative.crossTheBar,
     products.tidyTerm,
   ],
-  sum: [sums.tidySigns, joinFractions],
+  sum: [sums.tidySigns, joinFractions, rational.joinOverSums],
 };

@@ -13,6 +13,7 @@ import type {
 } from '../types';
 import {COMMON_FACTOR, COMMON_GROUP} from './methods/commonFactor';
 import {GROUP_PAIRS} from './methods/grouping';
+import {GROUP_TERMS} from './methods/groups';
 import {SPLIT_MIDDLE, TWO_NUMBERS} from './methods/pairs';
 import {
   DIFFERENCE_OF_SQUARES,
@@ -37,6 +38,7 @@ export const METHODS = [
   SPLIT_MIDDLE,
   GROUP_PAIRS,
   HIDDEN_SQUARE,
+  GROUP_TERMS,
 ];
 
 const moveOf = ({id, name}: Method, {path}: Sum): Move => ({

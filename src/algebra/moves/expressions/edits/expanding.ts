@@ -1,5 +1,7 @@
+import {BOUNDS} from '../../../../config/bounds';
 import {group, num, oppositeTerm, product, sum} from '../../../syntax/build';
 import type {Expr, Term} from '../../../syntax/tree';
+import {Unreadable} from '../../../syntax/unreadable';
 import {termsOf, ungroup} from '../../../syntax/walk';
 import {indexOf, withSign} from '../sites';
 import {multiplyTerms} from '../terms/multiply';
@@ -17,6 +19,12 @@ function multiplyOut(
   left: Expr,
   right: Expr,
 ): Required<Omit<Change, 'takesSign'>> {
+  if (
+    innerTerms(left).length * innerTerms(right).length >
+    BOUNDS.writtenExpansion
+  ) {
+    throw new Unreadable('tooBig');
+  }
   const unworked = innerTerms(left).flatMap(({sign, expr}) =>
     innerTerms(right).map(term => ({
       sign,

@@ -11,7 +11,7 @@ import {
   root,
 } from '../../../syntax/build';
 import type {Expr} from '../../../syntax/tree';
-import {ungroup} from '../../../syntax/walk';
+import {hasLetters, ungroup} from '../../../syntax/walk';
 import {rationalOf} from '../../../value';
 import {isNegative, tenTo} from '../../../value/rational';
 import {isRounding} from '../rounding';
@@ -103,6 +103,17 @@ export function zeroOrFirstPower({node}: Site<'power'>): Edit | undefined {
       isZero
         ? {work: quotient(base, base), result: num(1)}
         : {work: node, result: base},
+  };
+}
+
+export function powerOfOne({node}: Site<'power'>): Edit | undefined {
+  if (!isDigits(ungroup(node.base), '1') || !hasLetters(node.exponent))
+    return undefined;
+  return {
+    id: 'evaluate',
+    name: 'powerOfOne',
+    mentions: () => ({chip: node}),
+    make: () => ({work: node, result: num(1)}),
   };
 }
 

@@ -80,34 +80,6 @@ export function combineNumberPowers(
   return isDue ? combinePowers(site) : undefined;
 }
 
-function asPower(written: Expr): {base: Expr; exponent: Expr} {
-  const expr = ungroup(written);
-  return expr.kind === 'power' ? expr : {base: expr, exponent: num(1)};
-}
-
-/** `2ˣ · 2ʸ` and `xⁿ/x²`, whose exponents can only be written as a sum. */
-export function combineLetterExponents({
-  node,
-}: Site<'product' | 'quotient'>): Edit | undefined {
-  const [a, b, third] = children(node).map(asPower);
-  if (!a || !b || third) return undefined;
-  if (isNumber(a.exponent) && isNumber(b.exponent)) return undefined;
-  if (print(a.base) !== print(b.base)) return undefined;
-  // `2 · 2ˣ` is a starting amount and its growth, and stays that way.
-  if (children(node).some(numberOf)) return undefined;
-  const isProduct = node.kind === 'product';
-  const exponent = plus(
-    a.exponent,
-    isProduct ? b.exponent : negative(b.exponent),
-  );
-  return {
-    id: 'combine-powers',
-    name: isProduct ? 'multiplyPowers' : 'dividePowers',
-    mentions: () => ({bases: a.base}),
-    make: () => ({result: power(a.base, exponent)}),
-  };
-}
-
 /** A number's power is worked out only where that is plain multiplication. */
 function raiseCoefficient(term: TermParts, exponent: Fraction) {
   const {coefficient} = term;

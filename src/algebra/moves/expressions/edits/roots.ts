@@ -1,4 +1,5 @@
 import Fraction from 'fraction.js';
+import {rootFault} from '../../../check/forms/factors';
 import {
   BLANK,
   num,
@@ -9,20 +10,22 @@ import {
 } from '../../../syntax/build';
 import type {Line} from '../../../syntax/tree';
 import {isExpr, letters} from '../../../syntax/walk';
-import {primeFactors, toExpr, valueOf} from '../../../value';
+import {polynomialOf, primeFactors, toExpr, valueOf} from '../../../value';
 import {isNegative, isOne} from '../../../value/rational';
 import type {Refusal} from '../../types';
 import {isRounding} from '../rounding';
+import {factoredLevels} from '../terms/factored';
 import {multiplyTerms} from '../terms/multiply';
 import {hasDecimals, rationalRoot} from '../terms/numbers';
 import {
   allFactors,
   besides,
+  hasSeveralTerms,
   isLetter,
   partsOf,
   reciprocalOf,
-  type TermParts,
   UNIT_TERM,
+  type TermParts,
 } from '../terms/parts';
 import {writeTerm} from '../terms/write';
 import type {Change, Edit, Site} from '../types';
@@ -71,7 +74,7 @@ export function takeRoot(site: Site<'root'>): Edit | undefined {
   };
 }
 
-function largestPerfectPower(term: TermParts, index: number): TermParts {
+export function largestPerfectPower(term: TermParts, index: number): TermParts {
   const wholeSets = (count: number) => Math.floor(count / index) * index;
   const number = primeFactors(term.coefficient.n).reduce(
     (total, [prime, count]) => total * prime ** BigInt(wholeSets(count)),
@@ -118,6 +121,28 @@ export function extractPerfectPower(site: Site<'root'>): Edit | undefined {
     operand: writeTerm(largest),
     mentions: () => ({chip: node, inner: node.inner}),
     make: reply => takeOut(site, reply),
+  };
+}
+
+/** `√(4x + 4)` is `√(4(x + 1))`, which gives up a 2. */
+export function factorUnderRoot({node, goal}: Site<'root'>): Edit | undefined {
+  if (goal.task === 'solve' || !hasSeveralTerms(node.inner)) return undefined;
+  const isWholeSum = polynomialOf(node.inner)?.every(
+    ({coefficient}) => coefficient.d === 1n,
+  );
+  const value = isWholeSum && rootFault(node) && valueOf(node);
+  if (!value) return undefined;
+  return {
+    id: 'extract-square',
+    name: 'factorUnderRoot',
+    mentions: () => ({chip: node, inner: node.inner}),
+    make() {
+      const [factored] = factoredLevels(partsOf(node.inner));
+      return {
+        work: root(writeTerm(factored), node.index),
+        result: toExpr(value),
+      };
+    },
   };
 }
 

@@ -60,7 +60,7 @@ function planByRoots(spot: Spot): Plan {
   );
 }
 
-function* planByFactoring(spot: Spot, home: number): Plan {
+export function* planByFactoring(spot: Spot, home: number): Plan {
   const coefficients = coefficientsOn(sideAt(spot, home), spot.unknown) ?? [];
   const lead = coefficients.at(-1);
   if (!lead) return;
@@ -151,7 +151,7 @@ function* planFactored(spot: Spot): Plan {
 }
 
 /** Tidying would undo a middle term that was just split, or pairs just grouped. */
-function* planGrouping(spot: Spot): Plan {
+export function* planGrouping(spot: Spot): Plan {
   const home = sideFacingZero(spot);
   if (home === undefined) return;
   const side = sideAt(spot, home);

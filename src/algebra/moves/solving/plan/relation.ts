@@ -33,6 +33,7 @@ import {
   planRemovingTwins,
 } from './linear';
 import {planQuadratic} from './quadratic';
+import {planSignChart} from './signChart';
 
 function* planAbsolute(spot: Spot): Plan {
   if (splitBars(spot)) {
@@ -60,14 +61,13 @@ function* planUnsolved(spot: Spot): Plan {
   if (degree === 1) return yield* planLinear(spot);
   if (verdictOn(spot)) return yield {id: 'conclude', target: path};
   if (degree <= BOUNDS.degree) {
-    yield* isEquation(relation)
-      ? planQuadratic(spot)
-      : firstOf(planTidySides(spot), planRemovingTwins(spot));
+    yield* isEquation(relation) ? planQuadratic(spot) : planSignChart(spot);
   } else if (spot.unknowns.some(addend => barsIn(addend, unknown))) {
     yield* firstOf(
       without(OPENING, planTidySides(spot)),
       planRemovingTwins(spot),
       planAbsolute(spot),
+      isChain ? [{id: 'split-cases', target: path}] : [],
     );
   }
 }

@@ -31,6 +31,7 @@ function splitAbsolute(spot: Spot, {option}: Move): Rewrite | Refusal {
 
 function describeAbsolute(spot: Spot, insides: Expr[]): MoveWords {
   const [inside = '', other] = insides.map(print);
+  if (spot.sides.length > 2) return wordsOf('splitBand', {inside});
   if (other) return wordsOf('splitDistances', {inside, other});
   if (splitBars(spot)?.kind === 'relation' && !joinerFor(spot)) {
     return wordsOf('dropBars', {inside});
@@ -69,14 +70,14 @@ export const splitCases: Rule = {
     if (hasPlusMinus(relation)) {
       return branchAt(spot, joined('or', expandPlusMinus(relation)));
     }
-    return relation.signs.length > 1
+    return relation.signs.length > 1 && !splitBars(spot)
       ? branchAt(spot, joined('and', comparisonsOf(relation)))
       : splitAbsolute(spot, move);
   },
   describe(line, move, goal) {
     const spot = spotAt(line, move.target, goal);
     if (hasPlusMinus(spot.relation)) return wordsOf('splitSigns');
-    return spot.relation.signs.length > 1
+    return spot.relation.signs.length > 1 && !splitBars(spot)
       ? wordsOf('splitChain', {unknown: spot.unknown})
       : describeAbsolute(spot, insideBars(spot));
   },

@@ -2,8 +2,9 @@ import {joined, pair, phrase} from '../../../syntax/build';
 import {print} from '../../../syntax/print';
 import type {Line, Path} from '../../../syntax/tree';
 import {letters, nodeAt, replaceAt} from '../../../syntax/walk';
+import {solutionsOf} from '../../../value';
 import type {Goal, Rule} from '../../types';
-import {mergeCases} from '../shape/merge';
+import {mergeCases, writeIntervals} from '../shape/merge';
 import {isEquation} from '../../../syntax/statements';
 import {spotAt, spotsIn} from '../shape/spot';
 import {definitionIn, isSystem} from '../shape/system';
@@ -53,13 +54,27 @@ function conclusionOf(line: Line, target: Path, goal: Goal): Line | undefined {
     : mergeCases(line, spotsIn(line, goal));
 }
 
+/** The stretches between its zeros on which an inequality holds. */
+function signChartOf(line: Line): Line | undefined {
+  const [unknown = 'x'] = letters(line);
+  const intervals = solutionsOf(line);
+  return intervals && writeIntervals(intervals, unknown);
+}
+
 export const conclude: Rule = {
   candidates: () => [],
-  apply(line, {target}, goal) {
-    const result = conclusionOf(line, target, goal);
-    return result ? {kind: 'rewrite', result} : refuse('concludeTooSoon');
+  apply(line, {target, option}, goal) {
+    const result =
+      option === 'sign-chart'
+        ? signChartOf(line)
+        : conclusionOf(line, target, goal);
+    if (!result) return refuse('concludeTooSoon');
+    // A verdict has no arithmetic to leave undone, only a statement to read.
+    const work = result.kind === 'phrase' ? nodeAt(line, target) : undefined;
+    return {kind: 'rewrite', result, work};
   },
-  describe(line, {target}, goal) {
+  describe(line, {target, option}, goal) {
+    if (option === 'sign-chart') return wordsOf('signChart');
     if (nodeAt(line, target).kind === 'relation') {
       const spot = spotAt(line, target, goal);
       const ground = verdictOn(spot)?.ground ?? 'numbers';

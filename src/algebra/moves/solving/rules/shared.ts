@@ -103,8 +103,12 @@ export function branchAt(spot: Spot, cases: Line): Rewrite | Refusal {
   if (parent.kind !== 'joined' || cases.kind !== 'joined') {
     return rewriteAt(spot, cases);
   }
-  // A line has no way to write an "or" inside an "and".
-  if (parent.by === 'and' && cases.by === 'or') return refuse('tooManyCases');
+  if (parent.by === 'and' && cases.by === 'or') {
+    // A line cannot write an "or" inside an "and", so each case repeats the rest.
+    if (parent !== line) return refuse('tooManyCases');
+    const repeated = cases.parts.map(part => replaceAt(line, path, part));
+    return {kind: 'rewrite', result: joined('or', repeated)};
+  }
   if (parent.by !== cases.by) return rewriteAt(spot, cases);
   const parts = parent.parts.flatMap(part =>
     part === relation ? cases.parts : part,

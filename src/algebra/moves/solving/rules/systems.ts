@@ -1,10 +1,11 @@
 import {equation, group, joined, pair, sum} from '../../../syntax/build';
 import {print} from '../../../syntax/print';
 import type {Expr, Line, Term} from '../../../syntax/tree';
-import {letters, substitute} from '../../../syntax/walk';
+import {letters, replaceAt, substitute} from '../../../syntax/walk';
 import {tidy} from '../../expressions';
 import type {Goal, Move, Refusal, Rewrite, Rule} from '../../types';
 import {scalingMoves, substitutingInto} from '../plan/system';
+import {scaledBack, simplerFirst} from '../shape/kept';
 import {sideAt, spotAt, spotsIn, type Spot} from '../shape/spot';
 import {
   definitionIn,
@@ -51,16 +52,6 @@ function asOneTerm(expr: Expr): Term {
   return {sign: '+', expr: expr.kind === 'sum' ? group(expr) : expr};
 }
 
-/** How awkward an equation is to substitute into: a minus doubles a coefficient's weight. */
-function bulkOf({sides}: Spot): number {
-  const lettered = sides.flat().filter(({factors}) => factors.length > 0);
-  const amounts = lettered.map(({coefficient}) => coefficient.valueOf());
-  return amounts.reduce(
-    (total, amount) => total + Math.max(amount, -2 * amount),
-    0,
-  );
-}
-
 export const addEquations: Rule = {
   candidates: (line, goal) =>
     equationsToCombine(line, goal).length > 0
@@ -75,14 +66,27 @@ export const addEquations: Rule = {
       sum(
         [first, second].map(spot => asOneTerm(writeSide(sideAt(spot, index)))),
       );
-    // The equation with the smaller numbers is kept, to substitute into later.
+    const [kept, replaced] = simplerFirst(first, second);
+    const rest = replaceAt(line, kept.path, scaledBack(kept) ?? kept.relation);
     return rewriteAt(
-      bulkOf(first) > bulkOf(second) ? first : second,
+      {...replaced, line: rest},
       equation(totalOn(0), totalOn(1)),
       equation(unworkedOn(0), unworkedOn(1)),
     );
   },
-  describe: () => wordsOf('addEquations'),
+  describe(line, _move, goal) {
+    const [first, second] = equationsToCombine(line, goal);
+    const [kept] = first && second ? simplerFirst(first, second) : [];
+    const words = wordsOf('addEquations');
+    if (!kept || !scaledBack(kept)) return words;
+    const values = {ordinal: ordinalOf(kept.path[0] ?? 0)};
+    return {
+      ...words,
+      openLabel: words.label,
+      label: {key: 'solvingMoves.scaleBack.label', values},
+      why: {key: 'solvingMoves.scaleBack.why', values},
+    };
+  },
 };
 
 /** What the system's other part says about a letter of this equation. */

@@ -32,6 +32,18 @@ function writeInterval(
   };
 }
 
+export function writeIntervals(
+  intervals: Interval[],
+  unknown: string,
+  style: Style = {},
+): Line {
+  if (intervals.length === 0) return phrase('no-solution');
+  return joined(
+    'or',
+    intervals.map(each => writeInterval(each, letter(unknown), style)),
+  );
+}
+
 /** The shorter line that some solved cases come to, if there is one. */
 export function mergeCases(line: Line, spots: Spot[]): Line | undefined {
   const [first] = spots;
@@ -48,13 +60,9 @@ export function mergeCases(line: Line, spots: Spot[]): Line | undefined {
   const intervals = solutionsOf(line);
   if (!intervals || (isPlainChoice && intervals.length === spots.length))
     return undefined;
-  if (intervals.length === 0) return phrase('no-solution');
+
   const decimals = spots.some(({sides}) =>
     sides.flat().some(addend => addend.isDecimal),
   );
-  const unknown = letter(first.unknown);
-  return joined(
-    'or',
-    intervals.map(each => writeInterval(each, unknown, {decimals})),
-  );
+  return writeIntervals(intervals, first.unknown, {decimals});
 }

@@ -7,6 +7,7 @@ import {
   factorsWith,
   isUnit,
   multiplierOf,
+  numberOn,
   opposite,
   soleItem,
   type Addend,
@@ -34,6 +35,7 @@ export function barsIn(addend: Addend, name: string): Expr | undefined {
 }
 
 function oppositeOf(expr: Expr): Expr {
+  if (readSide(expr).length === 0) return expr;
   const addend = soleItem(readSide(expr));
   return addend ? writeAddend(opposite(addend)) : negative(expr);
 }
@@ -90,6 +92,23 @@ function splitTwoDistances({sides, relation, unknown}: Spot): Line | undefined {
   return joined('or', bothSigns(writeAddend(left), writeAddend(right)));
 }
 
+/** `1 < |x| < 3` holds on one stretch to each side of zero. */
+function splitBand({sides, relation, unknown}: Spot): Line | undefined {
+  const [first, , last] = relation.sides;
+  const addend = soleItem(sides[1] ?? []);
+  const inside =
+    addend && isUnit(multiplierOf(addend, unknown)) && barsIn(addend, unknown);
+  const distances = sides.map(numberOn).filter(end => end && !isNegative(end));
+  const runsOneWay = /^(<=?<=?|>=?>=?)$/.test(relation.signs.join(''));
+  if (!first || !last || !inside || distances.length < 2 || !runsOneWay)
+    return undefined;
+  const mirrored = [oppositeOf(last), inside, oppositeOf(first)];
+  return joined('or', [
+    {...relation, sides: mirrored, signs: [...relation.signs].reverse()},
+    {...relation, sides: [first, inside, last]},
+  ]);
+}
+
 /**
  * The cases of a relation whose absolute value stands alone. It takes for
  * granted that a negative or zero distance has not settled the matter.
@@ -97,7 +116,7 @@ function splitTwoDistances({sides, relation, unknown}: Spot): Line | undefined {
 export function splitBars(spot: Spot): Line | undefined {
   const {sides, unknown} = spot;
   const barred = spot.unknowns.filter(addend => barsIn(addend, unknown));
-  if (sides.length !== 2) return undefined;
+  if (sides.length !== 2) return splitBand(spot);
   const addend = soleItem(barred);
   if (!addend) return splitTwoDistances(spot);
 

@@ -1,0 +1,57 @@
+import {execFileSync} from 'node:child_process';
+import {join} from 'node:path';
+import {say} from '../../src/i18n';
+
+const MINUTE = 60_000;
+const INPUTS = process.env.LONG_RUN ? 1_000_000 : 4000;
+const PATIENCE = (process.env.LONG_RUN ? 120 : 2) * MINUTE;
+const SEED = 1;
+const HEAP_MB = 128;
+
+/** A process of its own can be stopped if it hangs, and given little memory. */
+function runApart(script, ...numbers) {
+  const flags = [`--max-old-space-size=${HEAP_MB}`, '--import=tsx'];
+  const printed = execFileSync(
+    process.execPath,
+    [...flags, join(__dirname, script), ...numbers.map(String)],
+    {encoding: 'utf8', timeout: PATIENCE},
+  );
+  return JSON.parse(printed);
+}
+
+test(
+  'random input brings no throw, no hang and no false result',
+  () => {
+    const {outcomes, faults} = runApart('runTrials.ts', INPUTS, SEED);
+    expect(faults).toEqual([]);
+    expect(Object.keys(outcomes)).toEqual(
+      expect.arrayContaining([
+        'parser read',
+        'parser refused',
+        'keypad wrong',
+        'laws correct',
+        'checker correct',
+        'checker wrong',
+        'solver solved',
+        'homework wrong',
+      ]),
+    );
+  },
+  PATIENCE,
+);
+
+test('input past a bound is refused, at no cost', () => {
+  const refusals = [
+    say({key: 'answers.unreadable.tooBig'}),
+    say({key: 'answers.unreadable.tooDeep'}),
+    say({key: 'answers.unreadable.tooLong', values: {most: 1000}}),
+  ];
+  const declined = say({key: 'radio.homework.unsupported'});
+  const isRefused = ({isGraded, check, homework}) =>
+    !isGraded &&
+    refusals.includes(check) &&
+    [check, declined].includes(homework);
+  const replies = runApart('runOversized.ts');
+  expect(replies.length).toBeGreaterThan(20);
+  expect(replies.filter(reply => !isRefused(reply))).toEqual([]);
+});
