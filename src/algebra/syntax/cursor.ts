@@ -1,4 +1,3 @@
-import {BOUNDS} from '../../config/bounds';
 import type {ReadOptions} from './spelling';
 import type {Token} from './tokens';
 import {Unreadable} from './unreadable';
@@ -10,11 +9,12 @@ export class Cursor {
   readonly options: ReadOptions;
   private readonly tokens: readonly Token[];
   private index = 0;
-  private depth = 0;
+  private layersLeft: number;
 
-  constructor(tokens: readonly Token[], options: ReadOptions) {
+  constructor(tokens: readonly Token[], options: ReadOptions, nesting: number) {
     this.tokens = tokens;
     this.options = options;
+    this.layersLeft = nesting;
   }
 
   /** Past either end there is a token with no text. */
@@ -34,9 +34,9 @@ export class Cursor {
   }
 
   nested<Part>(readPart: (cursor: Cursor) => Part): Part {
-    if (++this.depth > BOUNDS.nesting) throw new Unreadable('tooDeep');
+    if (--this.layersLeft < 0) throw new Unreadable('tooDeep');
     const part = readPart(this);
-    this.depth--;
+    this.layersLeft++;
     return part;
   }
 }

@@ -38,13 +38,7 @@ test.each([
     /^\(x \+ ▢\)\(x \+ ▢\)$/,
   ],
   ['simplify', 'simplified', '4x + 3x', '7x', /^\(4 \+ 3\)x$/],
-  [
-    'solve',
-    'lowest-terms',
-    '2(3t + 1) = 6t - 5',
-    'no solution',
-    /^(▢|2 = -5)$/,
-  ],
+  ['solve', 'lowest-terms', '2(3t + 1) = 6t - 5', 'no solution', /^2 = -5$/],
 ])('%s (%s) %s ends under a veil', (task, form, start, answer, veiled) => {
   const unknown = task === 'solve' ? 't' : undefined;
   const work = workOn(exercise({task, form, unknown, start, answer}));
@@ -73,4 +67,13 @@ test('a last sum offers no move, and Radio leaves its result blank', () => {
   );
   expect(offersFor(work)).toEqual([]);
   expect(hintsFor(work)[2].line).toBe('3 + 20 = ▢');
+});
+
+test('on a line with no letter left, Radio helps to read it and does not tell', () => {
+  const [always, never] = [
+    solving('2(x - 4) = 2x - 8', 'all real numbers'),
+    solving('2(x - 4) = 2x - 9', 'no solution'),
+  ].map(work => hintsFor(followRadio(work).at(-1))[2]);
+  expect(always).toEqual({text: expect.stringContaining('always true')});
+  expect(never).toEqual(always);
 });

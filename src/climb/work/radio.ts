@@ -67,7 +67,7 @@ export function hintsFor(work: Work): HintLevels {
     case 'last-step':
       return problem.hints ?? lastStepHints(place.veiled);
     case 'verdict':
-      return readingHints('verdict');
+      return problem.hints ?? readingHints('verdict');
     case 'end':
       return problem.hints ?? readingHints('readOff');
   }

@@ -54,6 +54,12 @@ describe('answers', () => {
     ['x^2 - x + 5 = 0', 'no solution'],
     ['x(x + 3)/2 = 20', 'x = 5 or x = -8'],
     ['x^3 = 8', 'x = 2'],
+    ['2 <= |x| < 5', '-5 < x <= -2 or 2 <= x < 5'],
+    ['-1 < |x| < 5', '-5 < x < 5'],
+    ['|x| > 1 and x < 4', 'x < -1 or 1 < x < 4'],
+    ['x^2 < 4', '-2 < x < 2'],
+    ['x - x^2 <= -12', 'x <= -3 or x >= 4'],
+    ['x^2 + x + 3 > 0', 'all real numbers'],
   ])('%s comes to %s', (text, answer) => {
     expect(answerTo(text)).toBe(answer);
   });
@@ -78,7 +84,7 @@ describe('answers', () => {
     'x + 1/x = 1/x',
     'sqrt(x) = 3',
     '2^x = 8',
-    'x^2 < 4',
+    'x = y; |x - 1| + x + y = 9',
     'x^3 = 5',
   ])('%s is declined', text => {
     expect(answerTo(text)).toBe('declined');
@@ -166,6 +172,14 @@ describe('the lines on the board', () => {
     ['-x/3 > 2', '-3(-x/3) < -3(2)'],
   ])('%s has its work written out', (text, work) => {
     expect(print(nextStep(parse(text), goalWith()).work)).toBe(work);
+  });
+
+  test('after elimination, the equation that is kept has its own numbers back', () => {
+    const goal = teaching('scale-equation', 'add-equations', 'substitute');
+    expect(linesOf('3x + 2y = -2; -2x + 3y = 10', goal).slice(1, 3)).toEqual([
+      '6x + 4y = -4; -6x + 9y = 30',
+      '3x + 2y = -2; 13y = 26',
+    ]);
   });
 
   test('the formula notes a, b and c', () => {

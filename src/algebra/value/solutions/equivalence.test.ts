@@ -34,6 +34,7 @@ test.each([
   ['x + y = 2; 3x + 3y = 6', 'infinitely many solutions'],
   ['x + y = 2; 0 = 4', 'no solution'],
   ['7/0', 'undefined'],
+  ['2|x + 1/2|', '|2x + 1|'],
   ['p^3 = 8q^3', 'p = 2q'],
   ['m^5 < n^5', 'n > m'],
   ['p^4 = q^4', '|p| = |q|'],
