@@ -132,6 +132,13 @@ const duration: Draw = random => {
 
 const between = (values: number[]) => inOrderOnce(values).join(' < x < ');
 
+/** A stretch that reaches the edge of the graph needs no boundary on that side. */
+function openEnded({stretches}: StoryGraph, stretch: Stretch): string[] {
+  const [[start], [end]] = stretch.ends;
+  if (stretch === stretches[0]) return [`x < ${end}`];
+  return stretch === stretches.at(-1) ? [`x > ${start}`] : [];
+}
+
 const interval: Draw = random => {
   const graph = drawStoryGraph(random);
   const stretch = random.pick(graph.stretches);
@@ -148,7 +155,13 @@ const interval: Draw = random => {
   });
   return {
     ...ask(graph, words.interval, {...describeStretch(graph, stretch), answer}),
-    expected: {kind: 'typed', answer, form: 'simplified', anyEndpoints: true},
+    expected: {
+      kind: 'typed',
+      answer,
+      form: 'simplified',
+      anyEndpoints: true,
+      alsoRight: openEnded(graph, stretch),
+    },
     mistakes,
   };
 };

@@ -20,8 +20,13 @@ import type {LikelyMistake} from '../../../problem';
 import {exponential} from '../powers';
 import words from './words.json';
 
-const TALL_GRID: Grid = {x: STANDARD_AXIS, y: {min: -2, max: 10, step: 1}};
-const GRID_IN_TWOS: Grid = {x: STANDARD_AXIS, y: {min: -4, max: 20, step: 2}};
+const tallGrid = (step: number): Grid => ({
+  x: STANDARD_AXIS,
+  y: {min: -2 * step, max: 10 * step, step},
+});
+
+/** The finest one that holds three points is used. */
+const TALL_GRIDS = [1, 2, 3, 5, 10].map(tallGrid);
 
 /** y = scale · baseˣ + shift */
 interface Rule {
@@ -114,22 +119,19 @@ const plainGrowth: Draw = random => {
   const rule = {
     scale: 1,
     base: new Fraction(random.pick([2, 2, 3])),
-    shift: random.pick([0, 0, 1, 2, 3, 4]),
+    shift: random.pick([0, 0, 0, 1, 2, 3, 4, 5, -1, -2]),
   };
-  return plotting(random, rule, 0, [TALL_GRID]);
+  return plotting(random, rule, 0, TALL_GRIDS);
 };
 
 /** y = 2 · 3ˣ */
 const scaledGrowth: Draw = random => {
-  const [scale, base] = random.pick([
-    [2, 2],
-    [2, 3],
-    [4, 2],
-  ] as const);
-  return plotting(random, {scale, base: new Fraction(base), shift: 0}, 0, [
-    TALL_GRID,
-    GRID_IN_TWOS,
-  ]);
+  const rule = {
+    scale: random.pick([2, 3, 4, 5, 6, 10, 20]),
+    base: new Fraction(random.pick([2, 2, 3])),
+    shift: 0,
+  };
+  return plotting(random, rule, 0, TALL_GRIDS);
 };
 
 /** A scale that the base divides, so that negative powers land on the grid. */
@@ -150,11 +152,16 @@ function drawPower(random: Random) {
 }
 
 /** y = 4(1/2)ˣ */
-const eitherSide: Draw = random =>
-  plotting(random, {...drawPower(random), shift: 0}, -3, [
-    TALL_GRID,
-    GRID_IN_TWOS,
-  ]);
+const eitherSide: Draw = random => {
+  const {scale, base} = drawPower(random);
+  const step = random.pick([1, 1, 1, 2, 3, 5, 10]);
+  return plotting(
+    random,
+    {scale: scale * step, base, shift: 0},
+    -3,
+    TALL_GRIDS,
+  );
+};
 
 /** y = 2 · 2ˣ − 5 or y = −3(1/3)ˣ + 4 */
 const shifted: Draw = random => {
@@ -165,7 +172,7 @@ const shifted: Draw = random => {
 };
 
 export const graphExponentials: SkillGenerator = {
-  easy: oneOf(plainGrowth, plainGrowth, plainGrowth, scaledGrowth),
+  easy: oneOf(plainGrowth, scaledGrowth),
   medium: eitherSide,
   hard: shifted,
 };

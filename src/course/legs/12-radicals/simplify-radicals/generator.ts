@@ -2,13 +2,16 @@ import {math, pickUnknown, simplification} from '../../../kit';
 import type {Draw, SkillGenerator} from '../../../kit';
 import {RADICANDS, simplificationIn} from '../radicals';
 
-const radicandsUpTo = (largest: number, outside: number) =>
-  RADICANDS.filter(inside => outside * outside * inside <= largest);
+/** With nothing else to do, a larger number may stay under the root. */
+const ALL_RADICANDS = [...RADICANDS, 13, 14, 15, 17, 19, 21, 22, 23];
+
+const radicandsUpTo = (largest: number, outside: number, among = RADICANDS) =>
+  among.filter(inside => outside * outside * inside <= largest);
 
 /** √12 */
 const oneSquare: Draw = random => {
-  const outside = random.pick([2, 2, 3, 3, 4, 5, 7]);
-  const inside = random.pick(radicandsUpTo(150, outside));
+  const outside = random.pick([2, 2, 2, 3, 3, 3, 4, 4, 5, 5, 6, 7, 8, 9, 10]);
+  const inside = random.pick(radicandsUpTo(200, outside, ALL_RADICANDS));
   return simplification(
     `sqrt(${outside * outside * inside})`,
     `${outside}sqrt(${inside})`,
