@@ -48,26 +48,31 @@ function tidyDigits(digits: string): string {
   return point === digits.length - 1 ? digits.slice(0, point) : digits;
 }
 
-function toToken(piece: string): Token {
+function letterOrSymbol(piece: string): Token {
   if (SYMBOLS.has(piece)) return {kind: 'symbol', text: piece};
-  const first = piece.charAt(0);
-  if ((first >= '0' && first <= '9') || first === '.') {
-    return {kind: 'number', text: tidyDigits(piece)};
-  }
-  const text = piece.length > 1 ? piece.replace(/\s/g, '') : piece;
+  const text = piece.replace(/\s/g, '');
   const symbol = SPELLINGS.get(text) ?? text.toLowerCase();
   if (SYMBOLS.has(symbol)) return {kind: 'symbol', text: symbol};
-  if (LETTER.test(first)) return {kind: 'letter', text};
+  if (LETTER.test(text.charAt(0))) return {kind: 'letter', text};
   throw new Unreadable('unknownSymbol');
 }
 
 /** The pieces that most lines are made of, ready made. */
 const COMMON_TOKENS = new Map(
-  [...'+-()^/=,abcdmnpqrstuvwxyz'].map(piece => [piece, toToken(piece)]),
+  [...SYMBOLS, ...'abcdefghijklmnopqrstuvwxyz'].map(piece => [
+    piece,
+    letterOrSymbol(piece),
+  ]),
 );
 
+function toToken(piece: string): Token {
+  const first = piece.charAt(0);
+  if ((first >= '0' && first <= '9') || first === '.') {
+    return {kind: 'number', text: tidyDigits(piece)};
+  }
+  return COMMON_TOKENS.get(piece) ?? letterOrSymbol(piece);
+}
+
 export function tokenize(text: string): Token[] {
-  return (text.match(PIECE) ?? []).map(
-    piece => COMMON_TOKENS.get(piece) ?? toToken(piece),
-  );
+  return (text.match(PIECE) ?? []).map(toToken);
 }

@@ -3,7 +3,12 @@ import type {Expr, Line, Term} from '../../../syntax/tree';
 import {someNode, ungroup} from '../../../syntax/walk';
 import {exactRoot, fractionExpr} from '../../../value';
 import {boundedExponent} from '../../../value/monomial';
-import {bounded, fromDigits, isNegative} from '../../../value/rational';
+import {
+  bounded,
+  fromDigits,
+  isNegative,
+  negated,
+} from '../../../value/rational';
 import {remembering} from './remembering';
 
 export const isWholeNumber = (expr: Expr) =>
@@ -39,7 +44,7 @@ const readNumber = remembering((expr): Fraction | undefined => {
     return divisor && numberOf(expr.top)?.div(divisor);
   }
   const size = afterMinus(expr);
-  return size && numberOf(size)?.neg();
+  return size && numberOfTerm({sign: '-', expr: size});
 });
 
 export function numberOf(written: Expr): Fraction | undefined {
@@ -48,7 +53,8 @@ export function numberOf(written: Expr): Fraction | undefined {
 
 export function numberOfTerm({sign, expr}: Term): Fraction | undefined {
   if (sign === '±') return undefined;
-  return sign === '-' ? numberOf(expr)?.neg() : numberOf(expr);
+  const size = numberOf(expr);
+  return size && sign === '-' ? negated(size) : size;
 }
 
 export const hasDecimals = (line: Line) =>

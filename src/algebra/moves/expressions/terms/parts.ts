@@ -3,7 +3,7 @@ import {group} from '../../../syntax/build';
 import {print} from '../../../syntax/print';
 import type {Expr, NodeOf, Term} from '../../../syntax/tree';
 import {termsOf, ungroup} from '../../../syntax/walk';
-import {isNegative, ONE, times} from '../../../value/rational';
+import {isNegative, negated, ONE, times} from '../../../value/rational';
 import {afterMinus, hasDecimals, isNumber, numberOf} from './numbers';
 import {remembering} from './remembering';
 
@@ -64,10 +64,10 @@ export function besides(a: TermParts, b: TermParts): TermParts {
 }
 
 export function oppositeOf(term: TermParts): TermParts {
-  const coefficient = term.coefficient.neg();
+  const coefficient = negated(term.coefficient);
   const multipliers = term.multipliers.slice();
   const first = multipliers[0] ?? ONE;
-  multipliers[0] = first === term.coefficient ? coefficient : first.neg();
+  multipliers[0] = first === term.coefficient ? coefficient : negated(first);
   return {...term, coefficient, multipliers};
 }
 

@@ -3,7 +3,7 @@ import {print} from '../../../syntax/print';
 import type {Expr, Term} from '../../../syntax/tree';
 import {ungroup} from '../../../syntax/walk';
 import {fractionExpr} from '../../../value';
-import {isNegative, isOne} from '../../../value/rational';
+import {isNegative, isOne, negated} from '../../../value/rational';
 import {type Factor, partsOf, type TermParts} from './parts';
 
 export const isDigits = (expr: Expr, digits: string) =>
@@ -34,7 +34,7 @@ export function over(top: Expr, bottom: Expr): Expr {
 function writeSize(term: TermParts): Expr {
   const {coefficient, isStacked} = term;
   if (coefficient.n === 0n) return num(0);
-  const size = isNegative(coefficient) ? coefficient.neg() : coefficient;
+  const size = isNegative(coefficient) ? negated(coefficient) : coefficient;
   const number = fractionExpr(size, term);
   const top = term.top.map(writeFactor);
   const bottom = term.bottom.map(writeFactor);

@@ -6,21 +6,24 @@ import {graphOf, pairOf} from '../../../kit/points';
 import {drawSetting, SCATTER_STORIES, scatterAbout} from '../scatter';
 import words from './words.json';
 
-const CLOSE = [-1, -0.5, -0.5, 0, 0.5, 0.5, 1];
-const LOOSE = [-1, -1, -0.5, 0, 0.5, 1, 1];
+/** By how many squares the three dots beside an end dot miss the trend. */
+const CLOSE = [0.5, 0.5, 1];
+const LOOSE = [0.5, 1, 1];
 
-/** The end dots miss on opposite sides, so that joining them is a poor fit. */
-function drawMisleadingMisses(random: Random, inner: number[]): number[] {
+/** Each end dot misses against its neighbors, so that joining the ends is a poor fit. */
+function drawMisleadingMisses(random: Random, sizes: number[]): number[] {
   const side = random.signed(1, 1);
-  return [side, ...random.shuffle(inner), -side];
+  const neighborsOn = (sign: number) =>
+    random.shuffle(sizes).map(size => sign * size);
+  return [side, ...neighborsOn(-side), 0, ...neighborsOn(side), -side];
 }
 
-function fitOf(stories: typeof SCATTER_STORIES, innerMisses: number[]): Draw {
+function fitOf(stories: typeof SCATTER_STORIES, missSizes: number[]): Draw {
   return random => {
     const {story, isRising, grid, trend, place} = drawSetting(random, stories);
     const scatter = scatterAbout(
       trend,
-      drawMisleadingMisses(random, innerMisses),
+      drawMisleadingMisses(random, missSizes),
     ).map(place);
     const best = bestGridLine(grid, scatter);
     const mirrored = mapPair(best, ([x, y]) => [grid.x.max - x, y]);
