@@ -19,6 +19,10 @@ interface ClimberCardProps extends ClimberSummary {
   onManage(): void;
 }
 
+/** A longer name is set smaller, so that its words stay whole. */
+const SHORT_NAME = 12;
+const LONG_NAME_SIZE = 17;
+
 export function ClimberCard({
   climber,
   standing,
@@ -44,7 +48,12 @@ export function ClimberCard({
         )}
         <View style={styles.words}>
           <View style={styles.headline}>
-            <Label variant="heading" style={styles.name}>
+            <Label
+              variant="heading"
+              size={
+                climber.name.length > SHORT_NAME ? LONG_NAME_SIZE : undefined
+              }
+              style={styles.name}>
               {climber.name}
             </Label>
             <Label variant="row" weight="bold" color="accent">

@@ -11,19 +11,13 @@ import {Tappable} from './Tappable';
 interface MoreBelowProps {
   /** Puts away what is taking the room. Without it, the rest is a scroll away. */
   onMakeRoom?(): void;
-  isCentered?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Marks the edge where content is cut off. */
-export function MoreBelow({onMakeRoom, isCentered, style}: MoreBelowProps) {
+export function MoreBelow({onMakeRoom, style}: MoreBelowProps) {
   const {t} = useTranslation();
   const {primary, key, outline} = usePalette();
-  const place = [
-    styles.edge,
-    isCentered ? styles.middle : styles.corner,
-    style,
-  ];
   // Steps fold and figures shrink a moment after they overflow.
   const isLasting = useIsSettled('cut');
   if (!isLasting) {
@@ -34,7 +28,8 @@ export function MoreBelow({onMakeRoom, isCentered, style}: MoreBelowProps) {
       <View
         aria-hidden
         style={[
-          place,
+          styles.corner,
+          style,
           styles.cue,
           {backgroundColor: key, borderColor: outline},
         ]}>
@@ -43,7 +38,7 @@ export function MoreBelow({onMakeRoom, isCentered, style}: MoreBelowProps) {
     );
   }
   return (
-    <Tappable onPress={onMakeRoom} style={place}>
+    <Tappable onPress={onMakeRoom} style={[styles.corner, style]}>
       <View style={[styles.pill, {backgroundColor: primary}]}>
         <Label
           variant="caption"
@@ -59,9 +54,12 @@ export function MoreBelow({onMakeRoom, isCentered, style}: MoreBelowProps) {
 }
 
 const styles = StyleSheet.create({
-  edge: {position: 'absolute', justifyContent: 'flex-end'},
-  corner: {right: 0, bottom: 0},
-  middle: {alignSelf: 'center', bottom: 4},
+  corner: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    justifyContent: 'flex-end',
+  },
   cue: {
     padding: 2,
     borderWidth: 1,

@@ -4,17 +4,19 @@ import Animated from 'react-native-reanimated';
 import {DURATION} from '../../config/motion';
 import {useScreenEdges} from '../../hooks/useScreenEdges';
 import {useScrollRoom} from '../../hooks/useScrollRoom';
-import {MoreBelow} from '../common/MoreBelow';
+import {Fade} from './Fade';
 
 interface ScrollPageProps {
   skyColor: string;
-  /** Above a dock, a page that is cut off can look complete. */
-  isDocked?: boolean;
+  /** Above a dock, a page that is cut off can look complete, so it dips into this shade. */
+  cutColor?: string;
   children: ReactNode;
 }
 
+const CUT_HEIGHT = 26;
+
 /** Once it scrolls, a band of sky keeps the top bar and the status bar legible. */
-export function ScrollPage({skyColor, isDocked, children}: ScrollPageProps) {
+export function ScrollPage({skyColor, cutColor, children}: ScrollPageProps) {
   const {belowTopBar} = useScreenEdges();
   const {scrollProps, isCutAbove, hasMoreBelow} = useScrollRoom();
   return (
@@ -26,7 +28,14 @@ export function ScrollPage({skyColor, isDocked, children}: ScrollPageProps) {
         contentContainerStyle={styles.page}>
         {children}
       </ScrollView>
-      {isDocked && hasMoreBelow && <MoreBelow isCentered />}
+      {cutColor !== undefined && hasMoreBelow && (
+        <Fade
+          edge="bottom"
+          color={cutColor}
+          opacity={0.55}
+          height={CUT_HEIGHT}
+        />
+      )}
       <Animated.View
         style={[
           styles.band,

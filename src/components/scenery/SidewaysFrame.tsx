@@ -56,7 +56,7 @@ export function SidewaysFrame({
       </View>
       <View style={side}>
         {scrolls ? (
-          <ScrollPage skyColor={near} isDocked={Boolean(dock)}>
+          <ScrollPage skyColor={near} cutColor={dock ? near : undefined}>
             {cards}
           </ScrollPage>
         ) : (

@@ -49,7 +49,7 @@ export function UprightFrame({
     <View style={[styles.fill, {backgroundColor: near}]}>
       {topBar}
       {scrolls ? (
-        <ScrollPage skyColor={top} isDocked={Boolean(dock)}>
+        <ScrollPage skyColor={top} cutColor={dock ? near : undefined}>
           {page}
         </ScrollPage>
       ) : (
