@@ -26,11 +26,15 @@ body,
   display: flex;
 }
 
+:focus:not(input) {
+  outline: none;
+}
+
 /*
  * Two rings, so that focus shows on cards and on scenery alike. A math field
  * wears them for the unseen input that types into it.
  */
-:is(#app, [role='dialog']) :focus-visible:not(input),
+[data-keyboard] :focus:not(input, [role='heading']),
 [data-keyboard] input[inputmode='none']:focus ~ * [data-testid='math-field'] {
   outline: 2px solid #fff;
   box-shadow: 0 0 0 4px #5234d2;

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {scoreOf} from '../../climb/sets/sets';
 import {isPassed, testRules} from '../../climb/sets/tests';
 import type {ProblemSet} from '../../climb/types';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {Label} from '../common/Label';
 import {ResultMark} from '../common/ResultMark';
 
@@ -10,12 +11,13 @@ export function ScoreLine({test}: {test: ProblemSet}) {
   const {t} = useTranslation();
   const {total, passMark} = testRules(test.legIndex);
   const hasPassed = isPassed(test);
+  const score = t('results.score', {score: scoreOf(test), total});
+  const verdict = t(hasPassed ? 'results.passed' : 'results.notPassed');
+  useAnnouncement(`${score}. ${verdict}`);
   return (
     <View style={styles.line}>
       <View accessible style={styles.score}>
-        <Label variant="title">
-          {t('results.score', {score: scoreOf(test), total})}
-        </Label>
+        <Label variant="title">{score}</Label>
         <Label variant="caption" color="muted">
           {t('results.toPass', {passMark})}
         </Label>
@@ -25,7 +27,7 @@ export function ScoreLine({test}: {test: ProblemSet}) {
           variant="row"
           weight="bold"
           color={hasPassed ? 'right' : 'wrong'}>
-          {t(hasPassed ? 'results.passed' : 'results.notPassed')}
+          {verdict}
         </Label>
         <ResultMark isRight={hasPassed} isDecorative />
       </View>
