@@ -15,7 +15,7 @@ const LAYERS = [
   ['course'],
   ['drawing', 'typeset'],
   ['algebra'],
-  ['config', 'i18n', 'services'],
+  ['config', 'i18n', 'services', 'utils'],
 ];
 const FIRST_PURE_LAYER = LAYERS.findIndex(layer => layer.includes('climb'));
 const TESTS = ['**/*.test.{ts,tsx}', 'test/**'];

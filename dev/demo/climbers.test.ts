@@ -1,4 +1,5 @@
 import {streakOn} from '../../src/climb/history/streak';
+import {LEGS, SKILLS} from '../../src/course/route';
 import {TestDevice} from '../../test/store/device';
 import {EXAMPLE_LINE} from '../exampleProblems';
 import {writeDemoClimbers} from './climbers';
@@ -19,7 +20,9 @@ test('the named demo climbers load, each at its stage', async () => {
   await device.actions.openClimber('demo-summit');
   expect(device.climb.certificate.date).toBe(device.state.today);
   expect(streakOn(device.climb.streak, device.state.today)).toBe(34);
-  expect(await device.actions.readDays()).toHaveLength(121);
+  // A day for each skill, each leg's Weather Window and test, and the final.
+  const days = SKILLS.length + 2 * LEGS.length + 1;
+  expect(await device.actions.readDays()).toHaveLength(days);
   expect(device.state.notices).toEqual([]);
 });
 

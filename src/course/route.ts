@@ -20,7 +20,6 @@ export interface Skill {
   legIndex: number;
   title: string;
   kind: 'expression' | 'equation' | 'graph' | 'choice';
-  hasStories: boolean;
   allowedMoves: MoveId[];
   /** The keypad's amber row, the same for every problem of the skill. */
   extraKeys: ExtraKey[];

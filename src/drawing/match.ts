@@ -1,4 +1,5 @@
 import {GRADING} from '../config/drawing';
+import {sameSet} from '../utils/lists';
 import {dotsOf} from './drawings';
 import type {
   Endpoint,
@@ -94,17 +95,6 @@ function isSameEnd(a?: Endpoint, b?: Endpoint): boolean {
 const isSameInterval = (a: Interval, b: Interval) =>
   isSameEnd(a.from, b.from) && isSameEnd(a.to, b.to);
 
-function isSameSet<Item>(
-  first: Item[],
-  second: Item[],
-  isEqual: (a: Item, b: Item) => boolean,
-): boolean {
-  return (
-    first.every(a => second.some(b => isEqual(a, b))) &&
-    second.every(b => first.some(a => isEqual(a, b)))
-  );
-}
-
 export function matchesTarget(
   grid: Grid,
   target: Target,
@@ -115,12 +105,12 @@ export function matchesTarget(
     case 'points':
       return (
         target.kind === part.kind &&
-        isSameSet(dotsOf(part), dotsOf(target), isSamePoint)
+        sameSet(dotsOf(part), dotsOf(target), isSamePoint)
       );
     case 'intervals':
       return (
         target.kind === 'intervals' &&
-        isSameSet(part.intervals, target.intervals, isSameInterval)
+        sameSet(part.intervals, target.intervals, isSameInterval)
       );
     case 'curve':
       return (

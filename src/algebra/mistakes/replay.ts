@@ -1,4 +1,5 @@
 import {MOST_SITES, RELATIONS_AT_EACH_END} from '../../config/diagnosis';
+import {distinct} from '../../utils/lists';
 import type {MoveId} from '../moves/ids';
 import {spotsIn, type Spot} from '../moves/solving/shape/spot';
 import {isSystem} from '../moves/solving/shape/system';
@@ -41,11 +42,6 @@ function linesOf({work, result}: Step, {task}: Goal): Line[] {
     has(work, 'letter', 'root') &&
     !has(work, 'blank');
   return showsMore ? [work, result] : [result];
-}
-
-function distinct<Item>(items: Item[], keyOf: (item: Item) => string): Item[] {
-  const keys = items.map(keyOf);
-  return items.filter((_, index) => keys.indexOf(keys[index] ?? '') === index);
 }
 
 /** The same for two lines that differ only in arithmetic within their terms. */

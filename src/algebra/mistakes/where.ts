@@ -27,10 +27,6 @@ export function replaced<Item>(
   return items.map((old, at) => (at === index ? item : old));
 }
 
-export function without<Item>(items: readonly Item[], ...gone: Item[]): Item[] {
-  return items.filter(item => !gone.includes(item));
-}
-
 function throughout(
   node: Line,
   change: (node: Expr, parent?: Line) => Expr | undefined,

@@ -30,6 +30,8 @@ export const tenTo = (places: number) => BigInt(`1${'0'.repeat(places)}`);
 
 export const isNegative = (rational: Fraction) => rational.s < 0n;
 
+export const isInteger = (rational: Fraction) => rational.d === 1n;
+
 export const isOne = (rational: Fraction) =>
   rational.n === rational.d && rational.s > 0n;
 

@@ -8,6 +8,7 @@ import type {
 } from '../../drawing/figure';
 import {STANDARD_GRID} from '../../drawing/grid';
 import type {Sentence} from '../../i18n';
+import {inOrderOnce} from '../../utils/lists';
 import type {Random} from '../random';
 import {numeral} from './notation';
 
@@ -17,10 +18,6 @@ export const pairOf = ([x, y]: Point): Notation =>
 /** Every integer from `min` to `max`. */
 export const integersFrom = (min: number, max: number) =>
   Array.from({length: max - min + 1}, (_, index) => min + index);
-
-/** From least to greatest, each once. */
-export const inOrderOnce = (values: number[]) =>
-  [...new Set(values)].sort((a, b) => a - b);
 
 /** Some different numbers from a pool, from least to greatest. */
 export const drawInOrder = (random: Random, count: number, pool: number[]) =>

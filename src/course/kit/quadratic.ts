@@ -1,6 +1,7 @@
 import Fraction from 'fraction.js';
 import type {Notation} from '../../algebra/syntax/tree';
 import type {Random} from '../random';
+import {greatestCommonFactor} from './divisors';
 import {math, numeral} from './notation';
 
 /** ax² + bx + c */
@@ -52,7 +53,7 @@ export function drawFactor(
   largestConstant = 7,
 ): LinearFactor {
   const constant = random.signed(1, largestConstant);
-  return new Fraction(constant).gcd(coefficient).equals(1)
+  return greatestCommonFactor(constant, coefficient) === 1
     ? [coefficient, constant]
     : drawFactor(random, coefficient, largestConstant);
 }

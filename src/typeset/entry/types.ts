@@ -22,18 +22,21 @@ export interface Entry {
   caret: Caret;
 }
 
+export const EXTRA_KEYS = [
+  '<',
+  '<=',
+  '>',
+  '>=',
+  ',',
+  '±',
+  'or',
+  'times',
+  'times-ten',
+  'no-solution',
+  'all-real-numbers',
+  'infinitely-many',
+  'undefined',
+] as const;
+
 /** The keys that a skill can put on the keypad's amber row. */
-export type ExtraKey =
-  | '<'
-  | '<='
-  | '>'
-  | '>='
-  | ','
-  | '±'
-  | 'or'
-  | 'times'
-  | 'times-ten'
-  | 'no-solution'
-  | 'all-real-numbers'
-  | 'infinitely-many'
-  | 'undefined';
+export type ExtraKey = (typeof EXTRA_KEYS)[number];

@@ -1,3 +1,4 @@
+import {without} from '../../../utils/lists';
 import {sidesWithUnknown, type Spot} from '../../moves/solving/shape/spot';
 import {
   commonDenominator,
@@ -20,7 +21,7 @@ import {mirror} from '../../syntax/relations';
 import {isEquation, isInequality} from '../../syntax/statements';
 import type {Relation} from '../../syntax/tree';
 import {isNegative, ONE} from '../../value/rational';
-import {atRelations, without} from '../where';
+import {atRelations} from '../where';
 
 export const withSides = (
   {relation}: Spot,

@@ -1,3 +1,4 @@
+import {without} from '../../../utils/lists';
 import {soleCore} from '../../moves/solving/shape/quadratic';
 import {sidesWithUnknown, type Spot} from '../../moves/solving/shape/spot';
 import {turnAround} from '../../moves/solving/shape/split';
@@ -23,7 +24,7 @@ import {hasLetters, isExpr, mapChildren, someNode} from '../../syntax/walk';
 import {expandPlusMinus} from '../../value';
 import {isNegative} from '../../value/rational';
 import type {FaultyRule} from '../types';
-import {atRelations, without} from '../where';
+import {atRelations} from '../where';
 import {timesOf} from './terms';
 
 export const eitherSign = (expr: Expr) => sum([{sign: '±', expr}]);

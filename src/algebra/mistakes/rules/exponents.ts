@@ -1,4 +1,5 @@
 import type Fraction from 'fraction.js';
+import {groupsBy} from '../../../utils/lists';
 import {numberOf} from '../../moves/expressions/terms/numbers';
 import {
   allFactors,
@@ -14,7 +15,7 @@ import {isNegative, isOne, ZERO} from '../../value/rational';
 import type {FaultyRule} from '../types';
 import {atParts} from '../where';
 import {lettersOf, raised} from './powers';
-import {groupsBy, perPart, scaled, timesOf, totalOf} from './terms';
+import {perPart, scaled, timesOf, totalOf} from './terms';
 
 /** The exponent that one base ends with, from those it has above and below the bar. */
 type Merge = (above: Fraction[], below: Fraction[]) => Fraction;

@@ -1,4 +1,5 @@
 import Fraction from 'fraction.js';
+import {groupsBy} from '../../../utils/lists';
 import {
   afterMinus,
   isNumber,
@@ -19,7 +20,7 @@ import {
 import {ONE} from '../../value/rational';
 import type {FaultyRule} from '../types';
 import {atParts} from '../where';
-import {addendsOf, groupsBy, scaled, timesOf, totalOf} from './terms';
+import {addendsOf, scaled, timesOf, totalOf} from './terms';
 
 /** A term's number as it is written, which `3/6` is not once it is a value. */
 interface Written {

@@ -1,3 +1,4 @@
+import {groupsBy, without} from '../../../utils/lists';
 import {
   allFactors,
   hasOnlyNumbers,
@@ -9,8 +10,8 @@ import {
 import {writeSum} from '../../moves/expressions/terms/write';
 import type {Expr} from '../../syntax/tree';
 import type {FaultyRule} from '../types';
-import {atParts, without} from '../where';
-import {groupsBy, pairsAmong, perPart, totalOf} from './terms';
+import {atParts} from '../where';
+import {pairsAmong, perPart, totalOf} from './terms';
 
 const kindOf = (term: TermParts) =>
   allFactors(term)

@@ -1,3 +1,4 @@
+import {without} from '../../../utils/lists';
 import {
   factorOf,
   hasSeveralTerms,
@@ -11,7 +12,7 @@ import type {Expr} from '../../syntax/tree';
 import {termsOf, ungroup} from '../../syntax/walk';
 import {fractionExpr, toExpr, valueOf} from '../../value';
 import {isOne, ONE} from '../../value/rational';
-import {atParts, without} from '../where';
+import {atParts} from '../where';
 import {atSums, joinedAs} from './likeTerms';
 import {pairsAmong, perPart, scaled, timesOf} from './terms';
 

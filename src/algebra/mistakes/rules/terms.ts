@@ -78,19 +78,6 @@ export function pairsAmong<Item>(items: Item[]): [Item, Item][] {
   );
 }
 
-export function groupsBy<Item>(
-  items: readonly Item[],
-  keyOf: (item: Item) => string,
-): [Item, ...Item[]][] {
-  const groups = new Map<string, [Item, ...Item[]]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    const known = groups.get(key);
-    groups.set(key, known ? [...known, item] : [item]);
-  }
-  return [...groups.values()];
-}
-
 export const totalOf = (numbers: Fraction[]) =>
   numbers.reduce((a, b) => a.add(b));
 

@@ -1,3 +1,4 @@
+import {sameSet} from '../../../utils/lists';
 import {letter, num, power} from '../../syntax/build';
 import {expandPlusMinus} from '../../syntax/plusMinus';
 import type {Expr, Line, Phrase} from '../../syntax/tree';
@@ -7,7 +8,7 @@ import {rationalOf, valueOf} from '../evaluate';
 import {sameValue} from '../order';
 import {casesOf, isEquality, sidesIn, type Cases} from './cases';
 import {hasCounterexample} from './counterexample';
-import {sameGraph, sameSet} from './graphs';
+import {sameGraph} from './graphs';
 import {intervalsOf, sameIntervals} from './intervals';
 import {sameLinear} from './linear';
 import {sameSignTable} from './signTable';

@@ -1,3 +1,4 @@
+import {sameSet} from '../../../utils/lists';
 import {mirror, type Link} from '../../syntax/relations';
 import {steadySign} from '../absolute';
 import {fromPolynomial, isZero, multiply} from '../arithmetic';
@@ -12,18 +13,6 @@ import {differenceOf, isEquality, truthOf, type Cases} from './cases';
 import {zerosOf} from './zeros';
 
 // Statements whose solutions cannot be listed are compared by what defines them.
-
-export function sameSet<Item>(
-  a: readonly Item[],
-  b: readonly Item[],
-  isSame: (a: Item, b: Item) => boolean,
-): boolean {
-  const matches = a.map(mine => b.map(theirs => isSame(mine, theirs)));
-  return (
-    matches.every(row => row.includes(true)) &&
-    b.every((_, index) => matches.some(row => row[index]))
-  );
-}
 
 function keepPowers(term: Monomial, areNumeric: boolean): Monomial {
   const powers = term.powers.filter(

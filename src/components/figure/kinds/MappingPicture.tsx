@@ -4,15 +4,13 @@ import type {Pair} from '../../../drawing/geometry';
 import {arrowhead, straightPath} from '../../../drawing/layout/paths';
 import {numberLabel} from '../../../drawing/numbers';
 import {usePalette} from '../../../hooks/usePalette';
+import {inOrderOnce} from '../../../utils/lists';
 import {Captions} from '../parts/Captions';
 import {Paper} from '../parts/Paper';
 import {Trace} from '../parts/Trace';
 import type {PictureProps} from './types';
 
 const WIDEST = 260;
-
-const inOrder = (values: number[]) =>
-  [...new Set(values)].sort((a, b) => a - b);
 
 export function MappingPicture({
   figure: {pairs},
@@ -25,12 +23,12 @@ export function MappingPicture({
   const inputs = {
     title: t('figures.input'),
     x: width * 0.21,
-    values: inOrder(pairs.map(([input]) => input)),
+    values: inOrderOnce(pairs.map(([input]) => input)),
   };
   const outputs = {
     title: t('figures.output'),
     x: width * 0.79,
-    values: inOrder(pairs.map(([, output]) => output)),
+    values: inOrderOnce(pairs.map(([, output]) => output)),
   };
   const rowHeight = fontSize * 2.2;
   const radius = fontSize * 1.8;

@@ -1,15 +1,9 @@
+import {mean, median} from 'simple-statistics';
 import {numbersIn} from '../../../../test/course/shown';
 import {testLeg} from '../../../../test/course/testLeg';
 import {parseExpr} from '../../../algebra/syntax/parse';
 import {rationalOf} from '../../../algebra/value';
 import {mathIn} from '../../prompt';
-
-const mean = values => values.reduce((a, b) => a + b) / values.length;
-
-function median(values) {
-  const sorted = [...values].sort((a, b) => a - b);
-  return sorted.length <= 2 ? mean(sorted) : median(sorted.slice(1, -1));
-}
 
 function centerAskedFor({text, figure}) {
   const values =

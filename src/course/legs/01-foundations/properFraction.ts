@@ -1,6 +1,6 @@
 import Fraction from 'fraction.js';
+import {integersFrom} from '../../kit';
 import type {Random} from '../../kit';
-import {integersFrom} from '../../kit/points';
 
 /** A fraction between 0 and 1 that keeps one of these denominators in lowest terms. */
 export function properFraction(random: Random, bottoms: number[]): Fraction {

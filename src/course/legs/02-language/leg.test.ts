@@ -1,4 +1,5 @@
 import {holdsAt} from '../../../../test/course/holdsAt';
+import {expectOnlyRightOption} from '../../../../test/course/options';
 import {numbersIn} from '../../../../test/course/shown';
 import {testLeg} from '../../../../test/course/testLeg';
 import {mathIn} from '../../prompt';
@@ -114,15 +115,12 @@ testLeg(2, {
     ).toBe(true);
   },
   'interpret-expressions'({title, text, math, expected}) {
-    const verdicts = expected.options.map(option => {
+    expectOnlyRightOption(expected, option => {
       const [part] = mathIn([title, option.text, text].join(' '));
       return title.includes('stand for')
         ? meansPart(option.text, part, math)
         : playsRole(text + option.text, part, math);
     });
-    expect(verdicts).toEqual(
-      verdicts.map((_, index) => index === expected.rightIndex),
-    );
   },
   'units-and-rates'(problem) {
     expect(Number(problem.expected.answer)).toBeCloseTo(

@@ -1,4 +1,5 @@
-import {fill, type Random} from '../../kit';
+import {fill} from '../../kit';
+import type {Random} from '../../kit';
 
 /** A story that lists the amounts that its `{{a}}` and `{{b}}` may be. */
 export interface Numbered {

@@ -1,3 +1,4 @@
+import {expectOnlyRightOption} from '../../../../test/course/options';
 import {numbersIn} from '../../../../test/course/shown';
 import {testLeg} from '../../../../test/course/testLeg';
 import {parse} from '../../../algebra/syntax/parse';
@@ -21,14 +22,14 @@ function explains(reason, before, after) {
 }
 
 testLeg(3, {
-  'justify-steps'({text, math, expected: {options, rightIndex}}) {
+  'justify-steps'({text, math, expected}) {
+    const {options} = expected;
     const lines = [math, ...options.flatMap(option => mathIn(option.text))];
-    const verdicts = options.map((option, index) =>
+    expectOnlyRightOption(expected, (option, index) =>
       math
         ? !areSame(lines[index], lines[index + 1])
         : explains(option.text, ...mathIn(text)),
     );
-    expect(verdicts).toEqual(options.map((_, index) => index === rightIndex));
   },
   'equation-word-problems'({text, expected}) {
     if (!text.includes('rectangular')) return;

@@ -1,6 +1,7 @@
 import Fraction from 'fraction.js';
 import type {Notation} from '../../../algebra/syntax/tree';
-import {math, numeral, pickUnknown, type Random} from '../../kit';
+import {math, numeral, pickUnknown} from '../../kit';
+import type {Random} from '../../kit';
 
 /** An absolute value, and the two numbers that make it equal `size`. */
 export interface Distance {

@@ -1,7 +1,7 @@
 import type {RelationSign} from '../../../algebra/syntax/tree';
 import type {Axis, Interval} from '../../../drawing/figure';
 import type {Target} from '../../../drawing/types';
-import {includesBoundary, meansGreater} from '../../kit/inequality';
+import {includesBoundary, meansGreater} from '../../kit';
 import type {Expected} from '../../problem';
 
 /** `x > 2`, without its letter. */

@@ -1,5 +1,6 @@
 import type {Notation} from '../../../algebra/syntax/tree';
-import {math, type Random} from '../../kit';
+import {math} from '../../kit';
+import type {Random} from '../../kit';
 
 /** The right side of a function of x, as it is written and as it computes. */
 export interface FunctionRule {

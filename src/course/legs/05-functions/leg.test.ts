@@ -1,4 +1,5 @@
 import {holdsAt} from '../../../../test/course/holdsAt';
+import {expectOnlyRightOption} from '../../../../test/course/options';
 import {
   answerValue,
   heightOn,
@@ -6,16 +7,15 @@ import {
 } from '../../../../test/course/plotted';
 import {numbersIn} from '../../../../test/course/shown';
 import {testLeg} from '../../../../test/course/testLeg';
+import {inOrderOnce} from '../../../utils/lists';
 import {mathIn} from '../../prompt';
-
-const ascending = values => [...new Set(values)].sort((a, b) => a - b);
 
 function isFunction(figure) {
   const inputs = pointsShown(figure).map(([x]) => x);
   if (figure.plots?.[0].kind !== 'path')
     return new Set(inputs).size === inputs.length;
   return [inputs.join(), [...inputs].reverse().join()].includes(
-    ascending(inputs).join(),
+    inOrderOnce(inputs).join(),
   );
 }
 
@@ -57,18 +57,18 @@ function confirmStepGraph({text, figure, expected}) {
 }
 
 testLeg(5, {
-  'identify-functions'({title, expected: {options, rightIndex}}) {
-    const fits = options.map(
+  'identify-functions'({title, expected}) {
+    expectOnlyRightOption(
+      expected,
       ({figure}) => isFunction(figure) !== title.includes('not'),
     );
-    expect(fits).toEqual(options.map((_, index) => index === rightIndex));
   },
 
   'domain-and-range'(problem) {
     const {title, figure, expected} = problem;
     if (!figure) return confirmStoryInterval(problem);
     const [place, letter] = title.includes('domain') ? [0, 'x'] : [1, 'y'];
-    const values = ascending(pointsShown(figure).map(point => point[place]));
+    const values = inOrderOnce(pointsShown(figure).map(point => point[place]));
     if (figure.plots?.[0].kind !== 'path') {
       return expect(numbersIn(expected.answer)).toEqual(values);
     }
@@ -93,7 +93,7 @@ testLeg(5, {
         .filter(([x]) => x < answer[0])
         .map(([, y]) => Math.sign(y - given));
       expect(heightOn(corners, answer[0])).toBeCloseTo(given);
-      expect([[1], [-1]]).toContainEqual(ascending(sides));
+      expect([[1], [-1]]).toContainEqual(inOrderOnce(sides));
     } else {
       const [start, end] = askedStretch(text, corners);
       expect(answer).toEqual(

@@ -1,6 +1,6 @@
 import type {Plot, Point} from '../../../drawing/figure';
+import {drawInOrder} from '../../kit';
 import type {Random} from '../../kit';
-import {drawInOrder} from '../../kit/points';
 
 function withInputs(
   random: Random,

@@ -1,8 +1,8 @@
 import type {GraphFigure, Point} from '../../../drawing/figure';
 import type {Pair} from '../../../drawing/geometry';
 import {fromSquares} from '../../../drawing/grid';
+import {axisOf, graphOf} from '../../kit';
 import type {Random} from '../../kit';
-import {axisOf, graphOf} from '../../kit/points';
 import graphStories from './graphStories.json';
 
 const TRENDS = ['rising', 'level', 'falling'] as const;

@@ -5,13 +5,12 @@ import {
   sum,
 } from 'simple-statistics';
 import {holdsAt} from '../../../../test/course/holdsAt';
+import {rightText} from '../../../../test/course/options';
 import {answerValue, pointsShown} from '../../../../test/course/plotted';
 import {numbersIn} from '../../../../test/course/shown';
 import {testLeg} from '../../../../test/course/testLeg';
 import {mathIn} from '../../prompt';
 import surveys from './two-way-tables/words.json';
-
-const rightText = ({options, rightIndex}) => options[rightIndex].text;
 
 const correlationOf = points =>
   sampleCorrelation(

@@ -1,10 +1,18 @@
 import Fraction from 'fraction.js';
 import type {Grid, Point} from '../../../drawing/figure';
 import type {Pair} from '../../../drawing/geometry';
-import {calculationStage, fill, math, pickOpening} from '../../kit';
+import {
+  calculationStage,
+  drawInOrder,
+  fill,
+  graphOf,
+  math,
+  pairOf,
+  pickOpening,
+  riseOverRun,
+  slopeIntercept,
+} from '../../kit';
 import type {Amount, Random, Sketch} from '../../kit';
-import {drawInOrder, graphOf, pairOf} from '../../kit/points';
-import {riseOverRun} from '../../kit/slope';
 import type {LikelyMistake, Stage} from '../../problem';
 import words from './lineWords.json';
 
@@ -77,21 +85,18 @@ export function findingIntercept(slope: Fraction, [x, y]: Point): Stage {
   };
 }
 
-export const equationOf = (slope: Amount, intercept: Amount) =>
-  math`y = ${slope}x + ${intercept}`;
-
 export const wrongEquation = (
   id: LikelyMistake['id'],
   slope: Amount,
   intercept: Amount,
 ): LikelyMistake => ({
   id,
-  answer: equationOf(slope, intercept),
+  answer: slopeIntercept(slope, intercept),
 });
 
 /** The answer y = mx + b, and the last step to it once m and b are known. */
 export function askForEquation({slope, intercept}: SlopedLine) {
-  const answer = equationOf(slope, intercept);
+  const answer = slopeIntercept(slope, intercept);
   return {
     lead: 'y',
     expected: {kind: 'typed', answer, form: 'slope-intercept', unknown: 'y'},

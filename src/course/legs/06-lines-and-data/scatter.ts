@@ -1,7 +1,7 @@
 import type {Grid, Point} from '../../../drawing/figure';
 import {roundTo} from '../../../drawing/numbers';
+import {axisOf} from '../../kit';
 import type {Random} from '../../kit';
-import {axisOf} from '../../kit/points';
 import scatterStories from './scatterStories.json';
 
 /** A line in grid squares, counted from the grid's lower left corner. */

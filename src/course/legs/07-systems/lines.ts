@@ -5,8 +5,8 @@ import {print} from '../../../algebra/syntax/print';
 import type {Notation, RelationSign} from '../../../algebra/syntax/tree';
 import {substitute} from '../../../algebra/syntax/walk';
 import type {Point} from '../../../drawing/figure';
-import {math, type Random} from '../../kit';
-import {signAfterScaling} from '../../kit/inequality';
+import {math, signAfterScaling} from '../../kit';
+import type {Random} from '../../kit';
 
 /** ax + by = c */
 export interface Linear {

@@ -3,15 +3,16 @@ import {mirror} from '../../../algebra/syntax/relations';
 import type {RelationSign} from '../../../algebra/syntax/tree';
 import type {Axis, HalfPlane, Point} from '../../../drawing/figure';
 import {STANDARD_GRID} from '../../../drawing/grid';
-import {fill, type Random} from '../../kit';
 import {
+  fill,
   includesBoundary,
   meansGreater,
+  pairOf,
   pickSign,
   signAfterScaling,
   withOtherEndpoint,
-} from '../../kit/inequality';
-import {pairOf} from '../../kit/points';
+} from '../../kit';
+import type {Random} from '../../kit';
 import type {WorkedStep} from '../../problem';
 import {plotOf} from './graphing';
 import {slopedThrough, withValue, type Linear} from './lines';

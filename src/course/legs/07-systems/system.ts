@@ -1,7 +1,8 @@
 import Fraction from 'fraction.js';
 import type {Notation} from '../../../algebra/syntax/tree';
 import type {Point} from '../../../drawing/figure';
-import {exercise, type Random, type Sketch} from '../../kit';
+import {exercise} from '../../kit';
+import type {Random, Sketch} from '../../kit';
 import type {Linear} from './lines';
 import words from './words.json';
 

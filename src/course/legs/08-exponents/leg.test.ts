@@ -5,13 +5,12 @@ import {
   outputsIn,
 } from '../../../../test/course/growth';
 import {holdsAt} from '../../../../test/course/holdsAt';
+import {rightText} from '../../../../test/course/options';
 import {numbersIn} from '../../../../test/course/shown';
 import {testLeg} from '../../../../test/course/testLeg';
 import {mathIn} from '../../prompt';
 
 const NAMED_FACTORS = {doubles: 2, triples: 3, halves: 0.5};
-
-const chosen = ({options, rightIndex}) => options[rightIndex].text;
 
 function factorIn(text) {
   const [verb] = text.match(/doubles|triples|halves/) ?? [];
@@ -76,7 +75,7 @@ testLeg(8, {
       const counts =
         figure.plots?.[0].points.map(([, y]) => y) ?? outputsIn(figure);
       const family = familyOf(counts);
-      expect(chosen(expected)).toBe(
+      expect(rightText(expected)).toBe(
         ['Linear', 'Exponential'].includes(family) ? family : 'Neither',
       );
     } else if (title.includes('long run')) {
@@ -85,7 +84,7 @@ testLeg(8, {
       const model = mathIn(text).find(part => part !== 't');
       const change =
         Math.round((100 * outputOf(model, 1)) / outputOf(model, 0)) - 100;
-      expect(chosen(expected)).toBe(
+      expect(rightText(expected)).toBe(
         `${change > 0 ? 'Grows' : 'Falls'} by ${Math.abs(change)}%`,
       );
     }

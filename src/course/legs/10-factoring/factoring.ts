@@ -3,16 +3,8 @@ import {parseExpr} from '../../../algebra/syntax/parse';
 import {print} from '../../../algebra/syntax/print';
 import type {Notation} from '../../../algebra/syntax/tree';
 import {polynomialExpr, polynomialOf} from '../../../algebra/value';
-import {exercise, type Random, type Sketch} from '../../kit';
-
-const LETTER_PAIRS = [
-  ['x', 'y'],
-  ['x', 'y'],
-  ['a', 'b'],
-  ['m', 'n'],
-] as const;
-
-export const pickTwoLetters = (random: Random) => random.pick(LETTER_PAIRS);
+import {exercise} from '../../kit';
+import type {Sketch} from '../../kit';
 
 /**
  * Asks for a product, showing it multiplied out unless `shown` says otherwise.

@@ -4,7 +4,7 @@ import {testLeg} from '../../../../test/course/testLeg';
 import {followsFrom} from '../../../algebra/solver/followsFrom';
 import {parse} from '../../../algebra/syntax/parse';
 import {solutionsOf} from '../../../algebra/value';
-import {integersFrom} from '../../kit/points';
+import {integersFrom} from '../../kit';
 import {mathIn} from '../../prompt';
 import {parseGivens} from '../../stage';
 import formulaLesson from './quadratic-formula/lesson.json';

@@ -1,6 +1,6 @@
 import type {Notation} from '../../../algebra/syntax/tree';
-import {exercise, type Sketch} from '../../kit';
-import {discriminantOf, type Quadratic} from '../../kit/quadratic';
+import {discriminantOf, exercise} from '../../kit';
+import type {Quadratic, Sketch} from '../../kit';
 import words from './words.json';
 
 /** The smaller root and the larger, where they are real and need rounding. */

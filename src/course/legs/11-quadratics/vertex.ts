@@ -1,7 +1,7 @@
 import type {Notation} from '../../../algebra/syntax/tree';
 import type {Parabola} from '../../../drawing/figure';
 import {fill, math, numeral, operand, pickOpening} from '../../kit';
-import type {Quadratic} from '../../kit/quadratic';
+import type {Quadratic} from '../../kit';
 import type {Stage} from '../../problem';
 import words from './words.json';
 

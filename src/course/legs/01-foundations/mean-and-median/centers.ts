@@ -1,13 +1,9 @@
 import Fraction from 'fraction.js';
-
-export const ascending = (values: number[]) =>
-  [...values].sort((a, b) => a - b);
+import {sum} from 'simple-statistics';
+import {ascending} from '../../../../utils/lists';
 
 export function meanOf(values: number[]): Fraction {
-  return new Fraction(
-    values.reduce((total, value) => total + value),
-    values.length,
-  );
+  return new Fraction(sum(values), values.length);
 }
 
 /** The middle value, or the middle two. */
@@ -17,5 +13,3 @@ export function middleOf(values: number[]): number[] {
 }
 
 export const medianOf = (values: number[]) => meanOf(middleOf(values));
-
-export const isWhole = (amount: Fraction) => amount.d === 1n;

@@ -1,7 +1,9 @@
+import {isInteger} from '../../../../algebra/value/rational';
 import type {Figure} from '../../../../drawing/figure';
+import {ascending} from '../../../../utils/lists';
 import {calculationStage, expectNumber, fill, numeral} from '../../../kit';
 import type {Draw, Random} from '../../../kit';
-import {ascending, isWhole, meanOf, medianOf, middleOf} from './centers';
+import {meanOf, medianOf, middleOf} from './centers';
 import words from './words.json';
 
 /** A cluster of dots, and one that strays to the right. */
@@ -50,7 +52,7 @@ export const meanOfDots: Draw = random => {
   if (!dots) return undefined;
   const {values, stacks, heights, shown} = dots;
   const mean = meanOf(values);
-  if (!isWhole(mean.mul(10))) return undefined;
+  if (!isInteger(mean.mul(10))) return undefined;
   const count = values.length;
   const totals = stacks.map(({value, height}) => value * height);
   const products = stacks

@@ -1,4 +1,5 @@
-import {oneOf, type SkillGenerator} from '../../../kit';
+import {oneOf} from '../../../kit';
+import type {SkillGenerator} from '../../../kit';
 import {meanOfDots, medianOfDots} from './dotPlots';
 import {
   meanAboveMedian,

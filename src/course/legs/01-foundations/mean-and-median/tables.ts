@@ -1,8 +1,15 @@
+import {isInteger} from '../../../../algebra/value/rational';
 import type {Figure} from '../../../../drawing/figure';
-import {calculationStage, expectNumber, fill, numeral} from '../../../kit';
+import {ascending} from '../../../../utils/lists';
+import {
+  calculationStage,
+  expectNumber,
+  fill,
+  integersFrom,
+  numeral,
+} from '../../../kit';
 import type {Draw, Random} from '../../../kit';
-import {integersFrom} from '../../../kit/points';
-import {ascending, isWhole, meanOf, medianOf} from './centers';
+import {meanOf, medianOf} from './centers';
 import words from './words.json';
 
 function meanStage(values: number[], label = words.mean.label) {
@@ -34,7 +41,7 @@ function drawValues(
   const firsts = pool.slice(0, count - 1);
   const last = pool
     .slice(count - 1)
-    .find(value => isWhole(meanOf([...firsts, value])));
+    .find(value => isInteger(meanOf([...firsts, value])));
   return last === undefined ? undefined : [...firsts, last];
 }
 

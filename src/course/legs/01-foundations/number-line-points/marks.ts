@@ -2,7 +2,8 @@ import type {MistakeId} from '../../../../algebra/mistakes/ids';
 import type {Notation} from '../../../../algebra/syntax/tree';
 import {STANDARD_AXIS} from '../../../../drawing/grid';
 import type {Sentence} from '../../../../i18n';
-import {fill, type Random} from '../../../kit';
+import {fill} from '../../../kit';
+import type {Random} from '../../../kit';
 import type {WorkedStep} from '../../../problem';
 import words from './words.json';
 

@@ -1,4 +1,5 @@
 import Fraction from 'fraction.js';
+import {isInteger} from '../../../../algebra/value/rational';
 import {calculation, fill, numeral, oneOf} from '../../../kit';
 import type {Draw, Random, SkillGenerator} from '../../../kit';
 import {properFraction} from '../properFraction';
@@ -73,7 +74,7 @@ const threeKinds: Draw = random => {
   const base = random.integer(2, 4);
   const root = properFraction(random, [3, 4, 5]).inverse();
   const edge = random.integer(2, 4);
-  if (root.d === 1n) return undefined;
+  if (isInteger(root)) return undefined;
   const start = `-${base}^2 + sqrt(${numeral(root.mul(root))}) + ${cubeRootOf(edge)}`;
   return calculation(start, root.add(edge - base * base));
 };

@@ -2,9 +2,9 @@ import {
   math,
   oneOf,
   operand,
+  pickTwoLetters,
   pickUnknown,
   simplification,
-  pickTwoLetters,
 } from '../../../kit';
 import type {Draw, Random, Sketch, SkillGenerator} from '../../../kit';
 

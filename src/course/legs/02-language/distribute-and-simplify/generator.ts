@@ -1,3 +1,4 @@
+import {sum} from 'simple-statistics';
 import {math, oneOf, pickUnknown, simplification} from '../../../kit';
 import type {Draw, Random, SkillGenerator} from '../../../kit';
 
@@ -28,8 +29,8 @@ function sumOf(drawPieces: (random: Random) => Piece[]): Draw {
   return random => {
     const x = pickUnknown(random);
     const pieces = drawPieces(random);
-    const a = pieces.reduce((total, piece) => total + piece.a, 0);
-    const b = pieces.reduce((total, piece) => total + piece.b, 0);
+    const a = sum(pieces.map(piece => piece.a));
+    const b = sum(pieces.map(piece => piece.b));
     if (a === 0) return undefined;
     const start = pieces.map(piece => piece.write(x)).join(' + ');
     return simplification(math`${start}`, math`${a}${x} + ${b}`);

@@ -1,5 +1,5 @@
 import Fraction from 'fraction.js';
-import {calculation, math, pickUnknown, pickTwoLetters} from '../../../kit';
+import {calculation, math, pickTwoLetters, pickUnknown} from '../../../kit';
 import type {Amount, Draw, Random, SkillGenerator} from '../../../kit';
 
 interface Given {

@@ -7,9 +7,16 @@ import type {
   StraightLine,
 } from '../../../../drawing/figure';
 import {isOnGrid, STANDARD_AXIS, STANDARD_GRID} from '../../../../drawing/grid';
-import {calculationStage, fill, math, oneOf} from '../../../kit';
+import {
+  calculationStage,
+  fill,
+  graphOf,
+  math,
+  oneOf,
+  pairOf,
+  slopeIntercept,
+} from '../../../kit';
 import type {Draw, Sketch, SkillGenerator} from '../../../kit';
-import {graphOf, pairOf} from '../../../kit/points';
 import words from './words.json';
 
 const GRID_IN_TWOS: Grid = {x: STANDARD_AXIS, y: {min: -12, max: 12, step: 2}};
@@ -108,7 +115,7 @@ const timesNumber: Draw = random => {
 
 function timesThenPlus(m: number, b: number) {
   return {
-    shown: math`y = ${m}x + ${b}`,
+    shown: slopeIntercept(m, b),
     output: (x: number) => m * x + b,
     outOfOrder: (x: number) => m * x + m * b,
   };

@@ -1,9 +1,8 @@
 import type {MistakeId} from '../../../../algebra/mistakes/ids';
 import type {Grid, Plot, Point} from '../../../../drawing/figure';
 import {isOnGrid, STANDARD_AXIS} from '../../../../drawing/grid';
-import {fill, math, oneOf} from '../../../kit';
+import {fill, graphOf, math, oneOf, pairOf} from '../../../kit';
 import type {Draw, Random, Sketch, SkillGenerator} from '../../../kit';
-import {graphOf, pairOf} from '../../../kit/points';
 import words from './words.json';
 
 const SCALES = [2, 5, 10];

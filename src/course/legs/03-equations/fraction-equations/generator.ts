@@ -1,5 +1,12 @@
 import Fraction from 'fraction.js';
-import {math, numeral, oneOf, pickUnknown, solveFor} from '../../../kit';
+import {
+  leastCommonMultiple,
+  math,
+  numeral,
+  oneOf,
+  pickUnknown,
+  solveFor,
+} from '../../../kit';
 import type {Draw, Random, SkillGenerator} from '../../../kit';
 
 const BOTTOM_PAIRS = [
@@ -70,7 +77,7 @@ const sumsOnTop: Draw = random => {
 const twoShares: Draw = random => {
   const x = pickUnknown(random);
   const [p, q] = drawBottoms(random);
-  const solution = new Fraction(p).lcm(q).valueOf() * random.integer(1, 4);
+  const solution = leastCommonMultiple(p, q) * random.integer(1, 4);
   const sign = random.signed(1, 1);
   const total = solution / p + (sign * solution) / q;
   return solveFor(

@@ -1,5 +1,6 @@
 import type {MistakeId} from '../../../../algebra/mistakes/ids';
-import {fill, math, pickUnknown, type Draw} from '../../../kit';
+import {fill, math, pickUnknown} from '../../../kit';
+import type {Draw} from '../../../kit';
 import words from './words.json';
 
 type Slip = keyof typeof words.slips & MistakeId;

@@ -1,13 +1,14 @@
 import {mirror} from '../../../../algebra/syntax/relations';
 import type {Notation, RelationSign} from '../../../../algebra/syntax/tree';
-import {math, oneOf} from '../../../kit';
-import type {Random, Sketch, SkillGenerator} from '../../../kit';
 import {
+  math,
   meansGreater,
+  oneOf,
   pickSign,
   signAfterScaling,
   solveInequality,
-} from '../../../kit/inequality';
+} from '../../../kit';
+import type {Random, Sketch, SkillGenerator} from '../../../kit';
 import {
   fromCenter,
   fromZero,

@@ -1,8 +1,7 @@
 import type {Notation} from '../../../../algebra/syntax/tree';
 import type {Target} from '../../../../drawing/types';
-import {math, oneOf} from '../../../kit';
+import {math, oneOf, signAfterScaling} from '../../../kit';
 import type {Draw, Random, Sketch, SkillGenerator} from '../../../kit';
-import {signAfterScaling} from '../../../kit/inequality';
 import {rayOf, shading, type Bound} from '../numberLine';
 import {
   claimOf,

@@ -2,8 +2,8 @@ import {mirror} from '../../../../algebra/syntax/relations';
 import type {Notation} from '../../../../algebra/syntax/tree';
 import {STANDARD_AXIS} from '../../../../drawing/grid';
 import type {Target} from '../../../../drawing/types';
-import {fill, math, type Sketch} from '../../../kit';
-import {withOtherEndpoint} from '../../../kit/inequality';
+import {fill, math, withOtherEndpoint} from '../../../kit';
+import type {Sketch} from '../../../kit';
 import type {LikelyMistake} from '../../../problem';
 import {
   circleOf,

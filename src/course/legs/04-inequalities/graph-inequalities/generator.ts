@@ -3,13 +3,16 @@ import {mirror} from '../../../../algebra/syntax/relations';
 import type {Notation} from '../../../../algebra/syntax/tree';
 import type {Axis} from '../../../../drawing/figure';
 import {STANDARD_AXIS} from '../../../../drawing/grid';
-import {fill, numeral, oneOf, pickUnknown} from '../../../kit';
-import type {Amount, Random, Sketch, SkillGenerator} from '../../../kit';
 import {
+  fill,
   meansGreater,
+  numeral,
+  oneOf,
   pickSign,
+  pickUnknown,
   withOtherEndpoint,
-} from '../../../kit/inequality';
+} from '../../../kit';
+import type {Amount, Random, Sketch, SkillGenerator} from '../../../kit';
 import {circleOf, onNumberLine, rayOf, shading} from '../numberLine';
 import words from './words.json';
 

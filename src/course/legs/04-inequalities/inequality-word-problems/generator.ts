@@ -1,13 +1,18 @@
 import Fraction from 'fraction.js';
 import {mirror} from '../../../../algebra/syntax/relations';
 import type {RelationSign} from '../../../../algebra/syntax/tree';
-import {fill, math, numeral, oneOf, storyProblem} from '../../../kit';
-import type {Draw, Random, SkillGenerator} from '../../../kit';
+import {isInteger} from '../../../../algebra/value/rational';
 import {
+  fill,
+  math,
   meansGreater,
+  numeral,
+  oneOf,
   signAfterScaling,
+  storyProblem,
   withOtherEndpoint,
-} from '../../../kit/inequality';
+} from '../../../kit';
+import type {Draw, Random, SkillGenerator} from '../../../kit';
 import words from './words.json';
 
 /** start + rate · x, held against a limit. */
@@ -101,7 +106,7 @@ function wholeCount(stories: Story[], sign: RelationSign): Draw[] {
     const exact = drawLimit(random, story, sign);
     const facts = {...exact, limit: 5 * Math.ceil(exact.limit / 5)};
     const boundary = boundaryOf(facts);
-    if (boundary.d === 1n) return undefined;
+    if (isInteger(boundary)) return undefined;
 
     const isFewest = meansGreater(signAfterScaling(sign, facts.rate));
     const count = isFewest ? boundary.ceil() : boundary.floor();

@@ -1,12 +1,14 @@
 import Fraction from 'fraction.js';
 import type {Notation} from '../../../../algebra/syntax/tree';
-import {math, oneOf, pickUnknown} from '../../../kit';
-import type {Amount, Draw, Random, SkillGenerator} from '../../../kit';
 import {
+  math,
+  oneOf,
   pickSign,
+  pickUnknown,
   signAfterScaling,
   solveInequality,
-} from '../../../kit/inequality';
+} from '../../../kit';
+import type {Amount, Draw, Random, SkillGenerator} from '../../../kit';
 
 /** Two sides that are equal at the boundary. */
 interface Sides {

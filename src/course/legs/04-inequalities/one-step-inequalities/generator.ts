@@ -1,13 +1,15 @@
 import Fraction from 'fraction.js';
 import {mirror} from '../../../../algebra/syntax/relations';
 import type {Notation} from '../../../../algebra/syntax/tree';
-import {math, oneOf, pickUnknown} from '../../../kit';
-import type {Draw, Random, SkillGenerator} from '../../../kit';
 import {
+  math,
+  oneOf,
   pickSign,
+  pickUnknown,
   signAfterScaling,
   solveInequality,
-} from '../../../kit/inequality';
+} from '../../../kit';
+import type {Draw, Random, SkillGenerator} from '../../../kit';
 
 /** One operation on the letter, and what it makes of the boundary. */
 interface Operation {

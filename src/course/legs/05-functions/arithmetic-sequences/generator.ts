@@ -1,15 +1,16 @@
 import type {Point} from '../../../../drawing/figure';
 import {
   calculationStage,
+  changeFrom,
   expectNumber,
   fill,
+  integersFrom,
   math,
   numeral,
   oneOf,
+  tableOfValues,
 } from '../../../kit';
 import type {Draw, Random, Sketch, SkillGenerator} from '../../../kit';
-import {integersFrom, tableOfValues} from '../../../kit/points';
-import {changeFrom} from '../../../kit/slope';
 import type {LikelyMistake, Stage} from '../../../problem';
 import words from './words.json';
 

@@ -2,19 +2,19 @@ import type {Point} from '../../../../drawing/figure';
 import {endsOf, type Pair} from '../../../../drawing/geometry';
 import {
   calculationStage,
+  drawInOrder,
   expectNumber,
   fill,
-  numeral,
-  oneOf,
-} from '../../../kit';
-import type {Draw, Random, Sketch, SkillGenerator} from '../../../kit';
-import {
-  drawInOrder,
   graphOf,
   integersFrom,
+  numeral,
+  oneOf,
+  riseOverRun,
+  slopeBetween,
+  slopeSlips,
   tableOfValues,
-} from '../../../kit/points';
-import {riseOverRun, slopeBetween, slopeSlips} from '../../../kit/slope';
+} from '../../../kit';
+import type {Draw, Random, Sketch, SkillGenerator} from '../../../kit';
 import type {Stage} from '../../../problem';
 import {drawQuadraticRule} from '../functionRules';
 import {joinedDots, oneToOne} from '../relations';

@@ -1,13 +1,15 @@
 import type {Figure, Point} from '../../../../drawing/figure';
 import {endsOf, transpose} from '../../../../drawing/geometry';
-import {choice, fill, oneOf} from '../../../kit';
-import type {Draw, Random, SkillGenerator} from '../../../kit';
 import {
+  choice,
+  fill,
   graphOf,
   integersFrom,
+  oneOf,
   pairOf,
   tableOfValues,
-} from '../../../kit/points';
+} from '../../../kit';
+import type {Draw, Random, SkillGenerator} from '../../../kit';
 import type {ChoiceOption} from '../../../problem';
 import {manyToOne, oneToOne} from '../relations';
 import words from './words.json';

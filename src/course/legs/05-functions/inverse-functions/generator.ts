@@ -1,6 +1,7 @@
 import Fraction from 'fraction.js';
 import type {Notation} from '../../../../algebra/syntax/tree';
-import {math, oneOf, pickOpening} from '../../../kit';
+import {isInteger} from '../../../../algebra/value/rational';
+import {greatestCommonFactor, math, oneOf, pickOpening} from '../../../kit';
 import type {Draw, Sketch, SkillGenerator} from '../../../kit';
 import words from './words.json';
 
@@ -59,7 +60,7 @@ const plusThenOver: Draw = random => {
 const fractionRate: Draw = random => {
   const top = random.signed(2, 5);
   const rate = new Fraction(top, random.integer(2, 5));
-  if (rate.d === 1n) return undefined;
+  if (isInteger(rate)) return undefined;
   const b = top * random.signed(1, 4);
   const rule = top < 0 && b > 0 ? math`${b} + ${rate}x` : math`${rate}x + ${b}`;
   return undo(rule, math`${rate.inverse()}x - ${rate.inverse().mul(b)}`);
@@ -70,7 +71,7 @@ const threeOperations: Draw = random => {
   const a = random.integer(2, 5);
   const b = random.signed(1, 9);
   const c = random.integer(2, 7);
-  if (!new Fraction(a).gcd(c).equals(1)) return undefined;
+  if (greatestCommonFactor(a, c) !== 1) return undefined;
   return undo(math`(${a}x + ${b})/${c}`, math`(${c}x - ${b})/${a}`);
 };
 

@@ -1,8 +1,14 @@
 import type {Plot} from '../../../../drawing/figure';
 import type {Pair} from '../../../../drawing/geometry';
-import {expectNumber, fill, numeral} from '../../../kit';
+import {
+  axisOf,
+  expectNumber,
+  fill,
+  graphOf,
+  integersFrom,
+  numeral,
+} from '../../../kit';
 import type {Draw, Random} from '../../../kit';
-import {axisOf, graphOf, integersFrom} from '../../../kit/points';
 import allWords from './words.json';
 
 const STEPS = 5;

@@ -1,9 +1,9 @@
 import type {Point} from '../../../../drawing/figure';
 import {heightAt} from '../../../../drawing/geometry';
 import {isGridPoint, nearestGridPoint, ticksOf} from '../../../../drawing/grid';
-import {expectNumber, fill, numeral, oneOf} from '../../../kit';
+import {inOrderOnce} from '../../../../utils/lists';
+import {expectNumber, fill, numeral, oneOf, pairOf} from '../../../kit';
 import type {Draw, Sketch, SkillGenerator, Values} from '../../../kit';
-import {inOrderOnce, pairOf} from '../../../kit/points';
 import type {LikelyMistake} from '../../../problem';
 import {drawStoryGraph} from '../storyGraph';
 import type {StoryGraph, Stretch, Trend} from '../storyGraph';

@@ -1,8 +1,16 @@
 import {sampleCorrelation} from 'simple-statistics';
 import type {Point} from '../../../../drawing/figure';
-import {choice, fill, numeral, oneOf} from '../../../kit';
+import {
+  axisOf,
+  choice,
+  drawInOrder,
+  fill,
+  graphOf,
+  integersFrom,
+  numeral,
+  oneOf,
+} from '../../../kit';
 import type {Draw, Random, Sketch, SkillGenerator} from '../../../kit';
-import {axisOf, drawInOrder, graphOf, integersFrom} from '../../../kit/points';
 import type {ChoiceOption} from '../../../problem';
 import {drawSetting, SQUARES} from '../scatter';
 import words from './words.json';

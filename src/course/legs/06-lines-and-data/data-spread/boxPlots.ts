@@ -1,7 +1,12 @@
 import type {Figure, FiveNumbers} from '../../../../drawing/figure';
-import {calculationStage, expectNumber, fill, numeral} from '../../../kit';
+import {
+  axisOf,
+  calculationStage,
+  expectNumber,
+  fill,
+  numeral,
+} from '../../../kit';
 import type {Draw, Random} from '../../../kit';
-import {axisOf} from '../../../kit/points';
 import {drawComparison} from './comparison';
 import words from './words.json';
 

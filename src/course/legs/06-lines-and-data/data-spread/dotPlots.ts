@@ -1,6 +1,11 @@
-import {calculationStage, expectNumber, fill, numeral} from '../../../kit';
+import {
+  axisOf,
+  calculationStage,
+  expectNumber,
+  fill,
+  numeral,
+} from '../../../kit';
 import type {Draw, Random} from '../../../kit';
-import {axisOf} from '../../../kit/points';
 import {drawComparison} from './comparison';
 import words from './words.json';
 

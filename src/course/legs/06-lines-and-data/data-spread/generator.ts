@@ -1,4 +1,5 @@
-import {oneOf, type SkillGenerator} from '../../../kit';
+import {oneOf} from '../../../kit';
+import type {SkillGenerator} from '../../../kit';
 import {iqrGap, oneIqr} from './boxPlots';
 import {standardDeviation} from './dotPlots';
 import {countInTail, medianBar} from './histograms';

@@ -1,8 +1,7 @@
 import {median, sum} from 'simple-statistics';
 import type {Figure} from '../../../../drawing/figure';
-import {expectNumber, fill, numeral} from '../../../kit';
+import {axisOf, expectNumber, fill, integersFrom, numeral} from '../../../kit';
 import type {Draw, Random} from '../../../kit';
-import {axisOf, integersFrom} from '../../../kit/points';
 import type {LikelyMistake} from '../../../problem';
 import words from './words.json';
 

@@ -1,4 +1,5 @@
 import type Fraction from 'fraction.js';
+import {isInteger} from '../../../../algebra/value/rational';
 import type {Point} from '../../../../drawing/figure';
 import {
   endsOf,
@@ -11,15 +12,17 @@ import {
 import {fromSquares, STANDARD_AXIS} from '../../../../drawing/grid';
 import {
   calculationStage,
+  changeFrom,
   expectNumber,
   fill,
   numeral,
   oneOf,
   operand,
+  slopeBetween,
+  slopeSlips,
+  tableOfValues,
 } from '../../../kit';
 import type {Draw, Random, Sketch, SkillGenerator} from '../../../kit';
-import {tableOfValues} from '../../../kit/points';
-import {changeFrom, slopeBetween, slopeSlips} from '../../../kit/slope';
 import {
   drawFractionSlope,
   drawPointsOn,
@@ -40,10 +43,9 @@ const drawPoint = (random: Random, reach: number): Point => [
 
 function pairWithSlope(random: Random, slope: Fraction, reach: number): Pair {
   const start = drawPoint(random, reach);
-  const run =
-    slope.d === 1n
-      ? random.integer(2, 4)
-      : Number(slope.d) * random.integer(1, 2);
+  const run = isInteger(slope)
+    ? random.integer(2, 4)
+    : Number(slope.d) * random.integer(1, 2);
   return [start, plus(start, [run, slope.mul(run).valueOf()])];
 }
 

@@ -1,16 +1,10 @@
 import Fraction from 'fraction.js';
 import type {StraightLine} from '../../../../drawing/figure';
-import {fill, math, oneOf} from '../../../kit';
+import {fill, graphOf, math, oneOf, pairOf, slopeIntercept} from '../../../kit';
 import type {Draw, Sketch, SkillGenerator} from '../../../kit';
-import {graphOf, pairOf} from '../../../kit/points';
 import type {LikelyMistake} from '../../../problem';
 import {isOnGrid, STANDARD_GRID} from '../../../../drawing/grid';
-import {
-  drawFractionSlope,
-  equationOf,
-  pointOn,
-  type SlopedLine,
-} from '../lines';
+import {drawFractionSlope, pointOn, type SlopedLine} from '../lines';
 import words from './words.json';
 
 const targetOf = (line: SlopedLine): StraightLine => ({
@@ -47,7 +41,7 @@ function misreadings({slope, intercept}: SlopedLine): LikelyMistake[] {
 
 function graphLine(
   line: SlopedLine,
-  equation = equationOf(line.slope, line.intercept),
+  equation = slopeIntercept(line.slope, line.intercept),
 ): Sketch | undefined {
   const {slope} = line;
   const target = targetOf(line);

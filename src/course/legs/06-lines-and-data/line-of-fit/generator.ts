@@ -1,8 +1,7 @@
 import {endsOf, mapPair} from '../../../../drawing/geometry';
 import {bestGridLine} from '../../../../drawing/plots';
-import {fill} from '../../../kit';
+import {fill, graphOf, pairOf} from '../../../kit';
 import type {Draw, Random, SkillGenerator} from '../../../kit';
-import {graphOf, pairOf} from '../../../kit/points';
 import {drawSetting, SCATTER_STORIES, scatterAbout} from '../scatter';
 import words from './words.json';
 

@@ -1,21 +1,19 @@
 import Fraction from 'fraction.js';
 import {endsOf} from '../../../../drawing/geometry';
 import {
+  axisOf,
+  drawInOrder,
   expectNumber,
   fill,
+  graphOf,
+  integersFrom,
   math,
   numeral,
   oneOf,
   storyProblem,
+  tableOfValues,
 } from '../../../kit';
 import type {Draw, Random, Sketch, SkillGenerator} from '../../../kit';
-import {
-  axisOf,
-  drawInOrder,
-  graphOf,
-  integersFrom,
-  tableOfValues,
-} from '../../../kit/points';
 import {
   askForEquation,
   findingIntercept,

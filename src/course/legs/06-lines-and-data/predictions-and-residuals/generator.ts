@@ -3,17 +3,18 @@ import {slopeOf, type Pair} from '../../../../drawing/geometry';
 import {roundTo} from '../../../../drawing/numbers';
 import {
   calculationStage,
+  changeFrom,
   expectNumber,
   fill,
+  graphOf,
   math,
   numeral,
   oneOf,
+  pairOf,
+  slopeIntercept,
 } from '../../../kit';
 import type {Draw, Random, Sketch, SkillGenerator} from '../../../kit';
-import {graphOf, pairOf} from '../../../kit/points';
-import {changeFrom} from '../../../kit/slope';
 import type {Stage} from '../../../problem';
-import {equationOf} from '../lines';
 import {
   drawMisses,
   drawSetting,
@@ -40,7 +41,7 @@ function drawFit(random: Random) {
   const dot = random.pick(scatter.slice(1, -1));
   const [x, actual] = dot;
   const predicted = roundTo(slope * x + intercept);
-  const equation = equationOf(slope, intercept);
+  const equation = slopeIntercept(slope, intercept);
   return {
     story,
     grid,

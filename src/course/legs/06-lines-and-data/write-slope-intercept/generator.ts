@@ -1,8 +1,7 @@
 import type {Point} from '../../../../drawing/figure';
 import {endsOf, type Pair} from '../../../../drawing/geometry';
-import {fill, oneOf} from '../../../kit';
+import {fill, oneOf, tableOfValues} from '../../../kit';
 import type {Draw, Random, Sketch, SkillGenerator} from '../../../kit';
-import {tableOfValues} from '../../../kit/points';
 import {
   askForEquation,
   drawFractionSlope,

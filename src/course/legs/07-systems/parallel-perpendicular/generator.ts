@@ -1,9 +1,15 @@
 import type Fraction from 'fraction.js';
 import type {Notation} from '../../../../algebra/syntax/tree';
 import type {Point} from '../../../../drawing/figure';
-import {fill, math, pickOpening} from '../../../kit';
+import {
+  fill,
+  graphOf,
+  math,
+  pairOf,
+  pickOpening,
+  slopeIntercept,
+} from '../../../kit';
 import type {Draw, Random, Sketch, SkillGenerator} from '../../../kit';
-import {graphOf, pairOf} from '../../../kit/points';
 import type {LikelyMistake, Stage} from '../../../problem';
 import {plotOf, solvingForY} from '../graphing';
 import {
@@ -38,7 +44,7 @@ function firstLine({slope, point: [x, y]}: Question): {
   note: Notation;
 } {
   return x === 0
-    ? {start: math`y = ${slope}x + ${y}`, note: 'y = mx + b'}
+    ? {start: slopeIntercept(slope, y), note: 'y = mx + b'}
     : {
         start: math`y - ${y} = ${slope}(x - ${x})`,
         note: 'y - y_1 = m(x - x_1)',
@@ -71,7 +77,7 @@ function mistakesOf({slope, point}: Question): LikelyMistake[] {
   if (x === 0) return mistakes;
   return [
     ...mistakes,
-    {id: 'point-as-intercept', answer: math`y = ${slope}x + ${y}`},
+    {id: 'point-as-intercept', answer: slopeIntercept(slope, y)},
   ];
 }
 

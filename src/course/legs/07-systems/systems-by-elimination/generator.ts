@@ -1,7 +1,5 @@
-import Fraction from 'fraction.js';
-import {oneOf} from '../../../kit';
+import {greatestCommonFactor, oneOf, pairOf} from '../../../kit';
 import type {Draw, Random, SkillGenerator} from '../../../kit';
-import {pairOf} from '../../../kit/points';
 import {inStandardForm, linearThrough, type Linear} from '../lines';
 import {determinantOf, drawPoint, solveSystem} from '../system';
 
@@ -10,7 +8,7 @@ type Column = readonly [number, number];
 
 type DrawColumn = (random: Random) => Column;
 
-const canBeReduced = ({a, b}: Linear) => new Fraction(a).gcd(b).gt(1);
+const canBeReduced = ({a, b}: Linear) => greatestCommonFactor(a, b) > 1;
 
 function eliminate(drawEasier: DrawColumn, drawOther: DrawColumn): Draw {
   return random => {

@@ -13,9 +13,8 @@ import {
   STANDARD_GRID,
 } from '../../../../drawing/grid';
 import type {Target} from '../../../../drawing/types';
-import {fill} from '../../../kit';
+import {fill, leastCommonMultiple, pairOf} from '../../../kit';
 import type {Draw, Random, Sketch, SkillGenerator} from '../../../kit';
-import {pairOf} from '../../../kit/points';
 import type {LikelyMistake} from '../../../problem';
 import {
   crossClearly,
@@ -92,7 +91,7 @@ function drawCrossing(
   one: Fraction,
   other: Fraction,
 ): Crossing | undefined {
-  const run = new Fraction(one.d).lcm(other.d).valueOf();
+  const run = leastCommonMultiple(one.d, other.d);
   if (run > FARTHEST) return undefined;
   const point: Point = [
     run * random.signed(1, Math.floor(FARTHEST / run)),

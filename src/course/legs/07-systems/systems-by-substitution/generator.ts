@@ -1,9 +1,8 @@
 import Fraction from 'fraction.js';
 import type {Point} from '../../../../drawing/figure';
 import {transpose} from '../../../../drawing/geometry';
-import {math, oneOf} from '../../../kit';
+import {math, oneOf, pairOf} from '../../../kit';
 import type {Draw, Random, Sketch, SkillGenerator} from '../../../kit';
-import {pairOf} from '../../../kit/points';
 import {
   inSolvedForm,
   inStandardForm,

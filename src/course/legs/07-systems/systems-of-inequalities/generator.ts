@@ -1,8 +1,7 @@
-import Fraction from 'fraction.js';
 import type {Notation} from '../../../../algebra/syntax/tree';
 import type {Grid} from '../../../../drawing/figure';
 import {STANDARD_GRID} from '../../../../drawing/grid';
-import {fill, oneOf, writeOpening} from '../../../kit';
+import {fill, leastCommonMultiple, oneOf, writeOpening} from '../../../kit';
 import type {Draw, Sketch, SkillGenerator} from '../../../kit';
 import type {LikelyMistake} from '../../../problem';
 import {crossClearly, onGrid, solvingForY} from '../graphing';
@@ -154,7 +153,7 @@ function twoLimits(stories: Story[], sign: '<=' | '>='): Draw {
     const a = random.pick(story.first);
     const b = random.pick(story.second);
     const [cheap, dear] = a < b ? [a, b] : [b, a];
-    const unit = new Fraction(a).lcm(b).valueOf();
+    const unit = leastCommonMultiple(a, b);
     const total =
       unit * random.integer(2, Math.floor((MOST_SQUARES * cheap) / unit));
     const [fewest, most] = [total / dear, total / cheap];

@@ -4,14 +4,14 @@ import {
   calculationStage,
   expectNumber,
   fill,
+  integersFrom,
   math,
+  numberedTable,
   numeral,
   oneOf,
   pickOpening,
 } from '../../../kit';
 import type {Draw, Sketch, SkillGenerator} from '../../../kit';
-import {numberedTable} from '../../../kit/growth';
-import {integersFrom} from '../../../kit/points';
 import type {Stage} from '../../../problem';
 import {exponential} from '../powers';
 import words from './words.json';

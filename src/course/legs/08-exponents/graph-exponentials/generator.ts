@@ -7,15 +7,18 @@ import {
   STANDARD_AXIS,
   STANDARD_GRID,
 } from '../../../../drawing/grid';
-import {calculationStage, fill, oneOf, operand} from '../../../kit';
-import type {Draw, Random, Sketch, SkillGenerator} from '../../../kit';
+import {inOrderOnce} from '../../../../utils/lists';
 import {
+  calculationStage,
   drawInOrder,
+  fill,
   graphOf,
-  inOrderOnce,
   integersFrom,
+  oneOf,
+  operand,
   pairOf,
-} from '../../../kit/points';
+} from '../../../kit';
+import type {Draw, Random, Sketch, SkillGenerator} from '../../../kit';
 import type {LikelyMistake} from '../../../problem';
 import {exponential} from '../powers';
 import words from './words.json';

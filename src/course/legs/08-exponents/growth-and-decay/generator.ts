@@ -1,7 +1,14 @@
 import Fraction from 'fraction.js';
-import {fill, math, numeral, oneOf, pickOpening} from '../../../kit';
+import {
+  fill,
+  integersFrom,
+  math,
+  numeral,
+  oneOf,
+  pickOpening,
+  tableOfValues,
+} from '../../../kit';
 import type {Amount, Draw, Random, Sketch, SkillGenerator} from '../../../kit';
-import {integersFrom, tableOfValues} from '../../../kit/points';
 import type {LikelyMistake} from '../../../problem';
 import {exponential, factorFor} from '../powers';
 import words from './words.json';

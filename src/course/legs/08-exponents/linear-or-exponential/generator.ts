@@ -1,15 +1,19 @@
 import Fraction from 'fraction.js';
 import type {Point} from '../../../../drawing/figure';
-import {choice, fill, numeral, oneOf} from '../../../kit';
-import type {Draw, Random, Sketch, SkillGenerator} from '../../../kit';
 import {
+  axisOf,
+  choice,
   differencesOf,
   exponentialRun,
+  fill,
+  graphOf,
   linearRun,
   numberedTable,
+  numeral,
+  oneOf,
   quadraticRun,
-} from '../../../kit/growth';
-import {axisOf, graphOf} from '../../../kit/points';
+} from '../../../kit';
+import type {Draw, Random, Sketch, SkillGenerator} from '../../../kit';
 import type {ChoiceOption} from '../../../problem';
 import {exponential, factorFor} from '../powers';
 import {largestInLongRun} from './longRun';

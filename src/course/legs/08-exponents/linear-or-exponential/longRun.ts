@@ -1,6 +1,5 @@
-import {math, oneOf} from '../../../kit';
+import {longRunRace, math, oneOf} from '../../../kit';
 import type {Draw, Random} from '../../../kit';
-import {longRunRace} from '../../../kit/growth';
 import {exponential, factorFor} from '../powers';
 import words from './words.json';
 

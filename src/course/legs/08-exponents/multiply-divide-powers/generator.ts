@@ -1,3 +1,4 @@
+import {sum} from 'simple-statistics';
 import {oneOf, simplification} from '../../../kit';
 import type {Draw, SkillGenerator} from '../../../kit';
 import {pickWriters} from '../powers';
@@ -8,7 +9,7 @@ const multiplyPowers: Draw = random => {
   const exponents = [random.integer(3, 9), random.integer(1, 9)];
   if (random.chance(0.25)) exponents.push(random.integer(1, 5));
   const start = exponents.map(exponent => term(1, exponent)).join(' * ');
-  const total = exponents.reduce((sum, exponent) => sum + exponent);
+  const total = sum(exponents);
   return simplification(start, term(1, total));
 };
 

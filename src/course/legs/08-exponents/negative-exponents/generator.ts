@@ -1,4 +1,5 @@
 import Fraction from 'fraction.js';
+import {isInteger} from '../../../../algebra/value/rational';
 import {calculation, oneOf, operand} from '../../../kit';
 import type {Draw, SkillGenerator} from '../../../kit';
 import {drawSmallPower, pickWriters, withPositiveExponents} from '../powers';
@@ -26,7 +27,7 @@ const negativePower: Draw = random => {
 /** (2/3)⁻² */
 const fractionBase: Draw = random => {
   const base = new Fraction(random.integer(1, 4), random.integer(2, 7));
-  if (base.d === 1n) return undefined;
+  if (isInteger(base)) return undefined;
   const power = random.pick([1, 2, 2]);
   return calculation(`(${base.toFraction()})^(-${power})`, base.pow(-power));
 };

@@ -1,7 +1,6 @@
 import type {Figure} from '../../../../drawing/figure';
-import {oneOf, pickUnknown} from '../../../kit';
+import {drawFactor, oneOf, pickUnknown} from '../../../kit';
 import type {Draw, SkillGenerator} from '../../../kit';
-import {drawFactor} from '../../../kit/quadratic';
 import {
   descending,
   polynomialExercise,

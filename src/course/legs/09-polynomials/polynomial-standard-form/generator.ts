@@ -2,6 +2,7 @@ import type {Notation} from '../../../../algebra/syntax/tree';
 import {
   expectNumber,
   fill,
+  integersFrom,
   math,
   numeral,
   oneOf,
@@ -28,7 +29,7 @@ function drawJumble(random: Random) {
   const firstDegree = random.integer(1, degree - 1);
   const firstCoefficient = random.integer(2, 12);
   const first = monomial(firstCoefficient, firstDegree);
-  const lower = Array.from({length: degree}, (_, index) => index);
+  const lower = integersFrom(0, degree - 1);
   const others = random
     .shuffle(lower.filter(other => other !== firstDegree))
     .slice(0, random.integer(1, 2));

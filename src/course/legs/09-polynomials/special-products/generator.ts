@@ -1,6 +1,5 @@
-import {math, oneOf} from '../../../kit';
+import {drawFactor, math, oneOf} from '../../../kit';
 import type {Draw, Random, SkillGenerator} from '../../../kit';
-import {drawFactor} from '../../../kit/quadratic';
 import {
   descending,
   minus,

@@ -1,6 +1,12 @@
-import {math, oneOf, pickUnknown} from '../../../kit';
+import {
+  drawFactor,
+  math,
+  oneOf,
+  pickUnknown,
+  withFactors,
+  writeFactors,
+} from '../../../kit';
 import type {Draw, SkillGenerator} from '../../../kit';
-import {drawFactor, withFactors, writeFactors} from '../../../kit/quadratic';
 import {factorInto} from '../factoring';
 
 /** Past this, the hunt for the pair is only arithmetic. */

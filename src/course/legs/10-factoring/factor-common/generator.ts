@@ -1,7 +1,12 @@
-import {math, oneOf, pickUnknown} from '../../../kit';
+import {
+  drawFactor,
+  math,
+  oneOf,
+  pickTwoLetters,
+  pickUnknown,
+} from '../../../kit';
 import type {Draw, SkillGenerator} from '../../../kit';
-import {drawFactor} from '../../../kit/quadratic';
-import {factorInto, pickTwoLetters} from '../factoring';
+import {factorInto} from '../factoring';
 
 /** 6x + 15 */
 const numberFromTwoTerms: Draw = random => {

@@ -1,6 +1,5 @@
-import {math, oneOf, pickUnknown} from '../../../kit';
+import {drawFactor, math, oneOf, pickUnknown, writeFactors} from '../../../kit';
 import type {Draw, SkillGenerator} from '../../../kit';
-import {drawFactor, writeFactors} from '../../../kit/quadratic';
 import {factorInto} from '../factoring';
 
 /** 3x² − 12 */

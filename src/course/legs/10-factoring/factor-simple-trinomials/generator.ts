@@ -1,7 +1,12 @@
-import {math, oneOf, pickUnknown} from '../../../kit';
+import {
+  math,
+  oneOf,
+  pickTwoLetters,
+  pickUnknown,
+  writeFactors,
+} from '../../../kit';
 import type {Draw, SkillGenerator} from '../../../kit';
-import {writeFactors} from '../../../kit/quadratic';
-import {factorInto, pickTwoLetters} from '../factoring';
+import {factorInto} from '../factoring';
 
 const LARGEST_CONSTANT = 90;
 

@@ -1,7 +1,13 @@
-import {math, oneOf, pickUnknown} from '../../../kit';
+import {
+  drawFactor,
+  math,
+  oneOf,
+  pickTwoLetters,
+  pickUnknown,
+  writeFactors,
+} from '../../../kit';
 import type {Draw, SkillGenerator} from '../../../kit';
-import {drawFactor, writeFactors} from '../../../kit/quadratic';
-import {factorInto, pickTwoLetters} from '../factoring';
+import {factorInto} from '../factoring';
 
 /** x² − 49 */
 const squareMinusNumber: Draw = random => {

@@ -1,12 +1,15 @@
-import {math, oneOf, pickUnknown, solveFor} from '../../../kit';
-import type {Draw, SkillGenerator} from '../../../kit';
 import {
   drawFactor,
   listZeros,
+  math,
+  oneOf,
+  pickUnknown,
+  solveFor,
   withFactors,
   withTermsMoved,
   writeFactors,
-} from '../../../kit/quadratic';
+} from '../../../kit';
+import type {Draw, SkillGenerator} from '../../../kit';
 
 /** (x − 2)(x + 5) = 0 */
 const alreadyFactored: Draw = random => {

@@ -1,11 +1,5 @@
-import {solveFor} from '../../../kit';
-import type {Draw, SkillGenerator} from '../../../kit';
-import {
-  listZeros,
-  withTermsMoved,
-  withZeros,
-  type Quadratic,
-} from '../../../kit/quadratic';
+import {listZeros, solveFor, withTermsMoved, withZeros} from '../../../kit';
+import type {Draw, Quadratic, SkillGenerator} from '../../../kit';
 import {estimateRoots} from '../roots';
 import words from './words.json';
 

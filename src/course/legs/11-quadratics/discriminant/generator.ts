@@ -1,20 +1,17 @@
 import {
   calculationStage,
+  discriminantOf,
+  drawFactor,
   expectNumber,
   fill,
   math,
   numeral,
   oneOf,
   operand,
-} from '../../../kit';
-import type {Draw, Random, SkillGenerator} from '../../../kit';
-import {
-  discriminantOf,
-  drawFactor,
   withFactors,
   withTermsMoved,
-  type Quadratic,
-} from '../../../kit/quadratic';
+} from '../../../kit';
+import type {Draw, Quadratic, Random, SkillGenerator} from '../../../kit';
 import type {LikelyMistake} from '../../../problem';
 import {findingStage} from '../vertex';
 import words from './words.json';

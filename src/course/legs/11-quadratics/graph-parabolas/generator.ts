@@ -1,8 +1,14 @@
 import type {Parabola} from '../../../../drawing/figure';
-import {fill, math, operand} from '../../../kit';
+import {
+  fill,
+  graphOf,
+  math,
+  operand,
+  pairOf,
+  writeFactors,
+  writeQuadratic,
+} from '../../../kit';
 import type {Draw, Random, Sketch, SkillGenerator} from '../../../kit';
-import {graphOf, pairOf} from '../../../kit/points';
-import {writeFactors, writeQuadratic} from '../../../kit/quadratic';
 import type {LikelyMistake} from '../../../problem';
 import {
   axisStage,

@@ -1,13 +1,23 @@
 import type {Notation} from '../../../../algebra/syntax/tree';
 import type {Point} from '../../../../drawing/figure';
-import {exercise, fill, math} from '../../../kit';
-import type {Draw, Random, Sketch, SkillGenerator} from '../../../kit';
-import {graphOf, inOrderOnce, pairOf} from '../../../kit/points';
+import {inOrderOnce} from '../../../../utils/lists';
 import {
+  exercise,
+  fill,
+  graphOf,
+  math,
+  pairOf,
+  slopeIntercept,
   withZeros,
   writeQuadratic,
-  type Quadratic,
-} from '../../../kit/quadratic';
+} from '../../../kit';
+import type {
+  Draw,
+  Quadratic,
+  Random,
+  Sketch,
+  SkillGenerator,
+} from '../../../kit';
 import type {LikelyMistake} from '../../../problem';
 import {multipliedOut, parabolaAt} from '../vertex';
 import words from './words.json';
@@ -24,7 +34,7 @@ const pointsOn = ({slope, intercept}: Straight, inputs: number[]) =>
   inputs.map(x => pairOf([x, slope * x + intercept])).join(', ');
 
 const solvedForY = ({slope, intercept}: Straight) =>
-  math`y = ${slope}x + ${intercept}`;
+  slopeIntercept(slope, intercept);
 
 const inStandardForm = ({slope, intercept}: Straight) =>
   slope > 0

@@ -1,7 +1,13 @@
-import {fill, math} from '../../../kit';
+import {
+  fill,
+  graphOf,
+  listZeros,
+  math,
+  pairOf,
+  withZeros,
+  writeQuadratic,
+} from '../../../kit';
 import type {Draw, SkillGenerator} from '../../../kit';
-import {graphOf, pairOf} from '../../../kit/points';
-import {listZeros, withZeros, writeQuadratic} from '../../../kit/quadratic';
 import {
   axisStage,
   findingStage,

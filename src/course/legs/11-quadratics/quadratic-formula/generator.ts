@@ -1,12 +1,12 @@
-import {solveFor} from '../../../kit';
-import type {Draw, SkillGenerator} from '../../../kit';
 import {
   discriminantOf,
   drawFactor,
   listZeros,
+  solveFor,
   withFactors,
   withTermsMoved,
-} from '../../../kit/quadratic';
+} from '../../../kit';
+import type {Draw, SkillGenerator} from '../../../kit';
 import {estimateRoots} from '../roots';
 import words from './words.json';
 

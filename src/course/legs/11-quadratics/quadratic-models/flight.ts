@@ -1,8 +1,13 @@
 import type {MistakeId} from '../../../../algebra/mistakes/ids';
-import {fill, numeral, storyProblem} from '../../../kit';
-import type {Draw, Sketch} from '../../../kit';
-import {axisOf, graphOf} from '../../../kit/points';
-import {writeQuadratic, type Quadratic} from '../../../kit/quadratic';
+import {
+  axisOf,
+  fill,
+  graphOf,
+  numeral,
+  storyProblem,
+  writeQuadratic,
+} from '../../../kit';
+import type {Draw, Quadratic, Sketch} from '../../../kit';
 import {irrationalRoots} from '../roots';
 import {parabolaAt} from '../vertex';
 import words from './words.json';

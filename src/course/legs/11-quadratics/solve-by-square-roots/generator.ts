@@ -1,6 +1,12 @@
-import {math, oneOf, pickUnknown, solveFor} from '../../../kit';
+import {
+  drawFactor,
+  listZeros,
+  math,
+  oneOf,
+  pickUnknown,
+  solveFor,
+} from '../../../kit';
 import type {Draw, SkillGenerator} from '../../../kit';
-import {drawFactor, listZeros} from '../../../kit/quadratic';
 import {estimateRoots, solveToHundredths} from '../roots';
 import {multipliedOut, parabolaAt} from '../vertex';
 

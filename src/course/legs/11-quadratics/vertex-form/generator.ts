@@ -1,8 +1,13 @@
 import type {Point} from '../../../../drawing/figure';
-import {exercise, fill, math} from '../../../kit';
+import {
+  exercise,
+  fill,
+  graphOf,
+  math,
+  pairOf,
+  writeQuadratic,
+} from '../../../kit';
 import type {Draw, SkillGenerator} from '../../../kit';
-import {graphOf, pairOf} from '../../../kit/points';
-import {writeQuadratic} from '../../../kit/quadratic';
 import {
   findingStage,
   multipliedOut,

@@ -1,20 +1,21 @@
 import type {Notation} from '../../../../algebra/syntax/tree';
-import {choice, fill, math, oneOf} from '../../../kit';
-import type {Draw, Random, SkillGenerator} from '../../../kit';
-import {
-  differencesOf,
-  exponentialRun,
-  linearRun,
-  longRunRace,
-  numberedTable,
-  quadraticRun,
-} from '../../../kit/growth';
 import {
   axisOf,
+  choice,
+  differencesOf,
+  exponentialRun,
+  fill,
   graphOf,
   integersFrom,
+  linearRun,
+  longRunRace,
+  math,
+  numberedTable,
+  oneOf,
+  quadraticRun,
   tableOfValues,
-} from '../../../kit/points';
+} from '../../../kit';
+import type {Draw, Random, SkillGenerator} from '../../../kit';
 import type {ChoiceOption} from '../../../problem';
 import words from './words.json';
 

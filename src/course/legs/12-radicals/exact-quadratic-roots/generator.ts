@@ -1,13 +1,15 @@
-import Fraction from 'fraction.js';
 import type {Notation} from '../../../../algebra/syntax/tree';
-import {exercise, math, oneOf} from '../../../kit';
+import {
+  discriminantOf,
+  exercise,
+  greatestCommonFactor,
+  math,
+  oneOf,
+  withTermsMoved,
+} from '../../../kit';
 import type {Draw, Random, Sketch, SkillGenerator} from '../../../kit';
-import {discriminantOf, withTermsMoved} from '../../../kit/quadratic';
 import {simplestRoot, splitRoot} from '../radicals';
 import words from './words.json';
-
-const commonFactorOf = (a: number, b: number, c: number) =>
-  new Fraction(a).gcd(b).gcd(c).valueOf();
 
 function solvingExactly(start: Notation, answer: Notation): Sketch {
   const sketch = exercise({
@@ -64,10 +66,10 @@ const byFormula: Draw = random => {
   const b = random.chance(0.75) ? 2 * random.signed(1, 4) : random.signed(1, 7);
   const c = random.pick([-5, -4, -3, -2, -1, -1, 1, 2]);
   const discriminant = discriminantOf({a, b, c});
-  if (discriminant <= 0 || commonFactorOf(a, b, c) > 1) return undefined;
+  if (discriminant <= 0 || greatestCommonFactor(a, b, c) > 1) return undefined;
   const {outside, inside} = splitRoot(discriminant);
   if (inside === 1) return undefined;
-  const shared = commonFactorOf(b, outside, 2 * a);
+  const shared = greatestCommonFactor(b, outside, 2 * a);
   const top = `${-b / shared} ± ${simplestRoot(inside, outside / shared)}`;
   const moved = random.pick([[], [], ['c'], ['b', 'c']] as const);
   return solvingExactly(

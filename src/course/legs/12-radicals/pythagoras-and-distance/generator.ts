@@ -1,8 +1,14 @@
 import type {Figure, Point} from '../../../../drawing/figure';
-import {fill, numeral, oneOf, pickOpening} from '../../../kit';
+import {
+  changeFrom,
+  fill,
+  graphOf,
+  numeral,
+  oneOf,
+  pairOf,
+  pickOpening,
+} from '../../../kit';
 import type {Draw, Random, Sketch, SkillGenerator} from '../../../kit';
-import {graphOf, pairOf} from '../../../kit/points';
-import {changeFrom} from '../../../kit/slope';
 import type {LikelyMistake} from '../../../problem';
 import {isPerfectSquare, simplestRoot, splitRoot} from '../radicals';
 import words from './words.json';

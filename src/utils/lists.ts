@@ -1,0 +1,44 @@
+export const ascending = (values: Iterable<number>) =>
+  [...values].sort((a, b) => a - b);
+
+/** From least to greatest, each once. */
+export const inOrderOnce = (values: readonly number[]) =>
+  ascending(new Set(values));
+
+export function without<Item>(items: readonly Item[], ...gone: Item[]): Item[] {
+  return items.filter(item => !gone.includes(item));
+}
+
+export function groupsBy<Item>(
+  items: readonly Item[],
+  keyOf: (item: Item) => string,
+): [Item, ...Item[]][] {
+  const groups = new Map<string, [Item, ...Item[]]>();
+  for (const item of items) {
+    const key = keyOf(item);
+    const known = groups.get(key);
+    groups.set(key, known ? [...known, item] : [item]);
+  }
+  return [...groups.values()];
+}
+
+/** The first item with each key. */
+export function distinct<Item>(
+  items: readonly Item[],
+  keyOf: (item: Item) => string,
+): Item[] {
+  return groupsBy(items, keyOf).map(([first]) => first);
+}
+
+/** Whether each item of either list has a match in the other. */
+export function sameSet<Item>(
+  a: readonly Item[],
+  b: readonly Item[],
+  isSame: (a: Item, b: Item) => boolean,
+): boolean {
+  const matches = a.map(mine => b.map(theirs => isSame(mine, theirs)));
+  return (
+    matches.every(row => row.includes(true)) &&
+    b.every((_, index) => matches.some(row => row[index]))
+  );
+}
