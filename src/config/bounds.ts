@@ -22,6 +22,6 @@ export const BOUNDS = {
   degreeUnderRoot: 4,
   /** The cases that `or` and `±` split one line into. */
   cases: 64,
-  /** The factors in a table of signs, and the cases that its bars may open. */
+  /** The factors in a table of signs. */
   signs: 6,
 } as const;

@@ -3,7 +3,7 @@ import {join} from 'node:path';
 import {say} from '../../src/i18n';
 
 const MINUTE = 60_000;
-const INPUTS = process.env.LONG_RUN ? 1_000_000 : 4000;
+const INPUTS = process.env.LONG_RUN ? 1_000_000 : 6000;
 const PATIENCE = (process.env.LONG_RUN ? 120 : 2) * MINUTE;
 const SEED = 1;
 const HEAP_MB = 128;

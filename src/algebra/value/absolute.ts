@@ -1,5 +1,13 @@
 import {fromPolynomial, negate, onBoth} from './arithmetic';
-import {isNumericBase, splitCommonFactor} from './coefficients';
+import {
+  collect,
+  degreeOf,
+  discriminantOf,
+  isNumericBase,
+  isPlain,
+  lettersIn,
+  splitCommonFactor,
+} from './coefficients';
 import {factorize, isQuickToFactor} from './factors/factorize';
 import {sharedSign, signOf} from './order';
 import {
@@ -48,6 +56,14 @@ function sizeOfTerm({coefficient, powers}: Monomial): Polynomial {
   return sizes.reduce(multiplyPolynomials, constant(coefficient.abs()));
 }
 
+/** A parabola that never meets the axis, as `x² + x + 1`. */
+function missesZero(sum: Polynomial): boolean {
+  const [name, another] = lettersIn(sum);
+  if (!name || another || !isPlain(sum) || degreeOf(sum) !== 2) return false;
+  const [c = [], b = [], a = []] = collect(sum, name);
+  return sharedSign(discriminantOf(a, b, c)) === -1;
+}
+
 /** For a sum whose first term is positive, and whose terms have nothing in common. */
 function sizeOfSum(sum: Polynomial): Polynomial {
   const factors = isQuickToFactor(sum)
@@ -56,7 +72,9 @@ function sizeOfSum(sum: Polynomial): Polynomial {
   return factors
     .map(({factor, count}) =>
       raisePolynomial(
-        steadySign(factor) ? factor : fromBase(bars(factor)),
+        steadySign(factor) || missesZero(factor)
+          ? factor
+          : fromBase(bars(factor)),
         count,
       ),
     )

@@ -57,7 +57,7 @@ export function raiseToWhole(base: Value, exponent: number): Value | undefined {
 }
 
 /** A term without its sign, as bases and their exponents: `12x` is 2², 3 and x. */
-function basesOf({coefficient, powers}: Monomial): [Base, Fraction][] {
+export function basesOf({coefficient, powers}: Monomial): [Base, Fraction][] {
   const primesIn = (whole: bigint, direction: number) =>
     primeFactors(whole).map(([prime, count]): [Base, Fraction] => [
       {kind: 'prime', id: `~${prime}`, prime: new Fraction(prime)},

@@ -11,7 +11,7 @@ import {
   UNIT,
   variable,
 } from '../polynomial';
-import type {Polynomial} from '../types';
+import type {Monomial, Polynomial} from '../types';
 import {highestFactorDegree} from './modular';
 
 /** The work that is left before a search gives up. */
@@ -23,6 +23,10 @@ export function spend(budget: Budget, steps: number): void {
   budget.steps -= steps;
   if (budget.steps < 0) throw new Unreadable('tooBig');
 }
+
+const FAR_PROBE = new Fraction(101);
+
+const isWhole = ({coefficient}: Monomial) => coefficient.d === 1n;
 
 /** 0, 1, -1, 2, -2 and so on. */
 const probeAt = (index: number) =>
@@ -47,6 +51,14 @@ export function searchFactor(
   if (highest === 0) return undefined;
   const leads = divisorsOf(collect(polynomial, name).pop() ?? UNIT, budget);
   const degree = degreeOf(polynomial, name);
+  const farValue = valueAt(polynomial, name, FAR_PROBE);
+  if (farValue.length === 0)
+    return subtractPolynomials(variable(name), constant(FAR_PROBE));
+  // One more value rules out nearly every candidate, without a long division.
+  const isFactor = (candidate: Polynomial) =>
+    divideExactly(farValue, valueAt(candidate, name, FAR_PROBE))?.every(
+      isWhole,
+    ) && divideExactly(polynomial, candidate);
   let fits: Polynomial[] = [[]];
   let vanishing = UNIT;
   for (let index = 0; index < highest; index++) {
@@ -74,13 +86,13 @@ export function searchFactor(
           addPolynomials(fit, multiplyPolynomials(gap, bump)),
         );
       })
-      .filter(fit => fit.every(term => term.coefficient.d === 1n));
+      .filter(fit => fit.every(isWhole));
 
     vanishing = multiplyPolynomials(vanishing, throughProbe);
     const tops = leads.map(lead => multiplyPolynomials(lead, vanishing));
     const found = tops
       .flatMap(top => fits.map(fit => addPolynomials(top, fit)))
-      .find(candidate => divideExactly(polynomial, candidate));
+      .find(isFactor);
     if (found) return found;
   }
   return undefined;

@@ -4,6 +4,7 @@ import type {Expr} from '../../syntax/tree';
 import {unlessUnreadable} from '../../syntax/unreadable';
 import {letters, mapChildren, substitute} from '../../syntax/walk';
 import {valueOf} from '../evaluate';
+import type {Value} from '../types';
 import {holdsFor, sidesIn, type Cases} from './cases';
 import {intervalsOf, sameIntervals} from './intervals';
 
@@ -28,15 +29,13 @@ function callsAsLetters(expr: Expr): Expr {
 }
 
 function differInOneLetter(a: Cases, b: Cases, name: string): boolean {
+  const differAt = (value: Value | undefined) =>
+    value && holdsFor(a, {[name]: value}) !== holdsFor(b, {[name]: value});
+  if (PROBES.some(probe => differAt(valueOf(num(probe))))) return true;
   const [mine, theirs] = [intervalsOf(a, name), intervalsOf(b, name)];
   if (mine && theirs) return !sameIntervals(mine, theirs);
-  const ends = (mine ?? theirs ?? []).flatMap(({from, to}) => [
-    from?.value,
-    to?.value,
-  ]);
-  return [...ends, ...PROBES.map(probe => valueOf(num(probe)))].some(
-    value =>
-      value && holdsFor(a, {[name]: value}) !== holdsFor(b, {[name]: value}),
+  return (mine ?? theirs ?? []).some(
+    ({from, to}) => differAt(from?.value) || differAt(to?.value),
   );
 }
 

@@ -1,15 +1,18 @@
 import {sameSet} from '../../../utils/lists';
-import {letter, num, power} from '../../syntax/build';
+import {equation, letter, num, power} from '../../syntax/build';
 import {expandPlusMinus} from '../../syntax/plusMinus';
+import {linksOf} from '../../syntax/relations';
 import type {Expr, Line, Phrase} from '../../syntax/tree';
 import {unlessUnreadable, Unreadable} from '../../syntax/unreadable';
 import {isExpr, letters, places, someNode, substitute} from '../../syntax/walk';
+import {isNumeric} from '../coefficients';
 import {rationalOf, valueOf} from '../evaluate';
 import {sameValue} from '../order';
+import type {Power} from '../types';
 import {casesOf, isEquality, sidesIn, type Cases} from './cases';
 import {hasCounterexample} from './counterexample';
 import {sameGraph} from './graphs';
-import {intervalsOf, sameIntervals} from './intervals';
+import {guardedParts, intervalsOf, sameIntervals} from './intervals';
 import {sameLinear} from './linear';
 import {sameSignTable} from './signTable';
 import {sameSystem, solveSystem} from './systems';
@@ -93,6 +96,13 @@ function sameSolutions(a: Line, mine: Cases, b: Line, theirs: Cases) {
   return sameSystem(mine, theirs);
 }
 
+function bySigns(mine: Cases, theirs: Cases): true | Unsettled {
+  const hasRoots = sidesIn([...mine, ...theirs]).some(side =>
+    someNode(side, isRoot),
+  );
+  return (!hasRoots && sameSignTable(mine, theirs)) || [mine, theirs];
+}
+
 function sameStatement(
   a: Line,
   b: Line,
@@ -104,14 +114,29 @@ function sameStatement(
   if (!mine || !theirs) return false;
   const isSame = sameSolutions(a, mine, b, theirs);
   if (isSame !== undefined) return isSame;
-  if (sameGraph(mine, theirs)) return true;
-  const hasRoots = someNode(a, isRoot) || someNode(b, isRoot);
-  return (!hasRoots && sameSignTable(mine, theirs)) || [mine, theirs];
+  return sameGraph(mine, theirs) || bySigns(mine, theirs);
+}
+
+/** Bars, and a sum under a root or under a letter's power, can write one value in two ways. */
+function hasOtherSpellings(expr: Expr): boolean {
+  if (guardedParts(expr).length === 0) return false;
+  const {top = [], bottom = []} = valueOf(expr) ?? {};
+  const isOpen = ({base}: Power) =>
+    base.kind !== 'call' && 'inner' in base && !isNumeric(base.inner);
+  return [...top, ...bottom].some(({powers}) => powers.some(isOpen));
+}
+
+/** Two expressions are the same if they are equal wherever either has a value. */
+function alwaysEqual(a: Expr, b: Expr): boolean | Unsettled {
+  if (!hasOtherSpellings(a) && !hasOtherSpellings(b)) return false;
+  const hasValue = (expr: Expr) => linksOf(equation(expr, expr));
+  return bySigns([a, b].map(hasValue), [linksOf(equation(a, b))]);
 }
 
 function sameLine(a: Line, b: Line, unknown?: string): boolean | Unsettled {
   const isSame =
     isExpr(a) && isExpr(b) ? sameExpression(a, b) : sameLinear(a, b);
+  if (isSame === false && isExpr(a) && isExpr(b)) return alwaysEqual(a, b);
   if (isSame !== undefined) return isSame;
   if (a.kind === 'phrase' && b.kind === 'phrase') return a.phrase === b.phrase;
   if (has(a, 'blank') || has(b, 'blank')) return false;

@@ -39,7 +39,7 @@ function openBars(cases: Cases): Cases {
   const opened = cases.flatMap(links =>
     links.map(withoutBars).reduce(bothOf, [[]]),
   );
-  if (opened.length > BOUNDS.signs) throw new Unreadable('tooBig');
+  if (opened.length > BOUNDS.cases) throw new Unreadable('tooBig');
   return opened;
 }
 

@@ -15,6 +15,7 @@ import {addPolynomials, multiplyPolynomials} from '../polynomial';
 import {raiseToRational} from '../powers';
 import {isOne, ONE, ZERO} from '../rational';
 import type {Polynomial, Value} from '../types';
+import {exponentialZeros} from './exponentials';
 
 /** All the lists as one, or nothing if any is missing. */
 export function allFound<Item>(
@@ -80,7 +81,7 @@ export function zerosOf(
   const isInOneLetter = polynomial.every(({powers}) =>
     powers.every(({base}) => base.id === name || isNumericBase(base)),
   );
-  if (!isInOneLetter) return undefined;
+  if (!isInOneLetter) return exponentialZeros(polynomial, name);
   const step = stepOf(polynomial, name);
   if (!isOne(step)) {
     return zerosOf(inStepsOf(polynomial, name, step), name)?.flatMap(zero =>
