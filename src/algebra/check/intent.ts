@@ -3,6 +3,7 @@ import {parse} from '../syntax/parse';
 import {hasPlusMinus} from '../syntax/plusMinus';
 import {print} from '../syntax/print';
 import type {ReadOptions} from '../syntax/spelling';
+import {isEquation} from '../syntax/statements';
 import type {Expr, Line, Relation} from '../syntax/tree';
 import {hasLetters, isExpr, letters, someNode} from '../syntax/walk';
 import {areEquivalent} from '../value';
@@ -72,14 +73,18 @@ function showsWorkFor(answer: Line, typed: Relation): boolean {
   );
 }
 
-/** What was typed, without any name or work that stands before the answer. */
-export function withAnswersSubject(
-  typed: Line,
-  answer: Line,
-  asking: Asking,
-): Line {
+/** “`x = 7` and `x = -7`” lists two solutions. Nobody means both at once. */
+function withAndAsOr(typed: Line): Line {
+  if (typed.kind !== 'joined' || typed.by !== 'and') return typed;
+  const isListing =
+    letters(typed).length === 1 && typed.parts.every(isEquation);
+  return isListing ? {...typed, by: 'or'} : typed;
+}
+
+/** The answer that was meant, without any name or work that stands before it. */
+export function asMeant(typed: Line, answer: Line, asking: Asking): Line {
   if (typed.kind !== 'relation' || typed.signs.some(sign => sign !== '='))
-    return typed;
+    return withAndAsOr(typed);
   const [left] = typed.sides;
   const value = typed.sides.at(-1);
   if (!left || !value) return typed;

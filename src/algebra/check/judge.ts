@@ -4,11 +4,11 @@ import type {Message} from '../../i18n';
 import {parse, read} from '../syntax/parse';
 import type {Line, RelationSign} from '../syntax/tree';
 import {unlessUnreadable, Unreadable} from '../syntax/unreadable';
-import {mapChildren, someNode} from '../syntax/walk';
+import {letters, mapChildren, someNode} from '../syntax/walk';
 import {compareLines} from '../value/solutions/equivalence';
 import {formFault, formFix, placesOf} from './forms';
 import {describeFault, type Fault} from './forms/fault';
-import {readOptionsFor, subjectOf, withAnswersSubject, wording} from './intent';
+import {readOptionsFor, subjectOf, asMeant, wording} from './intent';
 import {nearMissFix} from './nearMiss';
 import {roundLine} from './rounding';
 import type {AnswerKey, Form, Verdict} from './types';
@@ -70,7 +70,7 @@ function asCompared(line: Line, {form, anyEndpoints}: AnswerKey): Line {
 }
 
 function verdictOn(key: AnswerKey, answer: Line, line: Line): Verdict {
-  const typed = withAnswersSubject(line, answer, key);
+  const typed = asMeant(line, answer, key);
   const unknown = unknownOf(key, answer);
   if (compareLines(asCompared(answer, key), asCompared(typed, key), unknown)) {
     if (isEcho(key, answer, typed))
@@ -86,7 +86,8 @@ function verdictOn(key: AnswerKey, answer: Line, line: Line): Verdict {
   }
   if (someNode(typed, node => node.kind === 'blank'))
     throw new Unreadable('blank');
-  const fix = nearMissFix(typed, answer, unknown);
+  const letterAsked = key.isRule ? letters(answer)[0] : unknown;
+  const fix = nearMissFix(typed, answer, letterAsked);
   if (fix) return {kind: 'wrong-form', fix};
   const [other, ...alsoRight] = key.alsoRight ?? [];
   return other
@@ -97,7 +98,7 @@ function verdictOn(key: AnswerKey, answer: Line, line: Line): Verdict {
 /** Whether `judge` would call a line correct. Its form rules most lines out quickly. */
 export function isCorrectLine(key: AnswerKey, line: Line): boolean {
   const answer = parseAnswer(key.answer);
-  const typed = withAnswersSubject(line, answer, key);
+  const typed = asMeant(line, answer, key);
   const hasFormToPass = () =>
     !formFault(typed, key.form, unknownOf(key, answer)) ||
     (key.exact !== undefined && looksExact(typed, key.unknown));

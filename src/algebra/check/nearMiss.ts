@@ -7,6 +7,7 @@ import type {Line, Relation} from '../syntax/tree';
 import {hasLetters, isExpr, letters, substitute} from '../syntax/walk';
 import {areEquivalent} from '../value';
 import {describeFault, type Fault} from './forms/fault';
+import {wording} from './intent';
 
 /** What may have been meant, and the slip that it would be. */
 type Guess = [meant: Line, slip: Fault];
@@ -50,6 +51,24 @@ function guessesForBoundaries(typed: Line, answer: Line): Guess[] {
   return areFound ? [[answer, 'boundariesOnly']] : [];
 }
 
+/** `18 km` or `18 hours`, as `wording` has it. A lone letter could be algebra. */
+const WITH_UNIT = /^(-?[\d.]+)(km|cm|kg|ft|lb|mph|feet|[a-z]{3,}s)$/i;
+
+/** A calculator’s `3.7e-6`. */
+const WITH_E = /^(-?[\d.]+)e([-+]\d+)$/i;
+
+function guessesForSpelling(typed: Line): Guess[] {
+  const text = wording(typed);
+  const respellings: [string, Fault][] = [
+    [text.replace(WITH_UNIT, '$1'), 'unit'],
+    [text.replace(WITH_E, '$1 × 10^($2)'), 'scientificShape'],
+  ];
+  return respellings.flatMap(([meant, slip]): Guess[] => {
+    const reading = meant === text ? undefined : read(meant);
+    return reading?.ok ? [[reading.line, slip]] : [];
+  });
+}
+
 function guessesFor(typed: Line, unknown?: string): Guess[] {
   switch (typed.kind) {
     case 'percent':
@@ -68,7 +87,9 @@ function guessesFor(typed: Line, unknown?: string): Guess[] {
         ...guessesForTwoValues(typed.by === 'list' ? typed.parts : []),
       ];
     default:
-      return [];
+      return hasLetters(typed)
+        ? [...guessesForSpelling(typed), ...guessesForLetter(typed, unknown)]
+        : [];
   }
 }
 

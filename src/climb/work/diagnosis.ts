@@ -1,5 +1,5 @@
 import {placesOf} from '../../algebra/check/forms';
-import {readOptionsFor, withAnswersSubject} from '../../algebra/check/intent';
+import {readOptionsFor, asMeant} from '../../algebra/check/intent';
 import {judge} from '../../algebra/check/judge';
 import type {AnswerKey} from '../../algebra/check/types';
 import {findMistake} from '../../algebra/mistakes';
@@ -24,7 +24,7 @@ import {slipInStages, usualMistakes} from './tutor/replayStages';
 function readAnswer(key: AnswerKey, text: string): Line | undefined {
   const answer = parse(key.answer);
   const reading = read(text, readOptionsFor(answer, key.unknown));
-  return reading.ok ? withAnswersSubject(reading.line, answer, key) : undefined;
+  return reading.ok ? asMeant(reading.line, answer, key) : undefined;
 }
 
 const isRoundedOff = (key: AnswerKey, typed: Line) =>

@@ -1,4 +1,4 @@
-import {withAnswersSubject} from '../../algebra/check/intent';
+import {asMeant} from '../../algebra/check/intent';
 import {parse} from '../../algebra/syntax/parse';
 import {print} from '../../algebra/syntax/print';
 import type {Line} from '../../algebra/syntax/tree';
@@ -38,7 +38,7 @@ export function openStage(
   if (!reading.ok) return {reason: say(reading.fix)};
   // `A = x(x + 3)` is as good a model of an area as `x(x + 3)`.
   const model = isExpr(start)
-    ? withAnswersSubject(reading.line, start, {isRule: true})
+    ? asMeant(reading.line, start, {isRule: true})
     : reading.line;
   // Judging `x = 7` here would let answers be tried for free.
   if (hasAnswerShape(problem, model)) {

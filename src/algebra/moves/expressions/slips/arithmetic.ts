@@ -7,6 +7,7 @@ import {
   quotient,
   sum,
 } from '../../../syntax/build';
+import {print} from '../../../syntax/print';
 import type {Expr, Term} from '../../../syntax/tree';
 import {children, letters, termsOf, ungroup} from '../../../syntax/walk';
 import {isNegative} from '../../../value/rational';
@@ -82,6 +83,8 @@ export function multiplyOutOfTurn({node}: Site<'product'>): Slip | undefined {
   const b = right && numberAtEnd(right, 'first');
   if (!a || !b) return undefined;
   const pair = product([a, b].map(ungroup), 'cross');
+  // In `3 · 3²`, “work out 3 × 3” could just as well mean the square.
+  if (print(right) === print(power(a, num(2)))) return undefined;
   if (right.kind === 'power') return workingOut('multiplyTooSoon', pair, right);
   const followsDivision = left.kind === 'quotient' && a !== left;
   return followsDivision ? workingOut('skipDivision', pair, left) : undefined;
