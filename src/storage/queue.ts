@@ -1,3 +1,4 @@
+import {chunk} from 'simple-statistics';
 import {MAX_KEYS_PER_CALL} from '../config/storage';
 import type {KeyValueStorage} from '../services/storage';
 
@@ -6,12 +7,7 @@ type Batch =
   | {kind: 'set'; entries: Map<string, string>}
   | {kind: 'remove'; keys: string[]};
 
-function inChunks<Item>(items: Item[]): Item[][] {
-  const length = Math.ceil(items.length / MAX_KEYS_PER_CALL);
-  return Array.from({length}, (_, index) =>
-    items.slice(index * MAX_KEYS_PER_CALL, (index + 1) * MAX_KEYS_PER_CALL),
-  );
-}
+const inChunks = <Item>(items: Item[]) => chunk(items, MAX_KEYS_PER_CALL);
 
 function replay(batches: Batch[], onto: Map<string, string | null>) {
   for (const batch of batches) {

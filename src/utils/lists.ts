@@ -5,6 +5,10 @@ export const ascending = (values: Iterable<number>) =>
 export const inOrderOnce = (values: readonly number[]) =>
   ascending(new Set(values));
 
+export function soleItem<Item>(items: readonly Item[]): Item | undefined {
+  return items.length === 1 ? items[0] : undefined;
+}
+
 export function without<Item>(items: readonly Item[], ...gone: Item[]): Item[] {
   return items.filter(item => !gone.includes(item));
 }

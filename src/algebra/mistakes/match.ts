@@ -1,5 +1,5 @@
 import {placesOf} from '../check/forms';
-import {isSystem} from '../moves/solving/shape/system';
+import {isSystemToSolve} from '../moves/solving/shape/system';
 import type {Goal} from '../moves/types';
 import {equation} from '../syntax/build';
 import {linksOf} from '../syntax/relations';
@@ -127,7 +127,7 @@ export function matcherFor(start: Line, goal: Goal, typed: Line): Matcher {
   const names = letters(start);
   const [name, other] = names;
   if (name && !other) return matchSolutions(typed, places);
-  const points = isSystem(start, goal) ? pointsOf(typed, names) : [];
+  const points = isSystemToSolve(start, goal) ? pointsOf(typed, names) : [];
   const [point, another] = points;
   if (point && !another) return matchPoint(point, start, places);
   const quickTests = points.map(passesNear);

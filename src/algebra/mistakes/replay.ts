@@ -2,14 +2,14 @@ import {MOST_SITES, RELATIONS_AT_EACH_END} from '../../config/diagnosis';
 import {distinct} from '../../utils/lists';
 import type {MoveId} from '../moves/ids';
 import {spotsIn, type Spot} from '../moves/solving/shape/spot';
-import {isSystem} from '../moves/solving/shape/system';
+import {isSystemToSolve} from '../moves/solving/shape/system';
 import {holds, isMonomial, type Addend} from '../moves/solving/side/addend';
 import type {Goal, Step} from '../moves/types';
 import {solve} from '../solver';
 import {hasPlusMinus} from '../syntax/plusMinus';
 import {print} from '../syntax/print';
 import type {Expr, Line, Path} from '../syntax/tree';
-import {children, isExpr, someNode} from '../syntax/walk';
+import {children, hasKind, isExpr} from '../syntax/walk';
 import type {Replay, Site} from './types';
 
 /** Each method, by the move that marks it. */
@@ -22,7 +22,7 @@ function otherRoutes(start: Line, goal: Goal, steps: Step[]): Step[] {
   const byFormula: MoveId[] = QUADRATIC_METHODS.some(isUsed)
     ? ['use-formula']
     : [];
-  const methods = isSystem(start, goal) ? SYSTEM_METHODS : byFormula;
+  const methods = isSystemToSolve(start, goal) ? SYSTEM_METHODS : byFormula;
   return methods
     .filter(id => !isUsed(id))
     .flatMap(id => {
@@ -31,16 +31,13 @@ function otherRoutes(start: Line, goal: Goal, steps: Step[]): Step[] {
     });
 }
 
-const has = (line: Line, ...kinds: Line['kind'][]) =>
-  someNode(line, ({kind}) => kinds.includes(kind));
-
 /** Undone work shows products that the result hides. In solving or arithmetic it adds nothing. */
 function linesOf({work, result}: Step, {task}: Goal): Line[] {
   const showsMore =
     work &&
     task !== 'solve' &&
-    has(work, 'letter', 'root') &&
-    !has(work, 'blank');
+    hasKind(work, 'letter', 'root') &&
+    !hasKind(work, 'blank');
   return showsMore ? [work, result] : [result];
 }
 
@@ -76,7 +73,7 @@ function isRootOrBar(node: Expr): boolean {
   return (
     node.kind === 'quotient' &&
     node.bottom.kind === 'number' &&
-    !has(node, 'power')
+    !hasKind(node, 'power')
   );
 }
 

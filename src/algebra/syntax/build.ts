@@ -10,7 +10,7 @@ import type {
   Sign,
   Term,
 } from './tree';
-import {groupChildren, termsOf} from './walk';
+import {groupChildren, termsOf, ungroup} from './walk';
 
 // Each constructor adds the parentheses that its parts need, so it builds the
 // same tree that parsing its printed form would.
@@ -49,6 +49,12 @@ export const plus = (...parts: Expr[]): Expr => sum(parts.flatMap(termsOf));
 
 /** A minus in front, with nothing worked out: `-x`, `-(-3)`, `-(x + 1)`. */
 export const negative = (expr: Expr): Expr => sum([{sign: '-', expr}]);
+
+export const eitherSign = (expr: Expr): Expr => sum([{sign: '±', expr}]);
+
+/** Each term of a sum, with its own sign. */
+export const signedTerms = (expr: Expr) =>
+  termsOf(ungroup(expr)).map(term => sum([term]));
 
 export function oppositeTerm({sign, expr}: Term): Term {
   return {sign: OPPOSITE[sign], expr};

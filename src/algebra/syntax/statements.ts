@@ -1,4 +1,4 @@
-import type {Line} from './tree';
+import type {Expr, Joined, Line} from './tree';
 import {letters} from './walk';
 
 /** A rounded result, `x ≈ 2.65`, counts as one. */
@@ -6,8 +6,19 @@ export function isEquation(line: Line): boolean {
   return line.kind === 'relation' && ['=', '≈'].includes(line.signs.join());
 }
 
+/** The two sides of an exact equation, as written. */
+export function equalSides(line: Line): [Expr, Expr] | undefined {
+  if (line.kind !== 'relation' || line.signs.join() !== '=') return undefined;
+  const [left, right] = line.sides;
+  return left && right && [left, right];
+}
+
 export function isInequality(line: Line): boolean {
   return line.kind === 'relation' && line.signs.some(sign => /[<>]/.test(sign));
+}
+
+export function isSystem(line: Line): line is Joined & {by: 'system'} {
+  return line.kind === 'joined' && line.by === 'system';
 }
 
 /** Statements in several letters are a system, even if a comma or "and" joins them. */

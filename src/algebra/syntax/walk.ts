@@ -13,6 +13,10 @@ export function isExpr(line: Line): line is Expr {
   );
 }
 
+/** A number written with just these digits. */
+export const isDigits = (expr: Expr, digits: string) =>
+  expr.kind === 'number' && expr.digits === digits;
+
 /** A node's parts in reading order. A `Path` counts in this order. */
 export function children(line: Expr): readonly Expr[];
 export function children(line: Line): readonly Line[];
@@ -121,6 +125,10 @@ export function someNode(line: Line, test: (node: Line) => boolean): boolean {
   }
   return false;
 }
+
+/** Whether any part of a line is of one of these kinds. */
+export const hasKind = (line: Line, ...kinds: Line['kind'][]) =>
+  someNode(line, ({kind}) => kinds.includes(kind));
 
 function collectLetters(node: Line, names: string[]): void {
   if (node.kind !== 'letter') {

@@ -1,3 +1,4 @@
+import {sum} from 'simple-statistics';
 import type {MistakeId} from '../../algebra/mistakes/ids';
 import {LOGBOOK} from '../../config/climb';
 import {SKILLS, type Skill} from '../../course/route';
@@ -42,8 +43,8 @@ export function daysPracticed(days: DayLog[]): number {
 export function accuracyOf(climb: Climb, skills: Skill[]): Tally {
   const tallies = skills.map(skill => progressOf(climb, skill.id));
   return {
-    answered: tallies.reduce((sum, tally) => sum + tally.answered, 0),
-    correct: tallies.reduce((sum, tally) => sum + tally.correct, 0),
+    answered: sum(tallies.map(tally => tally.answered)),
+    correct: sum(tallies.map(tally => tally.correct)),
   };
 }
 

@@ -1,9 +1,9 @@
 import type {Form} from '../../algebra/check/types';
 import type {Task} from '../../algebra/moves/types';
 import {print} from '../../algebra/syntax/print';
+import {isSystem} from '../../algebra/syntax/statements';
 import type {Line} from '../../algebra/syntax/tree';
-import {isExpr, letters, someNode} from '../../algebra/syntax/walk';
-import {isSystem} from './topic';
+import {hasKind, isExpr, letters, someNode} from '../../algebra/syntax/walk';
 
 /** What to do with a typed problem. */
 export interface HomeworkChoice {
@@ -18,7 +18,7 @@ function isTimesPowerOfTen(node: Line): boolean {
 }
 
 function numberChoices(line: Line): HomeworkChoice[] {
-  const hasRoot = someNode(line, node => node.kind === 'root');
+  const hasRoot = hasKind(line, 'root');
   const plain: HomeworkChoice = hasRoot
     ? {task: 'simplify', form: 'simplified'}
     : {task: 'evaluate', form: 'simplified'};

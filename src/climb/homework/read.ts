@@ -3,7 +3,7 @@ import {MOVE_IDS} from '../../algebra/moves/ids';
 import {solve} from '../../algebra/solver';
 import {read} from '../../algebra/syntax/parse';
 import {print} from '../../algebra/syntax/print';
-import {isInequality} from '../../algebra/syntax/statements';
+import {isInequality, isSystem} from '../../algebra/syntax/statements';
 import type {Line, Notation} from '../../algebra/syntax/tree';
 import {unlessUnreadable} from '../../algebra/syntax/unreadable';
 import {children, isExpr, someNode} from '../../algebra/syntax/walk';
@@ -15,7 +15,7 @@ import {say, type Message, type Sentence, type WordKey} from '../../i18n';
 import type {ExtraKey} from '../../typeset/entry/types';
 import {choicesFor, type HomeworkChoice} from './choices';
 import {interpret, type Question} from './question';
-import {isSystem, legOfTopic} from './topic';
+import {legOfTopic} from './topic';
 
 export type {HomeworkChoice};
 

@@ -1,8 +1,13 @@
 import type {MoveId} from '../../algebra/moves/ids';
 import type {Step, Task} from '../../algebra/moves/types';
-import {isInequality} from '../../algebra/syntax/statements';
+import {isInequality, isSystem} from '../../algebra/syntax/statements';
 import type {Expr, Line} from '../../algebra/syntax/tree';
-import {factorsOf, hasLetters, someNode} from '../../algebra/syntax/walk';
+import {
+  factorsOf,
+  hasKind,
+  hasLetters,
+  someNode,
+} from '../../algebra/syntax/walk';
 
 interface Solved {
   task: Task;
@@ -30,10 +35,6 @@ function whileSimplifying(sign: Sign): Sign {
   return solved => solved.task !== 'solve' && sign(solved);
 }
 
-export function isSystem(node: Line): boolean {
-  return node.kind === 'joined' && node.by === 'system';
-}
-
 function multipliesPolynomials(node: Line): boolean {
   if (node.kind !== 'product') return false;
   const lettered = factorsOf(node).filter(hasLetters);
@@ -45,7 +46,7 @@ function hasSeveralTerms(expr: Expr): boolean {
 }
 
 function isFractional(exponent: Expr): boolean {
-  return someNode(exponent, node => node.kind === 'quotient');
+  return hasKind(exponent, 'quotient');
 }
 
 function isZeroOrNegative(exponent: Expr): boolean {
@@ -53,8 +54,7 @@ function isZeroOrNegative(exponent: Expr): boolean {
   return exponent.kind === 'sum' && exponent.terms.length === 1;
 }
 
-const endsInRoot: Sign = ({answer}) =>
-  someNode(answer, node => node.kind === 'root');
+const endsInRoot: Sign = ({answer}) => hasKind(answer, 'root');
 
 /** What marks a problem as one of a leg's own. The highest leg comes first. */
 const SIGNS_OF_LEG: [legIndex: number, ...signs: Sign[]][] = [

@@ -1,18 +1,20 @@
 import {BLANK} from '../../algebra/syntax/build';
 import type {Expr, Line} from '../../algebra/syntax/tree';
-import {isExpr, mapChildren, someNode} from '../../algebra/syntax/walk';
+import {
+  hasKind,
+  isExpr,
+  mapChildren,
+  someNode,
+} from '../../algebra/syntax/walk';
 
 function blankEach(line: Line, kinds: Line['kind'][]): Line {
   if (kinds.includes(line.kind)) return BLANK;
   return mapChildren(line, child => blankEach(child, kinds));
 }
 
-const has = (line: Line, ...kinds: Line['kind'][]) =>
-  someNode(line, node => kinds.includes(node.kind));
-
 /** `(-3)` or `(2/5)`, whose sign and shape are part of what is to be found. */
 const isBracketedNumber = (line: Line) =>
-  line.kind === 'group' && !has(line, 'letter', 'root', 'power');
+  line.kind === 'group' && !hasKind(line, 'letter', 'root', 'power');
 
 /** In a polynomial the exponents only say which term is which, so they stay. */
 function blankCoefficients(line: Line): Line {
@@ -23,7 +25,7 @@ function blankCoefficients(line: Line): Line {
 }
 
 function blankExpr(expr: Expr): Line {
-  if (!has(expr, 'letter', 'root', 'power')) return BLANK;
+  if (!hasKind(expr, 'letter', 'root', 'power')) return BLANK;
   const hasTerms = someNode(
     expr,
     node => node.kind === 'sum' && node.terms.length > 1,
@@ -31,7 +33,7 @@ function blankExpr(expr: Expr): Line {
   const blanked = hasTerms
     ? blankCoefficients(expr)
     : blankEach(expr, ['number']);
-  return has(blanked, 'blank')
+  return hasKind(blanked, 'blank')
     ? blanked
     : blankEach(expr, ['number', 'letter']);
 }

@@ -1,10 +1,11 @@
 import {oppositeTerm, product, sum} from '../../algebra/syntax/build';
 import type {Expr, Line, Term} from '../../algebra/syntax/tree';
-import {isExpr, mapChildren, termsOf} from '../../algebra/syntax/walk';
-
-function isNumber(expr: Expr, digits: string): boolean {
-  return expr.kind === 'number' && expr.digits === digits;
-}
+import {
+  isDigits,
+  isExpr,
+  mapChildren,
+  termsOf,
+} from '../../algebra/syntax/walk';
 
 function isNumeral(expr: Expr): boolean {
   return expr.kind === 'quotient'
@@ -23,7 +24,7 @@ function foldSign(term: Term, inside: Expr): Term {
 /** Gives nothing for a term whose coefficient is zero. */
 function neatenTerm(term: Term): Term | undefined {
   const {sign, expr} = term;
-  if (isNumber(expr, '0')) return undefined;
+  if (isDigits(expr, '0')) return undefined;
   if (expr.kind === 'group') return foldSign(term, expr.inner);
   if (expr.kind === 'quotient' && expr.style === 'bar') {
     const [top, another] = termsOf(expr.top);
@@ -35,7 +36,7 @@ function neatenTerm(term: Term): Term | undefined {
   const [first, ...rest] = expr.factors;
   const lead = first && neatenTerm({sign, expr: first});
   if (!lead) return undefined;
-  const factors = isNumber(lead.expr, '1') ? rest : [lead.expr, ...rest];
+  const factors = isDigits(lead.expr, '1') ? rest : [lead.expr, ...rest];
   return {sign: lead.sign, expr: product(factors)};
 }
 
@@ -50,7 +51,7 @@ function neatenInside(expr: Expr): Expr {
   const neat = mapChildren(expr, (child, index) =>
     standsAlone(expr, index) ? neatenSum(child) : neatenInside(child),
   );
-  if (neat.kind === 'power' && isNumber(neat.exponent, '1')) return neat.base;
+  if (neat.kind === 'power' && isDigits(neat.exponent, '1')) return neat.base;
   if (neat.kind === 'group' && neat.inner.kind === 'letter') return neat.inner;
   return neat;
 }

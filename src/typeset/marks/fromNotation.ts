@@ -1,4 +1,5 @@
 import {read} from '../../algebra/syntax/parse';
+import {isSystem} from '../../algebra/syntax/statements';
 import type {Notation} from '../../algebra/syntax/tree';
 import {entryMarks} from './fromEntry';
 import {lineMarks} from './fromLine';
@@ -18,7 +19,7 @@ export function notationRows(math: Notation): Mark[][] {
     return [fragmentMarks(math)];
   }
   const {line} = reading;
-  if (line.kind === 'joined' && line.by === 'system') {
+  if (isSystem(line)) {
     return line.parts.map(lineMarks);
   }
   // The tree drops a leading plus, but "the `+3`" in a sentence means it.

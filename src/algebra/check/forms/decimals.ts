@@ -1,5 +1,5 @@
 import type {Expr} from '../../syntax/tree';
-import {factorsOf, termsOf, ungroup} from '../../syntax/walk';
+import {factorsOf, isDigits, termsOf, ungroup} from '../../syntax/walk';
 import {fromDigits} from '../../value';
 import type {Fault} from './fault';
 import {decimalIn, writtenTerm} from './term';
@@ -7,7 +7,7 @@ import {decimalIn, writtenTerm} from './term';
 const placesIn = (digits: string) =>
   digits.split('.')[1]?.replace(/0+$/, '').length ?? 0;
 
-const isTen = (expr: Expr) => expr.kind === 'number' && expr.digits === '10';
+const isTen = (expr: Expr) => isDigits(expr, '10');
 
 function isPowerOfTen(expr: Expr): boolean {
   if (expr.kind !== 'power') return isTen(expr);

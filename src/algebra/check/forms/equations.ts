@@ -1,3 +1,5 @@
+import {signedTerms} from '../../syntax/build';
+import {equalSides} from '../../syntax/statements';
 import type {Expr, Line} from '../../syntax/tree';
 import {isExpr, letters, termsOf, ungroup} from '../../syntax/walk';
 import {
@@ -8,8 +10,9 @@ import {
   rationalOf,
   valueOf,
 } from '../../value';
+import {isInteger} from '../../value/rational';
 import {firstFault, type Fault} from './fault';
-import {signedTerms, simplifiedFault} from './simplified';
+import {simplifiedFault} from './simplified';
 import {solvedSides} from './solved';
 import {
   coefficientFault,
@@ -20,8 +23,7 @@ import {
 } from './term';
 
 function sidesOf(line: Line): [Expr, Expr] | undefined {
-  if (line.kind !== 'relation' || line.signs.join() !== '=') return undefined;
-  const [left, right] = line.sides;
+  const [left, right] = equalSides(line) ?? [];
   return left && right && [ungroup(left), ungroup(right)];
 }
 
@@ -120,7 +122,7 @@ function standardLineFault(left: Expr, right: Expr): Fault | undefined {
     ...terms,
     {coefficient: total, powers: []},
   ]);
-  if (coefficient.d !== 1n) return 'standardIntegers';
+  if (!isInteger(coefficient)) return 'standardIntegers';
   if (coefficient.n !== 1n) return 'standardCoprime';
   if (terms[0]?.coefficient.lt(0)) return 'standardSign';
   return firstFault([left, right], simplifiedFault);

@@ -8,13 +8,14 @@ import {
   type Monomial,
   type Polynomial,
 } from '../../value';
+import {isInteger} from '../../value/rational';
 import {isLongSum} from './factors';
 import {firstFault, type Fault} from './fault';
 import {simplifiedFault} from './simplified';
 import {writtenTerm} from './term';
 
 const isFractional = ({coefficient, powers}: Monomial) =>
-  coefficient.d !== 1n ||
+  !isInteger(coefficient) ||
   powers.some(
     ({base, whole, part}) => base.kind !== 'prime' && (whole < 0 || part),
   );
@@ -33,9 +34,11 @@ function sumFault(sum: Expr, whole: Expr): Fault | undefined {
   if (simplifiedFault(sum)) return 'tidyFactor';
   if (!terms) return undefined;
   const {coefficient, powers} = commonFactor(terms);
-  const sharesNumber = coefficient.d === 1n && coefficient.n !== 1n;
+  const sharesNumber = isInteger(coefficient) && coefficient.n !== 1n;
   if (sharesNumber || powers.length > 0) return 'commonFactor';
-  return canSplit(coefficient.d === 1n ? terms : splitCommonFactor(terms).rest)
+  return canSplit(
+    isInteger(coefficient) ? terms : splitCommonFactor(terms).rest,
+  )
     ? 'factorFurther'
     : undefined;
 }

@@ -1,6 +1,6 @@
 import type Fraction from 'fraction.js';
 import type {Expr, NodeOf} from '../../syntax/tree';
-import {letters, someNode, termsOf, ungroup} from '../../syntax/walk';
+import {hasKind, letters, termsOf, ungroup} from '../../syntax/walk';
 import {
   asRational,
   commonFactor,
@@ -10,6 +10,7 @@ import {
   rationalOf,
   valueOf,
 } from '../../value';
+import {isInteger} from '../../value/rational';
 import type {Fault} from './fault';
 import {isLowestNumber} from './term';
 
@@ -38,8 +39,8 @@ export function rootFault(root: NodeOf<'root'>): Fault | undefined {
     return root.index === 2 ? 'squareUnderRoot' : 'cubeUnderRoot';
   }
   const hasFraction =
-    someNode(root.inner, node => node.kind === 'quotient') ||
-    valueOf(root.inner)?.top.some(({coefficient}) => coefficient.d !== 1n);
+    hasKind(root.inner, 'quotient') ||
+    valueOf(root.inner)?.top.some(({coefficient}) => !isInteger(coefficient));
   return hasFraction ? 'fractionUnderRoot' : undefined;
 }
 

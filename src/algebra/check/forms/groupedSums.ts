@@ -11,6 +11,7 @@ import {
   valueOf,
   type Monomial,
 } from '../../value';
+import {isInteger} from '../../value/rational';
 import {baseOf, hasFractionalExponent, isLongSum} from './factors';
 import type {Fault} from './fault';
 import {writtenTerm, type WrittenTerm} from './term';
@@ -66,7 +67,7 @@ export function groupedSumFault(term: WrittenTerm): Fault | undefined {
   }
   if (
     inner.some(each =>
-      each.top.numbers.some(digits => fromDigits(digits).d !== 1n),
+      each.top.numbers.some(digits => !isInteger(fromDigits(digits))),
     )
   ) {
     return 'decimalInFraction';

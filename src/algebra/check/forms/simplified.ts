@@ -1,6 +1,7 @@
-import {sum} from '../../syntax/build';
+import {signedTerms} from '../../syntax/build';
 import type {Expr, Line} from '../../syntax/tree';
 import {
+  hasKind,
   hasLetters,
   letters,
   someNode,
@@ -101,11 +102,7 @@ function termFault(expr: Expr): Fault | undefined {
     coefficientFault(term);
   if (fault) return fault;
 
-  if (
-    term.bottom.others.some(factor =>
-      someNode(factor, node => node.kind === 'root'),
-    )
-  ) {
+  if (term.bottom.others.some(factor => hasKind(factor, 'root'))) {
     return 'rootInBottom';
   }
   if (
@@ -130,10 +127,6 @@ function canCombine(a: Value, b: Value): boolean {
     theirs.some(other => compareTerms(term, other) === 0),
   );
 }
-
-/** Each term of a sum, with its own sign. */
-export const signedTerms = (expr: Expr) =>
-  termsOf(ungroup(expr)).map(term => sum([term]));
 
 export function simplifiedFault(expr: Expr): Fault | undefined {
   if (expr.kind === 'number' || expr.kind === 'letter') return undefined;

@@ -1,5 +1,6 @@
 import type {Expr, NodeOf} from '../../syntax/tree';
 import {fromDigits} from '../../value';
+import {isInteger} from '../../value/rational';
 import type {Fault} from './fault';
 
 /** One side of a fraction bar. */
@@ -19,7 +20,7 @@ export interface WrittenTerm {
 
 function ratioFault(top: string, bottom: string): Fault | undefined {
   const [above, below] = [fromDigits(top), fromDigits(bottom)];
-  if (above.d !== 1n || below.d !== 1n) return 'decimalInFraction';
+  if (!isInteger(above) || !isInteger(below)) return 'decimalInFraction';
   if (below.n === 0n) return 'divisionSign';
   if (below.n === 1n) return 'overOne';
   return above.gcd(below).n === 1n ? undefined : 'reduce';

@@ -1,4 +1,4 @@
-import {without} from '../../../utils/lists';
+import {soleItem, without} from '../../../utils/lists';
 import {sidesWithUnknown, type Spot} from '../../moves/solving/shape/spot';
 import {
   commonDenominator,
@@ -10,7 +10,6 @@ import {
   numberAddend,
   opposite,
   reciprocal,
-  soleItem,
   type Addend,
   type Side,
 } from '../../moves/solving/side/addend';
@@ -20,7 +19,7 @@ import {equation, negative, plus} from '../../syntax/build';
 import {mirror} from '../../syntax/relations';
 import {isEquation, isInequality} from '../../syntax/statements';
 import type {Relation} from '../../syntax/tree';
-import {isNegative, ONE} from '../../value/rational';
+import {isInteger, isNegative, ONE} from '../../value/rational';
 import {atRelations} from '../where';
 
 export const withSides = (
@@ -149,8 +148,8 @@ function scalesFor(spot: Spot): Addend[] {
   const scales = multipliersIn(spot).map(reciprocal);
   if (terms.some(hasFraction)) scales.push(commonDenominator(terms));
   else if (terms.some(({isDecimal}) => isDecimal)) {
-    const inTenths = terms.every(
-      ({coefficient}) => coefficient.mul(10).d === 1n,
+    const inTenths = terms.every(({coefficient}) =>
+      isInteger(coefficient.mul(10)),
     );
     scales.push(numberAddend(ONE.mul(inTenths ? 10 : 100)));
   }

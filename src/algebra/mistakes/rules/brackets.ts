@@ -1,11 +1,18 @@
 import {hasSeveralTerms, partsOf} from '../../moves/expressions/terms/parts';
-import {negative, num, plus, power, quotient, sum} from '../../syntax/build';
+import {
+  negative,
+  num,
+  plus,
+  power,
+  quotient,
+  signedTerms,
+  sum,
+} from '../../syntax/build';
 import type {Expr, Term} from '../../syntax/tree';
 import {hasLetters, termsOf, ungroup} from '../../syntax/walk';
 import {fractionExpr} from '../../value';
 import {atParts, atTerms, replaced} from '../where';
 import {
-  addendsOf,
   areaBoxOf,
   bracketIn,
   isMinus,
@@ -136,14 +143,14 @@ export const raiseEachTerm = atParts(node => {
         expr: raise(expr),
       })),
     ),
-    plus(...addendsOf(node.base).map(raise)),
+    plus(...signedTerms(node.base).map(raise)),
   ];
 });
 
 /** `(8x + 12)/4` as `2x + 12`, or `(6 ± √8)/4` as `(3 ± √8)/2`. */
 export const divideSomeTerms = atParts(node => {
   if (node.kind !== 'quotient' || !hasSeveralTerms(node.top)) return [];
-  const terms = addendsOf(node.top);
+  const terms = signedTerms(node.top);
   const divided = terms.map(term => quotient(term, node.bottom));
   const sizes = termsOf(ungroup(node.top)).map(
     ({expr}) => partsOf(expr).coefficient,

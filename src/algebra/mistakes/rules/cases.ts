@@ -5,6 +5,7 @@ import {turnAround} from '../../moves/solving/shape/split';
 import {numberOn} from '../../moves/solving/side/addend';
 import {
   abs,
+  eitherSign,
   equation,
   joined,
   letter,
@@ -15,7 +16,6 @@ import {
   quotient,
   relation,
   root,
-  sum,
 } from '../../syntax/build';
 import {linksOf} from '../../syntax/relations';
 import {isEquation, isInequality} from '../../syntax/statements';
@@ -26,8 +26,6 @@ import {isNegative} from '../../value/rational';
 import type {FaultyRule} from '../types';
 import {atRelations} from '../where';
 import {timesOf} from './terms';
-
-export const eitherSign = (expr: Expr) => sum([{sign: '±', expr}]);
 
 const isWrapper = (node: Line) =>
   (node.kind === 'abs' || node.kind === 'power') && hasLetters(node);

@@ -1,7 +1,6 @@
-import {isDigits} from '../../moves/expressions/terms/write';
 import {num, power, quotient} from '../../syntax/build';
 import type {Line} from '../../syntax/tree';
-import {isExpr, someNode} from '../../syntax/walk';
+import {isDigits, isExpr, someNode} from '../../syntax/walk';
 import {rationalOf} from '../../value';
 import type {FaultyRule} from '../types';
 import {atParts} from '../where';

@@ -9,7 +9,7 @@ import {
 } from '../../moves/expressions/terms/parts';
 import {num, power} from '../../syntax/build';
 import type {Expr} from '../../syntax/tree';
-import {someNode} from '../../syntax/walk';
+import {hasKind} from '../../syntax/walk';
 import {fractionExpr, rationalOf} from '../../value';
 import {isNegative, isOne, ZERO} from '../../value/rational';
 import type {FaultyRule} from '../types';
@@ -104,7 +104,7 @@ export const bareExponentAsZero = atLikeBases(term => {
 export const cancelToNothing = atParts((node, _, {start}) => {
   if (node.kind !== 'quotient' || !rationalOf(node)?.abs().equals(1)) return [];
   // The solver explains a zero exponent by such a quotient too.
-  return someNode(start, ({kind}) => kind === 'quotient') ? [num(0)] : [];
+  return hasKind(start, 'quotient') ? [num(0)] : [];
 });
 
 /** `12x⁸/(4x²)` as `8x⁶`, and `3x² · 4x` as `7x³`. */

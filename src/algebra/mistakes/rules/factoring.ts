@@ -16,7 +16,7 @@ import {
   type Polynomial,
 } from '../../value';
 import {idOf} from '../../value/polynomial';
-import {isOne, ONE} from '../../value/rational';
+import {isInteger, isOne, ONE} from '../../value/rational';
 import type {FaultyRule} from '../types';
 import {replaced, whenTyped} from '../where';
 import {timesOf} from './terms';
@@ -110,7 +110,7 @@ export const loseSignInBracket = whenFactors(
 /** `3x² - 12` as `(x - 2)(x + 2)`. */
 export const loseFactor = whenFactors((asked, typed) => {
   const [lost, more] = divideExactly(asked, typed) ?? [];
-  if (!lost || lost.coefficient.d !== 1n) return false;
+  if (!lost || !isInteger(lost.coefficient)) return false;
   return !!more || lost.powers.length > 0 || lost.coefficient.n > 1n;
 });
 

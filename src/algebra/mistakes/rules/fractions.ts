@@ -5,12 +5,13 @@ import {
   isNumber,
   numberOf,
 } from '../../moves/expressions/terms/numbers';
-import {num, plus, product, quotient} from '../../syntax/build';
+import {num, plus, product, quotient, signedTerms} from '../../syntax/build';
 import {print} from '../../syntax/print';
 import type {Expr} from '../../syntax/tree';
 import {
   children,
   factorsOf,
+  hasKind,
   hasLetters,
   isExpr,
   replaceAt,
@@ -20,7 +21,7 @@ import {
 import {ONE} from '../../value/rational';
 import type {FaultyRule} from '../types';
 import {atParts} from '../where';
-import {addendsOf, scaled, timesOf, totalOf} from './terms';
+import {scaled, timesOf, totalOf} from './terms';
 
 /** A term's number as it is written, which `3/6` is not once it is a value. */
 interface Written {
@@ -57,7 +58,7 @@ const WRONG_BOTTOMS: ((like: Written[]) => Fraction)[] = [
 
 function addedAcross(node: Expr): Expr[] {
   if (node.kind !== 'sum' || node.terms.length < 2) return [];
-  const groups = groupsBy(addendsOf(node).map(asWritten), ({rest}) =>
+  const groups = groupsBy(signedTerms(node).map(asWritten), ({rest}) =>
     print(rest),
   );
   const addsFractions = (like: Written[]) =>
@@ -100,7 +101,7 @@ const holdsFraction = (expr: Expr) =>
 /** Dividing with the first fraction flipped, with neither, or with both. */
 export const flipWrongFraction = atParts(node => {
   if (node.kind !== 'quotient') return [];
-  const isPower = (expr: Expr) => someNode(expr, ({kind}) => kind === 'power');
+  const isPower = (expr: Expr) => hasKind(expr, 'power');
   if (!children(node).some(part => holdsFraction(part) && !isPower(part)))
     return [];
   const unflipped = timesOf(node.top, node.bottom);

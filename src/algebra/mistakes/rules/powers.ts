@@ -12,7 +12,7 @@ import {negative, num, power, quotient} from '../../syntax/build';
 import type {Expr} from '../../syntax/tree';
 import {hasLetters, ungroup} from '../../syntax/walk';
 import {fractionExpr, rationalOf} from '../../value';
-import {isNegative, isOne, ONE} from '../../value/rational';
+import {isInteger, isNegative, isOne, ONE} from '../../value/rational';
 import type {FaultyRule} from '../types';
 import {atParts} from '../where';
 import {perPart, scaled, timesOf} from './terms';
@@ -127,7 +127,7 @@ export const misreadZeroExponent = atPowers((base, exponent) =>
 
 /** `8^(2/3)` as `8^(3/2)`, and any root as a square root. */
 export const swapRootIndex = atPowers((base, exponent) => {
-  if (exponent.d === 1n) return [];
+  if (isInteger(exponent)) return [];
   return [
     raised(base, exponent.inverse()),
     raised(base, exponent.mul(exponent.d).div(2)),

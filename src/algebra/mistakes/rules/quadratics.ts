@@ -8,6 +8,7 @@ import {
 import {sidesWithUnknown} from '../../moves/solving/shape/spot';
 import {isMonomial} from '../../moves/solving/side/addend';
 import {
+  eitherSign,
   equation,
   joined,
   letter,
@@ -32,7 +33,6 @@ import {isNegative, isOne, ZERO} from '../../value/rational';
 import {valuesOf} from '../outcome';
 import type {FaultyRule, Replay} from '../types';
 import {atRelations, replaced} from '../where';
-import {eitherSign} from './cases';
 import {scaled} from './terms';
 
 /** The first line that reads `ax² + bx + c` once its terms are on one side. */

@@ -1,6 +1,12 @@
 import {afterMinus} from '../../moves/expressions/terms/numbers';
 import {hasSeveralTerms} from '../../moves/expressions/terms/parts';
-import {abs, negative, oppositeTerm, plus} from '../../syntax/build';
+import {
+  abs,
+  negative,
+  oppositeTerm,
+  plus,
+  signedTerms,
+} from '../../syntax/build';
 import type {Expr, Line, Term} from '../../syntax/tree';
 import {
   children,
@@ -13,7 +19,7 @@ import {
 } from '../../syntax/walk';
 import type {FaultyRule} from '../types';
 import {atParts, atTerms} from '../where';
-import {addendsOf, isMinus, signed} from './terms';
+import {isMinus, signed} from './terms';
 
 const flipped = (term: Term) => [signed(oppositeTerm(term))];
 
@@ -66,7 +72,7 @@ export const barsMisread = atParts(node => {
   return [
     negative(node.inner),
     node.inner,
-    plus(...addendsOf(node.inner).map(abs)),
+    plus(...signedTerms(node.inner).map(abs)),
   ];
 });
 

@@ -5,7 +5,7 @@ import {
   hasBothLetters,
   hasLetterAlone,
   isLinear,
-  isSystem,
+  isSystemToSolve,
   multipliersFor,
 } from '../../moves/solving/shape/system';
 import {
@@ -24,7 +24,8 @@ import {whenTyped} from '../where';
 import {scalingAllBut} from './balance';
 import {scaled} from './terms';
 
-export const solvesSystem = ({start, goal}: Replay) => isSystem(start, goal);
+export const solvesSystem = ({start, goal}: Replay) =>
+  isSystemToSolve(start, goal);
 
 /** An equation, and what it is multiplied by so that adding takes a letter out. */
 interface Scaled {

@@ -5,15 +5,20 @@ import {
   hasSeveralTerms,
   partsOfTerm,
 } from '../../moves/expressions/terms/parts';
-import {group, num, product, quotient, sum} from '../../syntax/build';
+import {
+  group,
+  num,
+  product,
+  quotient,
+  signedTerms,
+  sum,
+} from '../../syntax/build';
 import type {Expr, Term} from '../../syntax/tree';
-import {factorsOf, termsOf, ungroup} from '../../syntax/walk';
+import {factorsOf} from '../../syntax/walk';
 import {fractionExpr} from '../../value';
 import {isNegative} from '../../value/rational';
 
 export const signed = (term: Term) => sum([term]);
-
-export const addendsOf = (expr: Expr) => termsOf(ungroup(expr)).map(signed);
 
 export const timesOf = (...factors: Expr[]) =>
   product(factors.map(group), 'dot');
@@ -41,7 +46,7 @@ export function bracketIn({sign, expr}: Term): Bracket | undefined {
     sign,
     expr: isOverBar ? quotient(rest, expr.bottom) : rest,
   });
-  return {outside, inside: addendsOf(bracket)};
+  return {outside, inside: signedTerms(bracket)};
 }
 
 export interface AreaBox {
@@ -56,7 +61,7 @@ export function areaBoxOf(node: Expr): AreaBox | undefined {
   if (node.kind === 'power') {
     const isSquare =
       hasSeveralTerms(node.base) && numberOf(node.exponent)?.equals(2);
-    const rows = addendsOf(node.base);
+    const rows = signedTerms(node.base);
     return isSquare ? {rows, columns: rows, outside: num(1)} : undefined;
   }
   if (node.kind !== 'product') return undefined;
@@ -65,7 +70,7 @@ export function areaBoxOf(node: Expr): AreaBox | undefined {
   const outside = product(
     node.factors.filter(factor => !hasSeveralTerms(factor)),
   );
-  return {rows: addendsOf(first), columns: addendsOf(second), outside};
+  return {rows: signedTerms(first), columns: signedTerms(second), outside};
 }
 
 /** The pairs that someone might join, each in reading order. */

@@ -2,6 +2,7 @@ import {isInForm} from '../../check/forms';
 import type {Line, Path} from '../../syntax/tree';
 import {isExpr, nodeAt} from '../../syntax/walk';
 import {polynomialOf} from '../../value';
+import {isInteger} from '../../value/rational';
 import {planTidying} from '../expressions';
 import type {Goal, Move, Planner} from '../types';
 import {helpfulMove, METHODS} from './rules';
@@ -17,7 +18,7 @@ const PATTERNS_FIRST = [
 ];
 
 function* planSum(sum: Sum): Iterable<Move> {
-  const hasFractions = sum.terms.some(term => term.coefficient.d !== 1n);
+  const hasFractions = sum.terms.some(term => !isInteger(term.coefficient));
   for (const method of hasFractions ? PATTERNS_FIRST : METHODS) {
     const move = helpfulMove(method, sum);
     if (move) yield move;

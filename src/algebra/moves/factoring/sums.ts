@@ -1,5 +1,4 @@
-import {signedTerms} from '../../check/forms/simplified';
-import {product} from '../../syntax/build';
+import {product, signedTerms} from '../../syntax/build';
 import type {Expr, Line, Path} from '../../syntax/tree';
 import {children, isExpr} from '../../syntax/walk';
 import {

@@ -1,11 +1,11 @@
 import Fraction from 'fraction.js';
 import {BLANK, num, power, product, quotient} from '../../../syntax/build';
 import type {Expr} from '../../../syntax/tree';
+import {isDigits} from '../../../syntax/walk';
 import {decimalDigits, fractionExpr} from '../../../value';
 import {wholePower} from '../../../value/rational';
 import {allows} from '../sites';
 import {afterMinus, numberOf} from '../terms/numbers';
-import {isDigits} from '../terms/write';
 import type {Edit, Site} from '../types';
 import {refuseReply} from '../words';
 import {countingNumberOf} from './fractions';

@@ -1,7 +1,7 @@
 import {num, quotient, sum} from '../../../syntax/build';
 import type {Expr} from '../../../syntax/tree';
 import {termsOf, ungroup} from '../../../syntax/walk';
-import {isNegative, ZERO} from '../../../value/rational';
+import {isInteger, isNegative, ZERO} from '../../../value/rational';
 import {isRounding} from '../rounding';
 import {allows, isAbout} from '../sites';
 import {
@@ -125,7 +125,7 @@ export function splitFraction(site: Site<'quotient'>): Edit | undefined {
     };
   }
   const holdsFraction = top.some(
-    term => term.coefficient.d !== 1n || term.bottom.length > 0,
+    term => !isInteger(term.coefficient) || term.bottom.length > 0,
   );
   const needsTerms =
     holdsFraction ||

@@ -2,11 +2,11 @@ import {BOUNDS} from '../../../../config/bounds';
 import {group, num, oppositeTerm, product, sum} from '../../../syntax/build';
 import type {Expr, Term} from '../../../syntax/tree';
 import {Unreadable} from '../../../syntax/unreadable';
-import {termsOf, ungroup} from '../../../syntax/walk';
+import {isDigits, termsOf, ungroup} from '../../../syntax/walk';
 import {indexOf, withSign} from '../sites';
 import {multiplyTerms} from '../terms/multiply';
 import {hasSeveralTerms, partsOfSum} from '../terms/parts';
-import {isDigits, writeSum} from '../terms/write';
+import {writeSum} from '../terms/write';
 import type {Change, Edit, Site} from '../types';
 
 export const innerTerms = (expr: Expr) => termsOf(ungroup(expr));

@@ -11,9 +11,9 @@ import {
   root,
 } from '../../../syntax/build';
 import type {Expr} from '../../../syntax/tree';
-import {hasLetters, ungroup} from '../../../syntax/walk';
+import {hasLetters, isDigits, ungroup} from '../../../syntax/walk';
 import {rationalOf} from '../../../value';
-import {isNegative, tenTo} from '../../../value/rational';
+import {isInteger, isNegative, tenTo} from '../../../value/rational';
 import {isRounding} from '../rounding';
 import {allows, isAbout} from '../sites';
 import {
@@ -23,7 +23,6 @@ import {
   rationalRoot,
 } from '../terms/numbers';
 import {hasSeveralTerms} from '../terms/parts';
-import {isDigits} from '../terms/write';
 import type {Edit, Site} from '../types';
 
 /** A power as its factors, if they are few enough to write out. */
@@ -121,7 +120,7 @@ export function powerOfOne({node}: Site<'power'>): Edit | undefined {
 export function fractionalExponent({node}: Site<'power'>): Edit | undefined {
   const exponent = numberOf(node.exponent);
   const value = numberOf(node.base);
-  if (!value || !exponent || exponent.d === 1n || isNegative(exponent)) {
+  if (!value || !exponent || isInteger(exponent) || isNegative(exponent)) {
     return undefined;
   }
   const index = Number(exponent.d);

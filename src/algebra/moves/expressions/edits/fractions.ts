@@ -10,7 +10,7 @@ import {
 import type {Expr, Line, Sign, Term} from '../../../syntax/tree';
 import {isExpr, ungroup} from '../../../syntax/walk';
 import {fractionExpr, rationalOf} from '../../../value';
-import {isNegative, ONE} from '../../../value/rational';
+import {isInteger, isNegative, ONE} from '../../../value/rational';
 import {allows} from '../sites';
 import {
   afterMinus,
@@ -129,7 +129,7 @@ export function commonDenominator({node}: Site<'sum'>): Edit | undefined {
 function isFractional(expr: Expr): boolean {
   if (isPlainTerm(expr)) return false;
   const {coefficient, bottom, decimals} = partsOf(expr);
-  return bottom.length > 0 || (coefficient.d !== 1n && !decimals);
+  return bottom.length > 0 || (!isInteger(coefficient) && !decimals);
 }
 
 export function multiplyByReciprocal({

@@ -8,6 +8,7 @@ import {
   ungroup,
 } from '../../../syntax/walk';
 import {fractionExpr, rationalOf} from '../../../value';
+import {isInteger} from '../../../value/rational';
 import {numberOf} from '../terms/numbers';
 import {hasNumberPower, isPositive, partsOf} from '../terms/parts';
 import type {Edit, Site} from '../types';
@@ -18,7 +19,7 @@ function asHigherRoot(written: Expr) {
   if (node.kind !== 'power') return undefined;
   const exponent = numberOf(node.exponent);
   const base = exponent && exponent.d > 3n && numberOf(node.base);
-  return base && base.d === 1n && isPositive(base)
+  return base && isInteger(base) && isPositive(base)
     ? {node, base, exponent}
     : undefined;
 }

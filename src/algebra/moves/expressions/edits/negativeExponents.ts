@@ -1,6 +1,6 @@
 import {power} from '../../../syntax/build';
 import {fractionExpr} from '../../../value';
-import {isNegative} from '../../../value/rational';
+import {isInteger, isNegative} from '../../../value/rational';
 import {isWholeTerm, withSign} from '../sites';
 import {
   hasNegativeExponent,
@@ -74,7 +74,7 @@ export function flipBase({node}: Site<'power'>): Edit | undefined {
   const exponent = numberOf(node.exponent);
   if (!exponent || !isNegative(exponent)) return undefined;
   const base = partsOf(node.base);
-  const isFraction = base.bottom.length > 0 || base.coefficient.d !== 1n;
+  const isFraction = base.bottom.length > 0 || !isInteger(base.coefficient);
   if (!isFraction || base.decimals) return undefined;
   return {
     id: 'rewrite-exponent',

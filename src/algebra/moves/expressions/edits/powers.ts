@@ -1,18 +1,15 @@
 import type Fraction from 'fraction.js';
-import {
-  joined,
-  negative,
-  num,
-  plus,
-  power,
-  product,
-} from '../../../syntax/build';
-import {print} from '../../../syntax/print';
-import type {Expr} from '../../../syntax/tree';
-import {children, ungroup} from '../../../syntax/walk';
+import {joined, num, power, product} from '../../../syntax/build';
+import {ungroup} from '../../../syntax/walk';
 import {fractionExpr} from '../../../value';
 import {boundedExponent} from '../../../value/monomial';
-import {isNegative, isOne, ONE, wholePower} from '../../../value/rational';
+import {
+  isInteger,
+  isNegative,
+  isOne,
+  ONE,
+  wholePower,
+} from '../../../value/rational';
 import {allows, withSign} from '../sites';
 import {mergeBases, repeatedBases} from '../terms/multiply';
 import {isNumber, numberOf, rationalRoot} from '../terms/numbers';
@@ -76,7 +73,8 @@ export function combineNumberPowers(
     factors.length > 1 &&
     factors.every(factor => isLetter(factor) || isOfNumber(factor)) &&
     repeatedBases(term).some(isOfNumber) &&
-    (allows(site, 'combine-powers') || factors.some(f => f.exponent.d !== 1n));
+    (allows(site, 'combine-powers') ||
+      factors.some(f => !isInteger(f.exponent)));
   return isDue ? combinePowers(site) : undefined;
 }
 
@@ -84,7 +82,7 @@ export function combineNumberPowers(
 function raiseCoefficient(term: TermParts, exponent: Fraction) {
   const {coefficient} = term;
   const isUnit = coefficient.n === coefficient.d;
-  if (exponent.d === 1n && (isUnit || !isNegative(exponent))) {
+  if (isInteger(exponent) && (isUnit || !isNegative(exponent))) {
     const count = boundedExponent(exponent.valueOf());
     return {coefficient: wholePower(coefficient, count), top: [], bottom: []};
   }

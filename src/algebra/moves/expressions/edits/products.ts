@@ -3,7 +3,7 @@ import {isStacked} from '../../../syntax/precedence';
 import type {Expr} from '../../../syntax/tree';
 import {letters, ungroup} from '../../../syntax/walk';
 import {decimalDigits, fractionExpr} from '../../../value';
-import {isNegative} from '../../../value/rational';
+import {isInteger, isNegative} from '../../../value/rational';
 import {isRounding} from '../rounding';
 import {allows, indexOf, withSign} from '../sites';
 import {mergeBases} from '../terms/multiply';
@@ -111,7 +111,7 @@ export function divideNumbers(site: Site<'quotient'>): Edit | undefined {
   const value = a.div(b);
   const decimals =
     hasDecimals(site.node) || (style === 'obelus' && !hasFraction);
-  if (value.d !== 1n && !hasFraction) {
+  if (!isInteger(value) && !hasFraction) {
     // A fraction of whole numbers is reduced, and an endless decimal is rounded.
     if (!decimals) return undefined;
     if (isRounding(site.goal) && !decimalDigits(value)) return undefined;

@@ -2,11 +2,13 @@ import {num, power, product, quotient, root} from '../../../syntax/build';
 import type {Expr} from '../../../syntax/tree';
 import {
   groupChildren,
+  isDigits,
   letters,
   mapChildren,
   ungroup,
 } from '../../../syntax/walk';
 import {valueOf} from '../../../value';
+import {isInteger} from '../../../value/rational';
 import {withSign} from '../sites';
 import {joinableRoots, multiplyTerms, repeatedBases} from '../terms/multiply';
 import {isWholeNumber, numberOf} from '../terms/numbers';
@@ -22,7 +24,7 @@ import {
   type TermParts,
   UNIT_TERM,
 } from '../terms/parts';
-import {isDigits, over, writeTerm} from '../terms/write';
+import {over, writeTerm} from '../terms/write';
 import type {Edit, Site} from '../types';
 
 /** Only letters and roots of single terms: nothing in it has to be worked out first. */
@@ -141,7 +143,7 @@ export function rootsAsExponents({
     if (letters(base).length === 0) return [];
     if (base.kind === 'root')
       return isPositiveTerm(base.inner) ? [`${base.index}`] : [];
-    return exponent.d === 1n ? [] : ['exponent'];
+    return isInteger(exponent) ? [] : ['exponent'];
   });
   if (new Set(kinds).size < 2) return undefined;
   const rewritten = (expr: Expr): Expr =>

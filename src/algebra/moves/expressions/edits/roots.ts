@@ -11,7 +11,7 @@ import {
 import type {Line} from '../../../syntax/tree';
 import {isExpr, letters} from '../../../syntax/walk';
 import {polynomialOf, primeFactors, toExpr, valueOf} from '../../../value';
-import {isNegative, isOne} from '../../../value/rational';
+import {isInteger, isNegative, isOne} from '../../../value/rational';
 import type {Refusal} from '../../types';
 import {isRounding} from '../rounding';
 import {factoredLevels} from '../terms/factored';
@@ -35,7 +35,7 @@ const isUnit = (term: TermParts) =>
   isOne(term.coefficient) && allFactors(term).length === 0;
 
 const isWhole = ({coefficient, bottom}: TermParts) =>
-  coefficient.d === 1n && bottom.length === 0;
+  isInteger(coefficient) && bottom.length === 0;
 
 /** What is under a root, if it is one term whose letters are taken to be positive. */
 function radicandOf({node, goal}: Site<'root'>): TermParts | undefined {
@@ -127,8 +127,8 @@ export function extractPerfectPower(site: Site<'root'>): Edit | undefined {
 /** `√(4x + 4)` is `√(4(x + 1))`, which gives up a 2. */
 export function factorUnderRoot({node, goal}: Site<'root'>): Edit | undefined {
   if (goal.task === 'solve' || !hasSeveralTerms(node.inner)) return undefined;
-  const isWholeSum = polynomialOf(node.inner)?.every(
-    ({coefficient}) => coefficient.d === 1n,
+  const isWholeSum = polynomialOf(node.inner)?.every(({coefficient}) =>
+    isInteger(coefficient),
   );
   const value = isWholeSum && rootFault(node) && valueOf(node);
   if (!value) return undefined;

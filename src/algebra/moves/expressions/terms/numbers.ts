@@ -6,6 +6,7 @@ import {boundedExponent} from '../../../value/monomial';
 import {
   bounded,
   fromDigits,
+  isInteger,
   isNegative,
   negated,
 } from '../../../value/rational';
@@ -62,7 +63,7 @@ export const hasDecimals = (line: Line) =>
 
 /** A result is a decimal if the numbers that it came from were. */
 export function numberLike(source: Expr, value: Fraction): Expr {
-  const decimals = value.d !== 1n && hasDecimals(source);
+  const decimals = !isInteger(value) && hasDecimals(source);
   return fractionExpr(bounded(value), {decimals});
 }
 

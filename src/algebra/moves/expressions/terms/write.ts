@@ -1,13 +1,10 @@
 import {group, num, power, product, quotient, sum} from '../../../syntax/build';
 import {print} from '../../../syntax/print';
 import type {Expr, Term} from '../../../syntax/tree';
-import {ungroup} from '../../../syntax/walk';
+import {isDigits, ungroup} from '../../../syntax/walk';
 import {fractionExpr} from '../../../value';
 import {isNegative, isOne, negated} from '../../../value/rational';
 import {type Factor, partsOf, type TermParts} from './parts';
-
-export const isDigits = (expr: Expr, digits: string) =>
-  expr.kind === 'number' && expr.digits === digits;
 
 export function writeFactor({base, exponent}: Factor): Expr {
   const isBare = isOne(exponent) && !isDigits(base, '10');

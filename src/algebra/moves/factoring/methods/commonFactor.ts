@@ -13,14 +13,14 @@ import {
   termsExpr,
   type Monomial,
 } from '../../../value';
-import {isNegative, isOne} from '../../../value/rational';
+import {isInteger, isNegative, isOne} from '../../../value/rational';
 import {flatFactors, isUnit} from '../product';
 import {hasLikeTerms, productOfSums, readSum, totalOf} from '../sums';
 import {asTrinomial} from '../trinomial';
 import type {Method} from '../types';
 import {refuse} from '../words';
 
-const isWhole = ({coefficient}: Monomial) => coefficient.d === 1n;
+const isWhole = ({coefficient}: Monomial) => isInteger(coefficient);
 
 const polynomialIn = (operand?: Line) =>
   operand && isExpr(operand) ? polynomialOf(operand) : undefined;
@@ -43,7 +43,7 @@ function greatestFactor(terms: Monomial[]): Monomial | undefined {
   if (powers.length === 0 && isOne(signed)) return undefined;
   // A minus or a fraction comes out only to clear the way for another method.
   const isNeeded =
-    powers.length > 0 || (coefficient.d === 1n && coefficient.n > 1n);
+    powers.length > 0 || (isInteger(coefficient) && coefficient.n > 1n);
   const helps = isNeeded || canSplit(splitCommonFactor(totalOf(terms)).rest);
   return helps ? {coefficient: signed, powers} : undefined;
 }

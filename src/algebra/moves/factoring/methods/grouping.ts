@@ -6,6 +6,7 @@ import {
   type Monomial,
 } from '../../../value';
 import {samePolynomial} from '../../../value/polynomial';
+import {isInteger} from '../../../value/rational';
 import {hasLikeTerms, totalOf} from '../sums';
 import type {Factored, Method} from '../types';
 import {refuse} from '../words';
@@ -49,7 +50,7 @@ export const GROUP_PAIRS: Method = {
   make({terms}) {
     const [first, ...others] = terms;
     if (!first || others.length !== 3) return refuse('needsFour');
-    if (terms.some(term => term.coefficient.d !== 1n))
+    if (terms.some(term => !isInteger(term.coefficient)))
       return refuse('commonFactorFirst');
     for (const second of others) {
       const found = factorPairs(

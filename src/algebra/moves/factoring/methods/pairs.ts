@@ -9,7 +9,7 @@ import {
   polynomialOf,
   termsExpr,
 } from '../../../value';
-import {isOne, ZERO} from '../../../value/rational';
+import {isInteger, isOne, ZERO} from '../../../value/rational';
 import type {Refusal} from '../../types';
 import {productOfSums} from '../sums';
 import {
@@ -66,7 +66,7 @@ function checkPair(trinomial: Trinomial, operand?: Line): Fraction[] | Refusal {
 
 function pairFor(trinomial: Trinomial): Line | undefined {
   const pair = findPair(trinomial);
-  if (!pair?.every(number => number.d === 1n)) return undefined;
+  if (!pair?.every(number => isInteger(number))) return undefined;
   return joined(
     'list',
     pair.map(number => fractionExpr(number)),
@@ -117,7 +117,7 @@ export const SPLIT_MIDDLE: Method = {
     terms.length === 3 && asTrinomial(terms) !== undefined,
   operandFor({terms}) {
     const trinomial = terms.length === 3 ? asTrinomial(terms) : undefined;
-    return trinomial && terms.every(term => term.coefficient.d === 1n)
+    return trinomial && terms.every(term => isInteger(term.coefficient))
       ? pairFor(trinomial)
       : undefined;
   },

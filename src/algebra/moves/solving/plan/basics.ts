@@ -1,9 +1,9 @@
 import {hasOuterSign, isStacked} from '../../../syntax/precedence';
 import type {Expr} from '../../../syntax/tree';
-import {factorsOf, termsOf} from '../../../syntax/walk';
+import {factorsOf, isDigits, termsOf} from '../../../syntax/walk';
 import {isNegative} from '../../../value/rational';
 import {planTidying} from '../../expressions';
-import {isDigits, isPlainTerm} from '../../expressions/terms/write';
+import {isPlainTerm} from '../../expressions/terms/write';
 import type {MoveId} from '../../ids';
 import type {Move} from '../../types';
 import {isInequality} from '../../../syntax/statements';

@@ -1,5 +1,5 @@
 import type {Expr, Line} from '../../../syntax/tree';
-import {someNode} from '../../../syntax/walk';
+import {hasKind} from '../../../syntax/walk';
 import {rationalOf} from '../../../value';
 import {isRounding, planOrdering} from '../../expressions';
 import type {MoveId} from '../../ids';
@@ -19,7 +19,7 @@ import {planIsolating} from './linear';
 /** Effort that is wasted on a root which is about to be rounded. */
 const POLISHING: MoveId[] = ['extract-square', 'rationalize', 'split-fraction'];
 
-const hasRoot = (line: Line) => someNode(line, node => node.kind === 'root');
+const hasRoot = (line: Line) => hasKind(line, 'root');
 
 export function* planConcluding(spot: Spot): Plan {
   if (verdictOn(spot)) yield {id: 'conclude', target: spot.path};

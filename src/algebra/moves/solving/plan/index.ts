@@ -9,7 +9,7 @@ import {mergeCases} from '../shape/merge';
 import {turnAround} from '../shape/split';
 import {isEquation} from '../../../syntax/statements';
 import {isIsolated, sidesWithUnknown, spotsIn, type Spot} from '../shape/spot';
-import {isForGraphing, isSystem} from '../shape/system';
+import {isForGraphing, isSystemToSolve} from '../shape/system';
 import {isMonomial} from '../side/addend';
 import {firstOf, OPENING, planTidySides, without, type Plan} from './basics';
 import {planStandardForm} from './lineForms';
@@ -38,7 +38,7 @@ function hasLooseLetters(line: Line, goal: Goal): boolean {
 }
 
 function plan(line: Line, goal: Goal): Plan {
-  if (isSystem(line, goal)) return planSystem(line, goal);
+  if (isSystemToSolve(line, goal)) return planSystem(line, goal);
   if (hasLooseLetters(line, goal)) return [];
   const spots = spotsIn(line, goal);
   return firstOf(

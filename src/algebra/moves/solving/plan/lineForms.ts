@@ -1,4 +1,4 @@
-import {isOne} from '../../../value/rational';
+import {isInteger, isOne} from '../../../value/rational';
 import {planOrdering} from '../../expressions';
 import {writtenDegree} from '../shape/degree';
 import {sideAt, type Spot} from '../shape/spot';
@@ -19,7 +19,7 @@ export function* planLiningUp(spot: Spot): Plan {
 
 function* planClearing(spot: Spot): Plan {
   const addends = spot.sides.flat();
-  if (addends.some(({coefficient}) => coefficient.d !== 1n))
+  if (addends.some(({coefficient}) => !isInteger(coefficient)))
     yield clearing(spot);
 }
 

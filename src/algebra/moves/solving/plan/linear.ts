@@ -1,3 +1,4 @@
+import {soleItem} from '../../../../utils/lists';
 import {letter} from '../../../syntax/build';
 import {ZERO} from '../../../value/rational';
 import {isInequality} from '../../../syntax/statements';
@@ -14,7 +15,6 @@ import {
   isMonomial,
   isUnit,
   multiplierOf,
-  soleItem,
   type Side,
 } from '../side/addend';
 import {

@@ -1,5 +1,6 @@
+import {soleItem} from '../../../../utils/lists';
 import {fractionExpr} from '../../../value';
-import {isNegative, isOne} from '../../../value/rational';
+import {isInteger, isNegative, isOne} from '../../../value/rational';
 import {isRounding, planOrdering} from '../../expressions';
 import {planFactoring} from '../../factoring';
 import {writtenDegree} from '../shape/degree';
@@ -20,7 +21,7 @@ import {
   sidesWithUnknown,
   type Spot,
 } from '../shape/spot';
-import {hasFraction, isMonomial, numberAddend, soleItem} from '../side/addend';
+import {hasFraction, isMonomial, numberAddend} from '../side/addend';
 import {
   clearing,
   firstOf,
@@ -115,7 +116,7 @@ function* planMultipliedOut(spot: Spot): Plan {
   const needsClearing = spot.sides
     .flat()
     .some(addend =>
-      keepsDecimals ? hasFraction(addend) : addend.coefficient.d !== 1n,
+      keepsDecimals ? hasFraction(addend) : !isInteger(addend.coefficient),
     );
   const across = addendsAcross(spot, home);
   if (needsClearing) yield clearing(spot);

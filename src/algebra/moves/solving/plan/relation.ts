@@ -1,4 +1,5 @@
 import {BOUNDS} from '../../../../config/bounds';
+import {soleItem} from '../../../../utils/lists';
 import {hasPlusMinus} from '../../../syntax/plusMinus';
 import {planTidying} from '../../expressions';
 import {
@@ -16,7 +17,6 @@ import {
 } from '../shape/spot';
 import {barsIn, joinerFor, splitBars} from '../shape/split';
 import {verdictOn} from '../shape/verdict';
-import {soleItem} from '../side/addend';
 import {
   firstOf,
   OPENING,

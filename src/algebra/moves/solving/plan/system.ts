@@ -1,10 +1,11 @@
 import type Fraction from 'fraction.js';
+import {soleItem} from '../../../../utils/lists';
 import {hasPlusMinus} from '../../../syntax/plusMinus';
 import {isEquation} from '../../../syntax/statements';
 import type {Line} from '../../../syntax/tree';
 import {letters} from '../../../syntax/walk';
 import {fractionExpr} from '../../../value';
-import {isOne} from '../../../value/rational';
+import {isInteger, isOne} from '../../../value/rational';
 import type {Goal, Move} from '../../types';
 import {hasRestrictions} from '../shape/degree';
 import {isIsolated, solvedFor, spotsIn, type Spot} from '../shape/spot';
@@ -18,7 +19,6 @@ import {
   usesElimination,
 } from '../shape/system';
 import {verdictOn} from '../shape/verdict';
-import {soleItem} from '../side/addend';
 import {clearing, firstOf, planTidySides, type Plan} from './basics';
 import {planIsolating, planRemovingTwins} from './linear';
 import {planLiningUp} from './lineForms';
@@ -56,7 +56,7 @@ function* planWholeNumbers(spot: Spot): Plan {
   const hasFractions = spot.sides
     .flat()
     .some(
-      ({coefficient, factors}) => factors.length > 0 && coefficient.d !== 1n,
+      ({coefficient, factors}) => factors.length > 0 && !isInteger(coefficient),
     );
   if (hasFractions) yield clearing(spot);
 }

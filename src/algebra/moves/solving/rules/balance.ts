@@ -1,3 +1,4 @@
+import {soleItem} from '../../../../utils/lists';
 import {group, product, quotient, sum} from '../../../syntax/build';
 import {print} from '../../../syntax/print';
 import {mirror} from '../../../syntax/relations';
@@ -14,7 +15,6 @@ import {
   holds,
   opposite,
   reciprocal,
-  soleItem,
   type Addend,
   type Side,
 } from '../side/addend';

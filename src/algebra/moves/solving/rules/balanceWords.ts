@@ -1,4 +1,5 @@
 import {say, type Message, type Sentence} from '../../../../i18n';
+import {soleItem} from '../../../../utils/lists';
 import {BLANK, group} from '../../../syntax/build';
 import {print} from '../../../syntax/print';
 import type {Notation} from '../../../syntax/tree';
@@ -8,8 +9,8 @@ import type {Move, MoveWords, Question} from '../../types';
 import {writtenDegree} from '../shape/degree';
 import {methodFor, soleCore, type Method} from '../shape/quadratic';
 import {isInequality} from '../../../syntax/statements';
-import {type Spot} from '../shape/spot';
-import {asPlanned, isSystem, usesElimination} from '../shape/system';
+import type {Spot} from '../shape/spot';
+import {asPlanned, isSystemToSolve, usesElimination} from '../shape/system';
 import {
   areAlike,
   commonDenominator,
@@ -19,7 +20,6 @@ import {
   multiplierOf,
   opposite,
   reciprocal,
-  soleItem,
   type Addend,
 } from '../side/addend';
 import {multiplyAddends} from '../side/arithmetic';
@@ -46,7 +46,7 @@ function quadraticMethod(spot: Spot): Method | undefined {
 function isLiningUp(spot: Spot): boolean {
   const {line, goal} = spot;
   if (goal.form === 'standard') return !quadraticMethod(spot);
-  return isSystem(line, goal) && usesElimination(line, goal);
+  return isSystemToSolve(line, goal) && usesElimination(line, goal);
 }
 
 function purposeOfShift(spot: Spot, isAdding: boolean, by: Addend): Purpose {

@@ -7,7 +7,7 @@ import type {Goal, Rule} from '../../types';
 import {mergeCases, writeIntervals} from '../shape/merge';
 import {isEquation} from '../../../syntax/statements';
 import {spotAt, spotsIn} from '../shape/spot';
-import {definitionIn, isSystem} from '../shape/system';
+import {definitionIn, isSystemToSolve} from '../shape/system';
 import {verdictOn, type Verdict} from '../shape/verdict';
 import {refuse, wordsOf, type Words} from './shared';
 
@@ -49,7 +49,7 @@ function conclusionOf(line: Line, target: Path, goal: Goal): Line | undefined {
     const verdict = verdictOn(spotAt(line, target, goal));
     return verdict && settle(line, target, verdict.isTrue);
   }
-  return isSystem(line, goal)
+  return isSystemToSolve(line, goal)
     ? pointsOf(line, goal)
     : mergeCases(line, spotsIn(line, goal));
 }
@@ -81,7 +81,8 @@ export const conclude: Rule = {
       return wordsOf(VERDICT_WORDS[ground], {statement: print(spot.relation)});
     }
     const [first = '', second = ''] = letters(line);
-    if (isSystem(line, goal)) return wordsOf('writePoint', {first, second});
+    if (isSystemToSolve(line, goal))
+      return wordsOf('writePoint', {first, second});
     const spots = spotsIn(line, goal);
     const equations = spots.filter(({relation}) => isEquation(relation));
     if (equations.length === spots.length) return wordsOf('dropRepeats');

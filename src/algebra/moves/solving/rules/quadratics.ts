@@ -1,7 +1,14 @@
-import {equation, joined, letter, num, root, sum} from '../../../syntax/build';
+import {soleItem} from '../../../../utils/lists';
+import {
+  eitherSign,
+  equation,
+  joined,
+  letter,
+  num,
+  root,
+} from '../../../syntax/build';
 import {parseExpr} from '../../../syntax/parse';
 import {print} from '../../../syntax/print';
-import type {Expr} from '../../../syntax/tree';
 import {substitute} from '../../../syntax/walk';
 import {fractionExpr, rationalOf} from '../../../value';
 import type {MoveId} from '../../ids';
@@ -16,7 +23,7 @@ import {
 import {isEquation} from '../../../syntax/statements';
 import {sideAt, sidesWithUnknown, spotAt, type Spot} from '../shape/spot';
 import {verdictOn} from '../shape/verdict';
-import {isMonomial, isUnit, multiplierOf, soleItem} from '../side/addend';
+import {isMonomial, isUnit, multiplierOf} from '../side/addend';
 import {branchAt, offersAtFocus, refuse, rewriteAt, wordsOf} from './shared';
 
 const QUADRATIC_FORMULA = '(-b ± sqrt(b^2 - 4ac))/(2a)';
@@ -47,8 +54,6 @@ export const zeroProduct: Rule = {
     return wordsOf(isRepeated ? 'zeroPower' : 'zeroProduct');
   },
 };
-
-const eitherSign = (expr: Expr) => sum([{sign: '±', expr}]);
 
 export const rootBoth: Rule = {
   candidates: offeredWhen('root-both', spot => soleCore(spot)?.exponent === 2),

@@ -1,3 +1,4 @@
+import {soleItem} from '../../../../utils/lists';
 import {print} from '../../../syntax/print';
 import type {Expr, Line, Path} from '../../../syntax/tree';
 import {replaceAt} from '../../../syntax/walk';
@@ -13,7 +14,7 @@ import {
   type Spot,
 } from '../shape/spot';
 import {squareSiteIn, type SquareSite} from '../shape/vertex';
-import {numberAddend, reciprocal, soleItem, type Addend} from '../side/addend';
+import {numberAddend, reciprocal, type Addend} from '../side/addend';
 import {addToSide, multiplyAddends} from '../side/arithmetic';
 import {readAddend} from '../side/read';
 import {writeSide} from '../side/write';

@@ -1,3 +1,4 @@
+import {soleItem} from '../../../../utils/lists';
 import {equation, group, joined, pair, sum} from '../../../syntax/build';
 import {print} from '../../../syntax/print';
 import type {Expr, Line, Term} from '../../../syntax/tree';
@@ -11,11 +12,10 @@ import {
   definitionIn,
   hasBothLetters,
   isLinear,
-  isSystem,
+  isSystemToSolve,
   multipliersFor,
   type Definition,
 } from '../shape/system';
-import {soleItem} from '../side/addend';
 import {addToSide} from '../side/arithmetic';
 import {writeSide} from '../side/write';
 import {balanceRule} from './balance';
@@ -23,7 +23,7 @@ import {nameOf, ordinalOf, refuse, rewriteAt, wordsOf} from './shared';
 
 /** The two equations, for as long as each has both letters. */
 function equationsToCombine(line: Line, goal: Goal): Spot[] {
-  const spots = isSystem(line, goal) ? spotsIn(line, goal) : [];
+  const spots = isSystemToSolve(line, goal) ? spotsIn(line, goal) : [];
   return spots.every(spot => hasBothLetters(spot) && isLinear(spot))
     ? spots
     : [];
@@ -121,7 +121,7 @@ function substituteEach(
 export const substituteInSystem: Rule = {
   owns: move => move.option === 'system',
   candidates(line, goal): Move[] {
-    if (!isSystem(line, goal)) return [];
+    if (!isSystemToSolve(line, goal)) return [];
     return spotsIn(line, goal)
       .filter(spot => hasBothLetters(spot) && definitionsFor(spot).length > 0)
       .map(substitutingInto);

@@ -1,5 +1,5 @@
 import type {Expr} from '../../../syntax/tree';
-import {someNode, termsOf} from '../../../syntax/walk';
+import {hasKind, termsOf} from '../../../syntax/walk';
 
 /** The pieces of the quadratic formula, while its powers and products are still undone. */
 export function filledInFormula(expr: Expr | undefined) {
@@ -7,10 +7,7 @@ export function filledInFormula(expr: Expr | undefined) {
   const [center, spread, extra] = termsOf(expr.top);
   if (!center || extra || spread?.sign !== '±') return undefined;
   const radical = spread.expr;
-  if (
-    radical.kind !== 'root' ||
-    !someNode(radical, node => node.kind === 'power')
-  ) {
+  if (radical.kind !== 'root' || !hasKind(radical, 'power')) {
     return undefined;
   }
   return {center, radical, bottom: expr.bottom};

@@ -1,6 +1,6 @@
 import type Fraction from 'fraction.js';
 import type {Relation} from '../../../syntax/tree';
-import {isOne, ONE, ZERO} from '../../../value/rational';
+import {isInteger, isOne, ONE, ZERO} from '../../../value/rational';
 import {numberAddend} from '../side/addend';
 import {multiplyAddends} from '../side/arithmetic';
 import {writeSide} from '../side/write';
@@ -10,7 +10,7 @@ import type {Spot} from './spot';
 function scaleOf({sides}: Spot): Fraction {
   const coefficients = sides.flat().map(({coefficient}) => coefficient);
   const shared = coefficients.reduce((a, b) => a.gcd(b), ZERO);
-  return shared.d === 1n && shared.n > 1n
+  return isInteger(shared) && shared.n > 1n
     ? shared.mul(coefficients[0]?.s ?? 1n)
     : ONE;
 }

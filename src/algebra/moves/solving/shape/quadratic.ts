@@ -1,4 +1,5 @@
 import type Fraction from 'fraction.js';
+import {soleItem} from '../../../../utils/lists';
 import type {Expr} from '../../../syntax/tree';
 import {exactRoot} from '../../../value';
 import {isNegative, isOne, ZERO} from '../../../value/rational';
@@ -7,7 +8,6 @@ import {
   areAlike,
   factorsWith,
   opposite,
-  soleItem,
   type Factor,
   type Side,
 } from '../side/addend';

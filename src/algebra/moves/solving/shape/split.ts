@@ -1,3 +1,4 @@
+import {soleItem} from '../../../../utils/lists';
 import {joined, negative, num, relation as relate} from '../../../syntax/build';
 import {mirror} from '../../../syntax/relations';
 import type {Expr, Line, Relation, RelationSign} from '../../../syntax/tree';
@@ -9,13 +10,12 @@ import {
   multiplierOf,
   numberOn,
   opposite,
-  soleItem,
   type Addend,
 } from '../side/addend';
 import {readSide} from '../side/read';
 import {writeAddend} from '../side/write';
 import {isEquation} from '../../../syntax/statements';
-import {type Spot} from './spot';
+import type {Spot} from './spot';
 
 /** The same statement read from right to left. */
 export function turnAround({sides, signs}: Relation): Relation {

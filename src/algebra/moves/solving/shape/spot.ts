@@ -1,14 +1,9 @@
+import {soleItem} from '../../../../utils/lists';
 import type {Form} from '../../../check/types';
 import type {Line, Path, Relation} from '../../../syntax/tree';
 import {letters, nodeAt} from '../../../syntax/walk';
 import type {Goal} from '../../types';
-import {
-  holds,
-  mentions,
-  soleItem,
-  type Addend,
-  type Side,
-} from '../side/addend';
+import {holds, mentions, type Addend, type Side} from '../side/addend';
 import {readSide} from '../side/read';
 
 const GRAPH_FORMS: Form[] = [

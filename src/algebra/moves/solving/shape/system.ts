@@ -1,11 +1,12 @@
 import type Fraction from 'fraction.js';
+import {soleItem} from '../../../../utils/lists';
 import {hasPlusMinus} from '../../../syntax/plusMinus';
 import type {Expr, Line} from '../../../syntax/tree';
 import {isOne} from '../../../value/rational';
 import type {Goal} from '../../types';
-import {mentions, soleItem} from '../side/addend';
+import {mentions} from '../side/addend';
 import {writtenDegree} from './degree';
-import {isEquation} from '../../../syntax/statements';
+import {isEquation, isSystem} from '../../../syntax/statements';
 import {sideAt, sidesWithUnknown, solvedFor, spotsIn, type Spot} from './spot';
 
 /** In steps: what a fraction, or a letter on both sides, is worth avoiding. */
@@ -16,9 +17,8 @@ export const isForGraphing = ({form}: Goal) =>
   form === 'solved-for' || form === 'slope-intercept';
 
 /** Two equations to be solved together, as against rearranged for graphing. */
-export function isSystem(line: Line, goal: Goal): boolean {
-  if (line.kind !== 'joined' || line.by !== 'system') return false;
-  if (isForGraphing(goal)) return false;
+export function isSystemToSolve(line: Line, goal: Goal): boolean {
+  if (!isSystem(line) || isForGraphing(goal)) return false;
   const isInequality = (part: Line) =>
     part.kind === 'relation' && !isEquation(part);
   return line.parts.length === 2 && !line.parts.some(isInequality);
@@ -109,6 +109,7 @@ export function multipliersFor(equations: Spot[], name: string): Fraction[] {
 
 /** A spot read for the letter that a substitution is getting alone, if it is. */
 export function asPlanned(spot: Spot): Spot {
-  const isIsolating = isSystem(spot.line, spot.goal) && hasBothLetters(spot);
+  const isIsolating =
+    isSystemToSolve(spot.line, spot.goal) && hasBothLetters(spot);
   return (isIsolating && easiestToIsolate([spot])) || spot;
 }

@@ -1,9 +1,10 @@
+import {soleItem} from '../../../../utils/lists';
 import {fitsOrder, linksOf} from '../../../syntax/relations';
 import type {Line} from '../../../syntax/tree';
 import {letters, someNode} from '../../../syntax/walk';
 import {compareValues, signOf, valueOf} from '../../../value';
 import {isNegative, isOne} from '../../../value/rational';
-import {numberOn, soleItem} from '../side/addend';
+import {numberOn} from '../side/addend';
 import {readSide} from '../side/read';
 import {writtenDegree} from './degree';
 import {sideAt, sidesWithUnknown, type Spot} from './spot';

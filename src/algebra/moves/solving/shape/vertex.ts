@@ -1,6 +1,7 @@
+import {soleItem} from '../../../../utils/lists';
 import type {Path} from '../../../syntax/tree';
 import {letters, places} from '../../../syntax/walk';
-import {soleItem, type Addend, type Side} from '../side/addend';
+import type {Addend, Side} from '../side/addend';
 import {readSide} from '../side/read';
 import {quadraticOn, type Quadratic} from './quadratic';
 import {solvedFor, type Spot} from './spot';

@@ -1,7 +1,8 @@
 import Fraction from 'fraction.js';
+import {soleItem} from '../../../../utils/lists';
 import type {Expr, Notation, Term} from '../../../syntax/tree';
 import {children} from '../../../syntax/walk';
-import {isOne} from '../../../value/rational';
+import {isInteger, isOne} from '../../../value/rational';
 
 /** A letter, a bracket, a root or a pair of bars, with nothing multiplied out. */
 export interface Factor {
@@ -66,7 +67,7 @@ export const isMonomial = ({factors}: Addend) =>
   factors.every(({base, exponent}) => base.kind === 'letter' && exponent > 0);
 
 export const hasFraction = ({coefficient, isDecimal}: Addend) =>
-  coefficient.d !== 1n && !isDecimal;
+  !isInteger(coefficient) && !isDecimal;
 
 export function mentions(expr: Expr, name: string): boolean {
   if (expr.kind === 'letter') return expr.name === name;
@@ -86,10 +87,6 @@ export function multiplierOf(addend: Addend, name: string): Addend {
   return {coefficient, factors, isDecimal};
 }
 
-export function soleItem<Item>(items: readonly Item[]): Item | undefined {
-  return items.length === 1 ? items[0] : undefined;
-}
-
 /** The value of a side that is one plain number. */
 export function numberOn(side: Side): Fraction | undefined {
   if (side.length === 0) return new Fraction(0);
@@ -102,7 +99,7 @@ export function commonDenominator(addends: Side): Addend {
   const factors = new Map<Notation, Factor>();
   let whole = new Fraction(1);
   for (const addend of addends) {
-    if (addend.coefficient.d !== 1n) whole = whole.lcm(addend.coefficient.d);
+    if (!isInteger(addend.coefficient)) whole = whole.lcm(addend.coefficient.d);
     for (const factor of addend.factors) {
       const exponent = -factor.exponent;
       if (exponent > (factors.get(factor.name)?.exponent ?? 0)) {

@@ -2,7 +2,7 @@ import Fraction from 'fraction.js';
 import {sum} from '../../../syntax/build';
 import type {Expr, Term} from '../../../syntax/tree';
 import {ungroup} from '../../../syntax/walk';
-import {ONE} from '../../../value/rational';
+import {isInteger, ONE} from '../../../value/rational';
 import {UNIT_TERM} from '../../expressions/terms/parts';
 import {toTerm} from '../../expressions/terms/write';
 import {isMonomial, type Addend, type Factor, type Side} from './addend';
@@ -43,7 +43,7 @@ function writeAfresh(addend: Addend): Term {
 export function writeSide(side: Side): Expr {
   const addends = side.map(addend => ({
     ...addend,
-    isDecimal: addend.isDecimal && addend.coefficient.d !== 1n,
+    isDecimal: addend.isDecimal && !isInteger(addend.coefficient),
     written: addend.written ?? writeAfresh(addend),
   }));
   const expr = ungroup(sum(addends.map(({written}) => written)));
