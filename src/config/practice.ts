@@ -29,9 +29,10 @@ export const MATH_SIZE = {
 /** The least height of the scenery that has room for each thing. */
 export const SKY_HEIGHT = {trail: 56, badge: 130};
 
+/** A checked board has a legend in place of its controls. */
 export const BOARD_HEIGHT = {
-  graph: {least: 300, best: 440},
-  numberLine: {least: 200, best: 220},
+  graph: {least: 300, best: 440, checked: 380},
+  numberLine: {least: 200, best: 220, checked: 200},
 };
 
 /** Values for `flexShrink`, far enough apart that parts give up height in turn. */

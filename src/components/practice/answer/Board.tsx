@@ -22,13 +22,16 @@ export const Board = memo(function Board({drawingKey, isChecked}: BoardProps) {
     (changed: Drawing) => updateDraft({drawing: changed}),
     [updateDraft],
   );
-  const {least, best} =
+  const {least, best, checked} =
     BOARD_HEIGHT[drawingKey.board.kind === 'graph' ? 'graph' : 'numberLine'];
   return (
     <View
       style={[
         styles.board,
-        !hasTwoColumns && {height: best, minHeight: least},
+        !hasTwoColumns && {
+          height: isChecked ? checked : best,
+          minHeight: least,
+        },
       ]}>
       <DrawingBoard
         drawingKey={drawingKey}

@@ -27,9 +27,13 @@ interface WorkPageProps {
   onMakeRoom?(): void;
 }
 
-/** In a test, solutions wait for the result. A board or a choice shows its own. */
+/** In a test, solutions wait for the result. A drawing, or a choice of pictures, shows its own. */
 function showsSolution({mode, status, problem}: Work): boolean {
-  const isMissed = status === 'wrong' && problem.expected.kind === 'typed';
+  const {expected} = problem;
+  const isPictured =
+    expected.kind === 'drawn' ||
+    (expected.kind === 'choice' && expected.options.some(({figure}) => figure));
+  const isMissed = status === 'wrong' && !isPictured;
   return mode !== 'test' && (isMissed || status === 'given-up');
 }
 
@@ -63,12 +67,13 @@ export function WorkPage({
     steps.length === 0 &&
     !shown.board &&
     !isTight;
+  const isAboveBoard = shown.board && isBrief;
   const isTitleOnly =
     !problem.text && !problem.math && !problem.figure && steps.length === 0;
 
   function handleOverflow(excess: number) {
     figureFit.shrinkBy(excess);
-    fold();
+    fold(excess);
   }
 
   return (
@@ -114,9 +119,10 @@ export function WorkPage({
           )}
         </View>
       </Overflow>
-      {skill && mode === 'practice' && status === 'correct' && (
-        <MasteryBar skillId={skill.id} />
-      )}
+      {skill &&
+        mode === 'practice' &&
+        status === 'correct' &&
+        !isAboveBoard && <MasteryBar skillId={skill.id} />}
     </>
   );
 }

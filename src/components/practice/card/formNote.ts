@@ -2,17 +2,31 @@ import type {Form} from '../../../algebra/check/types';
 import type {Problem} from '../../../course/problem';
 import {say} from '../../../i18n';
 
+const ASKS_TO_ROUND = /\b(round to|nearest)\b/i;
+
 function isRounded(form: Form): form is `rounded-${number}` {
   return form.startsWith('rounded-');
 }
 
-/** A reminder of the form that Check asks for, unless the title gives it. */
-export function formNote({expected, title, math}: Problem): string | undefined {
+/** A reminder of the form that Check asks for, unless the problem's own words give it. */
+export function formNote({
+  expected,
+  title,
+  text,
+  math,
+  stages,
+}: Problem): string | undefined {
   const form = expected.kind === 'typed' ? expected.form : 'any';
   if (form === 'any' || form === 'solved-for' || form === 'factored') {
     return undefined;
   }
   if (form === 'lowest-terms' && !math?.includes('/')) {
+    return undefined;
+  }
+  if (form === 'simplified' && stages.length === 0) {
+    return undefined;
+  }
+  if (isRounded(form) && ASKS_TO_ROUND.test(text ?? '')) {
     return undefined;
   }
   const note = isRounded(form)

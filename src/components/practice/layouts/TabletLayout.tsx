@@ -17,6 +17,7 @@ export function TabletLayout({open, ...parts}: LayoutProps) {
   const leg = useSceneLeg(open);
   const {top, left, right, bottom} = useScreenEdges();
   const inset = left + SIDEBAR_WIDTH + GAP;
+  const isChoice = open.work.problem.expected.kind === 'choice';
   return (
     <View
       style={[styles.screen, {backgroundColor: sceneColors(leg.index).near}]}>
@@ -27,6 +28,7 @@ export function TabletLayout({open, ...parts}: LayoutProps) {
       <View
         style={[
           styles.desk,
+          (!isChoice || parts.scratchpad !== false) && styles.tallDesk,
           {marginLeft: inset, marginRight: right, marginBottom: bottom},
         ]}>
         <View style={styles.work}>
@@ -61,9 +63,9 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     justifyContent: 'center',
     gap: GAP,
-    minHeight: '66%',
     marginTop: 6,
   },
+  tallDesk: {minHeight: '66%'},
   work: {flex: 1, gap: GAP, maxWidth: COLUMN_WIDTH},
   card: {flexGrow: 1, flexShrink: 3, padding: 20},
   spring: {flexGrow: 1},

@@ -19,7 +19,7 @@ import {
 import {addToSide} from '../side/arithmetic';
 import {writeSide} from '../side/write';
 import {balanceRule} from './balance';
-import {nameOf, ordinalOf, refuse, rewriteAt, wordsOf} from './shared';
+import {nameOf, ordinalOf, refuse, rewriteAt, tagOf, wordsOf} from './shared';
 
 /** The two equations, for as long as each has both letters. */
 function equationsToCombine(line: Line, goal: Goal): Spot[] {
@@ -39,10 +39,10 @@ export const scaleEquation: Rule = {
   apply: balanceRule('multiply-both').apply,
   describe(line, {target, operand}, goal) {
     const math = operand ? print(operand) : '';
-    const part = nameOf(spotAt(line, target, goal));
-    const ordinal = ordinalOf(target[0] ?? 0);
+    const spot = spotAt(line, target, goal);
     return {
-      ...wordsOf('scaleEquation', {operand: math, part, ordinal}),
+      ...wordsOf('scaleEquation', {operand: math, part: nameOf(spot)}),
+      part: tagOf(spot),
       operation: {sign: '×', math},
     };
   },
