@@ -137,7 +137,7 @@ test.each([
   '(x+1)^9999',
   '(x+y+z)^60',
   '9'.repeat(500),
-  '2^x = 32',
+  '2^x = x + 27',
 ])('input %# is refused at no cost', typed =>
   expect(verdictOf({answer: '5'}, typed)).toBe('unreadable'),
 );
