@@ -48,6 +48,13 @@ test.each([
   expect(someNode(parse(text), node => node.kind === 'group')).toBe(shows);
 });
 
+test('a line that can be typed can be read back, though printing lengthens it', () => {
+  for (const typed of [Array(400).fill('x').join('+'), `${'-'.repeat(35)}x`]) {
+    const {line} = read(typed);
+    expect(parse(print(line))).toEqual(line);
+  }
+});
+
 test('a times sign binds more loosely than a fraction bar', () => {
   expect(parse('2/3 × 3/8').factors.map(print)).toEqual(['2/3', '3/8']);
 });

@@ -11,6 +11,7 @@ import {
 } from '../shape/spot';
 import {
   areAlike,
+  commonDenominator,
   hasFraction,
   isMonomial,
   isUnit,
@@ -62,7 +63,10 @@ export function* planRemovingTwins(spot: Spot): Plan {
 function* planLifting(spot: Spot): Plan {
   const isLone = spot.unknowns.length === 1;
   const beside = isLone ? bystandersOn(spot, homeOf(spot)) : [];
-  yield* firstOf(planRemoving(spot, beside), [clearing(spot)]);
+  // A bar inside a bracket is out of reach until the bracket stands alone.
+  const isInReach = !isUnit(commonDenominator(spot.sides.flat()));
+  if (isInReach) yield* firstOf(planRemoving(spot, beside), [clearing(spot)]);
+  else if (isLone) yield* planIsolating(spot);
 }
 
 /** An equation with the unknown in a denominator, such as the proportion `6/x = 3/4`. */
