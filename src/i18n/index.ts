@@ -1,4 +1,5 @@
 import {createInstance, type ParseKeys} from 'i18next';
+import {FORMATS} from './formats';
 import {en} from './locales/en';
 
 declare module 'i18next' {
@@ -32,6 +33,10 @@ i18n.init({
   // Nothing here becomes markup: the lesson page does its own escaping.
   interpolation: {escapeValue: false},
 });
+
+for (const [name, format] of Object.entries(FORMATS)) {
+  i18n.services.formatter?.add(name, format);
+}
 
 export function say({key, values}: Message): Sentence {
   const translate = i18n.t as (key: WordKey, options: object) => string;
