@@ -21,6 +21,17 @@ test('the route map opens at the current leg and shows tests and locks', async (
   await expect(button(page, 'Skip')).toBeVisible();
 });
 
+test('the route map holds only the scenes near the screen', async ({page}) => {
+  const scene = (leg: string) => page.locator(`img[src*="scene-${leg}"]`);
+  await openApp(page, {demo: 'Noor'});
+  await button(page, 'Route map').tap();
+  await expect(scene('01')).toHaveCount(1);
+
+  await button(page, /^Leg 12 /).scrollIntoViewIfNeeded();
+  await expect(scene('12')).toHaveCount(1);
+  await expect(scene('01')).toHaveCount(0);
+});
+
 test('after a refund, a leg that holds progress can only be looked at', async ({
   page,
 }) => {

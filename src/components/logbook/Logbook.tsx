@@ -1,28 +1,22 @@
 import {useTranslation} from 'react-i18next';
-import {
-  accuracyOf,
-  altitudeByDay,
-  daysPracticed,
-} from '../../climb/history/logbook';
-import type {Climb, DayLog, Miss} from '../../climb/types';
+import {accuracyOf} from '../../climb/history/logbook';
+import type {Climb, Miss} from '../../climb/types';
 import {LEGS, SKILLS} from '../../course/route';
 import {Button} from '../common/Button';
 import {MessageCard} from '../common/MessageCard';
 import {Pill} from '../common/Pill';
 import {TopBar} from '../common/TopBar';
 import {ScreenFrame} from '../scenery/ScreenFrame';
-import {AltitudeChart} from './AltitudeChart';
 import {Findings} from './Findings';
 import {LegAccuracy} from './LegAccuracy';
+import {Overview} from './Overview';
 import {RecentMisses} from './RecentMisses';
 import {Section} from './Section';
 import type {SkillActions} from './SkillLinks';
-import {Totals} from './Totals';
 
 interface LogbookProps extends SkillActions {
   climb: Climb;
   legIndex: number;
-  days: DayLog[];
   onRetry(miss: Miss): void;
   onContinue(): void;
   onBack(): void;
@@ -31,7 +25,6 @@ interface LogbookProps extends SkillActions {
 export function Logbook({
   climb,
   legIndex,
-  days,
   onRetry,
   onContinue,
   onBack,
@@ -70,10 +63,7 @@ export function Logbook({
 
   return (
     <ScreenFrame legIndex={legIndex} topBar={topBar}>
-      <Totals days={daysPracticed(days)} tally={tally} />
-      <Section title={t('logbook.chartTitle')}>
-        <AltitudeChart days={altitudeByDay(days)} />
-      </Section>
+      <Overview latestDay={climb.latestDay} tally={tally} />
       <Findings climb={climb} {...skillActions} />
       <Section title={t('logbook.byLeg')}>
         {legsTried.map(leg => (

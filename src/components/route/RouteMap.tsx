@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -13,6 +14,7 @@ import {Pill} from '../common/Pill';
 import {TopBar} from '../common/TopBar';
 import {Fade} from '../scenery/Fade';
 import {currentPlace, stopsOf, type Stop} from './stops';
+import {createSight, SightContext, type Sight} from './sight';
 import {Stretch} from './Stretch';
 import {stretchShape} from './stretchShape';
 
@@ -25,6 +27,7 @@ interface RouteMapProps {
 }
 
 const HEM_HEIGHT = 20;
+const SCROLL_THROTTLE_MS = 50;
 
 /** The route scrolls below the top bar, since a sign's words would show through its pills. */
 export function RouteMap({
@@ -52,6 +55,13 @@ export function RouteMap({
     Math.min(centeredOnHere, stops.length - stopsInView),
   );
 
+  function sightFrom(stopsAbove: number): Sight {
+    const highest = stops.length - stopsAbove;
+    return {lowest: highest + 1 - stopsInView, highest};
+  }
+
+  const [sight] = useState(() => createSight(sightFrom(firstInView)));
+
   function actionFor({leg}: Stop) {
     if (leg) {
       return () => onLeg(leg);
@@ -70,29 +80,35 @@ export function RouteMap({
         />
       </TopBar>
       <View style={[styles.route, {marginTop: belowTopBar}]}>
-        <FlatList
-          data={stops}
-          bounces={false}
-          keyExtractor={stop => String(stop.place)}
-          getItemLayout={(_, index) => ({
-            index,
-            length: height,
-            offset: index * height,
-          })}
-          initialScrollIndex={firstInView}
-          initialNumToRender={Math.ceil(stopsInView) + 1}
-          ListFooterComponent={
-            <View style={[styles.shore, {height: insets.bottom}]} />
-          }
-          renderItem={({item}) => (
-            <Stretch
-              stop={item}
-              currentPlace={here}
-              shape={shape}
-              onPress={actionFor(item)}
-            />
-          )}
-        />
+        <SightContext value={sight}>
+          <FlatList
+            data={stops}
+            bounces={false}
+            keyExtractor={stop => String(stop.place)}
+            getItemLayout={(_, index) => ({
+              index,
+              length: height,
+              offset: index * height,
+            })}
+            initialScrollIndex={firstInView}
+            initialNumToRender={Math.ceil(stopsInView) + 1}
+            onScroll={({nativeEvent}) =>
+              sight.setState(sightFrom(nativeEvent.contentOffset.y / height))
+            }
+            scrollEventThrottle={SCROLL_THROTTLE_MS}
+            ListFooterComponent={
+              <View style={[styles.shore, {height: insets.bottom}]} />
+            }
+            renderItem={({item}) => (
+              <Stretch
+                stop={item}
+                currentPlace={here}
+                shape={shape}
+                onPress={actionFor(item)}
+              />
+            )}
+          />
+        </SightContext>
         <Fade edge="top" color={FIXED_COLORS.night} height={HEM_HEIGHT} />
       </View>
     </View>

@@ -2,7 +2,6 @@ import {isSkillOpen, playingLeg} from '../../climb/legs';
 import {Logbook} from '../../components/logbook/Logbook';
 import {useActions} from '../../hooks/useActions';
 import {useAppStore} from '../../hooks/useAppStore';
-import {useDays} from '../../hooks/useDays';
 import type {RouteProps} from '../types';
 import {useClimbInView} from '../useClimbInView';
 import {useGoTo} from '../useGoTo';
@@ -11,7 +10,6 @@ export function LogbookRoute({navigation}: RouteProps<'Logbook'>) {
   const actions = useActions();
   const goTo = useGoTo();
   const climb = useClimbInView();
-  const days = useDays(climb?.latestDay);
   const isUnlocked = useAppStore(state => state.isUnlocked);
 
   function handleLesson(skillId: string) {
@@ -27,7 +25,6 @@ export function LogbookRoute({navigation}: RouteProps<'Logbook'>) {
       <Logbook
         climb={climb}
         legIndex={playingLeg(climb.standing, isUnlocked).index}
-        days={days}
         onLesson={handleLesson}
         onPractice={skillId => goTo(actions.practiceSkill(skillId))}
         onRetry={miss => goTo(actions.retryMiss(miss))}

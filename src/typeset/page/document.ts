@@ -34,6 +34,7 @@ main, section { display: flow-root; }
 
 const SCRIPT = `
 const main = document.querySelector('main');
+const theme = document.querySelector('#theme');
 
 function shrinkToFit(line) {
   line.style.fontSize = '';
@@ -53,14 +54,14 @@ function report() {
 }
 
 function show({css, blocks}) {
-  document.querySelector('#theme').textContent = css;
+  if (theme.textContent !== css) theme.textContent = css;
   for (const block of [...main.children]) {
     if (!blocks.some(({id}) => id === block.id)) block.remove();
   }
   blocks.forEach(({id, html}, index) => {
     const block = document.getElementById(id) ||
       main.insertBefore(document.createElement('section'), main.children[index]);
-    Object.assign(block, {id, innerHTML: html});
+    if (block.html !== html) Object.assign(block, {id, html, innerHTML: html});
   });
   report();
   document.fonts.ready.then(report);

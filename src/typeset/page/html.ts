@@ -1,5 +1,6 @@
 import {renderToString} from 'katex';
 import type {Notation} from '../../algebra/syntax/tree';
+import {TYPESET} from '../../config/typeset';
 import type {Sentence} from '../../i18n';
 import {fitMath, type Room} from '../fit';
 import {UNITS_PER_EM} from '../outline';
@@ -16,8 +17,18 @@ function escapeHtml(text: string): string {
   return text.replace(/[&<>"']/g, character => `&#${character.charCodeAt(0)};`);
 }
 
+/** Each step of a lesson asks again for all the math above it. */
+const typesetLately = new Map<string, string>();
+
 function katexHtml(tex: string): string {
-  return renderToString(tex, {output: 'html', strict: false});
+  if (typesetLately.size > TYPESET.mostKeptFormulas) {
+    typesetLately.clear();
+  }
+  const html =
+    typesetLately.get(tex) ??
+    renderToString(tex, {output: 'html', strict: false});
+  typesetLately.set(tex, html);
+  return html;
 }
 
 function runsHtml(sentence: Sentence): string {
