@@ -32,6 +32,6 @@ export const OVERSIZED = [
   nested('2^', '', 300),
   nested('-', '', 500),
   nested('(', '+1)^2', 30),
-  Array(30).fill('x = ±1').join(' and '),
+  Array(30).fill('x < ±1').join(' and '),
   '1+'.repeat(500_000) + '1',
 ];

@@ -213,7 +213,7 @@ describe('choosing a move', () => {
     ['x + 2 = ±sqrt(10)', /÷/],
   ])('%s is offered no move like %s', (text, silly) => {
     const [line, goal] = [parse(text), goalWith()];
-    const labels = offerMoves(line, goal).map(move =>
+    const labels = movesOffered(line, goal).map(move =>
       say(describeMove(line, move, goal).label),
     );
     expect(labels.length).toBeGreaterThan(1);
