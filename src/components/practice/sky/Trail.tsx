@@ -41,6 +41,10 @@ const Walker = memo(function Walker() {
       </Defs>
       <Circle cx={GLOW} cy={GLOW} r={GLOW} fill={`url(#${id})`} />
       <G transform={`translate(${GLOW} ${1.5 * GLOW}) scale(1.2)`}>
+        {/* A shadow keeps the climber in sight on ice. */}
+        <G transform="translate(1 0.6)">
+          <ClimberShape color={FIXED_COLORS.night} />
+        </G>
         <ClimberShape color={white} />
       </G>
     </Svg>

@@ -1,0 +1,38 @@
+import {answerField} from './support/answering';
+import {button, openApp} from './support/app';
+import {expect, test} from './support/fixture';
+
+const HISTOGRAM = {skill: 'data-spread', tier: 'easy', seed: 2} as const;
+const WHOLE = {ratio: 0.98};
+
+const histogram = page => page.getByRole('img', {name: /histogram/i});
+const keypad = page => page.getByRole('group', {name: 'Math keypad'});
+
+test('a figure shrinks to fit above the keypad, or offers to put it away', async ({
+  page,
+}) => {
+  await openApp(page, HISTOGRAM);
+  await expect(keypad(page)).toBeInViewport(WHOLE);
+  await expect(histogram(page)).toBeInViewport(WHOLE);
+
+  await page.setViewportSize({width: 360, height: 640});
+  await button(page, 'See it all').tap();
+  await expect(keypad(page)).toBeHidden();
+  await expect(histogram(page)).toBeInViewport(WHOLE);
+});
+
+test('Check and the answer field stay in view at every size', async ({
+  page,
+}) => {
+  await openApp(page, {...HISTOGRAM, textScale: 2});
+  for (const [width, height] of [
+    [320, 568],
+    [640, 360],
+    [820, 1180],
+    [1180, 820],
+  ]) {
+    await page.setViewportSize({width, height});
+    await expect(button(page, 'Check')).toBeInViewport(WHOLE);
+    await expect(answerField(page)).toBeInViewport(WHOLE);
+  }
+});
