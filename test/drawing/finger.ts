@@ -37,11 +37,7 @@ function oneSquareOff(key: DrawingKey, {aims}: Gesture, sign: number): Point {
 }
 
 /** What a seeded, unsteady finger leaves on the board for a key. */
-export function simulateFinger(
-  key: DrawingKey,
-  seed: number,
-  aim: Aim,
-): Drawing {
+function simulateFinger(key: DrawingKey, seed: number, aim: Aim): Drawing {
   const gaussian = createGaussian(seed);
   const {x, y} = gridOf(key.board);
   const error = (px: number): Point => [

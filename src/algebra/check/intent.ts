@@ -3,7 +3,7 @@ import {parse} from '../syntax/parse';
 import {hasPlusMinus} from '../syntax/plusMinus';
 import {print} from '../syntax/print';
 import type {ReadOptions} from '../syntax/spelling';
-import {isEquation} from '../syntax/statements';
+import {equalSides, isEquation} from '../syntax/statements';
 import type {Expr, Line, Relation} from '../syntax/tree';
 import {hasLetters, isExpr, letters, someNode} from '../syntax/walk';
 import {areEquivalent} from '../value';
@@ -31,8 +31,7 @@ export function readOptionsFor(answer: Line, unknown?: string): ReadOptions {
 
 /** What stands alone on the left of an equation: the `y` of `y = 2x`. */
 export function subjectOf(line: Line): Expr | undefined {
-  if (line.kind !== 'relation' || line.signs.join() !== '=') return undefined;
-  const [left] = line.sides;
+  const [left] = equalSides(line) ?? [];
   return left?.kind === 'letter' || left?.kind === 'call' ? left : undefined;
 }
 

@@ -4,7 +4,7 @@ import type {Message} from '../../i18n';
 import {parse, read} from '../syntax/parse';
 import type {Line, RelationSign} from '../syntax/tree';
 import {unlessUnreadable, Unreadable} from '../syntax/unreadable';
-import {letters, mapChildren, someNode} from '../syntax/walk';
+import {hasKind, letters, mapChildren} from '../syntax/walk';
 import {compareLines} from '../value/solutions/equivalence';
 import {formFault, formFix, placesOf} from './forms';
 import {describeFault, type Fault} from './forms/fault';
@@ -84,8 +84,7 @@ function verdictOn(key: AnswerKey, answer: Line, line: Line): Verdict {
       ? {kind: 'correct'}
       : {kind: 'wrong-form', fix};
   }
-  if (someNode(typed, node => node.kind === 'blank'))
-    throw new Unreadable('blank');
+  if (hasKind(typed, 'blank')) throw new Unreadable('blank');
   const letterAsked = key.isRule ? letters(answer)[0] : unknown;
   const fix = nearMissFix(typed, answer, letterAsked);
   if (fix) return {kind: 'wrong-form', fix};

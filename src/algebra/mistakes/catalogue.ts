@@ -16,6 +16,7 @@ import * as radicals from './rules/radicals';
 import * as signs from './rules/signs';
 import * as systems from './rules/systems';
 import * as vertexForm from './rules/vertexForm';
+import * as zeroProduct from './rules/zeroProduct';
 import type {FaultyRule} from './types';
 import {onlyIf} from './where';
 
@@ -50,8 +51,8 @@ export const SUSPECTS: Suspect[] = [
   ['endpoint-type', inequalities.changeEndpoint],
   ['split-too-soon', cases.splitEarly],
 
-  ['product-not-zero', quadratics.splitAnyProduct],
-  ['root-sign', quadratics.copyFactorSign],
+  ['product-not-zero', zeroProduct.splitAnyProduct],
+  ['root-sign', zeroProduct.copyFactorSign],
   ['discriminant-meaning', quadratics.rootNegativeDiscriminant],
   ['discriminant-meaning', cases.rootNegative],
   ['not-standard', quadratics.readAcrossEquals],

@@ -34,7 +34,7 @@ function roundingOf(typed: Line, {form}: Goal): number | undefined {
 /** How far a value can be from the decimal that is written for it. */
 const slackOf = (places?: number) => (places === undefined ? 0 : 10 ** -places);
 
-export function comesTo(exact: Value, typed: Value, places?: number): boolean {
+function comesTo(exact: Value, typed: Value, places?: number): boolean {
   if (sameValue(exact, typed)) return true;
   if (places === undefined || isZero(typed)) return false;
   const digits = roundedDigits(typed, places);

@@ -1,3 +1,4 @@
+import {soleItem} from '../../utils/lists';
 import {fromPolynomial, negate, onBoth} from './arithmetic';
 import {
   collect,
@@ -15,7 +16,6 @@ import {
   fromBase,
   idOf,
   multiplyPolynomials,
-  onlyTerm,
   raisePolynomial,
   UNIT,
 } from './polynomial';
@@ -85,7 +85,7 @@ export function absolute(value: Value): Value | undefined {
   const sign = signOf(value);
   if (sign !== undefined) return sign < 0 ? negate(value) : value;
   return onBoth(value, part => {
-    const term = onlyTerm(part);
+    const term = soleItem(part);
     if (term) return fromPolynomial(sizeOfTerm(term));
     const {common, rest} = splitCommonFactor(part);
     return fromPolynomial(

@@ -1,4 +1,5 @@
 import type Fraction from 'fraction.js';
+import {soleItem} from '../../utils/lists';
 import {divideExactly, isNumeric, isPlain, lettersBelow} from './coefficients';
 import {normOf, splitAtRoot, timesConjugate} from './conjugate';
 import {exponentOf, powerOf} from './monomial';
@@ -8,7 +9,6 @@ import {
   constant,
   multiplyPolynomials,
   negatePolynomial,
-  onlyTerm,
   samePolynomial,
   settle,
   UNIT,
@@ -45,7 +45,7 @@ function reciprocalOf({coefficient, powers}: Monomial): Polynomial {
 /** A quotient with its bottom cleared wherever that can be done. */
 function over(top: Polynomial, bottom: Polynomial): Value {
   if (bottom === UNIT || top.length === 0) return fromPolynomial(top);
-  const term = onlyTerm(bottom);
+  const term = soleItem(bottom);
   if (term?.powers.every(canMoveUp)) {
     return fromPolynomial(multiplyPolynomials(reciprocalOf(term), top));
   }

@@ -1,5 +1,6 @@
 import type Fraction from 'fraction.js';
 import {BOUNDS} from '../../config/bounds';
+import {soleItem} from '../../utils/lists';
 import {Unreadable} from '../syntax/unreadable';
 import {compareTerms, mergePowers} from './monomial';
 import {
@@ -25,13 +26,9 @@ export function fromBase(base: Base, whole = 1): Polynomial {
 
 export const variable = (name: string) => fromBase({kind: 'letter', id: name});
 
-export function onlyTerm(polynomial: Polynomial): Monomial | undefined {
-  return polynomial.length === 1 ? polynomial[0] : undefined;
-}
-
 export function asConstant(polynomial: Polynomial): Fraction | undefined {
   if (polynomial.length === 0) return ZERO;
-  const term = onlyTerm(polynomial);
+  const term = soleItem(polynomial);
   return term?.powers.length === 0 ? term.coefficient : undefined;
 }
 

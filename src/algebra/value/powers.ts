@@ -1,4 +1,5 @@
 import Fraction from 'fraction.js';
+import {soleItem} from '../../utils/lists';
 import {Unreadable} from '../syntax/unreadable';
 import {bars} from './absolute';
 import {
@@ -20,7 +21,6 @@ import {
   idOf,
   multiplyPolynomials,
   negatePolynomial,
-  onlyTerm,
   raisePolynomial,
   settle,
   UNIT,
@@ -36,7 +36,7 @@ const productOf = (values: (Value | undefined)[]) =>
 export function raiseToWhole(base: Value, exponent: number): Value | undefined {
   boundedExponent(exponent);
   if (exponent === 0) return isZero(base) ? undefined : UNIT_VALUE;
-  const term = base.bottom === UNIT && onlyTerm(base.top);
+  const term = base.bottom === UNIT && soleItem(base.top);
   if (
     term &&
     term.powers.every(power => power.base.kind === 'letter' && !power.part)
@@ -123,7 +123,7 @@ function rootOf(polynomial: Polynomial, exponent: Fraction): Value | undefined {
   if (sharedSign(polynomial) === -1)
     return raiseBase(radicand(polynomial), exponent);
 
-  const term = onlyTerm(polynomial);
+  const term = soleItem(polynomial);
   const inside = leadsWithMinus ? negatePolynomial(rest) : rest;
   return productOf([
     ...basesOf(term ?? common).map(([base, own]) =>
@@ -175,7 +175,7 @@ function raiseToTerm(
   };
 
   const {common, rest} = splitCommonFactor(polynomial);
-  const term = onlyTerm(polynomial) ?? common;
+  const term = soleItem(polynomial) ?? common;
   return productOf([
     ...basesOf(term).map(grow),
     isNegative(term.coefficient)

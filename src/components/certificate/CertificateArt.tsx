@@ -26,23 +26,10 @@ export const CERTIFICATE_SIZE = {width: 350, height: 620};
 
 const PAPER = '#FFF9EA';
 
-/** A picture, so it looks the same in dark mode and at any text size. */
-export function CertificateArt({
-  name,
-  certificate,
-  width,
-  ref,
-}: CertificateArtProps) {
+function Poster({unit}: {unit: number}) {
   const {t} = useTranslation();
-  const unit = width / CERTIFICATE_SIZE.width;
   const summit = legAt(LEGS.length);
-  const date = t('patches.date', {date: parseISO(certificate.date)});
-  const deed = t('certificate.deed', {
-    score: certificate.score,
-    total: FINAL_TEST_RULES.total,
-  });
-
-  const poster = (
+  return (
     <View style={[styles.poster, {paddingTop: 16 * unit}]}>
       <Image
         source={sceneImages(summit.index).phone}
@@ -65,7 +52,11 @@ export function CertificateArt({
       </Label>
     </View>
   );
-  const footer = (
+}
+
+function Footer({date, unit}: {date: string; unit: number}) {
+  const {t} = useTranslation();
+  return (
     <View style={[styles.footer, {marginTop: 14 * unit}]}>
       <View style={styles.corner}>
         <Label variant="overline" color="amberInk" size={12 * unit}>
@@ -84,6 +75,22 @@ export function CertificateArt({
       </View>
     </View>
   );
+}
+
+/** A picture, so it looks the same in dark mode and at any text size. */
+export function CertificateArt({
+  name,
+  certificate,
+  width,
+  ref,
+}: CertificateArtProps) {
+  const {t} = useTranslation();
+  const unit = width / CERTIFICATE_SIZE.width;
+  const date = t('patches.date', {date: parseISO(certificate.date)});
+  const deed = t('certificate.deed', {
+    score: certificate.score,
+    total: FINAL_TEST_RULES.total,
+  });
 
   return (
     <IsDarkContext value={false}>
@@ -99,7 +106,7 @@ export function CertificateArt({
             {width, height: CERTIFICATE_SIZE.height * unit, padding: 10 * unit},
           ]}>
           <View style={[styles.frame, {borderRadius: 14 * unit}]}>
-            {poster}
+            <Poster unit={unit} />
             <View
               style={[
                 styles.citation,
@@ -120,7 +127,7 @@ export function CertificateArt({
                 style={{width: 270 * unit}}>
                 {deed}
               </Label>
-              {footer}
+              <Footer date={date} unit={unit} />
             </View>
           </View>
         </View>

@@ -8,7 +8,6 @@ import {useSizes} from '../../hooks/useSizes';
 import type {Key} from '../../typeset/entry/keys';
 import {pressKey} from '../../typeset/entry/press';
 import {Button} from '../common/Button';
-import {Dialog} from '../common/Dialog';
 import {ToolButton} from '../common/ToolButton';
 import {EntryField} from '../keypad/EntryField';
 import {KeyboardScope} from '../keypad/KeyboardScope';
@@ -16,6 +15,7 @@ import {Keypad} from '../keypad/Keypad';
 import {HomeworkFrame} from './HomeworkFrame';
 import {HomeworkIntro} from './HomeworkIntro';
 import {HomeworkReply} from './HomeworkReply';
+import {LeaveDialog} from './LeaveDialog';
 import {useHomeworkForm} from './useHomeworkForm';
 
 interface HomeworkScreenProps {
@@ -45,7 +45,6 @@ export function HomeworkScreen({onGo, onBack}: HomeworkScreenProps) {
     [onGo, resumeHomework],
   );
   const handleStart = () => start();
-  const handleStay = () => setIsLeaving(false);
   useBackOverride(isEmpty ? undefined : () => setIsLeaving(true));
 
   return (
@@ -102,21 +101,10 @@ export function HomeworkScreen({onGo, onBack}: HomeworkScreenProps) {
         )}
       </HomeworkFrame>
       {isLeaving && (
-        <Dialog
-          title={t('homework.leave.title')}
-          message={t('homework.leave.message')}
-          onDismiss={handleStay}>
-          <Button
-            kind="work"
-            label={t('homework.leave.stay')}
-            onPress={handleStay}
-          />
-          <Button
-            kind="danger"
-            label={t('homework.leave.confirm')}
-            onPress={() => onGo({screen: 'home'})}
-          />
-        </Dialog>
+        <LeaveDialog
+          onStay={() => setIsLeaving(false)}
+          onLeave={() => onGo({screen: 'home'})}
+        />
       )}
     </KeyboardScope>
   );

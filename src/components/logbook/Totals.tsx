@@ -1,50 +1,29 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import type {Tally} from '../../climb/types';
 import {Card} from '../common/Card';
-import {Icon, type IconName} from '../common/Icon';
-import {Label} from '../common/Label';
+import {Statistic} from '../common/Statistic';
 import {percentRight} from './percent';
-
-interface TotalProps {
-  icon: IconName;
-  value: string;
-  label: string;
-}
-
-function Total({icon, value, label}: TotalProps) {
-  return (
-    <View accessible style={styles.total}>
-      <View style={styles.value}>
-        <Icon name={icon} color="accent" size={20} />
-        <Label variant="heading">{value}</Label>
-      </View>
-      <Label variant="caption" color="muted">
-        {label}
-      </Label>
-    </View>
-  );
-}
 
 export function Totals({days, tally}: {days: number; tally: Tally}) {
   const {t} = useTranslation();
   const {answered} = tally;
   return (
     <Card style={styles.card}>
-      <Total
+      <Statistic
         icon="flame"
         value={t('logbook.number', {value: days})}
-        label={t('logbook.days', {count: days})}
+        caption={t('logbook.days', {count: days})}
       />
-      <Total
+      <Statistic
         icon="pencil"
         value={t('logbook.number', {value: answered})}
-        label={t('logbook.answers', {count: answered})}
+        caption={t('logbook.answers', {count: answered})}
       />
-      <Total
+      <Statistic
         icon="check"
         value={t('logbook.percent', {percent: percentRight(tally)})}
-        label={t('logbook.firstTry')}
+        caption={t('logbook.firstTry')}
       />
     </Card>
   );
@@ -57,6 +36,4 @@ const styles = StyleSheet.create({
     justifyContent: 'space-around',
     gap: 10,
   },
-  total: {alignItems: 'center'},
-  value: {flexDirection: 'row', alignItems: 'center', gap: 5},
 });

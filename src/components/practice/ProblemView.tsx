@@ -13,6 +13,7 @@ import {FeedbackNote} from './answer/FeedbackNote';
 import {ProblemKeypad} from './answer/ProblemKeypad';
 import {useNote} from './answer/useNote';
 import {WorkPage} from './card/WorkPage';
+import {stepBackFrom} from './controls/stepBack';
 import {ProblemScratchpad} from './help/ProblemScratchpad';
 import {RadioBubble} from './help/RadioBubble';
 import {WhyNote} from './help/WhyNote';
@@ -50,21 +51,8 @@ export function ProblemView({open}: ProblemViewProps) {
       ? controls.showMoves
       : undefined;
 
-  function backHandler() {
-    if (view.isScratching) {
-      return controls.closeScratchpad;
-    }
-    if (shown.radio || shown.why) {
-      return controls.closeHelp;
-    }
-    if (view.asking || view.field !== 'answer') {
-      return controls.backToAnswer;
-    }
-    return shown.keypad && !fitsAll ? controls.showMoves : undefined;
-  }
-
   useScreenAwake();
-  useBackOverride(backHandler());
+  useBackOverride(stepBackFrom(view, shown, !fitsAll, controls));
   useWorkAnnouncements(open, view.keyRefusal);
 
   return (

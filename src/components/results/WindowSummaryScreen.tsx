@@ -6,9 +6,8 @@ import {Button} from '../common/Button';
 import {ButtonRow} from '../common/ButtonRow';
 import {Card} from '../common/Card';
 import {Dock} from '../common/Dock';
-import {Icon, type IconName} from '../common/Icon';
-import {Label} from '../common/Label';
 import {Pill} from '../common/Pill';
+import {Statistic} from '../common/Statistic';
 import {TopBar} from '../common/TopBar';
 import {TapGuard} from '../common/TapGuard';
 import {ScreenFrame} from '../scenery/ScreenFrame';
@@ -23,26 +22,6 @@ interface WindowSummaryScreenProps {
   onReview(index: number): void;
   onContinue(): void;
   onClose(): void;
-}
-
-interface FigureOfDayProps {
-  icon: IconName;
-  value: string;
-  caption: string;
-}
-
-function FigureOfDay({icon, value, caption}: FigureOfDayProps) {
-  return (
-    <View accessible style={styles.figure}>
-      <View style={styles.value}>
-        <Icon name={icon} color="accent" size={19} />
-        <Label variant="heading">{value}</Label>
-      </View>
-      <Label variant="caption" color="muted">
-        {caption}
-      </Label>
-    </View>
-  );
 }
 
 export function WindowSummaryScreen({
@@ -97,19 +76,19 @@ export function WindowSummaryScreen({
       }>
       <Card style={styles.card}>
         <View style={styles.figures}>
-          <FigureOfDay
+          <Statistic
             icon="check"
             value={t('results.score', {score, total: results.length})}
             caption={t('results.window.correct')}
           />
           {gainM > 0 && (
-            <FigureOfDay
+            <Statistic
               icon="trendingUp"
               value={t('results.window.gain', {meters: gainM})}
               caption={t('results.window.climbed')}
             />
           )}
-          <FigureOfDay
+          <Statistic
             icon="flame"
             value={String(streakDays)}
             caption={t('results.window.streak')}
@@ -130,6 +109,4 @@ const styles = StyleSheet.create({
     gap: 8,
     paddingBottom: 12,
   },
-  figure: {alignItems: 'center'},
-  value: {flexDirection: 'row', alignItems: 'center', gap: 5},
 });

@@ -25,6 +25,7 @@ export {math, numeral, operand, type Amount} from './notation';
 export {
   axisOf,
   drawInOrder,
+  drawOffAxes,
   graphOf,
   integersFrom,
   pairOf,

@@ -23,6 +23,11 @@ export const integersFrom = (min: number, max: number) =>
 export const drawInOrder = (random: Random, count: number, pool: number[]) =>
   inOrderOnce(random.shuffle(pool).slice(0, count));
 
+/** A grid point on neither axis. */
+export function drawOffAxes(random: Random, farthest: number, step = 1): Point {
+  return [step * random.signed(1, farthest), step * random.signed(1, farthest)];
+}
+
 export function graphOf(plots: Plot[], grid = STANDARD_GRID): GraphFigure {
   return {kind: 'graph', grid, plots};
 }

@@ -7,7 +7,7 @@ import {
   type Problem,
   type Stage,
 } from '../../course/problem';
-import type {ExtraKey} from '../../typeset/entry/types';
+import {EXTRA_KEYS} from '../../typeset/entry/types';
 import {
   count,
   flag,
@@ -38,23 +38,7 @@ const form = schemaOf<Form>()(
   ]),
 );
 
-const extraKey = schemaOf<ExtraKey>()(
-  z.enum([
-    '<',
-    '<=',
-    '>',
-    '>=',
-    ',',
-    '±',
-    'or',
-    'times',
-    'times-ten',
-    'no-solution',
-    'all-real-numbers',
-    'infinitely-many',
-    'undefined',
-  ]),
-);
+const extraKey = z.enum(EXTRA_KEYS);
 
 const expected = schemaOf<Expected>()(
   z.discriminatedUnion('kind', [

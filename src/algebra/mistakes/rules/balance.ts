@@ -22,10 +22,10 @@ import type {Relation} from '../../syntax/tree';
 import {isInteger, isNegative, ONE} from '../../value/rational';
 import {atRelations} from '../where';
 
-export const withSides = (
-  {relation}: Spot,
-  sides: readonly Side[],
-): Relation => ({...relation, sides: sides.map(writeSide)});
+const withSides = ({relation}: Spot, sides: readonly Side[]): Relation => ({
+  ...relation,
+  sides: sides.map(writeSide),
+});
 
 export const mirrored = (relation: Relation): Relation => ({
   ...relation,
@@ -33,7 +33,7 @@ export const mirrored = (relation: Relation): Relation => ({
 });
 
 /** The relation with some of its terms changed. */
-export function changing(
+function changing(
   spot: Spot,
   chosen: Side,
   change: (addend: Addend) => Addend | [],

@@ -116,7 +116,7 @@ export const squareAgain = undoSquareBy(square => timesOf(square, square));
 /** `x² = -9` as `x = ±3`. */
 export const rootNegative = undoSquareBy(square => root(negative(square)));
 
-export function solutionsListed(answer: Line): Line[] {
+function solutionsListed(answer: Line): Line[] {
   const isList =
     answer.kind === 'joined' && (answer.by === 'or' || answer.by === 'list');
   return isList

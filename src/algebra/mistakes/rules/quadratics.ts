@@ -2,37 +2,23 @@ import type Fraction from 'fraction.js';
 import {
   coefficientsOn,
   differenceOf,
+  discriminantOf,
   quadraticOn,
   type Quadratic,
 } from '../../moves/solving/shape/quadratic';
-import {sidesWithUnknown} from '../../moves/solving/shape/spot';
-import {isMonomial} from '../../moves/solving/side/addend';
 import {
   eitherSign,
   equation,
-  joined,
   letter,
-  negative,
-  num,
   plus,
   quotient,
   root,
 } from '../../syntax/build';
 import {isEquation} from '../../syntax/statements';
 import type {Expr} from '../../syntax/tree';
-import {letters} from '../../syntax/walk';
-import {
-  factorize,
-  fractionExpr,
-  polynomialExpr,
-  polynomialOf,
-  toExpr,
-  asRational,
-} from '../../value';
+import {fractionExpr} from '../../value';
 import {isNegative, isOne, ZERO} from '../../value/rational';
-import {valuesOf} from '../outcome';
 import type {FaultyRule, Replay} from '../types';
-import {atRelations, replaced} from '../where';
 import {scaled} from './terms';
 
 /** The first line that reads `ax² + bx + c` once its terms are on one side. */
@@ -56,8 +42,6 @@ function inQuadratic(slip: (quadratic: Quadratic) => Expr[]): FaultyRule {
     );
   };
 }
-
-const discriminantOf = ({a, b, c}: Quadratic) => b.mul(b).sub(a.mul(c).mul(4));
 
 const spread = (square: Fraction) => eitherSign(root(fractionExpr(square)));
 
@@ -153,59 +137,5 @@ export const readAcrossEquals: FaultyRule = replay => {
   ];
   return readings.map(reading =>
     equation(letter(spot.unknown), byFormula(reading)),
-  );
-};
-
-/** `x(x + 3) = 40` as `x = 40 or x + 3 = 40`, or as if the 40 were 0. */
-export const splitAnyProduct = atRelations(spot => {
-  const [home = 0, another] = sidesWithUnknown(spot);
-  const [side, other] = [
-    spot.relation.sides[home],
-    spot.relation.sides[1 - home],
-  ];
-  if (
-    !isEquation(spot.relation) ||
-    another ||
-    !side ||
-    !other ||
-    spot.sides.some(each => each.length === 0)
-  )
-    return [];
-  const polynomial = spot.names.length === 1 && polynomialOf(side);
-  const factors =
-    polynomial && polynomial.length > 1 ? factorize(polynomial).factors : [];
-  if (factors.length < 2) return [];
-  const eachEqualTo = (value: Expr) =>
-    factors.map(({factor}) => equation(polynomialExpr(factor), value));
-  return [
-    joined('or', eachEqualTo(other)),
-    joined('or', eachEqualTo(num(0))),
-    ...eachEqualTo(other),
-  ];
-});
-
-function readsZeroOffFactor({steps, spots: [first]}: Replay): boolean {
-  if (steps.some(({move}) => move.id === 'zero-product')) return true;
-  if (!first || !isEquation(first.relation)) return false;
-  return (
-    first.sides.some(side => side.length === 0) &&
-    first.unknowns.length === 1 &&
-    (first.sides.flat().length === 1 || first.unknowns.every(isMonomial))
-  );
-}
-
-/** `x + 5 = 0` as `x = 5`. */
-export const copyFactorSign: FaultyRule = replay => {
-  if (!readsZeroOffFactor(replay)) return [];
-  const values = valuesOf(replay.answer);
-  if (values.length === 0 || !values.every(asRational)) return [];
-  const [name = 'x'] = letters(replay.start);
-  const zeros = values.map(value => toExpr(value));
-  const singly = zeros.map((zero, at) => replaced(zeros, at, negative(zero)));
-  return [zeros.map(negative), ...singly].map(list =>
-    joined(
-      'or',
-      list.map(zero => equation(letter(name), zero)),
-    ),
   );
 };

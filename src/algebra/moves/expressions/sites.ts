@@ -44,7 +44,7 @@ export function siteAt(line: Line, path: Path, goal: Goal): Site | undefined {
   return {node, path, parent, goal};
 }
 
-export function signBefore(site: Site): Sign {
+function signBefore(site: Site): Sign {
   const around = site.parent?.node;
   if (around?.kind !== 'sum') return '+';
   return around.terms[indexOf(site)]?.sign ?? '+';

@@ -2,6 +2,7 @@ import {LONGEST_CHIP_MATH} from '../../../config/solver';
 import type {Message} from '../../../i18n';
 import words from '../../../i18n/locales/en/expressionMoves.json';
 import {print} from '../../syntax/print';
+import {printMentions} from '../mentions';
 import type {MoveWords, Operation, Refusal} from '../types';
 import type {Edit, Mentions, Slip} from './types';
 
@@ -11,11 +12,6 @@ const asks = (name: string): name is Asking => name in words.questions;
 
 export const hasWords = (name: string) =>
   name in words.edits || name in words.slips;
-
-function valuesOf(mentions: Mentions): Message['values'] {
-  const entries = Object.entries(mentions);
-  return Object.fromEntries(entries.map(([name, math]) => [name, print(math)]));
-}
 
 function operationOf({chip}: Mentions): Operation | undefined {
   const math = chip && print(chip);
@@ -27,14 +23,14 @@ export function refuseReply(
   mentions: Mentions,
 ): Refusal {
   const key = `expressionMoves.replies.${name}` as const;
-  return {kind: 'refusal', reason: {key, values: valuesOf(mentions)}};
+  return {kind: 'refusal', reason: {key, values: printMentions(mentions)}};
 }
 
 export function editWords(
   name: Edit['name'],
   mentions: Mentions = {},
 ): MoveWords {
-  const values = valuesOf(mentions);
+  const values = printMentions(mentions);
   const key = `expressionMoves.edits.${name}` as const;
   const said: MoveWords = {
     label: {key: `${key}.label`, values},
@@ -58,7 +54,7 @@ export function slipWords(
   name: Slip['name'],
   mentions: Mentions = {},
 ): MoveWords {
-  const values = valuesOf(mentions);
+  const values = printMentions(mentions);
   const key = `expressionMoves.slips.${name}` as const;
   const why: Message = {key: `${key}.reason`, values};
   return {

@@ -1,24 +1,18 @@
 import type {Message} from '../../../i18n';
 import words from '../../../i18n/locales/en/factoringMoves.json';
-import {print} from '../../syntax/print';
+import {printMentions} from '../mentions';
 import type {MoveWords, Refusal} from '../types';
 import type {Mentions, Method} from './types';
 
 const asks = (name: string): name is keyof typeof words.questions =>
   name in words.questions;
 
-function printed(mentions: Mentions): Message['values'] {
-  return Object.fromEntries(
-    Object.entries(mentions).map(([name, math]) => [name, print(math)]),
-  );
-}
-
 export function refuse(
   reason: keyof typeof words.refusals,
   mentions: Mentions = {},
 ): Refusal {
   const key = `factoringMoves.refusals.${reason}` as const;
-  return {kind: 'refusal', reason: {key, values: printed(mentions)}};
+  return {kind: 'refusal', reason: {key, values: printMentions(mentions)}};
 }
 
 type SlipName = keyof typeof words.slips;
@@ -46,7 +40,7 @@ function slipWords(name: SlipName): MoveWords {
 
 export function wordsFor({name, chip}: Method, mentions: Mentions): MoveWords {
   if (isSlip(name)) return slipWords(name);
-  const values = printed(mentions);
+  const values = printMentions(mentions);
   const about = (
     part: 'label' | 'verb' | 'aim' | 'advice' | 'why',
   ): Message => ({

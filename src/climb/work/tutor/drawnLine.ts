@@ -9,9 +9,10 @@ import {
 } from '../../../algebra/syntax/build';
 import type {Line, RelationSign} from '../../../algebra/syntax/tree';
 import type {Interval} from '../../../drawing/figure';
+import {roundTo} from '../../../drawing/numbers';
 import type {Drawing, DrawnCurve} from '../../../drawing/types';
 
-const coordinate = (value: number) => num(Number(value.toFixed(4)));
+const coordinate = (value: number) => num(roundTo(value, 4));
 
 function stretchOf({from, to}: Interval, name: string): Line {
   const bounds = [

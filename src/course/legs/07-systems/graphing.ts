@@ -9,7 +9,7 @@ import type {Expected, Stage} from '../../problem';
 import {slopeOfLinear, type Linear} from './lines';
 import {determinantOf} from './system';
 
-export const xInterceptOf = ({a, c}: Linear): Point => [roundTo(c / a), 0];
+const xInterceptOf = ({a, c}: Linear): Point => [roundTo(c / a), 0];
 
 export const yInterceptOf = ({b, c}: Linear): Point => [0, roundTo(c / b)];
 

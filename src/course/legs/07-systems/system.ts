@@ -1,19 +1,13 @@
 import Fraction from 'fraction.js';
 import type {Notation} from '../../../algebra/syntax/tree';
-import type {Point} from '../../../drawing/figure';
 import {exercise} from '../../kit';
-import type {Random, Sketch} from '../../kit';
+import type {Sketch} from '../../kit';
 import type {Linear} from './lines';
 import words from './words.json';
 
 /** Zero where two lines have the same slope. */
 export const determinantOf = (first: Linear, second: Linear) =>
   first.a * second.b - second.a * first.b;
-
-export const drawPoint = (random: Random, farthest: number): Point => [
-  random.signed(1, farthest),
-  random.signed(1, farthest),
-];
 
 export function solveSystem(equations: Notation[], answer: Notation): Sketch {
   const start = equations.join('; ');

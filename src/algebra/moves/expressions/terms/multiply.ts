@@ -80,7 +80,7 @@ export function joinableRoots(factors: Factor[]) {
 }
 
 /** `√2·√3` becomes `√6`, and `√6·√6` becomes 6. */
-export function joinRoots(term: TermParts): TermParts {
+function joinRoots(term: TermParts): TermParts {
   if (!term.top.some(isRoot)) return term;
   const [a, b] = joinableRoots(term.top);
   if (!a || !b) return term;

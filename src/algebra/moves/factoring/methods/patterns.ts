@@ -1,3 +1,4 @@
+import {soleItem} from '../../../../utils/lists';
 import {negative, num, plus, power, product} from '../../../syntax/build';
 import type {Expr} from '../../../syntax/tree';
 import {
@@ -8,11 +9,7 @@ import {
   type Monomial,
   type Polynomial,
 } from '../../../value';
-import {
-  multiplyPolynomials,
-  negatePolynomial,
-  onlyTerm,
-} from '../../../value/polynomial';
+import {multiplyPolynomials, negatePolynomial} from '../../../value/polynomial';
 import {isNegative} from '../../../value/rational';
 import type {Refusal} from '../../types';
 import {raised, splitProduct} from '../product';
@@ -31,7 +28,7 @@ function rootOfPart(
   {expr, value}: Sum['parts'][number],
   index: number,
 ): Root | undefined {
-  const single = onlyTerm(value);
+  const single = soleItem(value);
   const {lead, rest} = single ? {lead: single, rest: []} : splitProduct(expr);
   const front =
     lead && rootOfTerm({...lead, coefficient: lead.coefficient.abs()}, index);

@@ -56,8 +56,11 @@ export const isCompleted = (quadratic: Quadratic) =>
   quadratic.b.n !== 0n &&
   quadratic.c.equals(missingCorner(quadratic));
 
-function hasRationalRoots({a, b, c}: Quadratic): boolean {
-  const discriminant = b.mul(b).sub(a.mul(c).mul(4));
+export const discriminantOf = ({a, b, c}: Quadratic) =>
+  b.mul(b).sub(a.mul(c).mul(4));
+
+function hasRationalRoots(quadratic: Quadratic): boolean {
+  const discriminant = discriminantOf(quadratic);
   if (isNegative(discriminant)) return false;
   return exactRoot(discriminant.n * discriminant.d, 2) !== undefined;
 }

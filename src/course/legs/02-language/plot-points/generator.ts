@@ -1,8 +1,8 @@
 import type {MistakeId} from '../../../../algebra/mistakes/ids';
 import type {Grid, Plot, Point} from '../../../../drawing/figure';
 import {isOnGrid, STANDARD_AXIS} from '../../../../drawing/grid';
-import {fill, graphOf, math, oneOf, pairOf} from '../../../kit';
-import type {Draw, Random, Sketch, SkillGenerator} from '../../../kit';
+import {drawOffAxes, fill, graphOf, math, oneOf, pairOf} from '../../../kit';
+import type {Draw, Sketch, SkillGenerator} from '../../../kit';
 import words from './words.json';
 
 const SCALES = [2, 5, 10];
@@ -62,10 +62,6 @@ function walkBy([x, y]: Point): string {
 const stepTo = (point: Point) =>
   fill(words.fromOrigin, {walk: walkBy(point), pair: pairOf(point)});
 
-function anyPoint(random: Random, farthest: number, step = 1): Point {
-  return [step * random.signed(1, farthest), step * random.signed(1, farthest)];
-}
-
 function plotOne(point: Point, step = 1): Sketch {
   const [x, y] = point;
   const hints =
@@ -82,14 +78,14 @@ const positivePoint: Draw = random =>
   plotOne([random.integer(1, 5), random.integer(1, 5)]);
 
 /** (−3, 2) */
-const signedPoint: Draw = random => plotOne(anyPoint(random, 5));
+const signedPoint: Draw = random => plotOne(drawOffAxes(random, 5));
 
 /** (−4, 6), on a grid in twos. */
-const scaledPoint: Draw = random => plotOne(anyPoint(random, 3, 2), 2);
+const scaledPoint: Draw = random => plotOne(drawOffAxes(random, 3, 2), 2);
 
 /** (−4, 1) and (0, −3) */
 const twoPoints: Draw = random => {
-  const first = anyPoint(random, 5);
+  const first = drawOffAxes(random, 5);
   if (first.every(value => value > 0)) return undefined;
   const along = random.signed(1, 5);
   const second: Point = random.chance(0.5) ? [along, 0] : [0, along];
@@ -103,7 +99,7 @@ const twoPoints: Draw = random => {
 /** 15 left and 20 down from (5, 10) */
 const moved: Draw = random => {
   const step = random.pick(SCALES);
-  const from = anyPoint(random, 4, step);
+  const from = drawOffAxes(random, 4, step);
   const by: Point = [step * random.signed(2, 5), step * random.signed(2, 5)];
   const to: Point = [from[0] + by[0], from[1] + by[1]];
   const sums = math`(${from[0]} + ${by[0]}, ${from[1]} + ${by[1]})`;
@@ -121,7 +117,7 @@ const moved: Draw = random => {
 /** (−10, 25), reflected across an axis. */
 const reflected: Draw = random => {
   const step = random.pick(SCALES);
-  const [x, y] = anyPoint(random, 5, step);
+  const [x, y] = drawOffAxes(random, 5, step);
   const {to, ...letters} = random.pick<{
     axis: string;
     other: string;

@@ -2,6 +2,7 @@ import type Fraction from 'fraction.js';
 import type {Notation} from '../../../../algebra/syntax/tree';
 import type {Point} from '../../../../drawing/figure';
 import {
+  drawOffAxes,
   fill,
   graphOf,
   math,
@@ -20,7 +21,6 @@ import {
   slopedThrough,
   wholeSlope,
 } from '../lines';
-import {drawPoint} from '../system';
 import words from './words.json';
 
 interface Question {
@@ -140,7 +140,7 @@ const standard: Draw = random =>
     relation: random.chance(0.7) ? 'perpendicular' : 'parallel',
     form: 'standard',
     slope: fractionSlope(random),
-    point: drawPoint(random, 5),
+    point: drawOffAxes(random, 5),
   });
 
 export const parallelPerpendicular: SkillGenerator = {

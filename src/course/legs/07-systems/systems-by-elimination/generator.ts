@@ -1,7 +1,7 @@
-import {greatestCommonFactor, oneOf, pairOf} from '../../../kit';
+import {drawOffAxes, greatestCommonFactor, oneOf, pairOf} from '../../../kit';
 import type {Draw, Random, SkillGenerator} from '../../../kit';
 import {inStandardForm, linearThrough, type Linear} from '../lines';
-import {determinantOf, drawPoint, solveSystem} from '../system';
+import {determinantOf, solveSystem} from '../system';
 
 /** One letter's coefficients, in the first equation and in the second. */
 type Column = readonly [number, number];
@@ -15,7 +15,7 @@ function eliminate(drawEasier: DrawColumn, drawOther: DrawColumn): Draw {
     const easier = drawEasier(random);
     const other = drawOther(random);
     const [xs, ys] = random.chance(0.6) ? [other, easier] : [easier, other];
-    const point = drawPoint(random, 6);
+    const point = drawOffAxes(random, 6);
     const direction = random.signed(1, 1);
     const first = linearThrough(point, xs[0], direction * ys[0]);
     const second = linearThrough(point, xs[1], direction * ys[1]);

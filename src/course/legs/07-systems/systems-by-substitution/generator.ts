@@ -1,7 +1,7 @@
 import Fraction from 'fraction.js';
 import type {Point} from '../../../../drawing/figure';
 import {transpose} from '../../../../drawing/geometry';
-import {math, oneOf, pairOf} from '../../../kit';
+import {drawOffAxes, math, oneOf, pairOf} from '../../../kit';
 import type {Draw, Random, Sketch, SkillGenerator} from '../../../kit';
 import {
   inSolvedForm,
@@ -9,7 +9,7 @@ import {
   linearThrough,
   type Linear,
 } from '../lines';
-import {determinantOf, drawPoint, solveSystem} from '../system';
+import {determinantOf, solveSystem} from '../system';
 
 /** y = 2x and x + y = 12, or x = y + 3 and 2x + y = 9 */
 const letterAlone: Draw = random => {
@@ -33,7 +33,7 @@ const letterAlone: Draw = random => {
 
 /** y = 3x − 1 and y = −x + 7 */
 const bothAlone: Draw = random => {
-  const point = drawPoint(random, 5);
+  const point = drawOffAxes(random, 5);
   const first = linearThrough(point, random.signed(1, 5), 1);
   const second = linearThrough(point, random.signed(1, 4), 1);
   if (determinantOf(first, second) === 0) return undefined;
@@ -58,7 +58,7 @@ function bothStandard(
 
 /** x − 3y = 1 and 2x − y = −8 */
 const isolateFirst: Draw = random => {
-  const point = drawPoint(random, 6);
+  const point = drawOffAxes(random, 6);
   const first = random.chance(0.5)
     ? linearThrough(point, 1, random.signed(1, 4))
     : linearThrough(point, random.integer(2, 4), 1);
@@ -72,7 +72,7 @@ const isolateFirst: Draw = random => {
 
 /** 3x − y = 7 and 5x − 4y = 0 */
 const isolateNegative: Draw = random => {
-  const point = drawPoint(random, 5);
+  const point = drawOffAxes(random, 5);
   const first = linearThrough(point, random.signed(2, 5), -1);
   const second = linearThrough(
     point,
