@@ -107,9 +107,11 @@ const styles = StyleSheet.create({
   sideBySide: {flexDirection: 'row'},
   field: {
     flexGrow: 1,
+    flexShrink: 1,
+    minWidth: 0,
     paddingHorizontal: 14,
     borderWidth: 2,
     borderRadius: RADIUS.button,
   },
-  save: {minWidth: 140},
+  save: {minWidth: 100},
 });

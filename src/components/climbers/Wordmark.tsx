@@ -27,5 +27,11 @@ export function Wordmark() {
 
 const styles = StyleSheet.create({
   block: {alignItems: 'center', gap: 10},
-  name: {flexDirection: 'row', alignItems: 'center', gap: 8},
+  name: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: 8,
+  },
 });

@@ -28,9 +28,9 @@ export function PatchToast() {
   const {t} = useTranslation();
   const {markPatchesSeen} = useActions();
   const {top, left, right} = useScreenEdges();
-  // A camp's patch has its own moment, on arrival.
+  // A test's patch has its own moment, on the result.
   const patches = newPatchesOf(useClimb()).filter(
-    patch => patch.legIndex === undefined,
+    patch => patch.legIndex === undefined && patch.id !== 'whole-route',
   );
   const names = patches.map(({id}) => t(`patches.names.${id}`)).join(', ');
 

@@ -69,6 +69,7 @@ export function ProblemView({open}: ProblemViewProps) {
       onEnter={controls.enter}>
       <Layout
         open={open}
+        hasKeypad={shown.keypad}
         onMakeRoom={makeRoom}
         page={
           <WorkPage

@@ -32,7 +32,7 @@ export function ScrollPage({skyColor, cutColor, children}: ScrollPageProps) {
         <Fade
           edge="bottom"
           color={cutColor}
-          opacity={0.55}
+          opacity={0.3}
           height={CUT_HEIGHT}
         />
       )}

@@ -49,6 +49,7 @@ export const CardHeader = memo(function CardHeader({
             sentence={problem.title}
             variant="heading"
             size={isTight ? 19 : undefined}
+            maxScale={isTight ? 1.3 : undefined}
           />
           {form !== undefined && (
             <Label variant="caption" color="muted" maxScale={1.3}>

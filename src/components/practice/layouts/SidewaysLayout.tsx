@@ -11,11 +11,14 @@ import type {LayoutProps} from './types';
 const GAP = 6;
 
 /** A phone on its side: the work on the left, and what has its turn on the right. */
-export function SidewaysLayout({open, ...parts}: LayoutProps) {
+export function SidewaysLayout({open, hasKeypad, ...parts}: LayoutProps) {
   const leg = useSceneLeg(open);
   const {top, left, right, bottom} = useScreenEdges();
   const isScratching = parts.scratchpad !== false;
   const isDrawn = open.work.problem.expected.kind === 'drawn' && !parts.ask;
+  // In the keypad's place, a note takes nothing from the problem.
+  const isNoteOnRight =
+    open.work.problem.expected.kind === 'typed' && !hasKeypad;
   const turn = parts.moves || parts.board;
   return (
     <View style={[styles.screen, {paddingBottom: bottom}]}>
@@ -27,7 +30,7 @@ export function SidewaysLayout({open, ...parts}: LayoutProps) {
           <InputPanel isAway={isScratching} style={styles.shrinking}>
             {parts.ask}
             {isDrawn && parts.answer}
-            {parts.note}
+            {!isNoteOnRight && parts.note}
             {parts.actions}
           </InputPanel>
         </View>
@@ -40,13 +43,16 @@ export function SidewaysLayout({open, ...parts}: LayoutProps) {
         ]}>
         {parts.help}
         {turn && (
-          <Card style={[styles.card, !parts.moves && styles.half]}>{turn}</Card>
+          <Card style={[styles.card, parts.moves ? styles.page : styles.half]}>
+            {turn}
+          </Card>
         )}
         {parts.scratchpad}
         <InputPanel
           isAway={isScratching || isDrawn}
-          style={!turn && styles.shrinking}>
+          style={(!turn || isNoteOnRight) && styles.shrinking}>
           {!isDrawn && parts.answer}
+          {isNoteOnRight && parts.note}
           {parts.keypad}
         </InputPanel>
       </View>

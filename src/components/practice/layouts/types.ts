@@ -6,6 +6,7 @@ export interface LayoutProps {
   open: OpenProblem;
   /** Puts the keypad away, where that gives the problem more room. */
   onMakeRoom?(): void;
+  hasKeypad: boolean;
   page: ReactNode;
   moves: ReactNode;
   board: ReactNode;

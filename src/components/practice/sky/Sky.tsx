@@ -45,6 +45,7 @@ export const Sky = memo(function Sky({leg, inset = 0, isBare}: SkyProps) {
   const [isHigh, setIsHigh] = useState(false);
   const [isWide, setIsWide] = useState(true);
   const textScale = Math.min(useTextScale(), PILL_TEXT_SCALE);
+  const isPractice = useAppStore(state => state.mode === 'practice');
   const meters = useAppStore(selectGain);
   const fraction = useAppStore(({climb}) =>
     climb ? legRemainder(climb, leg).fraction : 0,
@@ -60,11 +61,12 @@ export const Sky = memo(function Sky({leg, inset = 0, isBare}: SkyProps) {
   }
 
   const percent = Math.floor(fraction * 100);
+  const isInSky = isHigh || !hasTopBar;
+  // Only practice adds to mastery, and a narrow top bar has no room to say so.
   const atCap =
-    percent > 0
+    percent > 0 && isPractice && (isInSky || isWide)
       ? t('practice.sky.legMastered', {percent})
       : t('practice.sky.steady');
-  const isInSky = isHigh || !hasTopBar;
   const badge = meters !== undefined && (
     <GainBadge
       label={meters > 0 ? t('practice.sky.gain', {meters}) : atCap}
