@@ -2,10 +2,11 @@ import {asMeant} from '../../algebra/check/intent';
 import {parse} from '../../algebra/syntax/parse';
 import {print} from '../../algebra/syntax/print';
 import type {Line} from '../../algebra/syntax/tree';
+import {unlessUnreadable} from '../../algebra/syntax/unreadable';
 import {isExpr} from '../../algebra/syntax/walk';
-import {areEquivalent} from '../../algebra/value';
+import {areEquivalent, compareLines} from '../../algebra/value';
 import type {Problem} from '../../course/problem';
-import {say} from '../../i18n';
+import {say, type Sentence} from '../../i18n';
 import type {AtOpening} from './place';
 import type {Attempt} from './steps';
 import {hasAnswerShape, readTypedLine} from './typedLine';
@@ -44,7 +45,12 @@ export function openStage(
   if (hasAnswerShape(problem, model)) {
     return {reason: say({key: 'radio.model.isAnAnswer'})};
   }
-  if (areEquivalent(start, model)) return firstStep(problem, place, model);
+  const outcome = unlessUnreadable<boolean | Sentence>(
+    () => compareLines(start, model),
+    say,
+  );
+  if (typeof outcome === 'string') return {reason: outcome};
+  if (outcome) return firstStep(problem, place, model);
 
   const slip = opening.mistakes?.find(({answer}) =>
     areEquivalent(parse(answer), model),

@@ -77,3 +77,23 @@ test('on a line with no letter left, Radio helps to read it and does not tell', 
   expect(always).toEqual({text: expect.stringContaining('always true')});
   expect(never).toEqual(always);
 });
+
+test('a value that a system has already given stays in view', () => {
+  const start = 'y = x^2 - x + 1; x = 2';
+  const work = workOn(
+    exercise({task: 'solve', form: 'simplified', start, answer: '(2, 3)'}),
+  );
+  expect(linesOf(followRadio(work).at(-1)).at(-1)).toBe('y = ▢; x = 2');
+});
+
+test('a pattern that is set up is to be finished, not worked back out', () => {
+  const work = workOn(
+    exercise({
+      task: 'factor',
+      form: 'factored',
+      start: 'x^2 - 49',
+      answer: '(x - 7)(x + 7)',
+    }),
+  );
+  expect(hintsFor(followRadio(work).at(-1))[1].text).toContain('factors');
+});

@@ -38,8 +38,11 @@ function moveHints(problem: Problem, {line, goal, next}: AtLine): HintLevels {
   return [{text: say(aim)}, {text: say(advice)}, shown];
 }
 
-function lastStepHints(veiled: Notation): HintLevels {
-  const advice = hasBlanks(veiled) ? 'radio.last.fill' : 'radio.last.workOut';
+function lastStepHints({stages}: Problem, veiled: Notation): HintLevels {
+  // Working out `x² - 7²` would only lead back to the question.
+  const isFactoring = stages.at(-1)?.task === 'factor';
+  const finish = isFactoring ? 'radio.last.factor' : 'radio.last.workOut';
+  const advice = hasBlanks(veiled) ? 'radio.last.fill' : finish;
   return [
     {text: say({key: 'radio.last.aim'})},
     {text: say({key: advice})},
@@ -65,7 +68,7 @@ export function hintsFor(work: Work): HintLevels {
     case 'line':
       return moveHints(problem, place);
     case 'last-step':
-      return problem.hints ?? lastStepHints(place.veiled);
+      return problem.hints ?? lastStepHints(problem, place.veiled);
     case 'verdict':
       return problem.hints ?? readingHints('verdict');
     case 'end':

@@ -4,7 +4,7 @@ import type {Step} from '../../algebra/moves/types';
 import {BLANK, equation} from '../../algebra/syntax/build';
 import {print} from '../../algebra/syntax/print';
 import type {Line, Notation} from '../../algebra/syntax/tree';
-import {isExpr} from '../../algebra/syntax/walk';
+import {isExpr, mapChildren} from '../../algebra/syntax/walk';
 import {expandPlusMinus} from '../../algebra/value';
 import type {Problem} from '../../course/problem';
 import {blankOut, blankRadicands} from './blanks';
@@ -31,6 +31,20 @@ export function givesAnswerAway(problem: Problem, line: Line): boolean {
   return cases.length > 1 && cases.some(one => statesAnswer(problem, one));
 }
 
+/** The equation of a system that a move leaves alone stays in view. */
+function blankWhatIsNew(result: Line, before?: Line): Line {
+  if (
+    result.kind !== 'joined' ||
+    result.by !== 'system' ||
+    before?.kind !== 'joined'
+  )
+    return blankOut(result);
+  const old = before.parts.map(print);
+  return mapChildren(result, part =>
+    old.includes(print(part)) ? part : blankOut(part),
+  );
+}
+
 /**
  * What to show in place of a result that Check would accept: the work undone,
  * or blanks where that would be accepted too. Any other result needs no veil.
@@ -47,7 +61,7 @@ export function veil(
   if (work && result.kind === 'phrase') return print(work);
   const canShowWork =
     work && !givesAnswerAway(problem, work) && !isAccepted(problem, work);
-  if (!canShowWork) return print(blankOut(result));
+  if (!canShowWork) return print(blankWhatIsNew(result, before));
   // Bare arithmetic, written out, would only repeat the line above.
   const repeats = before && print(work) === print(before);
   return print(repeats && isExpr(work) ? equation(work, BLANK) : work);
