@@ -46,11 +46,23 @@ test('three misses in a row bring an offer of the lesson', async ({page}) => {
   await expect(button(page, 'Check')).toBeVisible();
 });
 
-// The fixture blocks the network. Only the app's own files load, as on a phone.
+/** The app's own files come from the disk, as they do on a phone. */
+async function turnNetworkOff(context) {
+  await context.route(/^http:\/\/localhost/, route => {
+    const {pathname} = new URL(route.request().url());
+    const file = pathname === '/' ? '/index.html' : pathname;
+    return route.fulfill({path: `out/preview${file}`});
+  });
+  await context.setOffline(true);
+}
+
 test('a camp test passed offline is saved, and the camp shows as reached', async ({
   page,
+  context,
 }) => {
+  await turnNetworkOff(context);
   await openApp(page, {demo: 'Noor'});
+  expect(await page.evaluate(() => navigator.onLine)).toBe(false);
   await button(page, 'Route map').tap();
   await button(page, new RegExp(firstLeg.title)).tap();
   await button(page, /camp test/).tap();

@@ -5,6 +5,8 @@ import {expect, test, watchForFaults} from './support/fixture';
 
 const PLACES = [1, 2, 3, 4, 5];
 
+const CLIMBER_ON_LEG_2 = 'Maximiliana Wolfeschlegelstein';
+
 const windowCard = (page: Page) => button(page, /^Weather Window/);
 
 /** Answers today's five, and returns each problem with what the screen said. */
@@ -29,7 +31,7 @@ async function windowOn(browser: Browser, {time, ...device}) {
   const faults = await watchForFaults(context);
   const page = await context.newPage();
   await page.clock.setSystemTime(time);
-  await openApp(page, {demo: 'Sam'});
+  await openApp(page, {demo: CLIMBER_ON_LEG_2});
   const seen = await playWindow(page);
   await context.close();
   expect(faults).toEqual([]);

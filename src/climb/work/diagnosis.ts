@@ -100,7 +100,9 @@ export function explainMiss(
   if (expected.kind === 'drawn' && response.kind === 'drawn') {
     return named ?? say(drawingFeedback(expected, response.drawing, 'wrong'));
   }
-  if (expected.kind !== 'typed' || response.kind !== 'typed') return named;
+  if (expected.kind !== 'typed' || response.kind !== 'typed') {
+    return named ?? say({key: 'tutor.otherOption'});
+  }
   const wasExactAsked = placesOf(expected.form) === undefined;
   if (mistake === 'rounding-slip' && wasExactAsked)
     return say({key: 'tutor.notExact'});
