@@ -23,6 +23,10 @@ export class Cursor {
     return (at < this.tokens.length && this.tokens[at]) || END;
   }
 
+  isAtEnd(): boolean {
+    return this.index >= this.tokens.length;
+  }
+
   next(): Token {
     return this.tokens[this.index++] ?? END;
   }

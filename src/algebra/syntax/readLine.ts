@@ -62,6 +62,7 @@ function readStatement(cursor: Cursor): Line {
   if (isAtBracket(cursor, '(', isRelationSign)) return readEnclosed(cursor);
   if (isAtBracket(cursor, '(', isComma)) return readPoint(cursor);
   const first = readSum(cursor);
+  if (cursor.isAtEnd()) return first;
   const sides = [first];
   const signs: RelationSign[] = [];
   for (
@@ -78,6 +79,7 @@ function readStatement(cursor: Cursor): Line {
 
 /** Takes `or` or `and`, with the comma that a sentence would put before it. */
 function takeWord(cursor: Cursor, word: string): boolean {
+  if (cursor.isAtEnd()) return false;
   if (cursor.peek(1).text === word) cursor.take(',');
   return cursor.take(word);
 }

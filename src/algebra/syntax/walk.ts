@@ -120,6 +120,7 @@ export function places(line: Line): Place[] {
 
 export function someNode(line: Line, test: (node: Line) => boolean): boolean {
   if (test(line)) return true;
+  if (line.kind === 'number' || line.kind === 'letter') return false;
   for (const child of children(line)) {
     if (someNode(child, test)) return true;
   }

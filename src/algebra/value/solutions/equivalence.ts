@@ -6,8 +6,10 @@ import type {Expr, Line, Phrase} from '../../syntax/tree';
 import {unlessUnreadable, Unreadable} from '../../syntax/unreadable';
 import {isExpr, letters, places, someNode, substitute} from '../../syntax/walk';
 import {isNumeric} from '../coefficients';
+import {isPlain} from '../coefficients';
 import {rationalOf, valueOf} from '../evaluate';
 import {sameValue} from '../order';
+import type {Value} from '../types';
 import type {Power} from '../types';
 import {casesOf, isEquality, sidesIn, type Cases} from './cases';
 import {hasCounterexample} from './counterexample';
@@ -42,12 +44,16 @@ function agreeWherePositive(a: Expr, b: Expr): boolean {
   return mine !== undefined && theirs !== undefined && sameValue(mine, theirs);
 }
 
+const isPlainValue = ({top, bottom}: Value) => isPlain(top) && isPlain(bottom);
+
 /** Nothing, where either has no single value. */
 function sameExpression(a: Expr, b: Expr): boolean | undefined {
   const mine = valueOf(a);
   const theirs = mine && valueOf(b);
+  if (!mine || !theirs) return undefined;
+  if (sameValue(mine, theirs)) return true;
   return (
-    mine && theirs && (sameValue(mine, theirs) || agreeWherePositive(a, b))
+    !(isPlainValue(mine) && isPlainValue(theirs)) && agreeWherePositive(a, b)
   );
 }
 
