@@ -14,6 +14,8 @@ const blockList = Object.fromEntries(
 );
 
 module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // Metro's cache does not notice a change to Babel's settings by itself.
+  cacheVersion: JSON.stringify(require('./babel.config')),
   transformer: {
     getTransformOptions: async () => ({
       transform: {inlineRequires: {blockList}},
