@@ -36,3 +36,15 @@ test('Check and the answer field stay in view at every size', async ({
     await expect(answerField(page)).toBeInViewport(WHOLE);
   }
 });
+
+test('a missed choice keeps the right one in view under its solution', async ({
+  page,
+}) => {
+  await page.setViewportSize({width: 360, height: 640});
+  await openApp(page, {skill: 'interpret-expressions', tier: 'hard', seed: 1});
+  await page.getByRole('radio', {name: 'The number of friends'}).tap();
+  await button(page, 'Check').tap();
+  await expect(
+    page.getByRole('radio', {name: /the right answer$/}),
+  ).toBeInViewport(WHOLE);
+});

@@ -104,7 +104,7 @@ const styles = StyleSheet.create({
   half: {flexBasis: '45%', maxWidth: '50%'},
   beside: {flex: 1},
   bullet: {width: 22},
-  corner: {position: 'absolute', top: 6, left: 6, zIndex: 1},
+  corner: {position: 'absolute', top: 2, left: 2, zIndex: 1},
   dot: {width: 20, height: 20, borderRadius: 10, borderWidth: 2},
   chosenDot: {borderWidth: 6},
 });

@@ -59,6 +59,11 @@ export function noteFor(
   if (status === 'given-up') {
     return mode === 'test' ? '' : say({key: 'practice.result.shown'});
   }
+  const isMissedChoice =
+    status === 'wrong' && open.work.problem.expected.kind === 'choice';
+  if (isMissedChoice && !feedback?.text) {
+    return say({key: 'practice.result.rightIsMarked'});
+  }
   if (view.keyRefusal) {
     return say(view.keyRefusal);
   }

@@ -16,11 +16,12 @@ export function UprightLayout({open, ...parts}: LayoutProps) {
   const {gutter, isTight} = useSizes();
   const {bottom} = useScreenEdges();
   const gap = gutter - 2;
+  const {problem, status} = open.work;
+  const isChoosing = problem.expected.kind === 'choice' && status === 'open';
   const column = {
     gap,
-    // Options scroll as readily as the card does; a diagnosis only as a last resort.
-    flexShrink:
-      open.work.problem.expected.kind === 'choice' ? 1 : GIVES_WAY.second,
+    // Options scroll as readily as the card does; a verdict only as a last resort.
+    flexShrink: isChoosing ? 1 : GIVES_WAY.second,
     maxWidth: COLUMN_WIDTH + 2 * gutter,
     paddingHorizontal: gutter,
     paddingBottom: parts.scratchpad ? bottom : gap,
