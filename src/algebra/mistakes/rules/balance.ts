@@ -81,21 +81,24 @@ export const moveWithSameSign = atRelations(spot => {
   return choices.map(moved => changing(spot, moved, opposite));
 });
 
+/** The outer sides of `1 < x + 2 < 5`. */
+const CHAIN_ENDS = [0, 2];
+
 /** `2x + 3 = 11` as `2x = 11`. */
 export const takeFromOneSide = atRelations(spot => {
   const dropped = movableTerms(spot).map(addend =>
     changing(spot, [addend], () => []),
   );
   if (spot.sides.length < 3) return dropped;
-  const endsMissed = movableTerms(spot).flatMap(addend =>
-    [0, 2].map(missed =>
-      withSides(
-        spot,
-        spot.sides.map((side, at) =>
-          at === missed ? side : [...side, opposite(addend)],
-        ),
+  const takenFromAllBut = (missed: number, addend: Addend) =>
+    withSides(
+      spot,
+      spot.sides.map((side, at) =>
+        at === missed ? side : [...side, opposite(addend)],
       ),
-    ),
+    );
+  const endsMissed = movableTerms(spot).flatMap(addend =>
+    CHAIN_ENDS.map(end => takenFromAllBut(end, addend)),
   );
   return [...dropped, ...endsMissed];
 });
@@ -157,13 +160,14 @@ function scalesFor(spot: Spot): Addend[] {
 }
 
 /** `4x = 20` as `x = 20`. */
-export const scaleOneSide = atRelations(spot =>
-  scalesFor(spot).flatMap(by =>
-    spot.sides
-      .filter(side => spot.unknowns.some(addend => !side.includes(addend)))
-      .map(side => scalingAllBut(spot, side, by)),
-  ),
-);
+export const scaleOneSide = atRelations(spot => {
+  const lacksAnUnknown = (side: Side) =>
+    spot.unknowns.some(addend => !side.includes(addend));
+  const missable = spot.sides.filter(lacksAnUnknown);
+  return scalesFor(spot).flatMap(by =>
+    missable.map(side => scalingAllBut(spot, side, by)),
+  );
+});
 
 /** `2x + 6 = 10` as `x + 6 = 5`, and `x/2 + 3 = x/3` as `3x + 3 = 2x`. */
 export const scaleSomeTerms = atRelations(spot => {

@@ -64,18 +64,14 @@ function addedAcross(node: Expr): Expr[] {
   const addsFractions = (like: Written[]) =>
     like.length > 1 && like.some(({top, bottom}) => !top.divisible(bottom));
   if (!groups.some(addsFractions)) return [];
-  return WRONG_BOTTOMS.filter(bottomOf =>
-    groups.every(like => bottomOf(like).n !== 0n),
-  ).map(bottomOf =>
-    plus(
-      ...groups.map(like =>
-        scaled(
-          totalOf(like.map(({top}) => top)).div(bottomOf(like)),
-          like[0].rest,
-        ),
-      ),
-    ),
-  );
+  return WRONG_BOTTOMS.flatMap(bottomOf => {
+    if (groups.some(like => bottomOf(like).n === 0n)) return [];
+    const totals = groups.map(like => {
+      const tops = totalOf(like.map(({top}) => top));
+      return scaled(tops.div(bottomOf(like)), like[0].rest);
+    });
+    return [plus(...totals)];
+  });
 }
 
 /** `1/2 + 1/3` as `2/5`. */

@@ -123,13 +123,13 @@ export const completeOneSide = inQuadratic(quadratic => [
 /** `2x² = 3x + 4` read as `b = 3` and `c = 4`. */
 export const readAcrossEquals: FaultyRule = replay => {
   const spot = firstQuadratic(replay)?.spot;
-  const sides =
-    spot?.sides.map(side => coefficientsOn(side, spot.unknown) ?? []) ?? [];
-  const [[c = ZERO, b = ZERO, a] = [], far = []] = sides.sort(
-    (one, other) => other.length - one.length,
-  );
+  if (!spot) return [];
+  const [squaredSide = [], far = []] = spot.sides
+    .map(side => coefficientsOn(side, spot.unknown) ?? [])
+    .sort((one, other) => other.length - one.length);
+  const [c = ZERO, b = ZERO, a] = squaredSide;
   const [farC = ZERO, farB = ZERO, farA] = far;
-  if (!spot || !a || farA || far.length === 0 || b.equals(farB)) return [];
+  if (!a || farA || far.length === 0 || b.equals(farB)) return [];
   const readings = [
     {a, b: b.add(farB), c: c.add(farC)},
     {a, b: b.sub(farB), c: c.add(farC)},

@@ -22,14 +22,9 @@ export const splitAnyProduct = atRelations(spot => {
     spot.relation.sides[home],
     spot.relation.sides[1 - home],
   ];
-  if (
-    !isEquation(spot.relation) ||
-    another ||
-    !side ||
-    !other ||
-    spot.sides.some(each => each.length === 0)
-  )
-    return [];
+  if (!isEquation(spot.relation) || another || !side || !other) return [];
+  const facesZero = spot.sides.some(each => each.length === 0);
+  if (facesZero) return [];
   const polynomial = spot.names.length === 1 && polynomialOf(side);
   const factors =
     polynomial && polynomial.length > 1 ? factorize(polynomial).factors : [];

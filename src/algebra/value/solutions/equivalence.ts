@@ -4,7 +4,14 @@ import {expandPlusMinus} from '../../syntax/plusMinus';
 import {linksOf} from '../../syntax/relations';
 import type {Expr, Line, Phrase} from '../../syntax/tree';
 import {unlessUnreadable, Unreadable} from '../../syntax/unreadable';
-import {isExpr, letters, places, someNode, substitute} from '../../syntax/walk';
+import {
+  hasKind,
+  isExpr,
+  letters,
+  places,
+  someNode,
+  substitute,
+} from '../../syntax/walk';
 import {isNumeric} from '../coefficients';
 import {isPlain} from '../coefficients';
 import {rationalOf, valueOf} from '../evaluate';
@@ -20,9 +27,6 @@ import {sameSignTable} from './signTable';
 import {sameSystem, solveSystem} from './systems';
 import {allFound} from './zeros';
 
-const has = (line: Line, kind: Line['kind']) =>
-  someNode(line, node => node.kind === kind);
-
 const says = (line: Line, phrase: Phrase['phrase']) =>
   line.kind === 'phrase' && line.phrase === phrase;
 
@@ -33,7 +37,7 @@ function isRoot(node: Line): boolean {
 
 /** `√(x²)` is `|x|`, since a letter under a root is positive in both. */
 function agreeWherePositive(a: Expr, b: Expr): boolean {
-  if (!has(a, 'abs') && !has(b, 'abs')) return false;
+  if (!hasKind(a, 'abs') && !hasKind(b, 'abs')) return false;
   const roots = [...places(a), ...places(b)]
     .map(({node}) => node)
     .filter(isRoot);
@@ -145,7 +149,7 @@ function sameLine(a: Line, b: Line, unknown?: string): boolean | Unsettled {
   if (isSame === false && isExpr(a) && isExpr(b)) return alwaysEqual(a, b);
   if (isSame !== undefined) return isSame;
   if (a.kind === 'phrase' && b.kind === 'phrase') return a.phrase === b.phrase;
-  if (has(a, 'blank') || has(b, 'blank')) return false;
+  if (hasKind(a, 'blank') || hasKind(b, 'blank')) return false;
   const mine = itemsOf(a);
   const theirs = mine && itemsOf(b);
   return mine && theirs

@@ -3,6 +3,7 @@ import {
   letter,
   negative,
   num,
+  phrase,
   plus,
   product,
   relation,
@@ -15,23 +16,12 @@ import type {Drawing, DrawnCurve} from '../../../drawing/types';
 const coordinate = (value: number) => num(roundTo(value, 4));
 
 function stretchOf({from, to}: Interval, name: string): Line {
-  const bounds = [
-    ...(from
-      ? [
-          relation(
-            letter(name),
-            from.isClosed ? '>=' : '>',
-            coordinate(from.at),
-          ),
-        ]
-      : []),
-    ...(to
-      ? [relation(letter(name), to.isClosed ? '<=' : '<', coordinate(to.at))]
-      : []),
-  ];
-  return bounds.length > 0
-    ? joined('and', bounds)
-    : {kind: 'phrase', phrase: 'all-real-numbers'};
+  const bound = (sign: RelationSign, at: number) =>
+    relation(letter(name), sign, coordinate(at));
+  const lower = from && bound(from.isClosed ? '>=' : '>', from.at);
+  const upper = to && bound(to.isClosed ? '<=' : '<', to.at);
+  const bounds = [lower, upper].filter(each => each !== undefined);
+  return bounds.length > 0 ? joined('and', bounds) : phrase('all-real-numbers');
 }
 
 function signOfShading(isAbove: boolean, isDashed = false): RelationSign {

@@ -16,12 +16,13 @@ const OPPOSITE: Partial<Record<Trend, Trend>> = {
 
 /** The grid points that the graph passes, from the second unit of time on. */
 function readablePoints({figure: {grid}, stretches}: StoryGraph): Point[] {
-  return stretches
-    .flatMap(({ends}) =>
-      ticksOf(grid.x)
-        .filter(x => x > Math.max(1, ends[0][0]) && x <= ends[1][0])
-        .map((x): Point => [x, heightAt(ends, x)]),
-    )
+  const aboveTicks = stretches.flatMap(({ends}) => {
+    const [[startX], [endX]] = ends;
+    return ticksOf(grid.x)
+      .filter(x => x > Math.max(1, startX) && x <= endX)
+      .map((x): Point => [x, heightAt(ends, x)]);
+  });
+  return aboveTicks
     .filter(point => isGridPoint(grid, point))
     .map(point => nearestGridPoint(grid, point));
 }
