@@ -1,11 +1,17 @@
-import {equation} from '../syntax/build';
+import {equation, letter} from '../syntax/build';
 import {parse} from '../syntax/parse';
 import {hasPlusMinus} from '../syntax/plusMinus';
 import {print} from '../syntax/print';
 import type {ReadOptions} from '../syntax/spelling';
 import {equalSides, isEquation} from '../syntax/statements';
 import type {Expr, Line, Relation} from '../syntax/tree';
-import {hasLetters, isExpr, letters, someNode} from '../syntax/walk';
+import {
+  hasLetters,
+  isExpr,
+  letters,
+  mapChildren,
+  someNode,
+} from '../syntax/walk';
 import {areEquivalent} from '../value';
 import type {AnswerKey} from './types';
 
@@ -44,7 +50,7 @@ const INVERSE_NAME = /^[fgh]\^-1[a-z]$/;
 /** `y`, `a_n` or `A(x)`, as `wording` has it. */
 const RULE_NAME = /^[a-z]_?[a-z]?$/i;
 
-type Asking = Pick<AnswerKey, 'question' | 'isRule'>;
+type Asking = Pick<AnswerKey, 'question' | 'isRule' | 'unknown'>;
 
 const isCall = (node: Line) => node.kind === 'call';
 
@@ -80,10 +86,23 @@ function withAndAsOr(typed: Line): Line {
   return isListing ? {...typed, by: 'or'} : typed;
 }
 
+/** `x_1` and `x_2` are solutions for `x`, and the `f(x)` of a range is `y`. */
+function withPlainName(typed: Line, name: string | undefined): Line {
+  if (!name) return typed;
+  if (!isExpr(typed))
+    return mapChildren(typed, part => withPlainName(part, name));
+  const isNumbered =
+    typed.kind === 'letter' && typed.name.startsWith(`${name}_`);
+  const isOutput = name === 'y' && isCall(typed) && hasLetters(typed);
+  return isNumbered || isOutput ? letter(name) : typed;
+}
+
 /** The answer that was meant, without any name or work that stands before it. */
 export function asMeant(typed: Line, answer: Line, asking: Asking): Line {
   if (typed.kind !== 'relation' || typed.signs.some(sign => sign !== '='))
-    return withAndAsOr(typed);
+    return withAndAsOr(
+      withPlainName(typed, asking.unknown ?? letters(answer)[0]),
+    );
   const [left] = typed.sides;
   const value = typed.sides.at(-1);
   if (!left || !value) return typed;

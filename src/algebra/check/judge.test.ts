@@ -161,3 +161,11 @@ test('random key presses always get a verdict, with its words in place', () => {
     expect(fix ? say(fix) : kind).not.toMatch(/answers\.|\{\{/);
   }
 });
+
+test.each([
+  [{answer: '-2 <= y <= 5'}, '-2 <= f(x) <= 5', 'correct'],
+  [{answer: '-2 <= x <= 5'}, '-2 <= f(x) <= 5', 'wrong'],
+  [{answer: '-7, 7', unknown: 'x'}, 'x_1 = 7, x_2 = -7', 'correct'],
+])('another name for the unknown: %j typed as %s is %s', (key, typed, kind) => {
+  expect(judge({form: 'simplified', ...key}, typed).kind).toBe(kind);
+});

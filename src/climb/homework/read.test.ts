@@ -37,3 +37,11 @@ test.each([
 ])('%s is declined in plain words', (text, reason) => {
   expect(readHomework(text).reason).toContain(reason);
 });
+
+test('parentheses that only mark out a denominator cost no step', () => {
+  const {problem} = readHomework('((8x + 12)/((4)))', {
+    task: 'simplify',
+    form: 'simplified',
+  });
+  expect(problem.math).toBe('(8x + 12)/4');
+});

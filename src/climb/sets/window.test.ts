@@ -54,6 +54,15 @@ test('a date and a leg give the same skills, tiers and seeds in every release', 
   ]);
 });
 
+test.each([
+  ['2027-03-01', 1],
+  ['2027-12-31', 2],
+  ['2028-02-29', 12],
+])('the problems of %s at leg %i are pinned', (date, leg) => {
+  const problems = windowOrigins(date, leg).map(buildProblem);
+  expect(problems.map(promptOf)).toMatchSnapshot();
+});
+
 test('a year of windows: three from below, two easy ones from the leg, no prompt twice', () => {
   for (let day = 0; day < 365; day++) {
     const leg = (day % 12) + 1;

@@ -1,6 +1,6 @@
 import Fraction from 'fraction.js';
 import {math, numeral, oneOf, pickUnknown, simplification} from '../../../kit';
-import type {Draw, Random, SkillGenerator} from '../../../kit';
+import type {Draw, Random, Sketch, SkillGenerator} from '../../../kit';
 import {simplificationIn} from '../radicals';
 import words from './words.json';
 
@@ -68,13 +68,22 @@ const powerOfTerm: Draw = random => {
   );
 };
 
-function withExponentT(random: Random, power: string, factor: number) {
+function withExponentT(random: Random, power: string, factor: number): Sketch {
   const scale = random.pick([
     15, 20, 30, 35, 40, 50, 60, 70, 120, 150, 200, 300,
   ]);
+  const question = `${scale} * ${power}`;
+  const answer = `${scale} * ${factor}^t`;
   return {
-    ...simplification(`${scale} * ${power}`, `${scale} * ${factor}^t`),
+    ...simplification(question, answer),
     ...words.exponentT,
+    expected: {
+      kind: 'typed',
+      answer,
+      question,
+      form: 'simplified',
+      isRule: true,
+    },
   };
 }
 
