@@ -57,7 +57,9 @@ const WITH_UNIT = /^(-?[\d.]+)(km|cm|kg|ft|lb|mph|feet|[a-z]{3,}s)$/i;
 /** A calculator’s `3.7e-6`. */
 const WITH_E = /^(-?[\d.]+)e([-+]\d+)$/i;
 
-function guessesForSpelling(typed: Line): Guess[] {
+/** Both spellings are of a number, which no answer such as `2x + 3` can be. */
+function guessesForSpelling(typed: Line, answer: Line): Guess[] {
+  if (isExpr(answer) && hasLetters(answer)) return [];
   const text = wording(typed);
   const respellings: [string, Fault][] = [
     [text.replace(WITH_UNIT, '$1'), 'unit'],
@@ -69,7 +71,7 @@ function guessesForSpelling(typed: Line): Guess[] {
   });
 }
 
-function guessesFor(typed: Line, unknown?: string): Guess[] {
+function guessesFor(typed: Line, answer: Line, unknown?: string): Guess[] {
   switch (typed.kind) {
     case 'percent':
       return [[typed.inner, 'percentSign']];
@@ -88,7 +90,10 @@ function guessesFor(typed: Line, unknown?: string): Guess[] {
       ];
     default:
       return hasLetters(typed)
-        ? [...guessesForSpelling(typed), ...guessesForLetter(typed, unknown)]
+        ? [
+            ...guessesForSpelling(typed, answer),
+            ...guessesForLetter(typed, unknown),
+          ]
         : [];
   }
 }
@@ -100,7 +105,7 @@ export function nearMissFix(
   unknown?: string,
 ): Message | undefined {
   const guesses = [
-    ...guessesFor(typed, unknown),
+    ...guessesFor(typed, answer, unknown),
     ...guessesForBoundaries(typed, answer),
   ];
   const guess = guesses.find(([meant]) =>

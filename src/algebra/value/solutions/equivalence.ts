@@ -12,12 +12,10 @@ import {
   someNode,
   substitute,
 } from '../../syntax/walk';
-import {isNumeric} from '../coefficients';
-import {isPlain} from '../coefficients';
+import {isNumeric, isPlain} from '../coefficients';
 import {rationalOf, valueOf} from '../evaluate';
 import {sameValue} from '../order';
-import type {Value} from '../types';
-import type {Power} from '../types';
+import type {Power, Value} from '../types';
 import {casesOf, isEquality, sidesIn, type Cases} from './cases';
 import {hasCounterexample} from './counterexample';
 import {sameGraph} from './graphs';
