@@ -6,7 +6,7 @@ import {
   letters,
   places,
 } from '../../src/algebra/syntax/walk';
-import {estimate, plus, signOf, type Values} from './estimate';
+import {estimate, plus, SHARP, signOf, type Values} from './estimate';
 
 type Truth = boolean | undefined;
 
@@ -46,7 +46,10 @@ function truthOfLink(link: Link, values: Values, eitherSign: number): Truth {
   const isFormula = Object.keys(values).length > 1;
   if (Number.isNaN(gap.value)) return isFormula ? undefined : false;
   const sign = signOf(gap);
-  return sign === undefined ? sign : SIGNS_THAT_FIT[link.sign].includes(sign);
+  // Beside larger terms, as in the other line, so small a gap is rounded away.
+  if (sign === undefined || (sign !== 0 && Math.abs(gap.value) < SHARP))
+    return undefined;
+  return SIGNS_THAT_FIT[link.sign].includes(sign);
 }
 
 function truthOf(line: Line, values: Values): Truth {
@@ -118,8 +121,15 @@ function differAt(a: Line, b: Line, values: Values): boolean {
   return mine !== undefined && truthOf(b, values) === !mine;
 }
 
-/** Numbers that show two lines to differ, if any are found. */
-export function disprove(a: Line, b: Line): Values | undefined {
+/**
+ * Numbers that show two lines to differ, if any are found. In a formula solved
+ * for `unknown`, the other letters stand for fixed amounts.
+ */
+export function disprove(
+  a: Line,
+  b: Line,
+  unknown?: string,
+): Values | undefined {
   const names = letters(a, b);
   const nodes = nodesIn([a, b]);
   const links = nodes.flatMap(linksOf);
@@ -133,7 +143,8 @@ export function disprove(a: Line, b: Line): Values | undefined {
       ]),
     ),
   );
-  const free = links.length > 0 ? names.slice(0, 2) : [];
+  const sought = names.filter(name => name === (unknown ?? name));
+  const free = links.length > 0 ? sought.slice(0, 2) : [];
   return [
     ...samples,
     ...free.flatMap((name, index) => pointsAlong(name, samples[index], links)),

@@ -14,7 +14,7 @@ const NO_NUMBER = {value: NaN, error: 0};
 const ANY_NUMBER = {value: 0, error: Infinity};
 
 /** Below this error, what cannot be told from zero is zero. */
-const SHARP = 1e-9;
+export const SHARP = 1e-9;
 
 function near(value: number, error = 0): Estimate {
   const isInRange = Math.abs(value) < 1e100 && error < Infinity;

@@ -135,11 +135,17 @@ const solver: Trial = {
     if (!reading.ok) return 'refused';
     const start = asSystem(reading.line);
     const solutions = choicesFor(start)
-      .map(choice => solve(start, {...choice, givens: [], moves: MOVE_IDS}))
+      .map(choice => ({
+        ...choice,
+        ...solve(start, {...choice, givens: [], moves: MOVE_IDS}),
+      }))
       .filter(solution => solution.kind === 'solved');
-    for (const {steps, answer} of solutions) {
+    for (const {steps, answer, unknown} of solutions) {
       for (const line of steps.map(step => print(step.result))) {
-        failIf(disprove(start, parse(line)), `${line} does not follow`);
+        failIf(
+          disprove(start, parse(line), unknown),
+          `${line} does not follow`,
+        );
       }
       failIf(
         steps.length > 0 && falsePoint(start, answer),

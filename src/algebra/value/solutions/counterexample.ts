@@ -6,7 +6,8 @@ import {letters, mapChildren, substitute} from '../../syntax/walk';
 import {valueOf} from '../evaluate';
 import type {Value} from '../types';
 import {holdsFor, sidesIn, type Cases} from './cases';
-import {intervalsOf, sameIntervals} from './intervals';
+import {guardedParts, intervalsOf, sameIntervals} from './intervals';
+import {possibleZeros} from './zeros';
 
 /** Zero is left out, since a formula may divide by a letter. */
 const PROBES = [2, 3, 5, 1, -2, -3, 12, -1, 7, -12];
@@ -76,4 +77,12 @@ export function hasCounterexample(a: Cases, b: Cases): boolean {
       () => false,
     ),
   );
+}
+
+/** Whether statements in one letter differ where a denominator or a root's inside is zero. */
+export function differAtGuard(a: Cases, b: Cases, name: string): boolean {
+  return sidesIn([...a, ...b])
+    .flatMap(side => guardedParts(side))
+    .flatMap(part => possibleZeros(valueOf(part)?.top ?? [], name) ?? [])
+    .some(zero => holdsFor(a, {[name]: zero}) !== holdsFor(b, {[name]: zero}));
 }

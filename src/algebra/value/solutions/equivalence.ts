@@ -6,6 +6,7 @@ import type {Expr, Line, Phrase} from '../../syntax/tree';
 import {unlessUnreadable, Unreadable} from '../../syntax/unreadable';
 import {
   hasKind,
+  hasLetters,
   isExpr,
   letters,
   places,
@@ -17,7 +18,7 @@ import {rationalOf, valueOf} from '../evaluate';
 import {sameValue} from '../order';
 import type {Power, Value} from '../types';
 import {casesOf, isEquality, sidesIn, type Cases} from './cases';
-import {hasCounterexample} from './counterexample';
+import {differAtGuard, hasCounterexample} from './counterexample';
 import {sameGraph} from './graphs';
 import {guardedParts, intervalsOf, sameIntervals} from './intervals';
 import {sameLinear} from './linear';
@@ -92,7 +93,8 @@ function sameSolutions(a: Line, mine: Cases, b: Line, theirs: Cases) {
   if (others.length === 0) {
     const myIntervals = intervalsOf(mine, name);
     const theirIntervals = myIntervals && intervalsOf(theirs, name);
-    return theirIntervals && sameIntervals(myIntervals, theirIntervals);
+    if (theirIntervals) return sameIntervals(myIntervals, theirIntervals);
+    return differAtGuard(mine, theirs, name) ? false : undefined;
   }
   if (!isSystem([...mine, ...theirs])) return undefined;
   const leavesOneFree = (cases: Cases) =>
@@ -102,6 +104,14 @@ function sameSolutions(a: Line, mine: Cases, b: Line, theirs: Cases) {
   if (says(a, 'infinitely-many')) return leavesOneFree(theirs);
   if (says(b, 'infinitely-many')) return leavesOneFree(mine);
   return sameSystem(mine, theirs);
+}
+
+function sameGuards(a: Cases, b: Cases): boolean {
+  const guardsIn = (cases: Cases) =>
+    sidesIn(cases)
+      .flatMap(side => guardedParts(side))
+      .filter(hasLetters);
+  return sameSet(guardsIn(a), guardsIn(b), sameItem);
 }
 
 function bySigns(mine: Cases, theirs: Cases): true | Unsettled {
@@ -122,7 +132,9 @@ function sameStatement(
   if (!mine || !theirs) return false;
   const isSame = sameSolutions(a, mine, b, theirs);
   if (isSame !== undefined) return isSame;
-  return sameGraph(mine, theirs) || bySigns(mine, theirs);
+  // A formula may lose a denominator. In one letter, that can change the solutions.
+  const mayCancel = names.length > 1 || sameGuards(mine, theirs);
+  return (mayCancel && sameGraph(mine, theirs)) || bySigns(mine, theirs);
 }
 
 /** Bars, and a sum under a root or under a letter's power, can write one value in two ways. */

@@ -1,13 +1,15 @@
 import type Fraction from 'fraction.js';
 import {soleItem} from '../../../../utils/lists';
 import type {Expr} from '../../../syntax/tree';
-import {exactRoot} from '../../../value';
+import {exactRoot, signOf, valueOf} from '../../../value';
 import {isNegative, isOne, ZERO} from '../../../value/rational';
 import type {MoveId} from '../../ids';
 import {
   areAlike,
   factorsWith,
+  multiplierOf,
   opposite,
+  type Addend,
   type Factor,
   type Side,
 } from '../side/addend';
@@ -80,10 +82,22 @@ export function sideFacingZero({sides}: Spot): number | undefined {
   return zero < 0 ? undefined : 1 - zero;
 }
 
+/** `(3 - 3)x² = 0` says nothing about x. A formula's letters are taken not to be zero. */
+function mayVanish({coefficient, factors}: Addend): boolean {
+  const isNonzero = ({base}: Factor) => {
+    const value = valueOf(base);
+    return base.kind === 'letter' || (value && signOf(value));
+  };
+  return coefficient.n === 0n || !factors.every(isNonzero);
+}
+
 /** The factors with the unknown, where a side is a product of several or a power. */
 export function factorsOn(side: Side, name: string): Expr[] | undefined {
   const addend = soleItem(side);
-  const factors = addend ? factorsWith(addend, name) : [];
+  const factors =
+    addend && !mayVanish(multiplierOf(addend, name))
+      ? factorsWith(addend, name)
+      : [];
   const count = factors.reduce((total, {exponent}) => total + exponent, 0);
   const isProduct = count > 1 && factors.every(({exponent}) => exponent > 0);
   return isProduct ? factors.map(({base}) => base) : undefined;
