@@ -117,11 +117,20 @@ export function sameValue(a: Value, b: Value): boolean {
   return order === undefined ? haveSameSquare(a, b) : order === 0;
 }
 
-/** The nearest count of `1/scale`, halves up, for a positive irrational value. */
+/** The nearest count of `1/scale`, halves up, for a positive fraction. */
+const roundedCount = (top: bigint, bottom: bigint, scale: bigint) =>
+  (2n * top * scale + bottom) / (2n * bottom);
+
+/** The same for a positive irrational value. */
 function nearestCount(value: Value, scale: bigint): bigint {
-  const [top] = bracket(value.top);
-  const [, bottom] = bracket(value.bottom);
-  const below = bottom === 0n ? 0n : (top * scale) / bottom;
+  const [topLow, topHigh] = bracket(value.top);
+  const [bottomLow, bottomHigh] = bracket(value.bottom);
+  // The brackets settle it, unless the value lies very near a half.
+  if (topLow > 0n && bottomLow > 0n) {
+    const least = roundedCount(topLow, bottomHigh, scale);
+    if (least === roundedCount(topHigh, bottomLow, scale)) return least;
+  }
+  const below = bottomHigh === 0n ? 0n : (topLow * scale) / bottomHigh;
   const isPast = (count: bigint) =>
     compareValues(
       value,
@@ -141,7 +150,7 @@ export function roundedDigits(
   const rational = asRational(value);
   if (rational) {
     const {s, n, d} = rational;
-    return withPoint(s * ((2n * n * scale + d) / (2n * d)), places);
+    return withPoint(s * roundedCount(n, d, scale), places);
   }
   const sign = signOf(value);
   if (sign === undefined) return undefined;

@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import {SPARE_PLACES} from '../../../config/solver';
 import {placesOf} from '../../check/forms';
 import {num} from '../../syntax/build';
@@ -52,8 +53,7 @@ function inDecimals(
     return digits ? num(digits) : line;
   }
   const changed = mapChildren(line, child => inDecimals(child, places, write));
-  if (changed.kind !== 'relation' || !needsRounding(line, places))
-    return changed;
+  if (changed.kind !== 'relation' || isEqual(changed, line)) return changed;
   const signs = changed.signs.map(sign => (sign === '=' ? '≈' : sign));
   return {...changed, signs};
 }
