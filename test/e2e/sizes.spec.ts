@@ -45,6 +45,6 @@ test('a missed choice keeps the right one in view under its solution', async ({
   await page.getByRole('radio', {name: 'The number of friends'}).tap();
   await button(page, 'Check').tap();
   await expect(
-    page.getByRole('radio', {name: /the right answer$/}),
+    page.getByRole('radio', {name: /^The right answer/}),
   ).toBeInViewport(WHOLE);
 });
