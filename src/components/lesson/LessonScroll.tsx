@@ -53,7 +53,7 @@ export function LessonScroll({blocksFor, spotlight}: LessonScrollProps) {
       }}
       scrollEventThrottle={16}
       contentContainerStyle={styles.content}>
-      {layout === BEFORE_LOADING && (
+      {layout === BEFORE_LOADING && animated && (
         <ActivityIndicator
           aria-hidden
           size="large"
