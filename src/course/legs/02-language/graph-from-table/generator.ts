@@ -103,9 +103,12 @@ const plusNumber: Draw = random => {
   );
 };
 
+/** Never 3: there, the line one square higher is only a finger's width away. */
+const SLOPES = [2, -1, -2];
+
 /** y = −2x */
 const timesNumber: Draw = random => {
-  const m = random.signed(2, 3);
+  const m = random.pick(SLOPES);
   const gap = random.integer(1, 2);
   return graphing(
     {shown: math`y = ${m}x`, output: x => m * x, first: -gap, gap},
@@ -123,10 +126,7 @@ function timesThenPlus(m: number, b: number) {
 
 /** y = 2x − 3 */
 const twoOperations: Draw = random => {
-  const rule = timesThenPlus(
-    random.pick([2, 2, 3, -2, -3]),
-    random.signed(1, 4),
-  );
+  const rule = timesThenPlus(random.pick(SLOPES), random.signed(1, 4));
   const inputs = {first: random.integer(-2, 0), gap: random.integer(1, 2)};
   return graphing({...rule, ...inputs}, 'empty');
 };
