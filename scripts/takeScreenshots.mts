@@ -14,6 +14,8 @@ const PHONE = {width: 390, height: 844};
 const ANY_FREE_PORT = 0;
 /** Long enough for scenery to load and for the altitude to count up. */
 const SETTLING_MS = 2000;
+/** Scrolls the lesson past its idea. */
+const TO_THE_EXAMPLE = 100;
 
 async function home(page: Page) {
   await openApp(page, {demo: 'Sam'});
@@ -45,7 +47,7 @@ async function lesson(page: Page) {
   await button(page, 'Show first step').tap();
   await button(page, 'Show next step').tap();
   await button(page, /^Why/).first().click();
-  await page.mouse.wheel(0, PHONE.height);
+  await page.mouse.wheel(0, TO_THE_EXAMPLE);
 }
 
 const SCENES = {home, practice, tutor, graph, lesson};
