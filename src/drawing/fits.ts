@@ -1,8 +1,23 @@
 import {DRAWABLE, STROKE} from '../config/drawing';
 import {dotsOf, endpointsOf} from './drawings';
 import type {Figure, Grid, Parabola, Plot} from './figure';
-import {heightAt, isAtMost, isSamePoint, isVertical, slopeOf, type Pair} from './geometry';
-import {gridOf, isGridPoint, isOnAxis, isOnGrid, spanOf, stopsOf, ticksOf} from './grid';
+import {
+  heightAt,
+  isAtMost,
+  isSamePoint,
+  isVertical,
+  slopeOf,
+  type Pair,
+} from './geometry';
+import {
+  gridOf,
+  isGridPoint,
+  isOnAxis,
+  isOnGrid,
+  spanOf,
+  stopsOf,
+  ticksOf,
+} from './grid';
 import {isInPlace} from './match';
 import {bestGridLine, crossingsOf, gridPointsOn} from './plots';
 import {fitLine, residualOf} from './regression';
@@ -81,7 +96,10 @@ function isDrawable(board: DrawingKey['board'], target: Target): boolean {
       // The last tick on each side is where a segment turns into a ray.
       return target.intervals
         .flatMap(endpointsOf)
-        .every(({at}) => isGridPoint(stops, [at, 0]) && grid.x.min < at && at < grid.x.max);
+        .every(
+          ({at}) =>
+            isGridPoint(stops, [at, 0]) && grid.x.min < at && at < grid.x.max,
+        );
     case 'line':
     case 'half-plane':
       return isDrawableLine(grid, target.through);
@@ -105,5 +123,7 @@ export function fitsItsAxes(subject: Figure | DrawingKey): boolean {
     return figureFits(subject);
   }
   const {board, targets} = subject;
-  return figureFits(board) && targets.every(target => isDrawable(board, target));
+  return (
+    figureFits(board) && targets.every(target => isDrawable(board, target))
+  );
 }

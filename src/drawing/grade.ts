@@ -17,7 +17,10 @@ function matchesInAnyOrder(key: DrawingKey, drawing: Drawing): boolean {
   );
 }
 
-export function gradeDrawing(key: DrawingKey, drawing: Drawing): DrawingVerdict {
+export function gradeDrawing(
+  key: DrawingKey,
+  drawing: Drawing,
+): DrawingVerdict {
   const settled: Drawing = [];
   for (const [index, target] of key.targets.entries()) {
     const part = drawing[index] ?? emptyPart(target);

@@ -7,7 +7,10 @@ export interface Missing {
   count: number;
 }
 
-export function missingFrom(target: Target, part?: DrawnPart): Missing | undefined {
+export function missingFrom(
+  target: Target,
+  part?: DrawnPart,
+): Missing | undefined {
   const isBlank = !part || isBlankPart(part);
   const lacks = (what: Missing['what'], count: number | boolean) =>
     Number(count) > 0 ? {what, count: Number(count)} : undefined;

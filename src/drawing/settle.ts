@@ -73,7 +73,9 @@ function readLine(grid: Grid, stroke: Point[]): Reading | Refusal {
   const line = isUpright ? spine : fitLine(stroke);
   const tips = tipsOf(stroke);
   const snap = (tip: Point) => nearestGridPoint(grid, tip);
-  const settles = tips.every(tip => isAtMost(distance(tip, snap(tip)), TOUCH.settle));
+  const settles = tips.every(tip =>
+    isAtMost(distance(tip, snap(tip)), TOUCH.settle),
+  );
   return {
     fitted: mapPair(tips, tip => projectOnto(line, tip)),
     snapped: settles ? mapPair(tips, snap) : undefined,
@@ -99,7 +101,8 @@ function readParabola(grid: Grid, stroke: Point[]): Reading | Refusal {
   const [[left], [right]] = boundsOf(stroke);
   const hasArm = (x: number) =>
     Math.abs(parabolaAt(parabola, x) - vertexY) > STROKE.wobble.most;
-  const turns = left < vertexX && vertexX < right && [left, right].every(hasArm);
+  const turns =
+    left < vertexX && vertexX < right && [left, right].every(hasArm);
   if (!turns || !isSteady(stroke, p => offsetFromParabola(parabola, p))) {
     return 'not-a-parabola';
   }

@@ -1,4 +1,8 @@
-import type {Billing, Ownership, PurchaseOutcome} from '../../src/services/billing';
+import type {
+  Billing,
+  Ownership,
+  PurchaseOutcome,
+} from '../../src/services/billing';
 
 export interface BillingScript {
   ownership: Ownership;

@@ -25,7 +25,11 @@ export function createMemoryStorage(
   const failing = {reads: false, writes: false};
   let callsToLive = Infinity;
 
-  async function call<Result>(method: Method, keys: string[], act: () => Result) {
+  async function call<Result>(
+    method: Method,
+    keys: string[],
+    act: () => Result,
+  ) {
     callsToLive -= 1;
     if (callsToLive < 0) {
       return new Promise<Result>(() => {});
@@ -34,7 +38,10 @@ export function createMemoryStorage(
       throw new Error(`The storage failed in ${method}.`);
     }
     const result = act();
-    const bytes = keys.reduce((sum, key) => sum + (disk.get(key)?.length ?? 0), 0);
+    const bytes = keys.reduce(
+      (sum, key) => sum + (disk.get(key)?.length ?? 0),
+      0,
+    );
     calls.push({method, keys, bytes});
     return result;
   }

@@ -8,7 +8,10 @@ import {drawing} from './drawing';
 const row: z.ZodType<Row> = z.lazy(() => text.or(shape).array());
 
 const shape = schemaOf<Shape>()(
-  z.object({kind: z.enum(['fraction', 'exponent', 'root']), slots: row.array()}),
+  z.object({
+    kind: z.enum(['fraction', 'exponent', 'root']),
+    slots: row.array(),
+  }),
 );
 
 const caret = z.object({
@@ -18,11 +21,20 @@ const caret = z.object({
 
 const entry = schemaOf<Entry>()(z.object({row, caret}));
 
-const draft = z.object({answer: entry, choiceIndex: count, drawing, ownLine: entry, reply: entry});
+const draft = z.object({
+  answer: entry,
+  choiceIndex: count,
+  drawing,
+  ownLine: entry,
+  reply: entry,
+});
 
 export const problemDraft = schemaOf<ProblemDraft>()(
   z.object({problemId: text, draft: draft.partial()}),
 );
 
 /** A scratchpad without its strokes, which are a record each. */
-export const padCover = z.object({problemId: text, strokeCount: count.max(MAX_STORED_STROKES)});
+export const padCover = z.object({
+  problemId: text,
+  strokeCount: count.max(MAX_STORED_STROKES),
+});

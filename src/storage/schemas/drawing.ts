@@ -15,7 +15,12 @@ const intervals = z.object({from: endpoint, to: endpoint}).array();
 
 const CURVES = [
   ofKind('line', {through: twoPoints, name}),
-  ofKind('half-plane', {through: twoPoints, isDashed: flag, inside: point, name}),
+  ofKind('half-plane', {
+    through: twoPoints,
+    isDashed: flag,
+    inside: point,
+    name,
+  }),
   ofKind('parabola', {vertex: point, leading: number, name}),
 ] as const;
 
@@ -27,14 +32,23 @@ const PLACINGS = [
 
 const plot = z.discriminatedUnion('kind', [
   ...CURVES,
-  ofKind('dots', {points, isOpen: flag.optional(), showsPairs: flag.optional(), name}),
+  ofKind('dots', {
+    points,
+    isOpen: flag.optional(),
+    showsPairs: flag.optional(),
+    name,
+  }),
   ofKind('path', {points, name}),
   ofKind('exponential', {scale: number, base: number, shift: number, name}),
 ]);
 
 const BOARDS = [
   ofKind('graph', {grid: z.object({x: axis, y: axis}), plots: plot.array()}),
-  ofKind('number-line', {axis, marks: numbers.optional(), intervals: intervals.optional()}),
+  ofKind('number-line', {
+    axis,
+    marks: numbers.optional(),
+    intervals: intervals.optional(),
+  }),
 ] as const;
 
 const five = z.tuple([number, number, number, number, number]).readonly();
@@ -44,7 +58,10 @@ export const board = z.discriminatedUnion('kind', BOARDS);
 export const figure = schemaOf<Figure>()(
   z.discriminatedUnion('kind', [
     ...BOARDS,
-    ofKind('table', {rows: text.array().array(), headings: z.enum(['top', 'left', 'both'])}),
+    ofKind('table', {
+      rows: text.array().array(),
+      headings: z.enum(['top', 'left', 'both']),
+    }),
     ofKind('mapping', {pairs: points}),
     ofKind('dot-plot', {axis, sets: z.object({name, values: numbers}).array()}),
     ofKind('box-plot', {axis, sets: z.object({name, five}).array()}),
@@ -59,7 +76,11 @@ export const figure = schemaOf<Figure>()(
 
 export const target = schemaOf<Target>()(
   z
-    .discriminatedUnion('kind', [...PLACINGS, ...CURVES, ofKind('fit', {scatter: points})])
+    .discriminatedUnion('kind', [
+      ...PLACINGS,
+      ...CURVES,
+      ofKind('fit', {scatter: points}),
+    ])
     .and(z.object({curve: plot.optional()})),
 );
 

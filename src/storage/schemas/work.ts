@@ -4,7 +4,10 @@ import {count, flag, mistakeId, mode, ofKind, schemaOf, text} from './basics';
 import {drawing} from './drawing';
 import {problem} from './problem';
 
-const operation = z.object({sign: z.enum(['+', '-', '×', '÷']).optional(), math: text});
+const operation = z.object({
+  sign: z.enum(['+', '-', '×', '÷']).optional(),
+  math: text,
+});
 
 const step = z.object({
   stage: count,
@@ -44,7 +47,12 @@ export const work = schemaOf<Work>()(
     problem,
     mode,
     steps: step.array(),
-    hintLevel: z.union([z.literal(0), z.literal(1), z.literal(2), z.literal(3)]),
+    hintLevel: z.union([
+      z.literal(0),
+      z.literal(1),
+      z.literal(2),
+      z.literal(3),
+    ]),
     hintsUsed: count,
     status: z.enum(['open', 'correct', 'wrong', 'given-up']),
     grade: grade.optional(),
