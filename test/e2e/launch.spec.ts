@@ -5,6 +5,7 @@ import {
   openApp,
   shownText,
 } from './support/app';
+import {audit} from './support/audit';
 import {expect, test} from './support/fixture';
 
 test('a failed write is shown and made good, and a failed read offers a retry', async ({
@@ -34,6 +35,7 @@ test('a screen that throws offers a way Home and is not restored', async ({
   });
   await openApp(page, {example: 'equation'});
   await expect(button(page, 'Go Home')).toBeVisible();
+  await audit(page, 'a crashed screen');
   await page.reload();
   await expect(button(page, 'Continue climb')).toBeVisible();
 

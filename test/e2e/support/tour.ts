@@ -62,7 +62,7 @@ async function homework(page: Page, look: Look) {
   await openApp(page, {demo: 'Noor', purchase: 'none'});
   await tapThrough(page, look, [/Homework/]);
   await page.keyboard.type('x + y = 5, x - y = 1\n');
-  await tapThrough(page, look, ['More symbols', /^abc/, 'Back']);
+  await tapThrough(page, look, ['More symbols', /^abc/, /^ABC/, 'Back']);
 }
 
 async function oneProblem(page: Page, look: Look) {
