@@ -40,9 +40,13 @@ export function sameSet<Item>(
   b: readonly Item[],
   isSame: (a: Item, b: Item) => boolean,
 ): boolean {
-  const matches = a.map(mine => b.map(theirs => isSame(mine, theirs)));
-  return (
-    matches.every(row => row.includes(true)) &&
-    b.every((_, index) => matches.some(row => row[index]))
+  const matched: Item[] = [];
+  for (const mine of a) {
+    const match = b.find(theirs => isSame(mine, theirs));
+    if (match === undefined) return false;
+    matched.push(match);
+  }
+  return b.every(
+    theirs => matched.includes(theirs) || a.some(mine => isSame(mine, theirs)),
   );
 }

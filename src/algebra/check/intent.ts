@@ -1,3 +1,4 @@
+import {without} from '../../utils/lists';
 import {equation, letter} from '../syntax/build';
 import {parse} from '../syntax/parse';
 import {hasPlusMinus} from '../syntax/plusMinus';
@@ -16,6 +17,16 @@ import {areEquivalent} from '../value';
 import type {AnswerKey} from './types';
 
 const FUNCTION_NAMES = ['f', 'g', 'h'];
+const NAMES_IN_EITHER_CASE = FUNCTION_NAMES.flatMap(name => [
+  name,
+  name.toUpperCase(),
+]);
+
+function functionNamesBeside(known: readonly string[]): string[] {
+  if (!known.some(name => NAMES_IN_EITHER_CASE.includes(name)))
+    return FUNCTION_NAMES;
+  return without(FUNCTION_NAMES, ...known.map(name => name.toLowerCase()));
+}
 
 function valuesIn(answer: Line): ReadOptions['values'] {
   if (answer.kind === 'pair') return undefined;
@@ -28,16 +39,14 @@ export function readOptionsFor(answer: Line, unknown?: string): ReadOptions {
   if (unknown) known.push(unknown);
   return {
     letters: known,
-    functions: FUNCTION_NAMES.filter(
-      name => !known.some(other => other.toLowerCase() === name),
-    ),
+    functions: functionNamesBeside(known),
     values: valuesIn(answer),
   };
 }
 
 /** What stands alone on the left of an equation: the `y` of `y = 2x`. */
 export function subjectOf(line: Line): Expr | undefined {
-  const [left] = equalSides(line) ?? [];
+  const left = equalSides(line)?.[0];
   return left?.kind === 'letter' || left?.kind === 'call' ? left : undefined;
 }
 
@@ -58,9 +67,9 @@ const isCall = (node: Line) => node.kind === 'call';
 function isNameFor(answer: Line, left: Expr, asking: Asking): boolean {
   const isOutputs = !hasLetters(left) && someNode(left, isCall);
   if (isCall(left) || isOutputs) return true;
-  const name = wording(left);
-  if (INVERSE_NAME.test(name)) return true;
+  if (left.kind !== 'letter' && INVERSE_NAME.test(wording(left))) return true;
   if (!isExpr(answer)) return false;
+  const name = wording(left);
   if (asking.isRule)
     return RULE_NAME.test(name) && !letters(answer).includes(name.charAt(0));
   return (
@@ -70,9 +79,9 @@ function isNameFor(answer: Line, left: Expr, asking: Asking): boolean {
 
 /** `7 + (-5) = 2` shows sound work on the way to its last side. */
 function showsWorkFor(answer: Line, typed: Relation): boolean {
+  if (!isExpr(answer)) return false;
   const known = letters(answer);
   return (
-    isExpr(answer) &&
     letters(typed).every(name => known.includes(name)) &&
     typed.sides.slice(0, -1).every(side => areEquivalent(side, answer))
   );
@@ -87,8 +96,7 @@ function withAndAsOr(typed: Line): Line {
 }
 
 /** `x_1` and `x_2` are solutions for `x`, and the `f(x)` of a range is `y`. */
-function withPlainName(typed: Line, name: string | undefined): Line {
-  if (!name) return typed;
+function withPlainName(typed: Line, name: string): Line {
   if (!isExpr(typed))
     return mapChildren(typed, part => withPlainName(part, name));
   const isNumbered =
@@ -97,12 +105,19 @@ function withPlainName(typed: Line, name: string | undefined): Line {
   return isNumbered || isOutput ? letter(name) : typed;
 }
 
+const isLongName = (node: Line) =>
+  node.kind === 'letter' ? node.name.length > 1 : isCall(node);
+
+function statementAsMeant(typed: Line, answer: Line, {unknown}: Asking): Line {
+  const name = someNode(typed, isLongName) && (unknown ?? letters(answer)[0]);
+  return withAndAsOr(name ? withPlainName(typed, name) : typed);
+}
+
 /** The answer that was meant, without any name or work that stands before it. */
 export function asMeant(typed: Line, answer: Line, asking: Asking): Line {
-  if (typed.kind !== 'relation' || typed.signs.some(sign => sign !== '='))
-    return withAndAsOr(
-      withPlainName(typed, asking.unknown ?? letters(answer)[0]),
-    );
+  if (typed.kind !== 'relation' && typed.kind !== 'joined') return typed;
+  if (typed.kind === 'joined' || typed.signs.some(sign => sign !== '='))
+    return statementAsMeant(typed, answer, asking);
   const [left] = typed.sides;
   const value = typed.sides.at(-1);
   if (!left || !value) return typed;

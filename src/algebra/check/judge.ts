@@ -4,7 +4,7 @@ import type {Message} from '../../i18n';
 import {parse, read} from '../syntax/parse';
 import type {Line, RelationSign} from '../syntax/tree';
 import {unlessUnreadable, Unreadable} from '../syntax/unreadable';
-import {hasKind, letters, mapChildren} from '../syntax/walk';
+import {hasBlank, letters, mapChildren} from '../syntax/walk';
 import {compareLines} from '../value/solutions/equivalence';
 import {formFault, formFix, placesOf} from './forms';
 import {describeFault, type Fault} from './forms/fault';
@@ -84,14 +84,14 @@ function verdictOn(key: AnswerKey, answer: Line, line: Line): Verdict {
       ? {kind: 'correct'}
       : {kind: 'wrong-form', fix};
   }
-  if (hasKind(typed, 'blank')) throw new Unreadable('blank');
+  if (hasBlank(typed)) throw new Unreadable('blank');
   const letterAsked = key.isRule ? letters(answer)[0] : unknown;
   const fix = nearMissFix(typed, answer, letterAsked);
   if (fix) return {kind: 'wrong-form', fix};
-  const [other, ...alsoRight] = key.alsoRight ?? [];
-  return other
-    ? verdictOn({...key, alsoRight}, parse(other), line)
-    : {kind: 'wrong'};
+  const other = key.alsoRight?.[0];
+  if (!other) return {kind: 'wrong'};
+  const alsoRight = key.alsoRight?.slice(1);
+  return verdictOn({...key, alsoRight}, parse(other), line);
 }
 
 /** Whether `judge` would call a line correct. Its form rules most lines out quickly. */

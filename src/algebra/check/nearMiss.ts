@@ -1,9 +1,10 @@
 import type {Message} from '../../i18n';
+import {soleItem} from '../../utils/lists';
 import {joined, letter, pair} from '../syntax/build';
 import {read} from '../syntax/parse';
 import {print} from '../syntax/print';
-import {isEquation} from '../syntax/statements';
-import type {Line, Relation} from '../syntax/tree';
+import {isEquation, isInequality, soleSign} from '../syntax/statements';
+import type {Joined, Line, Relation} from '../syntax/tree';
 import {hasLetters, isExpr, letters, substitute} from '../syntax/walk';
 import {areEquivalent} from '../value';
 import {describeFault, type Fault} from './forms/fault';
@@ -12,10 +13,12 @@ import {wording} from './intent';
 /** What may have been meant, and the slip that it would be. */
 type Guess = [meant: Line, slip: Fault];
 
-function guessesForTwoValues([first, second, third]: Line[]): Guess[] {
+function guessesForTwoValues({by, parts}: Joined, answer: Line): Guess[] {
+  const [first, second, third] = by === 'list' ? parts : [];
   if (!first || !second || third || !isExpr(first) || !isExpr(second))
     return [];
   const asPoint: Guess = [pair(first, second), 'pointParentheses'];
+  if (answer.kind === 'joined') return hasLetters(answer) ? [asPoint] : [];
   const asDecimal = read(`${print(first)}.${print(second)}`);
   return asDecimal.ok && second.kind === 'number'
     ? [asPoint, [asDecimal.line, 'decimalComma']]
@@ -23,14 +26,17 @@ function guessesForTwoValues([first, second, third]: Line[]): Guess[] {
 }
 
 function guessesForLetter(typed: Line, unknown?: string): Guess[] {
-  const [used, another] = letters(typed);
-  if (!unknown || !used || used === unknown || another) return [];
+  if (!unknown) return [];
+  const used = soleItem(letters(typed));
+  if (!used || used === unknown) return [];
   return [[substitute(typed, {[used]: letter(unknown)}), 'otherLetter']];
 }
 
 /** `x ≤ 7`, where a story asks for the greatest number that works. */
-function guessesForBound(typed: Relation): Guess[] {
-  const isBound = ['<=', '>='].includes(typed.signs.join());
+function guessesForBound(typed: Relation, answer: Line): Guess[] {
+  if (isInequality(answer)) return [];
+  const sign = soleSign(typed);
+  const isBound = sign === '<=' || sign === '>=';
   const hasLetterAlone = typed.sides.some(side => side.kind === 'letter');
   return isBound && hasLetterAlone && letters(typed).length === 1
     ? [[{...typed, signs: ['=']}, 'oneNumber']]
@@ -80,13 +86,18 @@ function guessesFor(typed: Line, answer: Line, unknown?: string): Guess[] {
         ? [[{...typed, phrase: 'all-real-numbers'}, 'whichNumbers']]
         : [];
     case 'pair':
-      return [[joined('list', [typed.x, typed.y]), 'listParentheses']];
+      return answer.kind === 'pair'
+        ? []
+        : [[joined('list', [typed.x, typed.y]), 'listParentheses']];
     case 'relation':
-      return [...guessesForLetter(typed, unknown), ...guessesForBound(typed)];
+      return [
+        ...guessesForLetter(typed, unknown),
+        ...guessesForBound(typed, answer),
+      ];
     case 'joined':
       return [
         ...guessesForLetter(typed, unknown),
-        ...guessesForTwoValues(typed.by === 'list' ? typed.parts : []),
+        ...guessesForTwoValues(typed, answer),
       ];
     default:
       return hasLetters(typed)
@@ -104,13 +115,10 @@ export function nearMissFix(
   answer: Line,
   unknown?: string,
 ): Message | undefined {
-  const guesses = [
-    ...guessesFor(typed, answer, unknown),
-    ...guessesForBoundaries(typed, answer),
-  ];
-  const guess = guesses.find(([meant]) =>
-    areEquivalent(meant, answer, unknown),
-  );
+  const isRight = ([meant]: Guess) => areEquivalent(meant, answer, unknown);
+  const guess =
+    guessesFor(typed, answer, unknown).find(isRight) ??
+    guessesForBoundaries(typed, answer).find(isRight);
   return (
     guess && describeFault(guess[1], unknown ? {letter: unknown} : undefined)
   );

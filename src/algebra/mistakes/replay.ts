@@ -9,7 +9,7 @@ import {solve} from '../solver';
 import {hasPlusMinus} from '../syntax/plusMinus';
 import {print} from '../syntax/print';
 import type {Expr, Line, Path} from '../syntax/tree';
-import {children, hasKind, isExpr} from '../syntax/walk';
+import {children, hasBlank, hasKind, isExpr} from '../syntax/walk';
 import type {Replay, Site} from './types';
 
 /** Each method, by the move that marks it. */
@@ -37,7 +37,7 @@ function linesOf({work, result}: Step, {task}: Goal): Line[] {
     work &&
     task !== 'solve' &&
     hasKind(work, 'letter', 'root') &&
-    !hasKind(work, 'blank');
+    !hasBlank(work);
   return showsMore ? [work, result] : [result];
 }
 

@@ -7,6 +7,8 @@ const END: Token = {kind: 'symbol', text: ''};
 /** The parser's place among the tokens. */
 export class Cursor {
   readonly options: ReadOptions;
+  /** The token that is to be read next. */
+  ahead: Token;
   private readonly tokens: readonly Token[];
   private index = 0;
   private layersLeft: number;
@@ -15,25 +17,29 @@ export class Cursor {
     this.tokens = tokens;
     this.options = options;
     this.layersLeft = nesting;
+    this.ahead = this.peek(0);
   }
 
   /** Past either end there is a token with no text. */
-  peek(offset = 0): Token {
+  peek(offset: number): Token {
     const at = this.index + offset;
     return (at < this.tokens.length && this.tokens[at]) || END;
   }
 
   isAtEnd(): boolean {
-    return this.index >= this.tokens.length;
+    return this.ahead === END;
   }
 
   next(): Token {
-    return this.tokens[this.index++] ?? END;
+    const token = this.ahead;
+    this.index++;
+    this.ahead = this.peek(0);
+    return token;
   }
 
   take(text: string): boolean {
-    const isThere = this.peek().text === text;
-    if (isThere) this.index++;
+    const isThere = this.ahead.text === text;
+    if (isThere) this.next();
     return isThere;
   }
 

@@ -30,7 +30,7 @@ function emptySlot(before: string, after: string): Unreadable | undefined {
 /** Why there is no number, letter or bracket where one has to be. */
 export function missingOperand(cursor: Cursor): Unreadable {
   const before = cursor.peek(-1).text;
-  const after = cursor.peek().text;
+  const after = cursor.ahead.text;
   if (CLOSERS.has(before) && isCloser(after)) {
     const slot = emptySlot(cursor.peek(-2).text, cursor.peek(1).text);
     return slot ?? new Unreadable('emptyBrackets');
@@ -52,6 +52,6 @@ export function missingOperand(cursor: Cursor): Unreadable {
 
 /** Why a bracket does not close where it has to. */
 export function missingCloser(cursor: Cursor): Unreadable {
-  const isComma = cursor.peek().text === ',';
+  const isComma = cursor.ahead.text === ',';
   return new Unreadable(isComma ? 'misplacedComma' : 'unclosed');
 }

@@ -30,7 +30,7 @@ const isWhole = ({kind, text}: Token) =>
   kind === 'number' && !text.includes('.');
 
 function takeSign(cursor: Cursor): Sign | undefined {
-  const {text} = cursor.peek();
+  const {text} = cursor.ahead;
   if (text !== '+' && text !== '-' && text !== '±') return undefined;
   cursor.next();
   return text;
@@ -49,7 +49,7 @@ function readSigned(
 }
 
 function readBracketed(cursor: Cursor): Expr {
-  const closer = CLOSERS.get(cursor.peek().text);
+  const closer = CLOSERS.get(cursor.ahead.text);
   if (!closer) throw missingOperand(cursor);
   cursor.next();
   const inner = cursor.nested(readSum);
@@ -61,7 +61,7 @@ function readLetterOrCall(cursor: Cursor): Expr {
   const {letters, functions} = cursor.options;
   const typed = cursor.next().text;
   const name = matchCase(typed, functions);
-  const opener = cursor.peek().text;
+  const opener = cursor.ahead.text;
   if (opener === '{' || (opener === '(' && functions?.includes(name))) {
     return {kind: 'call', name, inner: readBracketed(cursor)};
   }
@@ -70,7 +70,7 @@ function readLetterOrCall(cursor: Cursor): Expr {
 
 /** atom := number | letter | call | ▢ | root atom | "|" sum "|" | "(" sum ")" */
 function readAtom(cursor: Cursor): Expr {
-  const {kind, text} = cursor.peek();
+  const {kind, text} = cursor.ahead;
   if (kind === 'number') return {kind, digits: cursor.next().text};
   if (kind === 'letter') return readLetterOrCall(cursor);
   if (CLOSERS.has(text)) {
@@ -110,7 +110,7 @@ function readSlot(cursor: Cursor): Expr {
 function takeMixed(cursor: Cursor): Expr | undefined {
   const isMixed =
     isWhole(cursor.peek(1)) &&
-    isWhole(cursor.peek()) &&
+    isWhole(cursor.ahead) &&
     cursor.peek(2).text === '/' &&
     isWhole(cursor.peek(3));
   if (!isMixed) return undefined;
@@ -121,7 +121,7 @@ function takeMixed(cursor: Cursor): Expr | undefined {
 }
 
 function isAtFactor(cursor: Cursor, isInBars: boolean): boolean {
-  const {kind, text} = cursor.peek();
+  const {kind, text} = cursor.ahead;
   if (kind === 'letter') return true;
   if (kind === 'symbol')
     return text === '|' ? !isInBars : OPENS_FACTOR.has(text);
@@ -134,7 +134,9 @@ function isAtFactor(cursor: Cursor, isInBars: boolean): boolean {
 
 /** run := (mixed | power) ("/" signed power | power)* */
 function readRun(cursor: Cursor, isInBars: boolean): Expr {
-  let factors = [withSuffixes(cursor, takeMixed(cursor) ?? readAtom(cursor))];
+  const first = withSuffixes(cursor, takeMixed(cursor) ?? readAtom(cursor));
+  if (cursor.isAtEnd()) return first;
+  let factors = [first];
   for (;;) {
     if (cursor.take('/')) {
       factors = [quotient(undelimited(product(factors)), readSlot(cursor))];
@@ -150,7 +152,7 @@ function readRun(cursor: Cursor, isInBars: boolean): Expr {
 function readTerm(cursor: Cursor, isInBars: boolean): Expr {
   let term = readRun(cursor, isInBars);
   for (;;) {
-    const {text} = cursor.peek();
+    const {text} = cursor.ahead;
     if (text !== '*' && text !== '×' && text !== '÷') return term;
     cursor.next();
     const operand = readSigned(cursor, readRun, isInBars);
@@ -162,13 +164,15 @@ function readTerm(cursor: Cursor, isInBars: boolean): Expr {
   }
 }
 
+function readTermAfter(sign: Sign, cursor: Cursor, isInBars: boolean): Term {
+  return {sign, expr: readSigned(cursor, readTerm, isInBars)};
+}
+
 /** sum := sign? signed term (sign signed term)* */
 export function readSum(cursor: Cursor, isInBars = false): Expr {
-  const terms: Term[] = [];
-  let sign: Sign | undefined = takeSign(cursor) ?? '+';
-  while (sign) {
-    terms.push({sign, expr: readSigned(cursor, readTerm, isInBars)});
-    sign = takeSign(cursor);
+  const terms = [readTermAfter(takeSign(cursor) ?? '+', cursor, isInBars)];
+  for (let sign = takeSign(cursor); sign; sign = takeSign(cursor)) {
+    terms.push(readTermAfter(sign, cursor, isInBars));
   }
   return sum(terms);
 }

@@ -2,7 +2,7 @@ import {equation, joined, pair} from './build';
 import type {Cursor} from './cursor';
 import {CLOSERS, isCloser, missingCloser} from './faults';
 import {readSum} from './readExpr';
-import type {Line, Pair, RelationSign} from './tree';
+import type {Joined, Line, Pair, RelationSign} from './tree';
 import {Unreadable} from './unreadable';
 
 const RELATION_SIGNS = new Set(['=', '<', '<=', '>', '>=', '≠', '≈']);
@@ -18,7 +18,7 @@ function isAtBracket(
   opener: string,
   isMark: (text: string) => boolean,
 ): boolean {
-  if (cursor.peek().text !== opener) return false;
+  if (cursor.ahead.text !== opener) return false;
   for (let offset = 1, depth = 1; depth > 0; offset++) {
     const {text} = cursor.peek(offset);
     if (!text) return false;
@@ -35,7 +35,7 @@ function readPair(cursor: Cursor): Pair {
   const x = readSum(cursor);
   if (!cursor.take(',')) throw new Unreadable('misplacedComma');
   const y = readSum(cursor);
-  if (cursor.peek().text === ']') throw new Unreadable('misplacedComma');
+  if (cursor.ahead.text === ']') throw new Unreadable('misplacedComma');
   if (!cursor.take(')')) throw missingCloser(cursor);
   return pair(x, y);
 }
@@ -65,11 +65,7 @@ function readStatement(cursor: Cursor): Line {
   if (cursor.isAtEnd()) return first;
   const sides = [first];
   const signs: RelationSign[] = [];
-  for (
-    let {text} = cursor.peek();
-    isRelationSign(text);
-    {text} = cursor.peek()
-  ) {
+  for (let {text} = cursor.ahead; isRelationSign(text); {text} = cursor.ahead) {
     cursor.next();
     signs.push(text);
     sides.push(readSum(cursor));
@@ -79,39 +75,45 @@ function readStatement(cursor: Cursor): Line {
 
 /** Takes `or` or `and`, with the comma that a sentence would put before it. */
 function takeWord(cursor: Cursor, word: string): boolean {
-  if (cursor.isAtEnd()) return false;
   if (cursor.peek(1).text === word) cursor.take(',');
   return cursor.take(word);
 }
 
-function readAnd(cursor: Cursor): Line {
-  const parts = [readStatement(cursor)];
-  while (takeWord(cursor, 'and')) parts.push(readStatement(cursor));
-  return joined('and', parts);
+function takeJoiner(cursor: Cursor, by: Joined['by']): boolean {
+  if (by === 'and' || by === 'or') return takeWord(cursor, by);
+  return cursor.take(by === 'list' ? ',' : ';');
 }
 
-function readOr(cursor: Cursor): Line {
-  const parts = [readAnd(cursor)];
-  while (takeWord(cursor, 'or')) parts.push(readAnd(cursor));
-  return joined('or', parts);
+function readJoined(
+  cursor: Cursor,
+  by: Joined['by'],
+  readPart: (cursor: Cursor) => Line,
+): Line {
+  const first = readPart(cursor);
+  if (cursor.isAtEnd()) return first;
+  const parts = [first];
+  while (takeJoiner(cursor, by)) parts.push(readPart(cursor));
+  return joined(by, parts);
 }
+
+const readAnd = (cursor: Cursor) => readJoined(cursor, 'and', readStatement);
+
+const readOr = (cursor: Cursor) => readJoined(cursor, 'or', readAnd);
 
 /** list := or ("," or)*, with or without the braces of a set */
 function readList(cursor: Cursor): Line {
   const isSet = isAtBracket(cursor, '{', isComma) && cursor.take('{');
-  const parts = [readOr(cursor)];
-  while (cursor.take(',')) parts.push(readOr(cursor));
+  const list = readJoined(cursor, 'list', readOr);
   if (isSet && !cursor.take('}')) throw missingCloser(cursor);
-  return joined('list', parts);
+  return list;
 }
 
 /** line := list (";" list)*, and then nothing more */
 export function readLine(cursor: Cursor): Line {
   // People often carry on from the question: "= 12".
   cursor.take('=');
-  const parts = [readList(cursor)];
-  while (cursor.take(';')) parts.push(readList(cursor));
-  const {text} = cursor.peek();
+  const line = readJoined(cursor, 'system', readList);
+  const {text} = cursor.ahead;
   if (text) throw new Unreadable(isCloser(text) ? 'unopened' : 'misplaced');
-  return joined('system', parts);
+  return line;
 }

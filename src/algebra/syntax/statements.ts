@@ -1,14 +1,20 @@
+import {soleItem} from '../../utils/lists';
 import type {Expr, Joined, Line} from './tree';
 import {letters} from './walk';
 
+/** The sign of a comparison that is no chain. */
+export const soleSign = (line: Line) =>
+  line.kind === 'relation' ? soleItem(line.signs) : undefined;
+
 /** A rounded result, `x ≈ 2.65`, counts as one. */
 export function isEquation(line: Line): boolean {
-  return line.kind === 'relation' && ['=', '≈'].includes(line.signs.join());
+  const sign = soleSign(line);
+  return sign === '=' || sign === '≈';
 }
 
 /** The two sides of an exact equation, as written. */
 export function equalSides(line: Line): [Expr, Expr] | undefined {
-  if (line.kind !== 'relation' || line.signs.join() !== '=') return undefined;
+  if (line.kind !== 'relation' || soleSign(line) !== '=') return undefined;
   const [left, right] = line.sides;
   return left && right && [left, right];
 }

@@ -26,17 +26,21 @@ const SPELLINGS = new Map(
   }).flatMap(([symbol, others]) => others.map(other => [other, symbol])),
 );
 
-const NUMBER = /[\d.]+/;
 const WORD = /sqrt|cbrt|abs(?=\s*\()|or|and/;
 const LETTER = /[a-zπ](?:_(?:\d+|[a-z]|\([^()]+\)))?/i;
 const LONG_SIGN = /[<>!]\s*=|=\s*[<>]|<>|=\/=|\+\/[-−]|\*\*/;
-const ANY_BUT_DOLLARS = /[^\s$]/;
-const PIECE = new RegExp(
-  [NUMBER, WORD, LETTER, LONG_SIGN, ANY_BUT_DOLLARS]
-    .map(pattern => pattern.source)
-    .join('|'),
-  'gi',
+const LONG_PIECE = new RegExp(
+  [WORD, LETTER, LONG_SIGN].map(pattern => pattern.source).join('|'),
+  'iy',
 );
+const SPACE_OR_DOLLARS = /^[\s$]/;
+
+const ZERO = '0'.charCodeAt(0);
+const NINE = '9'.charCodeAt(0);
+const POINT = '.'.charCodeAt(0);
+
+const isInNumber = (code: number) =>
+  (code >= ZERO && code <= NINE) || code === POINT;
 
 function tidyDigits(digits: string): string {
   const point = digits.indexOf('.');
@@ -65,14 +69,37 @@ const COMMON_TOKENS = new Map(
   ]),
 );
 
-function toToken(piece: string): Token {
-  const first = piece.charAt(0);
-  if ((first >= '0' && first <= '9') || first === '.') {
-    return {kind: 'number', text: tidyDigits(piece)};
-  }
-  return COMMON_TOKENS.get(piece) ?? letterOrSymbol(piece);
+function endOfNumber(text: string, start: number): number {
+  let end = start;
+  while (end < text.length && isInNumber(text.charCodeAt(end))) end++;
+  return end;
+}
+
+/** The word, letter or sign that starts here. */
+function pieceAt(text: string, start: number): string {
+  LONG_PIECE.lastIndex = start;
+  return LONG_PIECE.test(text)
+    ? text.slice(start, LONG_PIECE.lastIndex)
+    : text.charAt(start);
 }
 
 export function tokenize(text: string): Token[] {
-  return (text.match(PIECE) ?? []).map(toToken);
+  const tokens: Token[] = [];
+  for (let at = 0; at < text.length;) {
+    const end = endOfNumber(text, at);
+    if (end > at) {
+      tokens.push({kind: 'number', text: tidyDigits(text.slice(at, end))});
+      at = end;
+    } else if (text.charAt(at) === ' ') {
+      at++;
+    } else {
+      const piece = pieceAt(text, at);
+      const common = COMMON_TOKENS.get(piece);
+      if (common) tokens.push(common);
+      else if (!SPACE_OR_DOLLARS.test(piece))
+        tokens.push(letterOrSymbol(piece));
+      at += piece.length;
+    }
+  }
+  return tokens;
 }

@@ -120,11 +120,18 @@ export function places(line: Line): Place[] {
 
 export function someNode(line: Line, test: (node: Line) => boolean): boolean {
   if (test(line)) return true;
-  if (line.kind === 'number' || line.kind === 'letter') return false;
-  for (const child of children(line)) {
-    if (someNode(child, test)) return true;
+  switch (line.kind) {
+    case 'number':
+    case 'letter':
+      return false;
+    case 'sum':
+      for (const {expr} of line.terms) if (someNode(expr, test)) return true;
+      return false;
+    default:
+      for (const child of children(line))
+        if (someNode(child, test)) return true;
+      return false;
   }
-  return false;
 }
 
 /** Whether any part of a line is of one of these kinds. */
@@ -132,10 +139,17 @@ export const hasKind = (line: Line, ...kinds: Line['kind'][]) =>
   someNode(line, ({kind}) => kinds.includes(kind));
 
 function collectLetters(node: Line, names: string[]): void {
-  if (node.kind !== 'letter') {
-    for (const child of children(node)) collectLetters(child, names);
-  } else if (!names.includes(node.name)) {
-    names.push(node.name);
+  switch (node.kind) {
+    case 'number':
+      return;
+    case 'letter':
+      if (!names.includes(node.name)) names.push(node.name);
+      return;
+    case 'sum':
+      for (const {expr} of node.terms) collectLetters(expr, names);
+      return;
+    default:
+      for (const child of children(node)) collectLetters(child, names);
   }
 }
 
@@ -146,12 +160,18 @@ export function letters(...lines: Line[]): string[] {
   return names.length > 1 ? names.sort() : names;
 }
 
-export const hasLetters = (line: Line) =>
-  someNode(line, ({kind}) => kind === 'letter');
+const isLetter = ({kind}: Line) => kind === 'letter';
+
+export const hasLetters = (line: Line) => someNode(line, isLetter);
+
+const isBlank = ({kind}: Line) => kind === 'blank';
+
+export const hasBlank = (line: Line) => someNode(line, isBlank);
 
 /** Puts a `group` around each child that needs parentheses. */
 export function groupChildren(expr: Expr): Expr {
-  for (let index = children(expr).length - 1; index >= 0; index--) {
+  const {length} = expr.kind === 'sum' ? expr.terms : children(expr);
+  for (let index = 0; index < length; index++) {
     if (!needsParentheses(expr, index)) continue;
     return mapChildren(expr, (inner, at) =>
       needsParentheses(expr, at) ? {kind: 'group', inner} : inner,

@@ -8,16 +8,19 @@ import {
   MINUS_ONE,
   negated,
   ONE,
+  sameRational,
   times,
   wholePower,
   ZERO,
 } from './rational';
 import type {Base, Monomial, Polynomial, Power} from './types';
 
-export const UNIT: Polynomial = [{coefficient: ONE, powers: []}];
+const NO_POWERS: readonly Power[] = [];
+
+export const UNIT: Polynomial = [{coefficient: ONE, powers: NO_POWERS}];
 
 export function constant(coefficient: Fraction): Polynomial {
-  return coefficient.n === 0n ? [] : [{coefficient, powers: []}];
+  return coefficient.n === 0n ? [] : [{coefficient, powers: NO_POWERS}];
 }
 
 export function fromBase(base: Base, whole = 1): Polynomial {
@@ -37,10 +40,7 @@ export function samePolynomial(a: Polynomial, b: Polynomial): boolean {
   return a.every((mine, index) => {
     const theirs = b[index];
     if (!theirs || compareTerms(mine, theirs) !== 0) return false;
-    return (
-      mine.coefficient === theirs.coefficient ||
-      mine.coefficient.equals(theirs.coefficient)
-    );
+    return sameRational(mine.coefficient, theirs.coefficient);
   });
 }
 
@@ -81,7 +81,7 @@ export const subtractPolynomials = (a: Polynomial, b: Polynomial) =>
   addPolynomials(a, negatePolynomial(b));
 
 export const scalePolynomial = (polynomial: Polynomial, by: Fraction) =>
-  multiplyPolynomials(constant(by), polynomial);
+  by === ONE ? polynomial : multiplyPolynomials(constant(by), polynomial);
 
 /** What a power sheds to get back to its usual range, as `√2·√2` sheds a 2. */
 function overflowOf({

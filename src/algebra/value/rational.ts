@@ -17,6 +17,10 @@ function smallInteger(value: number): Fraction | undefined {
   return Math.abs(value) <= SMALL ? SMALL_INTEGERS[value + SMALL] : undefined;
 }
 
+const BY_DIGITS = new Map(
+  SMALL_INTEGERS.slice(SMALL).map((small, value) => [String(value), small]),
+);
+
 /** A small integer as a plain number. Anything else is NaN, which no sum or product makes small. */
 function plainInteger({s, n, d}: Fraction): number {
   const size = d === 1n ? Number(n) : NaN;
@@ -35,14 +39,17 @@ export const isInteger = (rational: Fraction) => rational.d === 1n;
 export const isOne = (rational: Fraction) =>
   rational.n === rational.d && rational.s > 0n;
 
+/** Fractions are kept in lowest terms, so there is no need to cross-multiply. */
+export const sameRational = (a: Fraction, b: Fraction) =>
+  a === b || (a.n === b.n && a.d === b.d && a.s === b.s);
+
 export function bounded(rational: Fraction): Fraction {
   if (rational.n < TOO_BIG && rational.d < TOO_BIG) return rational;
   throw new Unreadable('tooBig');
 }
 
 export function fromDigits(digits: string): Fraction {
-  const small =
-    digits.length <= 3 && !digits.includes('.') && smallInteger(Number(digits));
+  const small = BY_DIGITS.get(digits);
   if (small) return small;
   if (digits.length > BOUNDS.digits) throw new Unreadable('tooBig');
   const point = digits.indexOf('.');

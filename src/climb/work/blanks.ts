@@ -1,6 +1,7 @@
 import {BLANK} from '../../algebra/syntax/build';
 import type {Expr, Line} from '../../algebra/syntax/tree';
 import {
+  hasBlank,
   hasKind,
   isExpr,
   mapChildren,
@@ -33,9 +34,7 @@ function blankExpr(expr: Expr): Line {
   const blanked = hasTerms
     ? blankCoefficients(expr)
     : blankEach(expr, ['number']);
-  return hasKind(blanked, 'blank')
-    ? blanked
-    : blankEach(expr, ['number', 'letter']);
+  return hasBlank(blanked) ? blanked : blankEach(expr, ['number', 'letter']);
 }
 
 /** The shape of an answer without its content: `(x + ▢)(x + ▢)`, `t = ▢/▢`. */

@@ -8,11 +8,16 @@ import {
   lettersIn,
   polynomialOf,
   rationalOf,
-  valueOf,
+  type Value,
 } from '../../value';
 import {isInteger} from '../../value/rational';
 import {firstFault, type Fault} from './fault';
-import {simplifiedFault} from './simplified';
+import {
+  combiningFault,
+  simplifiedFault,
+  termFault,
+  termSizes,
+} from './simplified';
 import {solvedSides} from './solved';
 import {
   coefficientFault,
@@ -97,19 +102,24 @@ export function pointSlopeFault(line: Line): Fault | undefined {
   return fits ? coefficientFault(term) : 'pointSlope';
 }
 
-function descendingFault(expr: Expr): Fault | undefined {
-  const fault = simplifiedFault(expr);
-  if (fault) return fault;
-  const terms = signedTerms(expr).map(term => valueOf(term)?.top ?? []);
+function orderFault(expr: Expr, sizes: Value[]): Fault | undefined {
+  const terms = sizes.map(size => size.top);
   if (terms.some(term => term.length > 1)) return 'divideEachTerm';
   const descendsIn = (name?: string) =>
-    terms.every(
-      (term, i) => degreeOf(term, name) <= degreeOf(terms[i - 1] ?? term, name),
-    );
+    terms
+      .map(term => degreeOf(term, name))
+      .every((degree, at, degrees) => degree >= (degrees[at + 1] ?? 0));
   // With several letters, books order by total degree or by the first letter.
   return descendsIn() || descendsIn(letters(expr)[0])
     ? undefined
     : 'descending';
+}
+
+function descendingFault(expr: Expr): Fault | undefined {
+  const fault = firstFault(signedTerms(expr), termFault);
+  if (fault) return fault;
+  const sizes = termSizes(expr);
+  return combiningFault(expr, sizes) ?? orderFault(expr, sizes);
 }
 
 function standardLineFault(left: Expr, right: Expr): Fault | undefined {

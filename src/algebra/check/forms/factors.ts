@@ -1,6 +1,6 @@
 import type Fraction from 'fraction.js';
 import type {Expr, NodeOf} from '../../syntax/tree';
-import {hasKind, letters, termsOf, ungroup} from '../../syntax/walk';
+import {hasKind, letters, ungroup} from '../../syntax/walk';
 import {
   asRational,
   commonFactor,
@@ -14,7 +14,10 @@ import {isInteger} from '../../value/rational';
 import type {Fault} from './fault';
 import {isLowestNumber} from './term';
 
-export const isLongSum = (expr: Expr) => termsOf(ungroup(expr)).length > 1;
+export function isLongSum(expr: Expr): boolean {
+  const inner = ungroup(expr);
+  return inner.kind === 'sum' && inner.terms.length > 1;
+}
 
 export const baseOf = (factor: Expr) =>
   factor.kind === 'power' ? ungroup(factor.base) : factor;

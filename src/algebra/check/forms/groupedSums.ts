@@ -44,9 +44,12 @@ function cancelingFault(term: WrittenTerm): Fault | undefined {
 }
 
 /** A sum may be a whole top, or any factor of a fraction whose bottom has one. */
-export function groupedSumFault(term: WrittenTerm): Fault | undefined {
+export function groupedSumFault(
+  term: WrittenTerm,
+  factors: Expr[],
+): Fault | undefined {
   const {top, bottom} = term;
-  const sums = [...top.others, ...bottom.others].filter(canExpand);
+  const sums = factors.filter(canExpand);
   if (sums.length === 0) return undefined;
   const isFraction = bottom.numbers.length + bottom.others.length > 0;
   const isWholeTop =

@@ -12,12 +12,19 @@ import {
   asPolynomial,
   compareTerms,
   fromPolynomial,
+  isZero,
   rationalOf,
   sameValue,
   valueOf,
   type Value,
 } from '../../value';
-import {baseOf, hasFractionalExponent, powerFault, rootFault} from './factors';
+import {
+  baseOf,
+  hasFractionalExponent,
+  isLongSum,
+  powerFault,
+  rootFault,
+} from './factors';
 import {firstFault, type Fault} from './fault';
 import {groupedSumFault} from './groupedSums';
 import {
@@ -31,8 +38,11 @@ function somePair<Item>(
   items: readonly Item[],
   test: (a: Item, b: Item) => boolean,
 ): boolean {
-  return items.some((a, index) =>
-    items.some((b, other) => other > index && test(a, b)),
+  return (
+    items.length > 1 &&
+    items.some((a, index) =>
+      items.some((b, other) => other > index && test(a, b)),
+    )
   );
 }
 
@@ -83,7 +93,7 @@ function hasNeedlessOne({top, bottom}: WrittenTerm): boolean {
 const isEnclosedNumber = (node: Line) =>
   node.kind === 'group' && node.inner.kind === 'number';
 
-function termFault(expr: Expr): Fault | undefined {
+export function termFault(expr: Expr): Fault | undefined {
   if (expr.kind === 'number' || expr.kind === 'letter') return undefined;
   const term = writtenTerm(expr);
   if (isNumberOnly(term)) {
@@ -98,7 +108,7 @@ function termFault(expr: Expr): Fault | undefined {
   const factors = [...term.top.others, ...term.bottom.others];
   const fault =
     firstFault(factors, factorFault) ??
-    groupedSumFault(term) ??
+    groupedSumFault(term, factors) ??
     coefficientFault(term);
   if (fault) return fault;
 
@@ -128,17 +138,25 @@ function canCombine(a: Value, b: Value): boolean {
   );
 }
 
+/** The value of each term, without the sign before it. */
+export function termSizes(expr: Expr): Value[] {
+  return termsOf(ungroup(expr))
+    .map(term => valueOf(term.expr))
+    .filter(size => size !== undefined);
+}
+
+/** What is left to add up, among terms that are each simplified. */
+export function combiningFault(expr: Expr, sizes: Value[]): Fault | undefined {
+  if (!isLongSum(expr)) return undefined;
+  if (sizes.some(isZero)) return 'zeroTerm';
+  if (!somePair(sizes, canCombine)) return undefined;
+  return !hasLetters(expr) && rationalOf(expr) ? 'workOut' : 'likeTerms';
+}
+
 export function simplifiedFault(expr: Expr): Fault | undefined {
-  if (expr.kind === 'number' || expr.kind === 'letter') return undefined;
-  const terms = signedTerms(expr);
-  const fault = firstFault(terms, termFault);
-  if (fault || terms.length === 1) return fault;
-  const values = termsOf(ungroup(expr)).flatMap(
-    term => valueOf(term.expr) ?? [],
+  if (!isLongSum(expr)) return termFault(ungroup(expr));
+  return (
+    firstFault(signedTerms(expr), termFault) ??
+    combiningFault(expr, termSizes(expr))
   );
-  if (values.some(({top}) => top.length === 0)) return 'zeroTerm';
-  if (!somePair(values, canCombine)) return undefined;
-  return letters(expr).length === 0 && rationalOf(expr)
-    ? 'workOut'
-    : 'likeTerms';
 }

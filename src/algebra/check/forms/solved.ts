@@ -1,7 +1,9 @@
+import {expandPlusMinus} from '../../syntax/plusMinus';
 import {linksOf} from '../../syntax/relations';
+import {soleSign} from '../../syntax/statements';
 import type {Expr, Line, Relation} from '../../syntax/tree';
 import {letters, ungroup} from '../../syntax/walk';
-import {expandPlusMinus, solutionsOf} from '../../value';
+import {solutionsOf} from '../../value';
 import {firstFault, type Fault} from './fault';
 
 /** What a letter standing alone is compared with: the 1 and 4 of `1 < x < 4`. */
@@ -63,12 +65,19 @@ export function solvedForFault(
   );
 }
 
+function hasBound(line: Line): boolean {
+  if (line.kind === 'joined') return line.parts.some(hasBound);
+  return (
+    line.kind === 'relation' &&
+    line.signs.some(sign => sign !== '=' && sign !== '≈')
+  );
+}
+
 /** `x < 3 or x < 5` names a number at which its solutions do not end. */
 export function overlapFault(line: Line): Fault | undefined {
-  if (line.kind !== 'relation' && line.kind !== 'joined') return undefined;
+  if (soleSign(line) || !hasBound(line)) return undefined;
   const links = statementsIn(line).flatMap(linksOf);
-  if (links.length < 2 || links.every(({sign}) => sign === '=' || sign === '≈'))
-    return undefined;
+  if (links.length < 2) return undefined;
   const ends = solutionsOf(line)?.flatMap(({from, to}) =>
     [from, to].filter(Boolean),
   );

@@ -5,6 +5,7 @@ import {linksOf} from '../../syntax/relations';
 import type {Expr, Line, Phrase} from '../../syntax/tree';
 import {unlessUnreadable, Unreadable} from '../../syntax/unreadable';
 import {
+  hasBlank,
   hasKind,
   hasLetters,
   isExpr,
@@ -16,7 +17,7 @@ import {
 import {isNumeric, isPlain} from '../coefficients';
 import {rationalOf, valueOf} from '../evaluate';
 import {sameValue} from '../order';
-import type {Power, Value} from '../types';
+import type {Monomial, Value} from '../types';
 import {casesOf, isEquality, sidesIn, type Cases} from './cases';
 import {differAtGuard, hasCounterexample} from './counterexample';
 import {sameGraph} from './graphs';
@@ -49,15 +50,28 @@ function agreeWherePositive(a: Expr, b: Expr): boolean {
 
 const isPlainValue = ({top, bottom}: Value) => isPlain(top) && isPlain(bottom);
 
+const hasOpenBase = ({powers}: Monomial) =>
+  powers.some(
+    ({base}) =>
+      base.kind !== 'call' && 'inner' in base && !isNumeric(base.inner),
+  );
+
+/** Bars, and a sum under a root or under a letter's power, can write one value in two ways. */
+function hasOtherSpellings({top, bottom}: Value): boolean {
+  return top.some(hasOpenBase) || bottom.some(hasOpenBase);
+}
+
 /** Nothing, where either has no single value. */
-function sameExpression(a: Expr, b: Expr): boolean | undefined {
+function compareExpressions(a: Expr, b: Expr) {
   const mine = valueOf(a);
   const theirs = mine && valueOf(b);
   if (!mine || !theirs) return undefined;
-  if (sameValue(mine, theirs)) return true;
-  return (
-    !(isPlainValue(mine) && isPlainValue(theirs)) && agreeWherePositive(a, b)
-  );
+  if (sameValue(mine, theirs)) return 'same';
+  if (isPlainValue(mine) && isPlainValue(theirs)) return 'different';
+  if (agreeWherePositive(a, b)) return 'same';
+  return hasOtherSpellings(mine) || hasOtherSpellings(theirs)
+    ? 'unsure'
+    : 'different';
 }
 
 /** The values or points that a line lists, if that is all that it does. */
@@ -74,8 +88,8 @@ const isUndefined = (item: Line) =>
 function sameItem(a: Line, b: Line): boolean {
   if (a.kind === 'pair' && b.kind === 'pair')
     return sameItem(a.x, b.x) && sameItem(a.y, b.y);
-  const isSame = isExpr(a) && isExpr(b) ? sameExpression(a, b) : undefined;
-  return isSame ?? (isUndefined(a) && isUndefined(b));
+  const outcome = isExpr(a) && isExpr(b) && compareExpressions(a, b);
+  return outcome ? outcome === 'same' : isUndefined(a) && isUndefined(b);
 }
 
 function isSystem(cases: Cases): boolean {
@@ -137,29 +151,22 @@ function sameStatement(
   return (mayCancel && sameGraph(mine, theirs)) || bySigns(mine, theirs);
 }
 
-/** Bars, and a sum under a root or under a letter's power, can write one value in two ways. */
-function hasOtherSpellings(expr: Expr): boolean {
-  if (guardedParts(expr).length === 0) return false;
-  const {top = [], bottom = []} = valueOf(expr) ?? {};
-  const isOpen = ({base}: Power) =>
-    base.kind !== 'call' && 'inner' in base && !isNumeric(base.inner);
-  return [...top, ...bottom].some(({powers}) => powers.some(isOpen));
-}
-
 /** Two expressions are the same if they are equal wherever either has a value. */
 function alwaysEqual(a: Expr, b: Expr): boolean | Unsettled {
-  if (!hasOtherSpellings(a) && !hasOtherSpellings(b)) return false;
   const hasValue = (expr: Expr) => linksOf(equation(expr, expr));
   return bySigns([a, b].map(hasValue), [linksOf(equation(a, b))]);
 }
 
 function sameLine(a: Line, b: Line, unknown?: string): boolean | Unsettled {
-  const isSame =
-    isExpr(a) && isExpr(b) ? sameExpression(a, b) : sameLinear(a, b);
-  if (isSame === false && isExpr(a) && isExpr(b)) return alwaysEqual(a, b);
+  if (isExpr(a) && isExpr(b)) {
+    const outcome = compareExpressions(a, b);
+    if (outcome === 'unsure') return alwaysEqual(a, b);
+    if (outcome) return outcome === 'same';
+  }
+  const isSame = sameLinear(a, b);
   if (isSame !== undefined) return isSame;
   if (a.kind === 'phrase' && b.kind === 'phrase') return a.phrase === b.phrase;
-  if (hasKind(a, 'blank') || hasKind(b, 'blank')) return false;
+  if (hasBlank(a) || hasBlank(b)) return false;
   const mine = itemsOf(a);
   const theirs = mine && itemsOf(b);
   return mine && theirs
