@@ -6,8 +6,18 @@ import type {Drawing, DrawingKey} from '../../drawing/types';
 import {useMeasuredSize} from '../../hooks/useMeasuredSize';
 import {speakSentence} from '../../typeset/sentence';
 import {useFigureFontSize} from '../figure/useFigureFontSize';
+import {FixedRoom} from '../practice/parts/FixedRoom';
 import {CheckedBoard} from './CheckedBoard';
 import {BoardControls} from './controls/BoardControls';
+import {PartTabs} from './controls/PartTabs';
+import {
+  CONTROLS_GAP,
+  hasPartControls,
+  placeControls,
+  RAIL_WIDTH,
+  SIDE_PANEL_WIDTH,
+} from './controls/place';
+import {ShadeButtons} from './controls/ShadeButtons';
 import {Legend} from './Legend';
 import {OpenBoard} from './OpenBoard';
 import {useSketch} from './useSketch';
@@ -19,10 +29,6 @@ interface DrawingBoardProps {
   /** Locks the board and lays the right answer over the drawing. */
   isChecked: boolean;
 }
-
-const SIDE_PANEL_WIDTH = 190;
-/** With this much more width than height, the controls stand beside a grid. */
-const SPARE_WIDTH_FOR_PANEL = 120;
 
 /** Where an answer is drawn. It fills the room that it is given. */
 export function DrawingBoard({
@@ -40,43 +46,55 @@ export function DrawingBoard({
     () => stage && largestBoard({...stage, fontSize}, board),
     [stage, fontSize, board],
   );
-  const hasSidePanel =
-    board.kind === 'graph' &&
-    room !== null &&
-    room.width - room.height > SPARE_WIDTH_FOR_PANEL;
+  const place = placeControls(drawingKey, room);
+  const hasSidePanel = place === 'beside';
+  const hasRail = place === 'rail' && !isChecked;
   const editing = {drawingKey, sketch, onChange: changeSketch};
+  const partControls = hasPartControls(drawingKey) && (
+    <>
+      <PartTabs {...editing} isUpright={hasRail} />
+      <ShadeButtons {...editing} />
+    </>
+  );
 
   return (
     <View
       onLayout={handleRoomLayout}
       style={[styles.room, hasSidePanel && styles.sideBySide]}>
-      <View
-        accessible
-        role="img"
-        aria-label={speakSentence(
-          describeBoard(drawingKey, drawing, isChecked),
-        )}
-        onLayout={handleStageLayout}
-        style={styles.stage}>
-        {frame && (
-          <View aria-hidden style={styles.centered}>
-            {isChecked ? (
-              <CheckedBoard
-                frame={frame}
-                drawingKey={drawingKey}
-                drawing={drawing}
-              />
-            ) : (
-              <OpenBoard frame={frame} {...editing} />
-            )}
-          </View>
-        )}
+      <View style={styles.desk}>
+        <View
+          accessible
+          role="img"
+          aria-label={speakSentence(
+            describeBoard(drawingKey, drawing, isChecked),
+          )}
+          onLayout={handleStageLayout}
+          style={styles.stage}>
+          {frame && (
+            <View aria-hidden style={styles.centered}>
+              {isChecked ? (
+                <CheckedBoard
+                  frame={frame}
+                  drawingKey={drawingKey}
+                  drawing={drawing}
+                />
+              ) : (
+                <OpenBoard frame={frame} {...editing} />
+              )}
+            </View>
+          )}
+        </View>
+        {hasRail && <View style={styles.rail}>{partControls}</View>}
       </View>
       <View style={[styles.panel, hasSidePanel && styles.sidePanel]}>
         {isChecked ? (
           <Legend drawingKey={drawingKey} drawing={drawing} />
         ) : (
-          <BoardControls {...editing} />
+          <FixedRoom>
+            <BoardControls {...editing}>
+              {!hasRail && partControls}
+            </BoardControls>
+          </FixedRoom>
         )}
       </View>
     </View>
@@ -84,15 +102,24 @@ export function DrawingBoard({
 }
 
 const styles = StyleSheet.create({
-  room: {flex: 1, gap: 6},
+  room: {flex: 1, gap: CONTROLS_GAP},
   sideBySide: {flexDirection: 'row'},
-  stage: {flex: 1, minHeight: 96},
+  desk: {flex: 1, flexDirection: 'row', gap: CONTROLS_GAP, minHeight: 96},
+  stage: {flex: 1},
+  // A row that wraps after each control, so that they keep their own height.
+  rail: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    width: RAIL_WIDTH,
+    gap: CONTROLS_GAP,
+  },
   centered: {
     position: 'absolute',
     inset: 0,
     alignItems: 'center',
     justifyContent: 'center',
   },
-  panel: {gap: 4},
+  panel: {gap: CONTROLS_GAP},
   sidePanel: {width: SIDE_PANEL_WIDTH, justifyContent: 'center'},
 });

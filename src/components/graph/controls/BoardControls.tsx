@@ -1,37 +1,30 @@
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {FIGURE} from '../../../config/drawing';
 import {isBlankDrawing} from '../../../drawing/drawings';
 import {clearSketch} from '../../../drawing/edit/editor';
 import {nextInstruction} from '../../../drawing/edit/instruction';
-import {TextScaleContext, useTextScale} from '../../../hooks/useTextScale';
 import {say} from '../../../i18n';
 import {Label} from '../../common/Label';
 import {BoardButton} from './BoardButton';
 import {EndpointButton} from './EndpointButton';
-import {PartTabs} from './PartTabs';
-import {ShadeButtons} from './ShadeButtons';
 import {StepButtons} from './StepButtons';
 import type {ControlProps} from './types';
 
-export function BoardControls(props: ControlProps) {
+interface BoardControlsProps extends ControlProps {
+  /** A row above the buttons. */
+  children: ReactNode;
+}
+
+export function BoardControls({children, ...props}: BoardControlsProps) {
   const {drawingKey, sketch, onChange} = props;
   const {t} = useTranslation();
-  // Any larger, and the controls would crowd out the board.
-  const textScale = Math.min(useTextScale(), FIGURE.maxTextScale);
-  const hasTabs = drawingKey.targets.length > 1;
-  const hasShade = drawingKey.targets.some(({kind}) => kind === 'half-plane');
   return (
-    <TextScaleContext value={textScale}>
+    <>
       <Label variant="caption" color="muted" centered>
         {say(nextInstruction(drawingKey, sketch))}
       </Label>
-      {(hasTabs || hasShade) && (
-        <View style={styles.row}>
-          {hasTabs && <PartTabs {...props} />}
-          <ShadeButtons {...props} />
-        </View>
-      )}
+      {children && <View style={styles.row}>{children}</View>}
       <View style={styles.row}>
         <StepButtons {...props} />
         <EndpointButton {...props} />
@@ -43,7 +36,7 @@ export function BoardControls(props: ControlProps) {
           onPress={() => onChange(clearSketch(drawingKey, sketch))}
         />
       </View>
-    </TextScaleContext>
+    </>
   );
 }
 

@@ -9,16 +9,26 @@ import {penForPart} from '../pens';
 import {Swatch} from '../Swatch';
 import type {ControlProps} from './types';
 
+const NARROW_NAME = {size: 13, maxScale: 1};
+
+interface PartTabsProps extends ControlProps {
+  isUpright: boolean;
+}
+
 /** Picks which of several things is being drawn. */
 export function PartTabs({
   drawingKey: {targets, names},
   sketch,
   onChange,
-}: ControlProps) {
+  isUpright,
+}: PartTabsProps) {
   const {t} = useTranslation();
   const palette = usePalette();
+  if (targets.length < 2) {
+    return null;
+  }
   return (
-    <View role="tablist" style={styles.tabs}>
+    <View role="tablist" style={isUpright ? styles.uprightTabs : styles.tabs}>
       {targets.map(({kind}, index) => {
         const noun = kind === 'points' ? 'point' : 'line';
         const name =
@@ -36,10 +46,14 @@ export function PartTabs({
             aria-label={speakSentence(name)}
             aria-selected={isSelected}
             onPress={() => onChange({...sketch, index, grip: 0})}
-            style={[styles.tab, colors]}>
+            style={[styles.tab, !isUpright && styles.inRow, colors]}>
             <Swatch pen={pen} shape={isSelected ? 'dot' : 'ring'} />
             <View aria-hidden style={styles.name}>
-              <SentenceView sentence={name} variant="caption" />
+              <SentenceView
+                sentence={name}
+                variant="caption"
+                {...(isUpright && NARROW_NAME)}
+              />
             </View>
           </Tappable>
         );
@@ -50,16 +64,19 @@ export function PartTabs({
 
 const styles = StyleSheet.create({
   tabs: {flexDirection: 'row', flexGrow: 4, flexBasis: 170, gap: 2},
+  uprightTabs: {width: '100%', gap: 4},
   tab: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 2,
+    borderRadius: RADIUS.chip,
+  },
+  inRow: {
     flexDirection: 'row',
     flexGrow: 1,
     flexShrink: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
     gap: 3,
     paddingHorizontal: 4,
-    borderWidth: 2,
-    borderRadius: RADIUS.chip,
   },
   name: {flexShrink: 1},
 });
