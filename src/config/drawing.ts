@@ -53,9 +53,9 @@ export const FIGURE = {
   widest: 460,
   compactSide: 170,
   /** A graph that is short of room shrinks to this, and then scrolls. */
-  smallestSide: 150,
+  smallestSide: 132,
   /** A graph's side, as a share of the window's height and within limits. */
-  graphSide: {share: 0.34, least: 230, most: 400},
+  graphSide: {share: 0.34, least: 260, most: 400},
   numberLineHeight: 76,
   /** A number line that is drawn on leaves room for a finger. */
   numberLineBoardHeight: 132,

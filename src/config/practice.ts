@@ -4,8 +4,14 @@ export const DOUBLE_TAP_MS = 300;
 /** From this window height up, moves and keypad need not take turns. */
 export const ROOM_FOR_ALL_HEIGHT = 1000;
 
+/** Under this window height, a graph needs the room of the sky. */
+export const CROWDED_HEIGHT = 760;
+
+/** Under this window height, every problem needs the room of the amber row. */
+export const LOW_KEYPAD_HEIGHT = 600;
+
 /** Under this window height the card has too little room, and the page scrolls. */
-export const FIXED_PAGE_HEIGHT = 580;
+export const FIXED_PAGE_HEIGHT = 560;
 
 /** A narrower top bar has room for the altitude alone. */
 export const PILL_DETAIL_WIDTH = 350;

@@ -15,7 +15,16 @@ test('a figure shrinks to fit above the keypad, or offers to put it away', async
   await expect(keypad(page)).toBeInViewport(WHOLE);
   await expect(histogram(page)).toBeInViewport(WHOLE);
 
-  await page.setViewportSize({width: 360, height: 640});
+  for (const [width, height] of [
+    [360, 640],
+    [640, 360],
+  ]) {
+    await page.setViewportSize({width, height});
+    await expect(keypad(page)).toBeInViewport(WHOLE);
+    await expect(histogram(page)).toBeInViewport(WHOLE);
+  }
+
+  await page.setViewportSize({width: 320, height: 568});
   await button(page, 'See it all').tap();
   await expect(keypad(page)).toBeHidden();
   await expect(histogram(page)).toBeInViewport(WHOLE);

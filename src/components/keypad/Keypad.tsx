@@ -3,43 +3,30 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Key} from '../../typeset/entry/keys';
 import {
+  amberColumn,
   amberRows,
   pageRows,
   type Cell,
   type KeySet,
   type PageName,
 } from '../../typeset/entry/pages';
-import {Icon} from '../common/Icon';
-import {Lipped} from '../common/Lipped';
 import {Drawer} from './Drawer';
+import {HideKey} from './HideKey';
 import {KeypadKey} from './KeypadKey';
 import {useKeypadMetrics} from './useKeypadMetrics';
 
 interface KeypadProps extends KeySet {
   isOpen: boolean;
+  /** Saves a row where it can, by standing the amber keys beside the numbers. */
+  isLow?: boolean;
   onKey(key: Key): void;
   /** Absent where the keypad stays open. */
   onHide?(): void;
 }
 
-const HideKey = memo(function HideKey({onPress}: {onPress(): void}) {
-  const {t} = useTranslation();
-  return (
-    <Lipped
-      kind="keyAlt"
-      aria-label={t('keypad.hide')}
-      onPress={onPress}
-      style={styles.hide}>
-      <Icon name="keyboard" size={20} />
-      <View style={styles.chevron}>
-        <Icon name="chevronDown" size={14} strokeWidth={3} />
-      </View>
-    </Lipped>
-  );
-});
-
 export const Keypad = memo(function Keypad({
   isOpen,
+  isLow,
   onKey,
   onHide,
   ...keySet
@@ -50,11 +37,13 @@ export const Keypad = memo(function Keypad({
     setPage('numbers');
   }
   const ownRows = amberRows(keySet);
-  // Every page takes the height of the first, so that turning moves nothing.
+  const isNumbers = page === 'numbers';
+  const side = isLow && isNumbers ? amberColumn(keySet) : undefined;
+  const amber = isNumbers && !side ? ownRows : [];
+  // Other pages take the height of both parts, so that turning moves nothing.
   const {gap, height} = useKeypadMetrics(
-    ownRows.length + pageRows('numbers', keySet).length,
+    (side ? 0 : ownRows.length) + pageRows('numbers', keySet).length,
   );
-  const amber = page === 'numbers' ? ownRows : [];
 
   const handlePress = useCallback(
     (cell: Cell) =>
@@ -62,23 +51,29 @@ export const Keypad = memo(function Keypad({
     [onKey],
   );
 
+  const keyProps = {gap, onPress: handlePress};
+  const hideKey = onHide && (
+    <HideKey gap={gap} isInAmberRow={!side} onPress={onHide} />
+  );
+
   return (
-    <Drawer isOpen={isOpen} height={height}>
+    <Drawer isOpen={isOpen} height={height} bleed={gap / 2}>
       <View role="group" aria-label={t('keypad.name')} style={{gap, height}}>
         {[...amber, ...pageRows(page, keySet)].map((cells, row) => (
-          <View key={row - amber.length} style={[styles.row, {gap}]}>
+          <View key={row - amber.length} style={styles.row}>
+            {side?.[row] && (
+              <KeypadKey cell={side[row]} isAmber {...keyProps} />
+            )}
+            {row === side?.length && hideKey}
             {cells.map((cell, column) => (
               <KeypadKey
                 key={column}
                 cell={cell}
                 isAmber={row < amber.length}
-                gap={gap}
-                onPress={handlePress}
+                {...keyProps}
               />
             ))}
-            {onHide && row === 0 && page === 'numbers' && (
-              <HideKey onPress={onHide} />
-            )}
+            {row === 0 && amber.length > 0 && hideKey}
           </View>
         ))}
       </View>
@@ -88,6 +83,4 @@ export const Keypad = memo(function Keypad({
 
 const styles = StyleSheet.create({
   row: {flex: 1, flexDirection: 'row'},
-  hide: {width: '15.4%'},
-  chevron: {marginVertical: -3},
 });

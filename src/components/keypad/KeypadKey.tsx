@@ -1,5 +1,5 @@
 import {memo} from 'react';
-import {StyleSheet} from 'react-native';
+import type {ViewStyle} from 'react-native';
 import {cellLabel, cellSpan, type Cell} from '../../typeset/entry/pages';
 import {inkOf, Lipped} from '../common/Lipped';
 import {KeyFace} from './KeyFace';
@@ -11,6 +11,17 @@ interface KeypadKeyProps {
   onPress(cell: Cell): void;
 }
 
+/** The gap beside a key takes taps for it too, so that seven fit across the narrowest phone. */
+export function keyPlace(gap: number, span = 1): ViewStyle {
+  return {
+    flexGrow: span,
+    flexBasis: span * gap,
+    borderLeftWidth: gap / 2,
+    borderRightWidth: gap / 2,
+    borderColor: 'transparent',
+  };
+}
+
 export const KeypadKey = memo(function KeypadKey({
   cell,
   isAmber,
@@ -20,18 +31,13 @@ export const KeypadKey = memo(function KeypadKey({
   const isFigure = typeof cell === 'string' && /^[\d.]$/.test(cell);
   const plainKind = isFigure ? 'key' : 'keyAlt';
   const kind = isAmber ? 'keyAmber' : plainKind;
-  const span = cellSpan(cell);
   return (
     <Lipped
       kind={kind}
       aria-label={cellLabel(cell)}
       onPress={() => onPress(cell)}
-      style={[styles.key, {flexGrow: span, flexBasis: (span - 1) * gap}]}>
+      style={keyPlace(gap, cellSpan(cell))}>
       <KeyFace cell={cell} color={inkOf(kind)} />
     </Lipped>
   );
-});
-
-const styles = StyleSheet.create({
-  key: {flexShrink: 1},
 });

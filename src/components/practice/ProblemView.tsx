@@ -35,11 +35,12 @@ export function ProblemView({open}: ProblemViewProps) {
   const {t} = useTranslation();
   const controls = useControls();
   const view = useStore(controls.view);
-  const {Layout, isTight, fitsAll} = useArrangement();
+  const {Layout, hasLowKeypad, ...room} = useArrangement(problem);
+  const {isTight, fitsAll} = room;
   const offers = useOffers(work);
   const help = helpFor(work);
   const hasOffers = offers.length > 0;
-  const shown = shownParts(work, view, hasOffers, {isTight, fitsAll});
+  const shown = shownParts(work, view, hasOffers, room);
   const note = useNote(open, view);
   const offersSolution = help.showMeHow && !(isTight && shown.keypad);
   const ask = view.asking?.question?.ask ?? t('practice.fields.askOwnLine');
@@ -69,6 +70,7 @@ export function ProblemView({open}: ProblemViewProps) {
       onEnter={controls.enter}>
       <Layout
         open={open}
+        hasSky={shown.sky}
         hasKeypad={shown.keypad}
         onMakeRoom={makeRoom}
         page={
@@ -129,6 +131,7 @@ export function ProblemView({open}: ProblemViewProps) {
             problem={problem}
             field={view.field}
             isOpen={shown.keypad}
+            isLow={hasLowKeypad}
             canHide={!fitsAll}
           />
         }

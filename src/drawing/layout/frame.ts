@@ -43,7 +43,7 @@ export const widestTick = (axis: Axis, fontSize: number) =>
 
 /** The height that numbers and a title take under a horizontal axis. */
 export const footerHeight = ({title}: Axis, fontSize: number) =>
-  fontSize + 18 + (title ? fontSize + 4 : 0);
+  fontSize + 13 + (title ? fontSize + 3 : 0);
 
 export function frameWithin(
   room: Room,
@@ -63,7 +63,7 @@ export function frameWithin(
 /** An axis along an edge needs a margin for its numbers. */
 export function frameGrid(room: Room, grid: Grid): Frame {
   const {fontSize} = room;
-  const titleHeight = PADDING + fontSize + 6;
+  const titleHeight = PADDING + fontSize + 4;
   const underMiddleAxis = grid.x.title ? titleHeight : 0;
   return frameWithin(room, grid, {
     left: grid.x.min >= 0 ? widestTick(grid.y, fontSize) + PADDING : 0,

@@ -83,6 +83,13 @@ export function amberRows({letters, extraKeys}: KeySet): Key[][] {
   return rows;
 }
 
+/** The amber keys, if they are few and narrow enough to stand in a column. */
+export function amberColumn(keySet: KeySet): Key[] | undefined {
+  const keys = amberRows(keySet).flat();
+  const fits = keys.length === SPARE_KEYS.length && !keys.some(isPhraseKey);
+  return fits ? keys : undefined;
+}
+
 /** A page's grid. That of the numbers stands below the amber rows. */
 export function pageRows(page: PageName, {letters}: KeySet): Cell[][] {
   if (page !== 'numbers') {

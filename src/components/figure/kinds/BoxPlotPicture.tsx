@@ -1,5 +1,6 @@
 import {G} from 'react-native-svg';
 import type {FiveNumbers} from '../../../drawing/figure';
+import {clamp} from '../../../drawing/geometry';
 import {ticksOf} from '../../../drawing/grid';
 import {frameBands, type Frame} from '../../../drawing/layout/frame';
 import {
@@ -15,24 +16,29 @@ import {seriesColor} from '../parts/series';
 import {Trace} from '../parts/Trace';
 import type {PictureProps} from './types';
 
-const BAND = 42;
-const HALF_BOX = 13;
-const HALF_CAP = 7;
+const BAND = {least: 30, most: 48};
+/** Of a band, how much lies between a box's middle and its edge. */
+const HALF_BOX_SHARE = 0.27;
 
-function shapesOf({x}: Frame, five: FiveNumbers, level: number) {
+function shapesOf(
+  {x}: Frame,
+  five: FiveNumbers,
+  level: number,
+  halfBox: number,
+) {
   const [least, lower, median, upper, greatest] = five;
   const upright = (value: number, reach: number) =>
     vertical(x(value), level - reach, level + reach);
   return {
     box: straightPath(
-      rectangle([x(lower), level - HALF_BOX], [x(upper), level + HALF_BOX]),
+      rectangle([x(lower), level - halfBox], [x(upper), level + halfBox]),
     ),
     lines: straightPath(
-      upright(least, HALF_CAP),
+      upright(least, halfBox / 2),
       horizontal(level, x(least), x(lower)),
-      upright(median, HALF_BOX),
+      upright(median, halfBox),
       horizontal(level, x(upper), x(greatest)),
-      upright(greatest, HALF_CAP),
+      upright(greatest, halfBox / 2),
     ),
   };
 }
@@ -40,10 +46,19 @@ function shapesOf({x}: Frame, five: FiveNumbers, level: number) {
 export function BoxPlotPicture({
   figure: {axis, sets},
   width,
+  height,
   fontSize,
 }: PictureProps<'box-plot'>) {
-  const bandHeight = BAND + nameHeight(sets, fontSize);
-  const frame = frameBands({width, fontSize}, axis, sets.length, bandHeight);
+  const frameWith = (band: number) =>
+    frameBands(
+      {width, fontSize},
+      axis,
+      sets.length,
+      band + nameHeight(sets, fontSize),
+    );
+  const spareHeight = height - frameWith(0).height;
+  const band = clamp(spareHeight / sets.length, BAND.least, BAND.most);
+  const frame = frameWith(band);
   const guides = ticksOf(axis).map(tick =>
     vertical(frame.x(tick), frame.top, frame.bottom),
   );
@@ -53,8 +68,13 @@ export function BoxPlotPicture({
       <AxisLine frame={frame} />
       <BandNames frame={frame} sets={sets} />
       {sets.map(({five}, index) => {
-        const level = frame.y(sets.length - index - 1) - 2 * HALF_BOX;
-        const {box, lines} = shapesOf(frame, five, level);
+        const level = frame.y(sets.length - index - 1) - band / 2;
+        const {box, lines} = shapesOf(
+          frame,
+          five,
+          level,
+          band * HALF_BOX_SHARE,
+        );
         const pen = {color: seriesColor(index), width: 2};
         return (
           <G key={index}>

@@ -30,7 +30,7 @@ export function AxisLine({frame, rise = 0}: AxisLineProps) {
     <>
       <Trace path={path} color="muted" width={1.5} />
       <Captions
-        captions={numbersUnder(frame, bottom + TICK, 4)}
+        captions={numbersUnder(frame, bottom + TICK / 2, 4)}
         size={fontSize}
       />
       <Captions captions={axisTitles(frame)} size={fontSize} color="ink" />

@@ -9,7 +9,7 @@ interface BandNamesProps {
 
 /** The height that the sets' names add to each band. */
 export const nameHeight = (sets: BandNamesProps['sets'], fontSize: number) =>
-  sets.some(set => set.name) ? fontSize + 6 : 0;
+  sets.some(set => set.name) ? fontSize : 0;
 
 /** Each set's name, in the top left corner of its band. */
 export function BandNames({frame, sets}: BandNamesProps) {

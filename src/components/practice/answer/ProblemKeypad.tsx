@@ -8,6 +8,7 @@ interface ProblemKeypadProps {
   problem: Problem;
   field: Field;
   isOpen: boolean;
+  isLow: boolean;
   canHide: boolean;
 }
 
@@ -15,6 +16,7 @@ export const ProblemKeypad = memo(function ProblemKeypad({
   problem,
   field,
   isOpen,
+  isLow,
   canHide,
 }: ProblemKeypadProps) {
   const {pressKey, showMoves} = useControls();
@@ -28,6 +30,7 @@ export const ProblemKeypad = memo(function ProblemKeypad({
       letters={problem.letters}
       extraKeys={extraKeys}
       isOpen={isOpen}
+      isLow={isLow}
       onKey={pressKey}
       onHide={canHide ? showMoves : undefined}
     />

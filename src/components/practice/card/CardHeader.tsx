@@ -15,6 +15,8 @@ import {formNote} from './formNote';
 interface CardHeaderProps {
   problem: Problem;
   topic?: string;
+  /** Where the card covers the top bar. */
+  hasClose: boolean;
   canUndo: boolean;
 }
 
@@ -24,15 +26,24 @@ const FORMULA = /[=+]/;
 export const CardHeader = memo(function CardHeader({
   problem,
   topic,
+  hasClose,
   canUndo,
 }: CardHeaderProps) {
   const {t} = useTranslation();
   const {tint} = usePalette();
   const {isTight} = useSizes();
-  const {undo} = useControls();
+  const {undo, leave} = useControls();
   const form = formNote(problem);
   return (
     <View style={styles.header}>
+      {hasClose && (
+        <Tappable
+          aria-label={t('common.close')}
+          onPress={leave}
+          style={[styles.button, styles.close, {backgroundColor: tint}]}>
+          <Icon name="x" color="muted" />
+        </Tappable>
+      )}
       <View style={styles.words}>
         {topic !== undefined && (
           <Label
@@ -62,7 +73,7 @@ export const CardHeader = memo(function CardHeader({
         <Tappable
           aria-label={t('practice.undo')}
           onPress={undo}
-          style={[styles.undo, {backgroundColor: tint}]}>
+          style={[styles.button, {backgroundColor: tint}]}>
           <Icon name="undo" color="muted" size={20} />
         </Tappable>
       )}
@@ -77,6 +88,15 @@ const styles = StyleSheet.create({
     gap: 10,
     marginBottom: 4,
   },
+  // It sits in the curve of the card's corner.
+  close: {
+    marginTop: -7,
+    marginLeft: -9,
+    marginRight: -2,
+    marginBottom: -3,
+    alignSelf: 'flex-start',
+    borderRadius: RADIUS.pill,
+  },
   words: {flex: 1},
   asWritten: {textTransform: 'none', letterSpacing: 0.4},
   task: {
@@ -86,7 +106,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: 10,
   },
-  undo: {
+  button: {
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.chip,

@@ -67,6 +67,7 @@ export function WorkPage({
     steps.length === 0 &&
     !shown.board &&
     !isTight;
+  const storySize = isTight ? 16 : 17;
   const isAboveBoard = shown.board && isBrief;
   const isTitleOnly =
     !problem.text && !problem.math && !problem.figure && steps.length === 0;
@@ -80,7 +81,8 @@ export function WorkPage({
     <>
       <CardHeader
         problem={problem}
-        topic={isBrief ? undefined : topic}
+        topic={isBrief || !shown.sky ? undefined : topic}
+        hasClose={!shown.sky}
         canUndo={status === 'open' && steps.length > 0 && !(isBrief && isTight)}
       />
       <Overflow
@@ -96,7 +98,7 @@ export function WorkPage({
         {problem.text !== undefined && (
           <SentenceView
             sentence={problem.text}
-            size={isTight ? 16 : 17}
+            size={shown.sky ? storySize : 15}
             style={styles.given}
           />
         )}

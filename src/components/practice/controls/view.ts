@@ -46,6 +46,10 @@ export function takesTyping(
 
 interface Room {
   isTight: boolean;
+  /** Whether the open problem's card needs the room of the sky. */
+  isCrowded: boolean;
+  /** Whether what follows the card scrolls with it, and would take its Close away. */
+  scrollsAsOne: boolean;
   /** Whether moves and input can stay open together. */
   fitsAll: boolean;
 }
@@ -55,13 +59,13 @@ export function shownParts(
   work: Work,
   view: PracticeView,
   hasOffers: boolean,
-  {isTight, fitsAll}: Room,
+  {isTight, isCrowded, scrollsAsOne, fitsAll}: Room,
 ) {
   const kind = view.field === 'answer' ? work.problem.expected.kind : 'typed';
   const isOpen = work.status === 'open';
   // On a small phone, or under a figure, the keypad would leave a diagnosis no room.
-  const isCrowded = isTight || work.problem.figure !== undefined;
-  const needsRoom = isCrowded && work.feedback?.kind === 'wrong';
+  const isFull = isTight || work.problem.figure !== undefined;
+  const needsRoom = isFull && work.feedback?.kind === 'wrong';
   const hasMovesFirst =
     hasOffers && (kind !== 'drawn' || work.steps.length > 0);
   const leadsWithMoves =
@@ -72,10 +76,16 @@ export function shownParts(
   const isClear = !view.isScratching;
   const radio = isOpen && panel === 'radio' && work.hintLevel > 0;
   const isHelping = radio || panel === 'why';
+  const keypad = kind === 'typed' && (fitsAll || (isOpen && panel === 'input'));
+  const board =
+    isClear && kind === 'drawn' && !(isTight && (moves || isHelping));
+  const isCardAlone =
+    (keypad || board) && view.field === 'answer' && !work.feedback;
   return {
+    sky: !(isCrowded && isOpen && (isCardAlone || !scrollsAsOne)),
     moves: isClear && moves,
-    keypad: kind === 'typed' && (fitsAll || (isOpen && panel === 'input')),
-    board: isClear && kind === 'drawn' && !(isTight && (moves || isHelping)),
+    keypad,
+    board,
     radio: isClear && radio,
     why: isClear && panel === 'why',
   };

@@ -11,7 +11,12 @@ import type {LayoutProps} from './types';
 const GAP = 6;
 
 /** A phone on its side: the work on the left, and what has its turn on the right. */
-export function SidewaysLayout({open, hasKeypad, ...parts}: LayoutProps) {
+export function SidewaysLayout({
+  open,
+  hasSky,
+  hasKeypad,
+  ...parts
+}: LayoutProps) {
   const leg = useSceneLeg(open);
   const {top, left, right, bottom} = useScreenEdges();
   const isScratching = parts.scratchpad !== false;
@@ -20,13 +25,14 @@ export function SidewaysLayout({open, hasKeypad, ...parts}: LayoutProps) {
   const isNoteOnRight =
     open.work.problem.expected.kind === 'typed' && !hasKeypad;
   const turn = parts.moves || parts.board;
+  const reach = !hasSky && styles.growing;
   return (
     <View style={[styles.screen, {paddingBottom: bottom}]}>
       <Scenery legIndex={leg.index} />
       <View style={styles.half}>
-        <Sky leg={leg} isBare />
-        <View style={[styles.work, {marginLeft: left}]}>
-          <Card style={[styles.card, styles.page]}>{parts.page}</Card>
+        <Sky leg={leg} isBare isCovered={!hasSky} />
+        <View style={[styles.work, reach, {marginLeft: left}]}>
+          <Card style={[styles.card, styles.page, reach]}>{parts.page}</Card>
           <InputPanel isAway={isScratching} style={styles.shrinking}>
             {parts.ask}
             {isDrawn && parts.answer}
@@ -43,7 +49,7 @@ export function SidewaysLayout({open, hasKeypad, ...parts}: LayoutProps) {
         ]}>
         {parts.help}
         {turn && (
-          <Card style={[styles.card, parts.moves ? styles.page : styles.half]}>
+          <Card style={[styles.card, parts.moves ? styles.page : styles.board]}>
             {turn}
           </Card>
         )}
@@ -67,5 +73,7 @@ const styles = StyleSheet.create({
   turn: {justifyContent: 'flex-end', gap: GAP},
   card: {flexShrink: 1, paddingHorizontal: 12, paddingVertical: 10},
   page: {flexShrink: GIVES_WAY.second, minHeight: 86},
+  board: {flex: 1, paddingHorizontal: 6, paddingVertical: 6},
+  growing: {flexGrow: 1},
   shrinking: {flexShrink: 1},
 });

@@ -11,7 +11,7 @@ import {useSceneLeg} from '../sky/useSceneLeg';
 import type {LayoutProps} from './types';
 
 /** One column that never scrolls: the scenery gives up its height first, then the card. */
-export function UprightLayout({open, ...parts}: LayoutProps) {
+export function UprightLayout({open, hasSky, ...parts}: LayoutProps) {
   const leg = useSceneLeg(open);
   const {gutter, isTight} = useSizes();
   const {bottom} = useScreenEdges();
@@ -29,17 +29,19 @@ export function UprightLayout({open, ...parts}: LayoutProps) {
   return (
     <View
       style={[styles.screen, {backgroundColor: sceneColors(leg.index).near}]}>
-      <Sky leg={leg} />
+      <Sky leg={leg} isCovered={!hasSky} />
       <View
         style={[
           styles.column,
           column,
+          !hasSky && styles.growing,
           parts.scratchpad !== false && styles.filling,
         ]}>
         <Card
           style={[
             styles.card,
             isTight && styles.tightCard,
+            !hasSky && styles.growing,
             parts.scratchpad !== false && styles.briefCard,
           ]}>
           {parts.page}
@@ -73,6 +75,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     justifyContent: 'flex-end',
   },
+  growing: {flexGrow: 1},
   filling: {height: '100%'},
   card: {flexShrink: GIVES_WAY.second, paddingVertical: 14},
   tightCard: {paddingHorizontal: 12, paddingVertical: 10},

@@ -6,6 +6,8 @@ export interface LayoutProps {
   open: OpenProblem;
   /** Puts the keypad away, where that gives the problem more room. */
   onMakeRoom?(): void;
+  /** Without it, the work card reaches the top of the screen. */
+  hasSky: boolean;
   hasKeypad: boolean;
   page: ReactNode;
   moves: ReactNode;

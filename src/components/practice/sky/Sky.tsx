@@ -25,6 +25,8 @@ interface SkyProps {
   inset?: number;
   /** Over scenery that fills the whole screen, it draws none of its own. */
   isBare?: boolean;
+  /** Under a card that reaches the top, it only keeps the status bar clear. */
+  isCovered?: boolean;
 }
 
 /** Absent until the problem is solved, and 0 at the leg's cap. */
@@ -36,11 +38,16 @@ function selectGain(state: AppState): number | undefined {
 }
 
 /** The scenery and all that stands on it. It takes the height that the work leaves. */
-export const Sky = memo(function Sky({leg, inset = 0, isBare}: SkyProps) {
+export const Sky = memo(function Sky({
+  leg,
+  inset = 0,
+  isBare,
+  isCovered,
+}: SkyProps) {
   const {t} = useTranslation();
   const {leave} = useControls();
   const {width} = useSizes();
-  const {belowTopBar} = useScreenEdges();
+  const {top, belowTopBar} = useScreenEdges();
   const [hasTrail, setHasTrail] = useState(false);
   const [isHigh, setIsHigh] = useState(false);
   const [isWide, setIsWide] = useState(true);
@@ -51,6 +58,7 @@ export const Sky = memo(function Sky({leg, inset = 0, isBare}: SkyProps) {
     climb ? legRemainder(climb, leg).fraction : 0,
   );
   const hasTopBar = inset === 0;
+  const hasScenery = !isBare && !isCovered;
 
   function handleLayout(event: LayoutChangeEvent) {
     const {layout} = event.nativeEvent;
@@ -77,9 +85,11 @@ export const Sky = memo(function Sky({leg, inset = 0, isBare}: SkyProps) {
   return (
     <View
       onLayout={handleLayout}
-      style={[styles.sky, {minHeight: belowTopBar}]}>
-      {!isBare && <Scenery legIndex={leg.index} />}
-      {!isBare && hasTrail && (
+      style={
+        isCovered ? {height: top} : [styles.sky, {minHeight: belowTopBar}]
+      }>
+      {hasScenery && <Scenery legIndex={leg.index} />}
+      {hasScenery && hasTrail && (
         <Trail
           fraction={fraction}
           width={width}
@@ -87,7 +97,7 @@ export const Sky = memo(function Sky({leg, inset = 0, isBare}: SkyProps) {
           ground={sceneColors(leg.index).near}
         />
       )}
-      {hasTopBar && (
+      {hasTopBar && !isCovered && (
         <TopBar onClose={leave}>
           {!isInSky && badge}
           <StatusPill hasDetail={isWide && (isInSky || !badge)} />
