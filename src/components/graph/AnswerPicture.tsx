@@ -2,9 +2,10 @@ import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {describeBoard} from '../../drawing/describe';
 import {emptyDrawing} from '../../drawing/drawings';
-import {largestBoard} from '../../drawing/layout/frame';
+import {largestBoard, type Room} from '../../drawing/layout/frame';
 import type {Drawing, DrawingKey} from '../../drawing/types';
 import {PictureSlot} from '../figure/PictureSlot';
+import {BoardPaper} from './BoardPaper';
 import {CheckedBoard} from './CheckedBoard';
 import {Legend} from './Legend';
 
@@ -18,16 +19,20 @@ export const AnswerPicture = memo(function AnswerPicture({
   drawingKey,
   drawing = emptyDrawing(drawingKey),
 }: AnswerPictureProps) {
+  function renderBoard(room: Room) {
+    const frame = largestBoard(room, drawingKey.board);
+    return (
+      <>
+        <BoardPaper frame={frame} board={drawingKey.board} />
+        <CheckedBoard frame={frame} drawingKey={drawingKey} drawing={drawing} />
+      </>
+    );
+  }
+
   return (
     <View style={styles.picture}>
       <PictureSlot description={describeBoard(drawingKey, drawing, true)}>
-        {room => (
-          <CheckedBoard
-            frame={largestBoard(room, drawingKey.board)}
-            drawingKey={drawingKey}
-            drawing={drawing}
-          />
-        )}
+        {renderBoard}
       </PictureSlot>
       <Legend drawingKey={drawingKey} drawing={drawing} />
     </View>

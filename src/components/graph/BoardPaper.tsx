@@ -5,22 +5,18 @@ import {GridLines} from '../figure/parts/GridLines';
 import {NumberLine} from '../figure/parts/NumberLine';
 import {NumberLineInk} from '../figure/parts/NumberLineInk';
 import {Paper} from '../figure/parts/Paper';
-import {PlotLabels} from '../figure/parts/PlotLabels';
 import {PlotShape} from '../figure/parts/PlotShape';
 import {GIVEN_PEN} from './pens';
 
 interface BoardPaperProps {
   frame: Frame;
   board: DrawingKey['board'];
-  /** False under the right answer, which places all labels around its own. */
-  hasLabels: boolean;
 }
 
 /** The grid or the number line, with whatever the problem gives. */
 export const BoardPaper = memo(function BoardPaper({
   frame,
   board,
-  hasLabels,
 }: BoardPaperProps) {
   if (board.kind === 'number-line') {
     return (
@@ -42,13 +38,6 @@ export const BoardPaper = memo(function BoardPaper({
       {plots.map((plot, index) => (
         <PlotShape key={index} frame={frame} plot={plot} pen={GIVEN_PEN} />
       ))}
-      {hasLabels && (
-        <PlotLabels
-          frame={frame}
-          plots={plots}
-          colors={plots.map(() => GIVEN_PEN.color)}
-        />
-      )}
     </Paper>
   );
 });

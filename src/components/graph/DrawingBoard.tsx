@@ -1,12 +1,11 @@
-import {useMemo} from 'react';
+import {useCallback} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {describeBoard} from '../../drawing/describe';
-import {largestBoard} from '../../drawing/layout/frame';
 import type {Drawing, DrawingKey} from '../../drawing/types';
-import {useMeasuredSize} from '../../hooks/useMeasuredSize';
+import {useMeasured} from '../../hooks/useMeasuredSize';
 import {speakSentence} from '../../typeset/sentence';
-import {useFigureFontSize} from '../figure/useFigureFontSize';
 import {FixedRoom} from '../practice/parts/FixedRoom';
+import {BoardPaper} from './BoardPaper';
 import {CheckedBoard} from './CheckedBoard';
 import {BoardControls} from './controls/BoardControls';
 import {PartTabs} from './controls/PartTabs';
@@ -20,6 +19,7 @@ import {
 import {ShadeButtons} from './controls/ShadeButtons';
 import {Legend} from './Legend';
 import {OpenBoard} from './OpenBoard';
+import {useBoardFrame} from './useBoardFrame';
 import {useSketch} from './useSketch';
 
 interface DrawingBoardProps {
@@ -38,15 +38,11 @@ export function DrawingBoard({
   isChecked,
 }: DrawingBoardProps) {
   const {board} = drawingKey;
-  const [room, handleRoomLayout] = useMeasuredSize();
-  const [stage, handleStageLayout] = useMeasuredSize();
-  const [sketch, changeSketch] = useSketch(drawingKey, drawing, onChange);
-  const fontSize = useFigureFontSize();
-  const frame = useMemo(
-    () => stage && largestBoard({...stage, fontSize}, board),
-    [stage, fontSize, board],
+  const [place, handleRoomLayout] = useMeasured(
+    useCallback(room => placeControls(drawingKey, room), [drawingKey]),
   );
-  const place = placeControls(drawingKey, room);
+  const [frame, handleStageLayout] = useBoardFrame(board, isChecked);
+  const [sketch, changeSketch] = useSketch(drawingKey, drawing, onChange);
   const hasSidePanel = place === 'beside';
   const hasRail = place === 'rail' && !isChecked;
   const editing = {drawingKey, sketch, onChange: changeSketch};
@@ -72,15 +68,18 @@ export function DrawingBoard({
           style={styles.stage}>
           {frame && (
             <View aria-hidden style={styles.centered}>
-              {isChecked ? (
-                <CheckedBoard
-                  frame={frame}
-                  drawingKey={drawingKey}
-                  drawing={drawing}
-                />
-              ) : (
-                <OpenBoard frame={frame} {...editing} />
-              )}
+              <View testID="board">
+                <BoardPaper frame={frame} board={board} />
+                {isChecked ? (
+                  <CheckedBoard
+                    frame={frame}
+                    drawingKey={drawingKey}
+                    drawing={drawing}
+                  />
+                ) : (
+                  <OpenBoard frame={frame} {...editing} />
+                )}
+              </View>
             </View>
           )}
         </View>

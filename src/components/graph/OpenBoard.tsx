@@ -6,8 +6,8 @@ import {fromPixel, type Frame} from '../../drawing/layout/frame';
 import {smoothPath} from '../../drawing/layout/paths';
 import type {DrawingKey} from '../../drawing/types';
 import {Trace} from '../figure/parts/Trace';
-import {BoardPaper} from './BoardPaper';
 import {ClimberInk} from './ClimberInk';
+import {GivenLabels} from './GivenLabels';
 import {Grips} from './Grips';
 import {Overlay} from './Overlay';
 import {penForPart} from './pens';
@@ -20,13 +20,14 @@ interface OpenBoardProps {
   onChange(sketch: Sketch): void;
 }
 
-/** The board while it can be drawn on. */
+/** Over the paper, the drawing while it can be changed. */
 export function OpenBoard({
   frame,
   drawingKey,
   sketch,
   onChange,
 }: OpenBoardProps) {
+  const {board} = drawingKey;
   const {left, right, top, bottom} = frame;
   const inUnits = (pixels: Point[]) =>
     pixels.map(pixel => fromPixel(frame, pixel));
@@ -64,8 +65,10 @@ export function OpenBoard({
   }
 
   return (
-    <View testID="board">
-      <BoardPaper frame={frame} board={drawingKey.board} hasLabels />
+    <>
+      {board.kind === 'graph' && board.plots.length > 0 && (
+        <GivenLabels frame={frame} plots={board.plots} />
+      )}
       <View
         testID="board-axes"
         style={[
@@ -74,7 +77,7 @@ export function OpenBoard({
         ]}
       />
       <TouchSurface onTouch={handleTouch}>{renderTouch}</TouchSurface>
-    </View>
+    </>
   );
 }
 

@@ -25,7 +25,7 @@ export function BoardControls({children, ...props}: BoardControlsProps) {
         {say(nextInstruction(drawingKey, sketch))}
       </Label>
       {children && <View style={styles.row}>{children}</View>}
-      <View style={styles.row}>
+      <View testID="board-buttons" style={styles.row}>
         <StepButtons {...props} />
         <EndpointButton {...props} />
         <BoardButton

@@ -16,8 +16,8 @@ export const hasPartControls = ({targets}: DrawingKey) =>
  * Where the controls leave the largest grid: all below it, all beside it,
  * or below it but for a rail of the parts' own.
  */
-export function placeControls(drawingKey: DrawingKey, room: Size | null) {
-  if (room === null || drawingKey.board.kind !== 'graph') {
+export function placeControls(drawingKey: DrawingKey, room: Size) {
+  if (drawingKey.board.kind !== 'graph') {
     return 'below';
   }
   const {width, height} = room;
