@@ -32,10 +32,16 @@ body,
 
 /*
  * Two rings, so that focus shows on cards and on scenery alike. A math field
- * wears them for the unseen input that types into it.
+ * wears them for the unseen input that types into it. Without a field, the
+ * button that Enter presses does.
  */
 [data-keyboard] :focus:not(input, [role='heading']),
-[data-keyboard] input[inputmode='none']:focus ~ * [data-testid='math-field'] {
+[data-keyboard] input[inputmode='none']:focus ~ * [data-testid='math-field'],
+[data-keyboard]
+  input[inputmode='none']:focus
+  ~ :not(:has([data-testid='math-field']))
+  [data-testid='main-action']
+  button {
   outline: 2px solid #fff;
   box-shadow: 0 0 0 4px #5234d2;
 }

@@ -1,4 +1,5 @@
 import {keepFocus} from './keepFocus';
+import {passFocusOn} from './passFocusOn';
 import {handleRoleKey} from './roleKeys';
 
 /** Does for a keyboard in the browser what a phone's system does by itself. */
@@ -8,5 +9,6 @@ export function supportKeyboard() {
   document.addEventListener('keydown', markUse(true), {capture: true});
   document.addEventListener('pointerdown', markUse(false), {capture: true});
   document.addEventListener('keydown', handleRoleKey, {capture: true});
+  document.addEventListener('focusin', passFocusOn);
   keepFocus();
 }

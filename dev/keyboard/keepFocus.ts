@@ -39,7 +39,8 @@ export function keepFocus() {
   });
   new MutationObserver(() => {
     cancelAnimationFrame(check);
-    check = requestAnimationFrame(() => recoverFocus());
+    // After the frame, when looking costs no pass over the styles.
+    check = requestAnimationFrame(() => setTimeout(recoverFocus));
   }).observe(document.body, {
     subtree: true,
     childList: true,

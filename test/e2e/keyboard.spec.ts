@@ -91,8 +91,16 @@ test('Space and the arrows pick among options', async ({page}) => {
   await page.keyboard.press('ArrowRight');
   await expect(right).not.toBeChecked();
   await page.keyboard.press('ArrowLeft');
+
+  await choose(button(page, 'Scratchpad'));
+  await choose(button(page, 'Close scratchpad'));
+  await expect(page.getByRole('radio').first()).toHaveCSS(
+    'outline-style',
+    'solid',
+  );
   await choose(button(page, 'Check'));
   await expectToHear(page, /^Correct/);
+  await expect(button(page, 'Next')).toHaveCSS('outline-style', 'solid');
 });
 
 test('a test leads by keys to its result, a review and back', async ({

@@ -104,7 +104,10 @@ export const ActionRow = memo(function ActionRow({
           label={t('practice.scratchpad')}
           onPress={controls.openScratchpad}
         />
-        <TapGuard scene={`${id} ${main.isOpen}`} style={styles.main}>
+        <TapGuard
+          scene={`${id} ${main.isOpen}`}
+          testID="main-action"
+          style={styles.main}>
           <MainButton {...main} />
         </TapGuard>
       </View>
