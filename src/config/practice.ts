@@ -44,8 +44,9 @@ export const BOARD_HEIGHT = {
 /** Values for `flexShrink`, far enough apart that parts give up height in turn. */
 export const GIVES_WAY = {first: 20_000, second: 500};
 
-export const SIDEBAR_WIDTH = 256;
-export const INPUT_PANEL_WIDTH = 412;
+/** A share of the window's width, up to a limit. */
+export const SIDEBAR_WIDTH = {share: 0.225, most: 256};
+export const INPUT_PANEL_WIDTH = {least: 328, most: 412};
 
 /** How many numbers the altitude passes through as it counts up. */
 export const COUNT_UP_TICKS = 6;

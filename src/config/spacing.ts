@@ -24,7 +24,7 @@ export const BREAKPOINTS = {
   compactWidth: 375,
   compactHeight: 700,
   landscapeHeight: 560,
-  wideWidth: 1000,
+  wideWidth: 920,
 };
 
 export const CARD_SHADOW = '0 6px 18px rgba(12, 8, 48, 0.22)';

@@ -3,6 +3,7 @@ import {INPUT_PANEL_WIDTH, SIDEBAR_WIDTH} from '../../../config/practice';
 import {sceneColors} from '../../../config/scenery';
 import {COLUMN_WIDTH} from '../../../config/spacing';
 import {useScreenEdges} from '../../../hooks/useScreenEdges';
+import {useSizes} from '../../../hooks/useSizes';
 import {Card} from '../../common/Card';
 import {Sidebar} from '../sky/Sidebar';
 import {Sky} from '../sky/Sky';
@@ -10,19 +11,21 @@ import {useSceneLeg} from '../sky/useSceneLeg';
 import {InputPanel} from './InputPanel';
 import type {LayoutProps} from './types';
 
-const GAP = 16;
+const GAP = 14;
 
 /** Sidebar, work card and input panel, with moves and keypad both open. */
 export function TabletLayout({open, ...parts}: LayoutProps) {
   const leg = useSceneLeg(open);
   const {top, left, right, bottom} = useScreenEdges();
-  const inset = left + SIDEBAR_WIDTH + GAP;
+  const {share, most} = SIDEBAR_WIDTH;
+  const width = Math.min(useSizes().width * share, most);
+  const inset = left + width + GAP;
   const isChoice = open.work.problem.expected.kind === 'choice';
   return (
     <View
       style={[styles.screen, {backgroundColor: sceneColors(leg.index).near}]}>
       <Sky leg={leg} inset={inset - GAP} />
-      <View style={[styles.sidebar, {top, left, bottom}]}>
+      <View style={[styles.sidebar, {top, left, bottom, width}]}>
         <Sidebar leg={leg} skillId={open.work.problem.origin?.skillId} />
       </View>
       <View
@@ -57,7 +60,7 @@ export function TabletLayout({open, ...parts}: LayoutProps) {
 
 const styles = StyleSheet.create({
   screen: {flex: 1, overflow: 'hidden'},
-  sidebar: {position: 'absolute', width: SIDEBAR_WIDTH},
+  sidebar: {position: 'absolute'},
   desk: {
     flexDirection: 'row',
     flexShrink: 1,
@@ -70,7 +73,11 @@ const styles = StyleSheet.create({
   card: {flexGrow: 1, flexShrink: 3, padding: 20},
   spring: {flexGrow: 1},
   scratchpad: {flex: 1.4},
-  input: {width: '48%', maxWidth: INPUT_PANEL_WIDTH},
+  input: {
+    width: '46%',
+    minWidth: INPUT_PANEL_WIDTH.least,
+    maxWidth: INPUT_PANEL_WIDTH.most,
+  },
   board: {
     flexGrow: 1,
     flexShrink: 1,
