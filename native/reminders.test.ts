@@ -9,6 +9,7 @@ import {reminders} from './reminders';
 jest.mock('@notifee/react-native', () =>
   require('../test/standIns/notifeeLibrary'),
 );
+jest.mock('react-native', () => ({}));
 jest.useFakeTimers({now: new Date(2027, 2, 13, 16, 30)});
 
 const dailyFrom = date => [

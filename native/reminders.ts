@@ -5,6 +5,7 @@ import notifee, {
   TriggerType,
 } from '@notifee/react-native';
 import {addDays} from 'date-fns/addDays';
+import {Linking} from 'react-native';
 import {LIGHT_PALETTE} from '../src/config/palette';
 import {say} from '../src/i18n';
 import {dateAtTime} from '../src/i18n/timeOfDay';
@@ -85,6 +86,7 @@ export const reminders: Reminders = {
   },
   cancel,
   permissionState,
+  openSettings: () => Linking.openSettings(),
 };
 
 /** Notifee needs a handler, though a tap on the reminder only opens the app. */

@@ -8,6 +8,15 @@ export const billing = createScriptedBilling(saved.billing, script =>
   conditions.setState({billing: script}),
 );
 
-export const reminders = createRecordingReminders(saved.reminders, record =>
+const recorder = createRecordingReminders(saved.reminders, record =>
   conditions.setState({reminders: record}),
 );
+
+export const reminders = {
+  ...recorder,
+  async openSettings() {
+    await recorder.openSettings();
+    // Comes straight back to the app.
+    window.changeDevice('');
+  },
+};

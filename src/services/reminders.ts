@@ -5,4 +5,6 @@ export interface Reminders {
   schedule(time: string): Promise<PermissionState>;
   cancel(): Promise<void>;
   permissionState(): Promise<PermissionState>;
+  /** Leaves for the app's page in the device's settings, where a block is lifted. */
+  openSettings(): Promise<void>;
 }

@@ -48,7 +48,7 @@ test.describe('on a 24-hour device', () => {
     await expect(blocked).toBeVisible();
     await expect(reminder).not.toBeChecked();
 
-    await changeDevice(page, {reminders: 'granted'});
+    await button(page, 'Open device settings').tap();
     await expect(blocked).toBeHidden();
     await reminder.tap();
     await expect(reminder).toBeChecked();

@@ -47,5 +47,7 @@ export function createRecordingReminders(
     },
     cancel: async () => change({isScheduled: false}),
     permissionState: async () => record.permission,
+    // The owner who goes to the settings allows notifications there.
+    openSettings: async () => change({permission: 'granted'}),
   };
 }

@@ -11,7 +11,7 @@ import {SwitchRow} from './SwitchRow';
 
 export function ReminderRows() {
   const {t} = useTranslation();
-  const {locale, TimePicker} = useServices();
+  const {locale, reminders, TimePicker} = useServices();
   const {setReminder} = useActions();
   const {reminderOn, reminderTime, isReminderBlocked} = useAppStore(
     state => state.settings,
@@ -32,7 +32,14 @@ export function ReminderRows() {
         onChange={isOn => setReminder(isOn, reminderTime)}
       />
       {isReminderBlocked && (
-        <StatusNote tone="caution" text={t('settings.blocked')} />
+        <>
+          <StatusNote tone="caution" text={t('settings.blocked')} />
+          <SettingRow
+            icon="settings"
+            title={t('settings.openSettings')}
+            onPress={() => reminders.openSettings()}
+          />
+        </>
       )}
       <Divider />
       <SettingRow
