@@ -10,8 +10,9 @@ import {firstMissing} from './missing';
 import {numberAsMath, pointAsMath} from './numbers';
 import type {Drawing, DrawingKey, DrawingVerdict} from './types';
 
+/** Given a float just off a whole number, fraction.js takes millions of steps. Digits take none. */
 const exactly = (value: number) =>
-  `\`${new Fraction(value).simplify(1e-6).toFraction()}\``;
+  `\`${new Fraction(value.toFixed(9)).simplify(1e-6).toFraction()}\``;
 
 const roughly = (value: number) => numberAsMath(value, 1);
 

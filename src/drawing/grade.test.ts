@@ -137,3 +137,8 @@ test('feedback names what is still missing', () => {
     'There is still a point to plot.',
   );
 });
+
+test('a line is read out exactly, whatever floating point makes of it', () => {
+  const key = onGrid([line([-5, -4], [1, 4])]);
+  expect(sayAbout(key, idealDrawing(key))).toMatch(/`4\/3`.*`8\/3`/);
+});
