@@ -38,11 +38,16 @@ for (const [name, format] of Object.entries(FORMATS)) {
   i18n.services.formatter?.add(name, format);
 }
 
+const translate = i18n.t as (key: WordKey, options: object) => Sentence;
+
+/** One row of moves asks for the same few words many times, and a lookup is slow. */
+const FIXED_SENTENCES = new Map<WordKey, Sentence>();
+i18n.on('languageChanged', () => FIXED_SENTENCES.clear());
+
 export function say({key, values}: Message): Sentence {
-  const translate = i18n.t as (key: WordKey, options: object) => string;
-  return translate(key, {
-    replace: values,
-    count: values?.count,
-    skipInterpolation: !values,
-  });
+  if (values) return translate(key, {replace: values, count: values.count});
+  const sentence =
+    FIXED_SENTENCES.get(key) ?? translate(key, {skipInterpolation: true});
+  FIXED_SENTENCES.set(key, sentence);
+  return sentence;
 }

@@ -52,7 +52,7 @@ function* byFaultyRule(problem, id) {
     if (!replay) continue;
     const carry = endsAtAnswer(problem, stage)
       ? line => line
-      : carryingFrom(problem, expected, index);
+      : carryingFrom(problem, expected, index).carry;
     for (const faulty of rules.flatMap(([, rule]) =>
       unlessUnreadable(
         () => [...rule(replay)],

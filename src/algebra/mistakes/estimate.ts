@@ -1,11 +1,18 @@
-import {linksOf} from '../syntax/relations';
+import {hasPlusMinus} from '../syntax/plusMinus';
+import {linksOf, type Link} from '../syntax/relations';
 import type {Expr, Line} from '../syntax/tree';
+import {letters} from '../syntax/walk';
 import {toExpr, type Value} from '../value';
 
 // Floating point only ever rules a faulty line out, which spares nearly all of
 // the exact arithmetic. Whatever is close, or not a number, is decided exactly.
 
 const TOLERANCE = 1e-7;
+
+/** Far within the tolerance, so that a multiple of the line balances too. */
+const BALANCED = 1e-11;
+
+const DIRECTIONS = {'+': 1, '-': -1};
 
 export type Inputs = (name: string) => number;
 
@@ -21,31 +28,41 @@ function rootOf(inner: number, index: 2 | 3): number {
 
 /** `±` is read as `eitherSign`. */
 export function estimate(expr: Expr, inputs: Inputs, eitherSign = 1): number {
-  const of = (part: Expr) => estimate(part, inputs, eitherSign);
   switch (expr.kind) {
     case 'number':
       return Number(expr.digits);
     case 'letter':
       return inputs(expr.name);
     case 'sum': {
-      const signs = {'+': 1, '-': -1, '±': eitherSign};
-      return expr.terms.reduce(
-        (total, term) => total + signs[term.sign] * of(term.expr),
-        0,
-      );
+      let total = 0;
+      for (const {sign, expr: term} of expr.terms) {
+        const direction = sign === '±' ? eitherSign : DIRECTIONS[sign];
+        total += direction * estimate(term, inputs, eitherSign);
+      }
+      return total;
     }
-    case 'product':
-      return expr.factors.reduce((total, factor) => total * of(factor), 1);
+    case 'product': {
+      let total = 1;
+      for (const factor of expr.factors)
+        total *= estimate(factor, inputs, eitherSign);
+      return total;
+    }
     case 'quotient':
-      return of(expr.top) / of(expr.bottom);
+      return (
+        estimate(expr.top, inputs, eitherSign) /
+        estimate(expr.bottom, inputs, eitherSign)
+      );
     case 'power':
-      return of(expr.base) ** of(expr.exponent);
+      return (
+        estimate(expr.base, inputs, eitherSign) **
+        estimate(expr.exponent, inputs, eitherSign)
+      );
     case 'root':
-      return rootOf(of(expr.inner), expr.index);
+      return rootOf(estimate(expr.inner, inputs, eitherSign), expr.index);
     case 'abs':
-      return Math.abs(of(expr.inner));
+      return Math.abs(estimate(expr.inner, inputs, eitherSign));
     case 'group':
-      return of(expr.inner);
+      return estimate(expr.inner, inputs, eitherSign);
     default:
       return NaN;
   }
@@ -60,8 +77,14 @@ export function areApart(a: number, b: number, slack = 0): boolean {
   );
 }
 
+function orderAt({left, right}: Link, inputs: Inputs, eitherSign = 1): number {
+  const a = estimate(left, inputs, eitherSign);
+  const b = estimate(right, inputs, eitherSign);
+  return areApart(a, b) ? Math.sign(a - b) : 0;
+}
+
 /** Whether two sides in a line might be equal somewhere between two sets of inputs. */
-export function mayBalance(line: Line, low: Inputs, high: Inputs): boolean {
+export function mayBalance(line: Line, low: Inputs, high = low): boolean {
   if (line.kind === 'joined') {
     const balances = (part: Line) => mayBalance(part, low, high);
     return line.by === 'system'
@@ -69,17 +92,28 @@ export function mayBalance(line: Line, low: Inputs, high: Inputs): boolean {
       : line.parts.some(balances);
   }
   if (line.kind !== 'relation') return true;
-  return linksOf(line).some(({left, right}) =>
-    [1, -1].some(sign => {
-      const orderAt = (inputs: Inputs) => {
-        const [a, b] = [
-          estimate(left, inputs, sign),
-          estimate(right, inputs, sign),
-        ];
-        return areApart(a, b) ? Math.sign(a - b) : 0;
-      };
-      const order = orderAt(low);
-      return order === 0 || (high !== low && order !== orderAt(high));
-    }),
-  );
+  const balancesWith = (eitherSign: number) =>
+    linksOf(line).some(link => {
+      const order = orderAt(link, low, eitherSign);
+      return (
+        order === 0 ||
+        (high !== low && order !== orderAt(link, high, eitherSign))
+      );
+    });
+  return balancesWith(1) || (hasPlusMinus(line) && balancesWith(-1));
+}
+
+/** Inputs that balance a comparison, if it is linear in one of its letters. */
+export function balancingInputs(link: Link): Inputs | undefined {
+  for (const free of letters(link.left, link.right).reverse()) {
+    const at =
+      (size: number): Inputs =>
+      name =>
+        name === free ? size : ODD_INPUTS(name);
+    const gapAt = (size: number) =>
+      estimate(link.left, at(size)) - estimate(link.right, at(size));
+    const zero = gapAt(0) / (gapAt(0) - gapAt(1));
+    if (Math.abs(gapAt(zero)) < BALANCED) return at(zero);
+  }
+  return undefined;
 }

@@ -1,7 +1,8 @@
+import {soleItem} from '../../utils/lists';
 import {placesOf} from '../check/forms';
 import {isSystemToSolve} from '../moves/solving/shape/system';
 import type {Goal} from '../moves/types';
-import {equation} from '../syntax/build';
+import {equation, letter} from '../syntax/build';
 import {linksOf} from '../syntax/relations';
 import type {Line} from '../syntax/tree';
 import {children, isExpr, letters} from '../syntax/walk';
@@ -16,7 +17,14 @@ import {
   type Interval,
   type Value,
 } from '../value';
-import {areApart, estimate, mayBalance, ODD_INPUTS, sizeOf} from './estimate';
+import {
+  areApart,
+  balancingInputs,
+  estimate,
+  mayBalance,
+  ODD_INPUTS,
+  sizeOf,
+} from './estimate';
 import {
   holdsFor,
   placesWritten,
@@ -101,7 +109,14 @@ function passesNear(point: Assignment): Matcher {
     Object.entries(point).map(([name, value]) => [name, sizeOf(value)]),
   );
   const inputs = (name: string) => sizes.get(name) ?? NaN;
-  return faulty => mayBalance(faulty, inputs, inputs);
+  return faulty => mayBalance(faulty, inputs);
+}
+
+/** A quick test that a line's graph has one of the points that the climber's has. */
+function runsAlong(typed: Line): Matcher {
+  const link = soleItem(linksOf(typed));
+  const inputs = link && balancingInputs(link);
+  return faulty => !inputs || mayBalance(faulty, inputs);
 }
 
 /** After a slip in finding one letter, the other may come from either equation. */
@@ -120,6 +135,14 @@ function matchPoint(point: Assignment, start: Line, places?: number): Matcher {
   };
 }
 
+/** `d/r` stands for `t = d/r`. */
+const asStatement = (typed: Line, {unknown}: Goal) =>
+  unknown && isExpr(typed) ? equation(letter(unknown), typed) : typed;
+
+/** A quick test that the climber's number is one of a line's solutions. */
+export const mayBeSolvedBy = (typed: Line, goal: Goal) =>
+  turnsLike(typed, roundingOf(typed, goal));
+
 /** Compares by value, so the climber's line may be unsimplified or rounded. */
 export function matcherFor(start: Line, goal: Goal, typed: Line): Matcher {
   const places = roundingOf(typed, goal);
@@ -130,7 +153,10 @@ export function matcherFor(start: Line, goal: Goal, typed: Line): Matcher {
   const points = isSystemToSolve(start, goal) ? pointsOf(typed, names) : [];
   const [point, another] = points;
   if (point && !another) return matchPoint(point, start, places);
-  const quickTests = points.map(passesNear);
+  const quickTests = [
+    ...points.map(passesNear),
+    runsAlong(asStatement(typed, goal)),
+  ];
   return faulty =>
     quickTests.every(mayMatch => mayMatch(faulty)) &&
     areEquivalent(faulty, typed, goal.unknown);

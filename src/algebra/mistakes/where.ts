@@ -60,18 +60,21 @@ export function atParts(slip: PartSlip): FaultyRule {
   };
 }
 
+const isEmpty = (exprs: Expr[]) => exprs.length === 0;
+
+const added = (expr: Expr): Term => ({sign: '+', expr});
+
 /** The slip gives what a term becomes, with its sign. */
 export function atTerms(slip: TermSlip): FaultyRule {
   return atParts((node, {parent, line}, replay) => {
     const isInTerm = parent?.kind === 'sum' || parent?.kind === 'product';
     if (node.kind === 'group' || (isInTerm && node.kind !== 'sum')) return [];
     const terms = termsOf(node);
-    const ways = terms.map((term, index) =>
-      slip(term, {terms, index, parent, line}, replay).map((expr): Term => ({
-        sign: '+',
-        expr,
-      })),
+    const slips = terms.map((term, index) =>
+      slip(term, {terms, index, parent, line}, replay),
     );
+    if (slips.every(isEmpty)) return [];
+    const ways = slips.map(exprs => exprs.map(added));
     const once = ways.flatMap((slipped, index) =>
       slipped.map(term => sum(replaced(terms, index, term))),
     );

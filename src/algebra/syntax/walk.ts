@@ -200,6 +200,12 @@ export function termsOf(expr: Expr): Term[] {
   return expr.kind === 'sum' ? expr.terms : [{sign: '+', expr}];
 }
 
+/** Whether it has two or more terms, in parentheses or not. */
+export function hasSeveralTerms(expr: Expr): boolean {
+  const inner = ungroup(expr);
+  return inner.kind === 'sum' && inner.terms.length > 1;
+}
+
 /** The factors of a product, and of products in it. Anything else is one factor. */
 export function factorsOf(expr: Expr): Expr[] {
   return expr.kind === 'product' ? expr.factors.flatMap(factorsOf) : [expr];

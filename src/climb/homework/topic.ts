@@ -38,10 +38,10 @@ function whileSimplifying(sign: Sign): Sign {
 function multipliesPolynomials(node: Line): boolean {
   if (node.kind !== 'product') return false;
   const lettered = factorsOf(node).filter(hasLetters);
-  return lettered.length > 1 && lettered.some(hasSeveralTerms);
+  return lettered.length > 1 && lettered.some(holdsASum);
 }
 
-function hasSeveralTerms(expr: Expr): boolean {
+function holdsASum(expr: Expr): boolean {
   return someNode(expr, node => node.kind === 'sum' && node.terms.length > 1);
 }
 

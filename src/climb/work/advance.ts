@@ -1,5 +1,6 @@
 import type {Problem} from '../../course/problem';
 import {checkResponse} from './check';
+import {firstGrade} from './grade';
 import {helpFor} from './help';
 import {makeMove} from './makeMove';
 import {writeOwnLine} from './ownLine';
@@ -21,8 +22,7 @@ function takeHint(work: Work): Work {
 function giveUp(work: Work): Work {
   const {showMeHow, skip} = helpFor(work);
   if (!showMeHow && !skip) return work;
-  const miss = {isCorrect: false, isHintFree: work.hintsUsed === 0};
-  const grade = work.grade ?? miss;
+  const grade = firstGrade(work, {isCorrect: false});
   return {...work, status: 'given-up', grade, feedback: undefined};
 }
 

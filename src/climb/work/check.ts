@@ -4,6 +4,7 @@ import {drawingFeedback} from '../../drawing/feedback';
 import {gradeDrawing} from '../../drawing/grade';
 import {say} from '../../i18n';
 import {confirmRight, explainMiss, nameMistake} from './diagnosis';
+import {firstGrade} from './grade';
 import {isForgiving} from './help';
 import type {Feedback, Work} from './types';
 
@@ -19,9 +20,9 @@ function examine(expected: Expected, response: Response): Finding {
   }
   if (expected.kind === 'drawn' && response.kind === 'drawn') {
     const verdict = gradeDrawing(expected, response.drawing);
+    if (verdict === 'wrong') return {kind: verdict};
     const text = say(drawingFeedback(expected, response.drawing, verdict));
-    const isGraded = verdict === 'correct' || verdict === 'wrong';
-    return {kind: isGraded ? verdict : 'fix', text};
+    return {kind: verdict === 'correct' ? verdict : 'fix', text};
   }
   throw new Error(`A ${response.kind} response to a ${expected.kind} problem.`);
 }
@@ -34,11 +35,10 @@ function markWrong(work: Work, response: Response): Work {
       ? undefined
       : explainMiss(work.problem, response, mistake);
   const canCorrect = response.kind === 'typed' && isForgiving(work);
-  const isHintFree = work.hintsUsed === 0;
   return {
     ...work,
     status: canCorrect ? 'open' : 'wrong',
-    grade: work.grade ?? {isCorrect: false, isHintFree, response, mistake},
+    grade: firstGrade(work, {isCorrect: false, response, mistake}),
     feedback: {kind: 'wrong', text},
   };
 }
@@ -47,11 +47,10 @@ export function checkResponse(work: Work, response: Response): Work {
   const finding = examine(work.problem.expected, response);
   if (finding.kind === 'fix') return {...work, feedback: finding};
   if (finding.kind === 'wrong') return markWrong(work, response);
-  const isHintFree = work.hintsUsed === 0;
   return {
     ...work,
     status: 'correct',
-    grade: work.grade ?? {isCorrect: true, isHintFree, response},
+    grade: firstGrade(work, {isCorrect: true, response}),
     feedback: {
       kind: 'correct',
       text: finding.text ?? confirmRight(work.problem, response),

@@ -14,11 +14,11 @@ export function isAccepted({expected}: Problem, line: Line): boolean {
 }
 
 /** Whether a line is the answer that was asked for, or names it. */
-export function statesAnswer(problem: Problem, line: Line): boolean {
-  if (problem.expected.kind !== 'typed') return false;
-  const asked = {...problem, expected: {...problem.expected, exact: undefined}};
+export function statesAnswer({expected}: Problem, line: Line): boolean {
+  if (expected.kind !== 'typed') return false;
+  const asked = expected.exact ? {...expected, exact: undefined} : expected;
   const value = line.kind === 'relation' && statedExpr(line);
-  return isAccepted(asked, line) || (!!value && isAccepted(asked, value));
+  return isCorrectLine(asked, line) || (!!value && isCorrectLine(asked, value));
 }
 
 /** Also where it is one case of several, as `x = 5 or x = -8` is for a width. */

@@ -1,4 +1,5 @@
 import type {Expr} from '../../syntax/tree';
+import {hasSeveralTerms} from '../../syntax/walk';
 import {
   canSplit,
   commonFactor,
@@ -9,7 +10,6 @@ import {
   type Polynomial,
 } from '../../value';
 import {isInteger} from '../../value/rational';
-import {isLongSum} from './factors';
 import {firstFault, type Fault} from './fault';
 import {simplifiedFault} from './simplified';
 import {writtenTerm} from './term';
@@ -60,7 +60,7 @@ function productFault(expr: Expr, whole: Expr): Fault | undefined {
 
 export function factoredFault(expr: Expr): Fault | undefined {
   const fault = productFault(expr, expr);
-  if (!fault || !isLongSum(expr)) return fault;
+  if (!fault || !hasSeveralTerms(expr)) return fault;
   // A prime polynomial stays a sum, so all that it can need is tidying.
   const terms = fault === 'tidyFactor' && polynomialOf(expr);
   const {common, rest} = splitCommonFactor(terms || []);

@@ -1,6 +1,6 @@
 import type Fraction from 'fraction.js';
 import type {Expr, NodeOf} from '../../syntax/tree';
-import {hasKind, letters, ungroup} from '../../syntax/walk';
+import {hasKind, hasSeveralTerms, letters, ungroup} from '../../syntax/walk';
 import {
   asRational,
   commonFactor,
@@ -13,11 +13,6 @@ import {
 import {isInteger} from '../../value/rational';
 import type {Fault} from './fault';
 import {isLowestNumber} from './term';
-
-export function isLongSum(expr: Expr): boolean {
-  const inner = ungroup(expr);
-  return inner.kind === 'sum' && inner.terms.length > 1;
-}
 
 export const baseOf = (factor: Expr) =>
   factor.kind === 'power' ? ungroup(factor.base) : factor;
@@ -71,7 +66,7 @@ export function powerFault(power: NodeOf<'power'>): Fault | undefined {
     base.kind === 'letter' ||
     base.kind === 'abs' ||
     base.kind === 'call' ||
-    isLongSum(base)
+    hasSeveralTerms(base)
   ) {
     return exponent && exponentFault(exponent);
   }

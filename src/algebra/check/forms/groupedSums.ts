@@ -1,6 +1,6 @@
 import {product} from '../../syntax/build';
 import type {Expr} from '../../syntax/tree';
-import {termsOf} from '../../syntax/walk';
+import {hasSeveralTerms, termsOf} from '../../syntax/walk';
 import {
   commonFactor,
   degreeOf,
@@ -12,13 +12,13 @@ import {
   type Monomial,
 } from '../../value';
 import {isInteger} from '../../value/rational';
-import {baseOf, hasFractionalExponent, isLongSum} from './factors';
+import {baseOf, hasFractionalExponent} from './factors';
 import type {Fault} from './fault';
 import {writtenTerm, type WrittenTerm} from './term';
 
 /** A sum, or a whole power of one. */
 const canExpand = (factor: Expr) =>
-  isLongSum(baseOf(factor)) && !hasFractionalExponent(factor);
+  hasSeveralTerms(baseOf(factor)) && !hasFractionalExponent(factor);
 
 /** What is left to divide in a fraction with a sum above or below the bar. */
 function cancelingFault(term: WrittenTerm): Fault | undefined {

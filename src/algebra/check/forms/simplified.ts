@@ -3,6 +3,7 @@ import type {Expr, Line} from '../../syntax/tree';
 import {
   hasKind,
   hasLetters,
+  hasSeveralTerms,
   letters,
   someNode,
   termsOf,
@@ -18,13 +19,7 @@ import {
   valueOf,
   type Value,
 } from '../../value';
-import {
-  baseOf,
-  hasFractionalExponent,
-  isLongSum,
-  powerFault,
-  rootFault,
-} from './factors';
+import {baseOf, hasFractionalExponent, powerFault, rootFault} from './factors';
 import {firstFault, type Fault} from './fault';
 import {groupedSumFault} from './groupedSums';
 import {
@@ -147,14 +142,14 @@ export function termSizes(expr: Expr): Value[] {
 
 /** What is left to add up, among terms that are each simplified. */
 export function combiningFault(expr: Expr, sizes: Value[]): Fault | undefined {
-  if (!isLongSum(expr)) return undefined;
+  if (!hasSeveralTerms(expr)) return undefined;
   if (sizes.some(isZero)) return 'zeroTerm';
   if (!somePair(sizes, canCombine)) return undefined;
   return !hasLetters(expr) && rationalOf(expr) ? 'workOut' : 'likeTerms';
 }
 
 export function simplifiedFault(expr: Expr): Fault | undefined {
-  if (!isLongSum(expr)) return termFault(ungroup(expr));
+  if (!hasSeveralTerms(expr)) return termFault(ungroup(expr));
   return (
     firstFault(signedTerms(expr), termFault) ??
     combiningFault(expr, termSizes(expr))

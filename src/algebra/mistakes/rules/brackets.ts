@@ -1,4 +1,4 @@
-import {hasSeveralTerms, partsOf} from '../../moves/expressions/terms/parts';
+import {partsOf} from '../../moves/expressions/terms/parts';
 import {
   negative,
   num,
@@ -9,7 +9,7 @@ import {
   sum,
 } from '../../syntax/build';
 import type {Expr, Term} from '../../syntax/tree';
-import {hasLetters, termsOf, ungroup} from '../../syntax/walk';
+import {hasLetters, hasSeveralTerms, termsOf, ungroup} from '../../syntax/walk';
 import {fractionExpr} from '../../value';
 import {atParts, atTerms, replaced} from '../where';
 import {

@@ -58,6 +58,7 @@ const WRONG_BOTTOMS: ((like: Written[]) => Fraction)[] = [
 
 function addedAcross(node: Expr): Expr[] {
   if (node.kind !== 'sum' || node.terms.length < 2) return [];
+  if (!hasKind(node, 'quotient')) return [];
   const groups = groupsBy(signedTerms(node).map(asWritten), ({rest}) =>
     print(rest),
   );

@@ -9,13 +9,14 @@ import {
 } from '../../moves/expressions/terms/parts';
 import {writeSum} from '../../moves/expressions/terms/write';
 import type {Expr} from '../../syntax/tree';
+import {hasSeveralTerms, termsOf} from '../../syntax/walk';
 import type {FaultyRule} from '../types';
 import {atParts} from '../where';
 import {pairsAmong, perPart, totalOf} from './terms';
 
 const kindOf = (term: TermParts) =>
   allFactors(term)
-    .map(({key, exponent}) => `${key}^${exponent.toFraction()}`)
+    .map(({key, exponent}) => `${key}^${exponent.valueOf()}`)
     .sort()
     .join();
 
@@ -34,19 +35,27 @@ export const joinedAs = (
   top,
 });
 
-const recallTerms = perPart(partsOfSum);
+/** The terms of a sum with letters or roots: those without brackets, and the rest. */
+const recallTerms = perPart(node => {
+  if (termsOf(node).every(({expr}) => hasOnlyNumbers(expr))) return undefined;
+  // Copies, so that two terms which are written alike can be told apart.
+  const terms = partsOfSum(node).map(term => ({...term}));
+  return {
+    simple: terms.filter(isSimple),
+    rest: terms.filter(term => !isSimple(term)),
+  };
+});
 
 /** The slip gives what a sum's terms without brackets become. */
 export function atSums(
   slip: (terms: TermParts[]) => TermParts[][],
 ): FaultyRule {
   return atParts((node): Expr[] => {
-    if (node.kind !== 'sum' || node.terms.length < 2) return [];
-    if (node.terms.every(({expr}) => hasOnlyNumbers(expr))) return [];
-    const terms = recallTerms(node);
-    const rest = terms.filter(term => !isSimple(term));
-    return slip(terms.filter(isSimple).map(term => ({...term}))).map(changed =>
-      writeSum([...changed, ...rest]),
+    const terms =
+      node.kind === 'sum' && hasSeveralTerms(node) && recallTerms(node);
+    if (!terms || terms.simple.length < 2) return [];
+    return slip(terms.simple).map(changed =>
+      writeSum([...changed, ...terms.rest]),
     );
   });
 }

@@ -1,5 +1,4 @@
 import {afterMinus, isWholeNumber} from '../../moves/expressions/terms/numbers';
-import {hasSeveralTerms} from '../../moves/expressions/terms/parts';
 import {
   group,
   num,
@@ -14,6 +13,7 @@ import type {Expr, Path, Term} from '../../syntax/tree';
 import {
   children,
   hasLetters,
+  hasSeveralTerms,
   replaceAt,
   substitute,
   termsOf,

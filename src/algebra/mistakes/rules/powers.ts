@@ -1,7 +1,6 @@
 import type Fraction from 'fraction.js';
 import {
   allFactors,
-  hasSeveralTerms,
   isLetter,
   partsOf,
   type Factor,
@@ -10,7 +9,7 @@ import {
 import {writeTerm} from '../../moves/expressions/terms/write';
 import {negative, num, power, quotient} from '../../syntax/build';
 import type {Expr} from '../../syntax/tree';
-import {hasLetters, ungroup} from '../../syntax/walk';
+import {hasLetters, hasSeveralTerms, ungroup} from '../../syntax/walk';
 import {fractionExpr, rationalOf} from '../../value';
 import {isInteger, isNegative, isOne, ONE} from '../../value/rational';
 import type {FaultyRule} from '../types';

@@ -1,7 +1,6 @@
 import {without} from '../../../utils/lists';
 import {
   factorOf,
-  hasSeveralTerms,
   isRoot,
   partsOf,
   type TermParts,
@@ -9,7 +8,7 @@ import {
 import {writeTerm} from '../../moves/expressions/terms/write';
 import {num, plus, quotient, root, sum} from '../../syntax/build';
 import type {Expr} from '../../syntax/tree';
-import {termsOf, ungroup} from '../../syntax/walk';
+import {hasSeveralTerms, termsOf, ungroup} from '../../syntax/walk';
 import {fractionExpr, toExpr, valueOf} from '../../value';
 import {isOne, ONE} from '../../value/rational';
 import {atParts} from '../where';

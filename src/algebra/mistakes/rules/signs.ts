@@ -1,5 +1,4 @@
 import {afterMinus} from '../../moves/expressions/terms/numbers';
-import {hasSeveralTerms} from '../../moves/expressions/terms/parts';
 import {
   abs,
   negative,
@@ -11,6 +10,7 @@ import type {Expr, Line, Term} from '../../syntax/tree';
 import {
   children,
   hasLetters,
+  hasSeveralTerms,
   isExpr,
   letters,
   someNode,

@@ -1,10 +1,7 @@
 import type Fraction from 'fraction.js';
 import {MOST_TERMS_PAIRED} from '../../../config/diagnosis';
 import {numberOf} from '../../moves/expressions/terms/numbers';
-import {
-  hasSeveralTerms,
-  partsOfTerm,
-} from '../../moves/expressions/terms/parts';
+import {hasFactor, partsOfTerm} from '../../moves/expressions/terms/parts';
 import {
   group,
   num,
@@ -14,9 +11,9 @@ import {
   sum,
 } from '../../syntax/build';
 import type {Expr, Term} from '../../syntax/tree';
-import {factorsOf} from '../../syntax/walk';
+import {factorsOf, hasSeveralTerms} from '../../syntax/walk';
 import {fractionExpr} from '../../value';
-import {isNegative} from '../../value/rational';
+import {added, isNegative} from '../../value/rational';
 
 export const signed = (term: Term) => sum([term]);
 
@@ -37,6 +34,7 @@ export interface Bracket {
 
 /** `-3(x - 4)`, `-(x - 4)` or `(x - 4)/3`: a term with just one sum in it. */
 export function bracketIn({sign, expr}: Term): Bracket | undefined {
+  if (!hasFactor(expr, hasSeveralTerms)) return undefined;
   const isOverBar = expr.kind === 'quotient';
   const factors = factorsOf(isOverBar ? expr.top : expr);
   const [bracket, another] = factors.filter(hasSeveralTerms);
@@ -83,8 +81,7 @@ export function pairsAmong<Item>(items: Item[]): [Item, Item][] {
   );
 }
 
-export const totalOf = (numbers: Fraction[]) =>
-  numbers.reduce((a, b) => a.add(b));
+export const totalOf = (numbers: Fraction[]) => numbers.reduce(added);
 
 /** Several rules read each part the same way, so it is read once. */
 export function perPart<Reading>(

@@ -45,27 +45,42 @@ interface Located {
 const optionOf = ({name, at}: Edit | Slip) =>
   at === undefined ? name : `${name}:${at}`;
 
+// The move asked about is nearly always one just found, whose edit is still at hand.
+interface Finds {
+  line: Line;
+  goal: Goal;
+  moves: Move[];
+  located: Located[];
+}
+const latest: {planned?: Finds; offered?: Finds} = {};
+
 export function moveFor(site: Site, edit: Edit | Slip): Move {
   const move: Move = {id: edit.id, target: site.path, option: optionOf(edit)};
   if ('operand' in edit) move.operand = edit.operand;
   return move;
 }
 
-// The move applied is nearly always one just planned, whose edit is still at hand.
-let lastPlan:
-  {line: Line; goal: Goal; moves: Move[]; due: Located[]} | undefined;
+function findsOf(line: Line, goal: Goal, located: Located[]): Finds {
+  const moves = located.map(({site, edit}) => moveFor(site, edit));
+  return {line, goal, moves, located};
+}
 
 export function plannedMoves(line: Line, goal: Goal, due: Located[]): Move[] {
-  const moves = due.map(({site, edit}) => moveFor(site, edit));
-  lastPlan = {line, goal, moves, due};
-  return [...moves];
+  latest.planned = findsOf(line, goal, due);
+  return [...latest.planned.moves];
+}
+
+function recall(finds: Finds | undefined, line: Line, move: Move, goal: Goal) {
+  if (finds?.line !== line || finds.goal !== goal) return undefined;
+  return finds.located[finds.moves.indexOf(move)];
 }
 
 /** A move is plain data, so its edit is found again on the line. */
 function locate(line: Line, move: Move, goal: Goal): Located {
-  const plan = lastPlan?.line === line && lastPlan.goal === goal && lastPlan;
-  const planned = plan && plan.due[plan.moves.indexOf(move)];
-  if (planned) return planned;
+  const known =
+    recall(latest.planned, line, move, goal) ??
+    recall(latest.offered, line, move, goal);
+  if (known) return known;
   const site = siteAt(line, move.target, goal);
   for (const table of site ? ALL_TABLES : []) {
     const edit =
@@ -118,10 +133,11 @@ function firstOfEachName(found: Located[]): Located[] {
 // Every rule asks about the same line in turn, and one search serves them all.
 const movesOn = memoizeOne((line: Line, goal: Goal): Move[] => {
   const sites = outerSites(line, goal);
-  return [
+  latest.offered = findsOf(line, goal, [
     ...sites.flatMap(dueEdits),
     ...firstOfEachName(sites.flatMap(wrongTurnsIn)),
-  ].map(({site, edit}) => moveFor(site, edit));
+  ]);
+  return latest.offered.moves;
 });
 
 function ruleOfEdits(id: MoveId): Rule {

@@ -3,6 +3,7 @@ import type {Expr, Line, NodeOf, Path, Sign, Term} from '../../syntax/tree';
 import {
   children,
   groupChildren,
+  hasSeveralTerms,
   isExpr,
   letters,
   mapChildren,
@@ -14,7 +15,6 @@ import {
 import type {MoveId} from '../ids';
 import type {Goal} from '../types';
 import {afterMinus} from './terms/numbers';
-import {hasSeveralTerms} from './terms/parts';
 import type {Site} from './types';
 
 export const indexOf = ({path}: Site) => path[path.length - 1] ?? 0;

@@ -34,7 +34,7 @@ export function editWords(
   const key = `expressionMoves.edits.${name}` as const;
   const said: MoveWords = {
     label: {key: `${key}.label`, values},
-    verb: {key: `${key}.verb`, values},
+    verb: {key: `${key}.verb`},
     operation: operationOf(mentions),
     aim: {key: `${key}.aim`, values},
     advice: {key: `${key}.advice`, values},
@@ -59,7 +59,7 @@ export function slipWords(
   const why: Message = {key: `${key}.reason`, values};
   return {
     label: {key: `${key}.label`, values},
-    verb: {key: `${key}.verb`, values},
+    verb: {key: `${key}.verb`},
     operation: operationOf(mentions),
     aim: why,
     advice: why,

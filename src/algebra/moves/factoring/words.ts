@@ -41,14 +41,12 @@ function slipWords(name: SlipName): MoveWords {
 export function wordsFor({name, chip}: Method, mentions: Mentions): MoveWords {
   if (isSlip(name)) return slipWords(name);
   const values = printMentions(mentions);
-  const about = (
-    part: 'label' | 'verb' | 'aim' | 'advice' | 'why',
-  ): Message => ({
+  const about = (part: 'label' | 'aim' | 'advice' | 'why'): Message => ({
     key: `factoringMoves.methods.${name}.${part}`,
     values,
   });
   const said = {
-    verb: about('verb'),
+    verb: {key: `factoringMoves.methods.${name}.verb` as const},
     aim: about('aim'),
     advice: about('advice'),
     why: about('why'),

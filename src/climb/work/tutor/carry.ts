@@ -20,6 +20,7 @@ import {
 } from '../../../algebra/value';
 import type {Problem} from '../../../course/problem';
 import {goalOf} from '../../../course/stage';
+import {soleItem} from '../../../utils/lists';
 
 /** A result of right work, and what a slip made of it. */
 interface Swap {
@@ -60,20 +61,26 @@ function swapsFor({results}: Stretch, faulty: Line): Swap[] {
   });
 }
 
+/** Whether the answer is this result, rounded as asked. */
+function isResult({form}: AnswerKey, answer: Line, result: Value): boolean {
+  const expr = statedExpr(answer);
+  const value = expr && valueOf(expr);
+  if (!value) return false;
+  const places = placesOf(form);
+  return places === undefined
+    ? sameValue(result, value)
+    : roundedDigits(result, places) === roundedDigits(value, places);
+}
+
 /** An answer that is a result itself, rounded as asked or to whole boxes. */
 function fromResult(
-  {form}: AnswerKey,
+  key: AnswerKey,
   answer: Line,
   {right, slipped}: Swap,
 ): Line[] {
+  if (isResult(key, answer, right)) return [toExpr(slipped)];
   const expr = statedExpr(answer);
-  const value = expr && valueOf(expr);
-  if (!value) return [];
-  const places = placesOf(form);
-  const isRounded =
-    places !== undefined &&
-    roundedDigits(right, places) === roundedDigits(value, places);
-  if (isRounded || sameValue(right, value)) return [toExpr(slipped)];
+  if (!expr) return [];
   const [whole, exact, wrong] = [
     rationalOf(expr),
     asRational(right),
@@ -95,12 +102,18 @@ function arithmeticIn({ending}: Problem): Line[] {
   });
 }
 
-/** Gives the answer that a faulty line in one stage leads to, when all later work is right. */
+export interface Carrying {
+  /** The answer that a faulty line leads to, when all later work is right. */
+  carry(faulty: Line): Line;
+  /** Whether the later work only picks one of the stage's results, or rounds it. */
+  onlyPicks: boolean;
+}
+
 export function carryingFrom(
   problem: Problem,
   key: AnswerKey,
   stageIndex: number,
-): (faulty: Line) => Line {
+): Carrying {
   const starts = problem.stages
     .slice(stageIndex)
     .map(stage => withGivens(parse(stage.start), goalOf(problem, stage)));
@@ -109,7 +122,10 @@ export function carryingFrom(
     results: valuesOf(line),
   }));
   const answer = parse(key.answer);
-  return faulty => {
+  const results = soleItem(stretches)?.results ?? [];
+  const onlyPicks = results.some(result => isResult(key, answer, result));
+
+  function carry(faulty: Line): Line {
     const swaps = stretches.reduce<Swap[]>(
       (earlier, stretch, at) => [
         ...swapsFor(
@@ -124,5 +140,6 @@ export function carryingFrom(
       swaps.flatMap(swap => fromResult(key, answer, swap))[0] ??
       withSwaps(answer, swaps)
     );
-  };
+  }
+  return {carry, onlyPicks};
 }

@@ -1,8 +1,10 @@
+import memoizeOne from 'memoize-one';
 import type {AnswerKey} from '../../../algebra/check/types';
 import {findMistake} from '../../../algebra/mistakes';
 import type {MistakeId} from '../../../algebra/mistakes/ids';
-import {matcherFor} from '../../../algebra/mistakes/match';
+import {matcherFor, mayBeSolvedBy} from '../../../algebra/mistakes/match';
 import type {Matcher} from '../../../algebra/mistakes/types';
+import type {Goal} from '../../../algebra/moves/types';
 import {solve} from '../../../algebra/solver';
 import {parse} from '../../../algebra/syntax/parse';
 import type {Line} from '../../../algebra/syntax/tree';
@@ -18,12 +20,16 @@ export function usualMistakes({origin}: Problem): MistakeId[] {
     : [];
 }
 
+// The search for a slip and the search for evidence both ask.
+const solvesToAnswer = memoizeOne((problem: Problem, stage: Stage) => {
+  const solution = solve(parse(stage.start), goalOf(problem, stage));
+  return solution.kind === 'solved' && statesAnswer(problem, solution.answer);
+});
+
 /** Whether nothing is left to do once a stage's algebra is done. */
 export function endsAtAnswer(problem: Problem, stage: Stage): boolean {
   if (stage !== problem.stages.at(-1)) return false;
-  if (problem.ending.length === 0) return true;
-  const solution = solve(parse(stage.start), goalOf(problem, stage));
-  return solution.kind === 'solved' && statesAnswer(problem, solution.answer);
+  return problem.ending.length === 0 || solvesToAnswer(problem, stage);
 }
 
 function throughLaterWork(
@@ -32,14 +38,12 @@ function throughLaterWork(
   stageIndex: number,
   typed: Line,
 ): Matcher {
-  const carry = carryingFrom(problem, key, stageIndex);
+  const {carry, onlyPicks} = carryingFrom(problem, key, stageIndex);
   const {form, unknown} = key;
-  const matches = matcherFor(
-    parse(key.answer),
-    {task: 'solve', form, unknown, givens: [], moves: []},
-    typed,
-  );
-  return faulty => matches(carry(faulty));
+  const goal: Goal = {task: 'solve', form, unknown, givens: [], moves: []};
+  const matches = matcherFor(parse(key.answer), goal, typed);
+  const mayMatch = onlyPicks ? mayBeSolvedBy(typed, goal) : () => true;
+  return faulty => mayMatch(faulty) && matches(carry(faulty));
 }
 
 /** The slip in any stage's algebra that ends in this answer. */

@@ -1,13 +1,12 @@
 import {num, quotient, sum} from '../../../syntax/build';
 import type {Expr} from '../../../syntax/tree';
-import {termsOf, ungroup} from '../../../syntax/walk';
+import {hasSeveralTerms, termsOf, ungroup} from '../../../syntax/walk';
 import {isInteger, isNegative, ZERO} from '../../../value/rational';
 import {isRounding} from '../rounding';
 import {allows, isAbout} from '../sites';
 import {
   allFactors,
   besides,
-  hasSeveralTerms,
   isLetter,
   oppositeOf,
   partsOf,

@@ -2,10 +2,15 @@ import {BOUNDS} from '../../../../config/bounds';
 import {group, num, oppositeTerm, product, sum} from '../../../syntax/build';
 import type {Expr, Term} from '../../../syntax/tree';
 import {Unreadable} from '../../../syntax/unreadable';
-import {isDigits, termsOf, ungroup} from '../../../syntax/walk';
+import {
+  hasSeveralTerms,
+  isDigits,
+  termsOf,
+  ungroup,
+} from '../../../syntax/walk';
 import {indexOf, withSign} from '../sites';
 import {multiplyTerms} from '../terms/multiply';
-import {hasSeveralTerms, partsOfSum} from '../terms/parts';
+import {partsOfSum} from '../terms/parts';
 import {writeSum} from '../terms/write';
 import type {Change, Edit, Site} from '../types';
 

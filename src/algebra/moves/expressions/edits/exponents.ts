@@ -11,7 +11,12 @@ import {
   root,
 } from '../../../syntax/build';
 import type {Expr} from '../../../syntax/tree';
-import {hasLetters, isDigits, ungroup} from '../../../syntax/walk';
+import {
+  hasLetters,
+  hasSeveralTerms,
+  isDigits,
+  ungroup,
+} from '../../../syntax/walk';
 import {rationalOf} from '../../../value';
 import {isInteger, isNegative, tenTo} from '../../../value/rational';
 import {isRounding} from '../rounding';
@@ -22,7 +27,6 @@ import {
   numberOf,
   rationalRoot,
 } from '../terms/numbers';
-import {hasSeveralTerms} from '../terms/parts';
 import type {Edit, Site} from '../types';
 
 /** A power as its factors, if they are few enough to write out. */

@@ -1,5 +1,6 @@
 import {group, plus, product, sum} from '../../../syntax/build';
 import type {Expr, Term} from '../../../syntax/tree';
+import {hasSeveralTerms} from '../../../syntax/walk';
 import {fractionExpr} from '../../../value';
 import {ONE} from '../../../value/rational';
 import {allows} from '../sites';
@@ -7,7 +8,6 @@ import {isNumber} from '../terms/numbers';
 import {
   allFactors,
   type Factor,
-  hasSeveralTerms,
   isLetter,
   isRoot,
   partsOf,

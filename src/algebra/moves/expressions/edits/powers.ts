@@ -1,6 +1,6 @@
 import type Fraction from 'fraction.js';
 import {joined, num, power, product} from '../../../syntax/build';
-import {ungroup} from '../../../syntax/walk';
+import {hasSeveralTerms, ungroup} from '../../../syntax/walk';
 import {fractionExpr} from '../../../value';
 import {boundedExponent} from '../../../value/monomial';
 import {
@@ -19,7 +19,6 @@ import {
   factorOf,
   hasNumberPower,
   hasOnlyNumbers,
-  hasSeveralTerms,
   isLetter,
   isPositive,
   isRoot,

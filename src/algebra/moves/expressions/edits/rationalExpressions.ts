@@ -2,7 +2,7 @@
 // factor would let back in the value that makes it zero.
 import {group, product, quotient} from '../../../syntax/build';
 import type {Expr} from '../../../syntax/tree';
-import {hasLetters, ungroup} from '../../../syntax/walk';
+import {hasLetters, hasSeveralTerms, ungroup} from '../../../syntax/walk';
 import {valueOf} from '../../../value';
 import {isOne} from '../../../value/rational';
 import {withSign} from '../sites';
@@ -11,7 +11,6 @@ import {mergeBases, multiplyTerms} from '../terms/multiply';
 import {
   besides,
   hasFactor,
-  hasSeveralTerms,
   partsOf,
   partsOfSum,
   reciprocalOf,

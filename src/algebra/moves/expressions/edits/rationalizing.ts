@@ -6,10 +6,10 @@ import {
   sum,
 } from '../../../syntax/build';
 import type {Expr} from '../../../syntax/tree';
-import {termsOf, ungroup} from '../../../syntax/walk';
+import {hasSeveralTerms, termsOf, ungroup} from '../../../syntax/walk';
 import {isRounding} from '../rounding';
 import {multiplyTerms} from '../terms/multiply';
-import {hasRoot, hasSeveralTerms, isRoot, partsOf} from '../terms/parts';
+import {hasRoot, isRoot, partsOf} from '../terms/parts';
 import {over, writeTerm} from '../terms/write';
 import type {Edit, Site} from '../types';
 import {differenceOfSquares} from './patterns';

@@ -9,7 +9,7 @@ import {
   root,
 } from '../../../syntax/build';
 import type {Line} from '../../../syntax/tree';
-import {isExpr, letters} from '../../../syntax/walk';
+import {hasSeveralTerms, isExpr, letters} from '../../../syntax/walk';
 import {polynomialOf, primeFactors, toExpr, valueOf} from '../../../value';
 import {isInteger, isNegative, isOne} from '../../../value/rational';
 import type {Refusal} from '../../types';
@@ -20,7 +20,6 @@ import {hasDecimals, rationalRoot} from '../terms/numbers';
 import {
   allFactors,
   besides,
-  hasSeveralTerms,
   isLetter,
   partsOf,
   reciprocalOf,

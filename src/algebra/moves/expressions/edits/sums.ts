@@ -1,6 +1,6 @@
 import {group, negative, oppositeTerm, sum} from '../../../syntax/build';
 import type {Expr, Term} from '../../../syntax/tree';
-import {termsOf, ungroup} from '../../../syntax/walk';
+import {hasSeveralTerms, termsOf, ungroup} from '../../../syntax/walk';
 import {rationalOf} from '../../../value';
 import {isNegative} from '../../../value/rational';
 import {allows, isAbout} from '../sites';
@@ -11,7 +11,6 @@ import {
   numberOf,
   numberOfTerm,
 } from '../terms/numbers';
-import {hasSeveralTerms} from '../terms/parts';
 import type {Edit, Site} from '../types';
 import {commonDenominator} from './fractions';
 

@@ -1,7 +1,12 @@
 import {sum} from '../../../syntax/build';
 import {print} from '../../../syntax/print';
 import type {Expr, Term} from '../../../syntax/tree';
-import {factorsOf, termsOf, ungroup} from '../../../syntax/walk';
+import {
+  factorsOf,
+  hasSeveralTerms,
+  termsOf,
+  ungroup,
+} from '../../../syntax/walk';
 import {isOne} from '../../../value/rational';
 import {splitAnyFraction} from '../edits/dividing';
 import {isSquaredSum, outsideAndSum, twoSums} from '../edits/expanding';
@@ -16,7 +21,6 @@ import {dueEdits} from '../survey';
 import {
   allFactors,
   hasRoot,
-  hasSeveralTerms,
   isLetter,
   isRoot,
   partsOf,

@@ -9,7 +9,13 @@ import {
 } from '../../../syntax/build';
 import {print} from '../../../syntax/print';
 import type {Expr, Term} from '../../../syntax/tree';
-import {children, letters, termsOf, ungroup} from '../../../syntax/walk';
+import {
+  children,
+  hasSeveralTerms,
+  letters,
+  termsOf,
+  ungroup,
+} from '../../../syntax/walk';
 import {isNegative} from '../../../value/rational';
 import {toScientific} from '../edits/decimalPoint';
 import {reduceFraction} from '../edits/dividing';
@@ -17,7 +23,6 @@ import {multiplyByReciprocal, writtenFractions} from '../edits/fractions';
 import {allows} from '../sites';
 import {dueEdits} from '../survey';
 import {afterMinus, numberOf} from '../terms/numbers';
-import {hasSeveralTerms} from '../terms/parts';
 import type {Site, Slip} from '../types';
 
 /** The number at one end of an operation, which a neighbor might be tempted to take. */

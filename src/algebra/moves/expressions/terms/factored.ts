@@ -1,12 +1,11 @@
 import Fraction from 'fraction.js';
 import {num, power} from '../../../syntax/build';
-import {termsOf, ungroup} from '../../../syntax/walk';
+import {hasSeveralTerms, termsOf, ungroup} from '../../../syntax/walk';
 import {factorize, polynomialExpr, polynomialOf} from '../../../value';
 import {ONE, wholePower} from '../../../value/rational';
 import {mergeBases} from './multiply';
 import {
   besides,
-  hasSeveralTerms,
   partsOf,
   UNIT_TERM,
   type Factor,

@@ -165,9 +165,3 @@ export function isPositiveTerm(expr: Expr): boolean {
   const term = partsOf(expr);
   return isPositive(term.coefficient) && allFactors(term).every(isLetter);
 }
-
-/** Whether it has two or more terms, in parentheses or not. */
-export function hasSeveralTerms(expr: Expr): boolean {
-  const inner = ungroup(expr);
-  return inner.kind === 'sum' && inner.terms.length > 1;
-}

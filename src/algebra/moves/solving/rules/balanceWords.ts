@@ -1,14 +1,15 @@
+import memoizeOne from 'memoize-one';
 import {say, type Message, type Sentence} from '../../../../i18n';
 import {soleItem} from '../../../../utils/lists';
 import {BLANK, group} from '../../../syntax/build';
 import {print} from '../../../syntax/print';
 import type {Notation} from '../../../syntax/tree';
 import {isNegative, ONE} from '../../../value/rational';
-import {hasSeveralTerms} from '../../expressions/terms/parts';
 import type {Move, MoveWords, Question} from '../../types';
 import {writtenDegree} from '../shape/degree';
 import {methodFor, soleCore, type Method} from '../shape/quadratic';
 import {isInequality} from '../../../syntax/statements';
+import {hasSeveralTerms} from '../../../syntax/walk';
 import type {Spot} from '../shape/spot';
 import {asPlanned, isSystemToSolve, usesElimination} from '../shape/system';
 import {
@@ -93,7 +94,7 @@ function coreOf(spot: Spot): Notation {
     : spot.unknown;
 }
 
-function sidesOf(spot: Spot): Sentence {
+const sidesOf = memoizeOne((spot: Spot): Sentence => {
   const sides = say({
     key: `solvingMoves.sides.${spot.sides.length > 2 ? 'all' : 'both'}`,
   });
@@ -102,7 +103,7 @@ function sidesOf(spot: Spot): Sentence {
     key: 'solvingMoves.sides.ofPart',
     values: {sides, part: nameOf(spot)},
   });
-}
+});
 
 function askAboutSign(step: Sentence): Question {
   return {
@@ -132,7 +133,7 @@ export function describeBalance(
 
   const label: Message = {
     key: `solvingMoves.balance.${id}.label`,
-    values: {operand, sides: sidesOf(spot)},
+    values: {operand, sides: sidesOf(focus)},
   };
   const step = say(label);
   const values = {operand, step, unknown: spot.unknown, core: coreOf(spot)};

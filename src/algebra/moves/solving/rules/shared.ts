@@ -30,7 +30,7 @@ export function wordsOf(
   const key = `solvingMoves.moves.${name}` as const;
   return {
     label: {key: `${key}.label`, values},
-    verb: {key: `${key}.verb`, values},
+    verb: {key: `${key}.verb`},
     aim: {key: `${key}.aim`, values},
     advice: {key: `${key}.advice`, values},
     why: {key: `${key}.why`, values},

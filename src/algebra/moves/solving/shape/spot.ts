@@ -1,3 +1,4 @@
+import memoizeOne from 'memoize-one';
 import {soleItem} from '../../../../utils/lists';
 import type {Form} from '../../../check/types';
 import type {Line, Path, Relation} from '../../../syntax/tree';
@@ -46,7 +47,7 @@ export function solvedFor(spot: Spot, unknown: string): Spot {
   return {...spot, unknown, unknowns: addendsWith(spot.sides, unknown)};
 }
 
-export function spotAt(line: Line, path: Path, goal: Goal): Spot {
+function readSpot(line: Line, path: Path, goal: Goal): Spot {
   const relation = nodeAt(line, path);
   if (relation.kind !== 'relation') {
     throw new Error(`A ${relation.kind} has no sides to work on`);
@@ -57,6 +58,9 @@ export function spotAt(line: Line, path: Path, goal: Goal): Spot {
   const unknowns = addendsWith(sides, unknown);
   return {line, path, goal, relation, names, unknown, sides, unknowns};
 }
+
+// Each chip in a row reads the same relation, to be tried and to be put in words.
+export const spotAt = memoizeOne(readSpot);
 
 /** Every relation at or under a path, in reading order. */
 export function spotsIn(line: Line, goal: Goal, path: Path = []): Spot[] {
