@@ -1,41 +1,39 @@
-import {useEffect, type ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import Animated, {css, useReducedMotion} from 'react-native-reanimated';
 import {DURATION} from '../../config/motion';
 
 interface DrawerProps {
   isOpen: boolean;
-  height: number;
   /** How far it reaches past each side of its parent. */
   bleed: number;
   children: ReactNode;
 }
 
-/** Rises to its height. Shut, it keeps its children mounted, so that opening is cheap. */
-export function Drawer({isOpen, height, bleed, children}: DrawerProps) {
-  const openness = useSharedValue(isOpen ? 1 : 0);
-  useEffect(() => {
-    openness.set(isOpen ? withTiming(1, {duration: DURATION.keypad}) : 0);
-  }, [isOpen, openness]);
-  const rising = useAnimatedStyle(() => ({height: openness.get() * height}));
+/** A transform, since a growing height would lay the whole screen out on every frame. */
+const RISE = {
+  animationName: css.keyframes({
+    from: {transform: [{translateY: 72}]},
+    to: {transform: [{translateY: 0}]},
+  }),
+  animationDuration: DURATION.keypad,
+  animationTimingFunction: 'ease-out',
+} as const;
+
+/** Rises into its room. Shut, it keeps its children mounted, so that opening is cheap. */
+export function Drawer({isOpen, bleed, children}: DrawerProps) {
+  const isStill = useReducedMotion();
   return (
-    <Animated.View
-      style={[
-        styles.drawer,
-        {marginHorizontal: -bleed},
-        !isOpen && styles.shut,
-        rising,
-      ]}>
-      {children}
-    </Animated.View>
+    <View
+      style={isOpen ? [styles.open, {marginHorizontal: -bleed}] : styles.shut}>
+      <Animated.View style={isOpen && !isStill && RISE}>
+        {children}
+      </Animated.View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  drawer: {overflow: 'hidden'},
+  open: {overflow: 'hidden'},
   shut: {display: 'none'},
 });

@@ -57,7 +57,7 @@ export const Keypad = memo(function Keypad({
   );
 
   return (
-    <Drawer isOpen={isOpen} height={height} bleed={gap / 2}>
+    <Drawer isOpen={isOpen} bleed={gap / 2}>
       <View role="group" aria-label={t('keypad.name')} style={{gap, height}}>
         {[...amber, ...pageRows(page, keySet)].map((cells, row) => (
           <View key={row - amber.length} style={styles.row}>
