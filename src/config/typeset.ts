@@ -11,6 +11,8 @@ export const TYPESET = {
   inlineScale: 1.1,
   /** Math in a sentence may break once it is wider than this many ems. */
   longestInlineEms: 8,
+  /** Beside math, words wrap together up to this many letters. */
+  mostJoinedLetters: 12,
   /** KaTeX's output is kept for a few lessons' worth of formulas. */
   mostKeptFormulas: 300,
 } as const;

@@ -22,6 +22,22 @@ function partsOf(run: Run): Cluster {
   return parts.flatMap(part => [SPACE, part]).slice(1);
 }
 
+/** Short neighbors share one text, since each text is a view to build. */
+function joinShortWords(clusters: Cluster[]): Cluster[] {
+  const joined: Cluster[] = [];
+  for (const cluster of clusters) {
+    const pair = [...(joined.at(-1) ?? []), ...cluster];
+    const areWords =
+      pair.length === 2 && pair.every(part => typeof part === 'string');
+    if (areWords && pair.join(SPACE).length <= TYPESET.mostJoinedLetters) {
+      joined.splice(-1, 1, [pair.join(SPACE)]);
+    } else {
+      joined.push(cluster);
+    }
+  }
+  return joined;
+}
+
 export function clustersOf(sentence: Sentence): Cluster[] {
   const clusters: Cluster[] = [[]];
   for (const part of runsOf(sentence).flatMap(partsOf)) {
@@ -31,5 +47,5 @@ export function clustersOf(sentence: Sentence): Cluster[] {
       clusters.at(-1)?.push(part);
     }
   }
-  return clusters.filter(cluster => cluster.length > 0);
+  return joinShortWords(clusters.filter(cluster => cluster.length > 0));
 }

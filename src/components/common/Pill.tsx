@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View, type ViewProps} from 'react-native';
 import {FIXED_COLORS} from '../../config/palette';
 import {MIN_TARGET, RADIUS} from '../../config/spacing';
@@ -48,13 +49,17 @@ interface PillButtonProps {
   onPress(): void;
 }
 
-export function PillButton({icon, label, onPress}: PillButtonProps) {
+export const PillButton = memo(function PillButton({
+  icon,
+  label,
+  onPress,
+}: PillButtonProps) {
   return (
     <Tappable aria-label={label} onPress={onPress} style={styles.round}>
       <Icon name={icon} color="white" />
     </Tappable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   pill: {

@@ -36,13 +36,17 @@ export function SegmentedProgress({
       aria-valuenow={Math.round((100 * filled) / segments)}
       style={[styles.row, style]}>
       {shares.map((share, index) => (
-        <View key={index} style={[styles.track, {backgroundColor: track}]}>
-          <View
-            style={[
-              styles.fill,
-              {width: `${share * 100}%`, backgroundColor: fill},
-            ]}
-          />
+        <View
+          key={index}
+          style={[styles.track, {backgroundColor: share === 1 ? fill : track}]}>
+          {share > 0 && share < 1 && (
+            <View
+              style={[
+                styles.fill,
+                {width: `${share * 100}%`, backgroundColor: fill},
+              ]}
+            />
+          )}
         </View>
       ))}
     </View>

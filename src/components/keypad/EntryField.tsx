@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Pressable, StyleSheet, View} from 'react-native';
+import {Pressable, StyleSheet} from 'react-native';
 import type {Notation} from '../../algebra/syntax/tree';
 import type {ColorName} from '../../config/palette';
 import {FIELD_HEIGHT, FIELD_TEXT_SCALE, MATH_SIZE} from '../../config/practice';
@@ -73,15 +73,17 @@ export function EntryField({
         size={MATH_SIZE[fit].answer}
         lead={isStatement(entry) ? undefined : lead}
         hasCaret={hasCaret}
-        maxScale={FIELD_TEXT_SCALE}
-      />
-      <View style={styles.rest}>
-        {isEmpty && (
-          <Label color="muted" maxScale={FIELD_TEXT_SCALE} numberOfLines={2}>
+        maxScale={FIELD_TEXT_SCALE}>
+        {isEmpty && placeholder !== undefined && (
+          <Label
+            color="muted"
+            maxScale={FIELD_TEXT_SCALE}
+            numberOfLines={2}
+            style={styles.rest}>
             {placeholder}
           </Label>
         )}
-      </View>
+      </EntryView>
       {children}
     </Pressable>
   );

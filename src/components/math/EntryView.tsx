@@ -1,11 +1,9 @@
-import {memo, useCallback, useEffect, useRef} from 'react';
+import {useCallback, useEffect, useRef, type ReactNode} from 'react';
 import {
   ScrollView,
   StyleSheet,
   View,
   type LayoutChangeEvent,
-  type StyleProp,
-  type ViewStyle,
 } from 'react-native';
 import {Rect} from 'react-native-svg';
 import type {Notation} from '../../algebra/syntax/tree';
@@ -25,7 +23,8 @@ interface EntryViewProps {
   lead?: Notation;
   hasCaret?: boolean;
   maxScale?: number;
-  style?: StyleProp<ViewStyle>;
+  /** Takes the room that the math leaves. */
+  children?: ReactNode;
 }
 
 /** How far the caret and the slot's tint reach above and below what is typed. */
@@ -38,31 +37,31 @@ function stretched(area: Area, by: number): Area {
 }
 
 /** Math being typed. When it outgrows its room, it scrolls to keep the caret in view. */
-export const EntryView = memo(function EntryView({
+export function EntryView({
   entry,
   size,
   color,
   lead,
   hasCaret,
   maxScale,
-  style,
+  children,
 }: EntryViewProps) {
   const {accent} = usePalette();
   const scaledSize = size * useMathScale(maxScale);
   const room = useRef(Infinity);
   const scroller = useRef<ScrollView>(null);
-  const hasRunOver = useRef(false);
+  const scrolled = useRef(0);
   const outline = outlineEntry(entry, {lead, hasCaret});
   const {caret, active, ascent, descent} = outline;
   const caretX = ((caret?.x ?? 0) * scaledSize) / UNITS_PER_EM;
 
-  // Scrolling forces a layout, so a field that never ran over is left alone.
+  // Scrolling forces a layout, so math that fits is left alone.
   const showCaret = useCallback(() => {
     const x = Math.max(0, caretX + scaledSize - room.current);
-    hasRunOver.current ||= x > 0;
-    if (hasRunOver.current) {
+    if (x > 0 || scrolled.current > 0) {
       scroller.current?.scrollTo({x, animated: false});
     }
+    scrolled.current = x;
   }, [caretX, scaledSize]);
   useEffect(showCaret, [showCaret]);
 
@@ -80,8 +79,11 @@ export const EntryView = memo(function EntryView({
       showsHorizontalScrollIndicator={false}
       onLayout={handleLayout}
       onContentSizeChange={showCaret}
-      contentContainerStyle={styles.content}
-      style={[styles.scroller, style]}>
+      contentContainerStyle={[
+        styles.content,
+        Boolean(children) && styles.shared,
+      ]}
+      style={styles.scroller}>
       <View aria-hidden>
         <OutlineView
           outline={{
@@ -108,11 +110,13 @@ export const EntryView = memo(function EntryView({
           )}
         </OutlineView>
       </View>
+      {children}
     </ScrollView>
   );
-});
+}
 
 const styles = StyleSheet.create({
-  scroller: {flexGrow: 0, flexShrink: 1, maxWidth: '100%'},
-  content: {alignItems: 'center'},
+  scroller: {flex: 1},
+  content: {flexGrow: 1, alignItems: 'center', gap: 6},
+  shared: {width: '100%'},
 });

@@ -1,50 +1,29 @@
-import {useMemo} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import type {Notation} from '../../algebra/syntax/tree';
 import type {ColorName} from '../../config/palette';
-import {useMeasuredWidth} from '../../hooks/useMeasuredSize';
-import {fitMath, type Axis} from '../../typeset/fit';
+import {fitMath, type Room} from '../../typeset/fit';
 import {OutlineView} from './OutlineView';
 
-interface FittedMathProps {
+interface FittedMathProps extends Room {
   math: Notation;
   size: number;
-  fontScale: number;
   color?: ColorName;
-  axis?: Axis;
-  room?: number;
 }
 
-export function FittedMath({
-  math,
-  size,
-  fontScale,
-  color,
-  axis,
-  room,
-}: FittedMathProps) {
-  const [measured, handleLayout] = useMeasuredWidth();
-  const width = room ?? measured ?? Infinity;
-  const fitted = useMemo(
-    () => fitMath(math, size, {width, fontScale, axis}),
-    [math, size, width, fontScale, axis],
-  );
-  const drawing = (
-    <OutlineView outline={fitted.outline} size={fitted.size} color={color} />
-  );
-  return (
-    <View onLayout={room === undefined ? handleLayout : undefined}>
-      {fitted.overflows ? (
-        <ScrollView
-          horizontal
-          persistentScrollbar
-          keyboardShouldPersistTaps="always"
-          tabIndex={0}>
-          {drawing}
-        </ScrollView>
-      ) : (
-        <View style={[styles.line, {left: fitted.shift}]}>{drawing}</View>
-      )}
+export function FittedMath({math, size, color, ...room}: FittedMathProps) {
+  const fitted = fitMath(math, size, room);
+  const drawn = {outline: fitted.outline, size: fitted.size, color};
+  return fitted.overflows ? (
+    <ScrollView
+      horizontal
+      persistentScrollbar
+      keyboardShouldPersistTaps="always"
+      tabIndex={0}>
+      <OutlineView {...drawn} />
+    </ScrollView>
+  ) : (
+    <View style={[styles.line, {left: fitted.shift}]}>
+      <OutlineView {...drawn} />
     </View>
   );
 }

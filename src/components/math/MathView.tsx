@@ -2,6 +2,7 @@ import {memo} from 'react';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import type {Notation} from '../../algebra/syntax/tree';
 import type {ColorName} from '../../config/palette';
+import {useMeasuredWidth} from '../../hooks/useMeasuredSize';
 import type {Axis} from '../../typeset/fit';
 import {outlineMath} from '../../typeset/outline';
 import {speakMath} from '../../typeset/speech';
@@ -35,11 +36,13 @@ export const MathView = memo(function MathView({
   style,
 }: MathViewProps) {
   const fontScale = useMathScale(maxScale);
+  const [measured, handleLayout] = useMeasuredWidth();
   return (
     <View
       accessible
       role="math"
       aria-label={speakMath(math)}
+      onLayout={fit && room === undefined ? handleLayout : undefined}
       style={[fit ? styles.filling : styles.hugging, style]}>
       {fit ? (
         <FittedMath
@@ -48,7 +51,7 @@ export const MathView = memo(function MathView({
           fontScale={fontScale}
           color={color}
           axis={axis}
-          room={room}
+          width={room ?? measured ?? Infinity}
         />
       ) : (
         <OutlineView

@@ -34,10 +34,14 @@ const JUSTIFY = {
   right: 'flex-end',
 } as const;
 
-/** Pads math so that centering it on a line of text puts both on one baseline. */
-function balanced(outline: Outline): Outline {
+/** Pads math to a line of text, so that centering it there puts both on one baseline. */
+function balanced(outline: Outline, lineEms: number): Outline {
   const middle = (LINE_MIDDLE * UNITS_PER_EM) / TYPESET.inlineScale;
-  const reach = Math.max(outline.ascent - middle, outline.descent + middle);
+  const reach = Math.max(
+    outline.ascent - middle,
+    outline.descent + middle,
+    Math.floor((lineEms * UNITS_PER_EM) / 2),
+  );
   return {...outline, ascent: reach + middle, descent: reach - middle};
 }
 
@@ -50,7 +54,7 @@ export const SentenceView = memo(function SentenceView({
   style,
   ...type
 }: SentenceViewProps) {
-  const {fontSize = 0, lineHeight} = useTypeStyle(type);
+  const {fontSize = 0, lineHeight = 0} = useTypeStyle(type);
   if (!hasMath(sentence)) {
     return (
       <View style={[styles.sentence, style]}>
@@ -60,6 +64,7 @@ export const SentenceView = memo(function SentenceView({
       </View>
     );
   }
+  const mathSize = fontSize * TYPESET.inlineScale;
   const flow = {
     justifyContent: JUSTIFY[align],
     columnGap: fontSize * WORD_SPACE,
@@ -73,20 +78,20 @@ export const SentenceView = memo(function SentenceView({
     ) : (
       <OutlineView
         key={index}
-        outline={balanced(part)}
-        size={fontSize * TYPESET.inlineScale}
+        outline={balanced(part, lineHeight / mathSize)}
+        size={mathSize}
         color={color}
       />
     );
   }
 
-  // Most clusters are one word, which needs no view around it.
+  // Most clusters are one part, which needs no view around it.
   function renderCluster(cluster: Cluster, place: number) {
     const [first] = cluster;
-    return cluster.length === 1 && typeof first === 'string' ? (
+    return first && cluster.length === 1 ? (
       renderPart(first, place)
     ) : (
-      <View key={place} style={[styles.cluster, {minHeight: lineHeight}]}>
+      <View key={place} style={styles.cluster}>
         {cluster.map(renderPart)}
       </View>
     );
