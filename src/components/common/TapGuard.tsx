@@ -1,4 +1,4 @@
-import {View, type ViewProps} from 'react-native';
+import {StyleSheet, View, type ViewProps} from 'react-native';
 import {useIsSettled} from '../../hooks/useIsSettled';
 
 interface TapGuardProps extends ViewProps {
@@ -7,6 +7,10 @@ interface TapGuardProps extends ViewProps {
 
 /** Keeps the second half of a double tap off controls that the first half brought up. */
 export function TapGuard({scene, style, ...viewProps}: TapGuardProps) {
-  const pointerEvents = useIsSettled(scene) ? 'auto' : 'none';
-  return <View style={[style, {pointerEvents}]} {...viewProps} />;
+  const isSettled = useIsSettled(scene);
+  return <View style={[style, !isSettled && styles.deaf]} {...viewProps} />;
 }
+
+const styles = StyleSheet.create({
+  deaf: {pointerEvents: 'none'},
+});

@@ -1,8 +1,9 @@
 import {memo} from 'react';
-import {Image, StyleSheet, View} from 'react-native';
+import {Image, StyleSheet, View, type ImageProps} from 'react-native';
 import {FIXED_COLORS} from '../../config/palette';
 import {sceneColors} from '../../config/scenery';
 import {useMeasured, type Size} from '../../hooks/useMeasuredSize';
+import {Kept} from '../common/Kept';
 import {Fade} from './Fade';
 import {sceneImages} from './sceneImages';
 
@@ -18,10 +19,14 @@ const WIDE_ASPECT = 1.5;
 /** In a taller space the sky goes on above the scene. */
 const TALLEST_ASPECT = 0.92;
 
-/** Without the height, which changes on every frame while the keypad rises. */
+/** Without the height, which changes with every line of work. */
 function shapeOf({width, height}: Size) {
   return {width, isWide: width > height * WIDE_ASPECT};
 }
+
+const Scene = memo(function Scene({source}: Pick<ImageProps, 'source'>) {
+  return <Image source={source} fadeDuration={0} style={styles.scene} />;
+});
 
 /** A leg's scene, filling its parent and melting into the ground below it. */
 export const Scenery = memo(function Scenery({
@@ -31,6 +36,10 @@ export const Scenery = memo(function Scenery({
   const [shape, handleLayout] = useMeasured(shapeOf);
   const {top, near} = sceneColors(legIndex);
   const {phone, wide} = sceneImages(legIndex);
+  const frame = shape && [
+    styles.scene,
+    {maxHeight: shape.width / TALLEST_ASPECT},
+  ];
   return (
     <View
       aria-hidden
@@ -38,11 +47,8 @@ export const Scenery = memo(function Scenery({
       style={[StyleSheet.absoluteFill, styles.sky, {backgroundColor: top}]}>
       {shape && (
         <>
-          <Image
-            source={shape.isWide ? wide : phone}
-            fadeDuration={0}
-            style={[styles.scene, {maxHeight: shape.width / TALLEST_ASPECT}]}
-          />
+          <Kept style={frame}>{shape.isWide && <Scene source={wide} />}</Kept>
+          <Kept style={frame}>{!shape.isWide && <Scene source={phone} />}</Kept>
           {hasTitle ? (
             <Fade edge="top" color={top} height="20%" />
           ) : (

@@ -4,6 +4,7 @@ import type {PracticeView, ShownParts} from '../controls/view';
 import {AnswerField} from './AnswerField';
 import {BoardSwitch} from './BoardSwitch';
 import {Choices} from './Choices';
+import {Nudge} from './Nudge';
 
 interface AnswerAreaProps {
   work: Work;
@@ -26,13 +27,16 @@ export function AnswerArea({work, view, shown, hasOffers}: AnswerAreaProps) {
       </FixedRoom>
     );
   }
+  const rejection = rejections[field];
   return (
-    <AnswerField
-      field={field}
-      lead={isAnswer ? lead : undefined}
-      status={work.status}
-      rejection={rejections[field]}
-      hasKeypad={shown.keypad}
-    />
+    <Nudge cause={rejection?.mark === 'wrong' ? rejection : undefined}>
+      <AnswerField
+        field={field}
+        lead={isAnswer ? lead : undefined}
+        status={work.status}
+        rejection={rejection}
+        hasKeypad={shown.keypad}
+      />
+    </Nudge>
   );
 }

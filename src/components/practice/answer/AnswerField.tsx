@@ -6,11 +6,16 @@ import {useDraft} from '../../../hooks/useProblem';
 import {entryToNotation} from '../../../typeset/entry/notation';
 import {EMPTY_ENTRY} from '../../../typeset/entry/rows';
 import {Icon} from '../../common/Icon';
+import {Kept} from '../../common/Kept';
 import {EntryField} from '../../keypad/EntryField';
 import {useControls} from '../controls/useControls';
-import type {Field, Rejection} from '../controls/view';
-import {Nudge} from './Nudge';
+import type {Field, Mark, Rejection} from '../controls/view';
 import {VerdictMark} from './VerdictMark';
+
+interface FieldMarkProps {
+  mark?: Mark;
+  isResting: boolean;
+}
 
 interface AnswerFieldProps {
   field: Field;
@@ -19,6 +24,17 @@ interface AnswerFieldProps {
   rejection?: Rejection;
   hasKeypad: boolean;
 }
+
+const FieldMark = memo(function FieldMark({mark, isResting}: FieldMarkProps) {
+  return (
+    <>
+      <Kept>{mark && <VerdictMark mark={mark} />}</Kept>
+      <Kept>
+        {!mark && isResting && <Icon name="keyboard" color="muted" />}
+      </Kept>
+    </>
+  );
+});
 
 /** The only part of the screen that a key press redraws. */
 export const AnswerField = memo(function AnswerField({
@@ -37,22 +53,16 @@ export const AnswerField = memo(function AnswerField({
   const mark = status === 'correct' || status === 'wrong' ? status : keptMark;
   const isResting = isOpen && !hasKeypad;
   return (
-    <Nudge cause={rejection?.mark === 'wrong' ? rejection : undefined}>
-      <EntryField
-        name={t(`practice.fields.${field}`)}
-        verdict={mark && t(`practice.marks.${mark}`)}
-        entry={entry}
-        lead={lead}
-        placeholder={isResting ? t('practice.fields.placeholder') : undefined}
-        hasCaret={isOpen && hasKeypad}
-        tone={mark}
-        onPress={isOpen ? showInput : undefined}>
-        {mark ? (
-          <VerdictMark mark={mark} />
-        ) : (
-          isResting && <Icon name="keyboard" color="muted" />
-        )}
-      </EntryField>
-    </Nudge>
+    <EntryField
+      name={t(`practice.fields.${field}`)}
+      verdict={mark && t(`practice.marks.${mark}`)}
+      entry={entry}
+      lead={lead}
+      placeholder={isResting ? t('practice.fields.placeholder') : undefined}
+      hasCaret={isOpen && hasKeypad}
+      tone={mark}
+      onPress={isOpen ? showInput : undefined}>
+      <FieldMark mark={mark} isResting={isResting} />
+    </EntryField>
   );
 });

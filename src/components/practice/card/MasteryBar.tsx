@@ -1,18 +1,17 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {answersToMaster} from '../../../climb/practice/skills';
 import {MASTERY} from '../../../config/climb';
-import {useClimb} from '../../../hooks/useClimb';
 import {Label} from '../../common/Label';
 import {SegmentedProgress} from '../../common/SegmentedProgress';
 
 interface MasteryBarProps {
-  skillId: string;
+  /** How many more right answers would master the skill. */
+  count: number;
 }
 
-export function MasteryBar({skillId}: MasteryBarProps) {
+export const MasteryBar = memo(function MasteryBar({count}: MasteryBarProps) {
   const {t} = useTranslation();
-  const count = answersToMaster(useClimb(), skillId);
   return (
     <View style={styles.row}>
       <SegmentedProgress
@@ -27,7 +26,7 @@ export function MasteryBar({skillId}: MasteryBarProps) {
       </Label>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: 10, marginTop: 8},

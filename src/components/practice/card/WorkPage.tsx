@@ -1,14 +1,20 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {isLookAhead, progressOf} from '../../../climb/practice/skills';
+import {
+  answersToMaster,
+  isLookAhead,
+  progressOf,
+} from '../../../climb/practice/skills';
 import type {Work} from '../../../climb/work/types';
 import {GIVES_WAY} from '../../../config/practice';
 import {skillById} from '../../../course/route';
 import {useClimb} from '../../../hooks/useClimb';
+import {useMeasuredWidth} from '../../../hooks/useMeasuredSize';
 import {useSizes} from '../../../hooks/useSizes';
 import {FigureView} from '../../figure/FigureView';
 import {SentenceView} from '../../math/SentenceView';
 import {WorkedSolution} from '../../results/WorkedSolution';
+import {Kept} from '../../common/Kept';
 import {Overflow} from '../../common/Overflow';
 import type {ShownParts} from '../controls/view';
 import {CardHeader} from './CardHeader';
@@ -50,6 +56,7 @@ export function WorkPage({
   const {height, isTight} = useSizes();
   const {problem, steps, status, mode} = work;
   const room = [id, height, status, isBrief, ...Object.values(shown)].join();
+  const [width, handleLayout] = useMeasuredWidth();
   const figureFit = useFigureFit(room);
   const {capacity, fold, unfold} = useFolding(room, steps.length);
   const skill = problem.origin && skillById(problem.origin.skillId);
@@ -85,6 +92,7 @@ export function WorkPage({
         hasClose={!shown.sky}
         canUndo={status === 'open' && steps.length > 0 && !(isBrief && isTight)}
       />
+      <View onLayout={handleLayout} />
       <Overflow
         key={id}
         ground="card"
@@ -117,14 +125,23 @@ export function WorkPage({
           {isSolutionShown ? (
             <WorkedSolution problem={problem} showsProblem />
           ) : (
-            <StepList work={work} capacity={capacity} onUnfold={unfold} />
+            <StepList
+              work={work}
+              width={width}
+              capacity={capacity}
+              onUnfold={unfold}
+            />
           )}
         </View>
       </Overflow>
-      {skill &&
-        mode === 'practice' &&
-        status === 'correct' &&
-        !isAboveBoard && <MasteryBar skillId={skill.id} />}
+      <Kept>
+        {skill &&
+          mode === 'practice' &&
+          status === 'correct' &&
+          !isAboveBoard && (
+            <MasteryBar count={answersToMaster(climb, skill.id)} />
+          )}
+      </Kept>
     </>
   );
 }

@@ -8,6 +8,7 @@ import type {Sentence} from '../../../i18n';
 export interface PageLine {
   /** How many moves led to it. */
   place: number;
+  age: 'newest' | 'earlier';
   math: Notation;
   label?: Sentence;
   note?: Notation;
@@ -15,13 +16,17 @@ export interface PageLine {
 
 export function linesOf(work: Work): PageLine[] {
   const {math} = work.problem;
+  const at = (place: number): Pick<PageLine, 'place' | 'age'> => ({
+    place,
+    age: place === work.steps.length ? 'newest' : 'earlier',
+  });
   const made = work.steps.map((step, index) => ({
-    place: index + 1,
+    ...at(index + 1),
     math: shownLine(work, step),
     label: step.label,
     note: step.note,
   }));
-  return math === undefined ? made : [{place: 0, math}, ...made];
+  return math === undefined ? made : [{...at(0), math}, ...made];
 }
 
 /** What the newest move did to the two sides of `above`, unless its own line shows it. */

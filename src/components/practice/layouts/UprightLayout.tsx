@@ -6,6 +6,8 @@ import {useScreenEdges} from '../../../hooks/useScreenEdges';
 import {useSizes} from '../../../hooks/useSizes';
 import {Card} from '../../common/Card';
 import {Dock} from '../../common/Dock';
+import {Kept} from '../../common/Kept';
+import {TapGuard} from '../../common/TapGuard';
 import {Sky} from '../sky/Sky';
 import {useSceneLeg} from '../sky/useSceneLeg';
 import type {LayoutProps} from './types';
@@ -45,7 +47,11 @@ export function UprightLayout({open, hasSky, ...parts}: LayoutProps) {
             parts.scratchpad !== false && styles.briefCard,
           ]}>
           {parts.page}
-          {parts.moves}
+          <TapGuard
+            scene={String(parts.moves !== false)}
+            style={styles.shrinking}>
+            <Kept style={styles.shrinking}>{parts.moves}</Kept>
+          </TapGuard>
           {parts.board}
         </Card>
         {parts.help}
@@ -53,7 +59,7 @@ export function UprightLayout({open, hasSky, ...parts}: LayoutProps) {
       </View>
       <Dock
         style={[
-          styles.dock,
+          styles.shrinking,
           isTight && styles.tightDock,
           parts.scratchpad !== false && styles.away,
         ]}>
@@ -80,7 +86,7 @@ const styles = StyleSheet.create({
   card: {flexShrink: GIVES_WAY.second, paddingVertical: 14},
   tightCard: {paddingHorizontal: 12, paddingVertical: 10},
   briefCard: {maxHeight: '38%'},
-  dock: {flexShrink: 1},
+  shrinking: {flexShrink: 1},
   tightDock: {gap: 6},
   away: {display: 'none'},
 });

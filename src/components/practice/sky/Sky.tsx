@@ -11,6 +11,7 @@ import {useSizes} from '../../../hooks/useSizes';
 import {useTextScale} from '../../../hooks/useTextScale';
 import {selectProblem} from '../../../state/selectors';
 import type {AppState} from '../../../state/types';
+import {Kept} from '../../common/Kept';
 import {PILL_TEXT_SCALE} from '../../common/Pill';
 import {TopBar} from '../../common/TopBar';
 import {Scenery} from '../../scenery/Scenery';
@@ -89,14 +90,16 @@ export const Sky = memo(function Sky({
         isCovered ? {height: top} : [styles.sky, {minHeight: belowTopBar}]
       }>
       {hasScenery && <Scenery legIndex={leg.index} />}
-      {hasScenery && hasTrail && (
-        <Trail
-          fraction={fraction}
-          width={width}
-          inset={inset}
-          ground={sceneColors(leg.index).near}
-        />
-      )}
+      <Kept style={styles.ground}>
+        {hasScenery && hasTrail && (
+          <Trail
+            fraction={fraction}
+            width={width}
+            inset={inset}
+            ground={sceneColors(leg.index).near}
+          />
+        )}
+      </Kept>
       {hasTopBar && !isCovered && (
         <TopBar onClose={leave}>
           {!isInSky && badge}
@@ -119,6 +122,7 @@ export const Sky = memo(function Sky({
 
 const styles = StyleSheet.create({
   sky: {flexGrow: 1},
+  ground: {position: 'absolute', inset: 0, pointerEvents: 'none'},
   stage: {
     position: 'absolute',
     top: 0,

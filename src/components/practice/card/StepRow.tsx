@@ -1,0 +1,60 @@
+import {memo} from 'react';
+import {StyleSheet} from 'react-native';
+import type {Operation} from '../../../algebra/moves/types';
+import {MATH_SIZE} from '../../../config/practice';
+import type {Axis} from '../../../typeset/fit';
+import {Kept} from '../../common/Kept';
+import {MathView} from '../../math/MathView';
+import {MoveLabel} from '../../math/MoveLabel';
+import {Entrance} from '../parts/Entrance';
+import {BothSides} from './BothSides';
+import type {PageLine} from './lines';
+
+interface StepRowProps extends PageLine {
+  fit: keyof typeof MATH_SIZE;
+  axis: Axis;
+  /** Null until the page is laid out. */
+  width: number | null;
+  /** What the next move did to both sides of this line. */
+  operation?: Operation;
+}
+
+const NOTE_SIZE = 17;
+
+/** A line of work, under the name of the move that led to it. */
+export const StepRow = memo(function StepRow({
+  place,
+  math,
+  label,
+  note,
+  age,
+  fit,
+  axis,
+  width,
+  operation,
+}: StepRowProps) {
+  const room = width ?? Infinity;
+  const drawn = {math, axis, size: MATH_SIZE[fit][age]};
+  return (
+    <Entrance motion={place > 0 ? 'slide' : 'fade'} style={styles[fit]}>
+      <Kept>{label !== undefined && <MoveLabel label={label} />}</Kept>
+      {note !== undefined && (
+        <MathView math={note} size={NOTE_SIZE} color="accent" room={room} fit />
+      )}
+      <MathView
+        {...drawn}
+        room={room}
+        color={age === 'newest' ? 'ink' : 'muted'}
+      />
+      {operation && width !== null && (
+        <BothSides {...drawn} operation={operation} width={width} />
+      )}
+    </Entrance>
+  );
+});
+
+const styles = StyleSheet.create({
+  tight: {gap: 4, paddingVertical: 2},
+  wide: {gap: 10, paddingVertical: 5},
+  regular: {gap: 8, paddingVertical: 4},
+});
