@@ -10,7 +10,7 @@ interface GivenLabelsProps {
   plots: Plot[];
 }
 
-/** Kept off the paper, because the right answer places them anew around its own. */
+/** The grid's numbers and the given plots' labels. They stay off the paper, because the right answer places them anew. */
 export const GivenLabels = memo(function GivenLabels(props: GivenLabelsProps) {
   return (
     <Overlay>

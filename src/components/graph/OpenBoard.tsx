@@ -66,7 +66,7 @@ export function OpenBoard({
 
   return (
     <>
-      {board.kind === 'graph' && board.plots.length > 0 && (
+      {board.kind === 'graph' && (
         <GivenLabels frame={frame} plots={board.plots} />
       )}
       <View
