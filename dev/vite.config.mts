@@ -1,6 +1,6 @@
-import {transformAsync} from '@babel/core';
 import react from '@vitejs/plugin-react';
-import {defineConfig, type Plugin} from 'vite';
+import {defineConfig, type Plugin, type Rolldown} from 'vite';
+import {lazyImports, worklets} from './babelPlugins.mts';
 
 // Libraries ship their browser code in `.web` files. Our own code has none.
 const extensions = [
@@ -8,21 +8,18 @@ const extensions = [
   ...['.tsx', '.ts', '.mjs', '.js', '.json'],
 ];
 
-/** Without this, animated styles freeze in a production build. */
-const worklets: Plugin = {
-  name: 'worklets',
-  async transform(code, filename) {
-    const isOurs = !filename.includes('node_modules');
-    if (!isOurs || !code.includes('react-native-reanimated')) {
-      return undefined;
-    }
-    const output = await transformAsync(code, {
-      filename,
-      configFile: false,
-      sourceMaps: true,
-      plugins: ['react-native-worklets/plugin'],
-    });
-    return {code: output?.code ?? code, map: output?.map};
+/**
+ * Each module runs inside a function, away from the entry's chunk. Chromium
+ * parses a chunk again if its top level catches an error, as libraries do
+ * when they start.
+ */
+export const output: Rolldown.OutputOptions = {
+  strictExecutionOrder: true,
+  codeSplitting: {
+    groups: [
+      {name: 'libraries', test: /node_modules/, tags: ['$initial']},
+      {name: 'app', test: /[\\/](src|assets)[\\/]/},
+    ],
   },
 };
 
@@ -42,7 +39,7 @@ const panelAddress: Plugin = {
 export default defineConfig(({mode}) => ({
   root: import.meta.dirname,
   base: './',
-  plugins: [react(), worklets, panelAddress],
+  plugins: [react(), worklets, lazyImports, panelAddress],
   define: {__DEV__: mode !== 'production', global: 'globalThis'},
   resolve: {
     alias: [{find: /^react-native$/, replacement: 'react-native-web'}],
@@ -56,6 +53,7 @@ export default defineConfig(({mode}) => ({
       input: ['index.html', 'panel.html'].map(
         page => `${import.meta.dirname}/${page}`,
       ),
+      output,
     },
   },
 }));
