@@ -27,8 +27,8 @@ export const TOUCH = {
   grab: 0.7,
   /** A line's ends settle onto grid points this near. */
   settle: 0.4,
-  /** A touch this near a right value of the number line counts as on it. */
-  numberLine: 0.36,
+  /** A number line of more steps than this has no stops between its ticks. */
+  mostHalvedSteps: 12,
   /** How much settling may change a parabola's leading coefficient. */
   leadingShare: 0.2,
 };

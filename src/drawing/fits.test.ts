@@ -28,7 +28,7 @@ test.each([
   ],
   ['a point between grid lines', onGrid([points([0.5, 1])])],
   ['a mark between half steps', marksKey(0.25)],
-  ['an endpoint on the last tick', intervalsKey({to: closed(6)})],
+  ['an endpoint on the last tick', intervalsKey({to: closed(7)})],
   [
     'a parabola with no arms in view',
     onGrid([{kind: 'parabola', vertex: [0, 5], leading: 2}]),

@@ -1,3 +1,4 @@
+import {TOUCH} from '../config/drawing';
 import type {Axis, Grid, Point} from './figure';
 import {
   clamp,
@@ -15,6 +16,12 @@ export const STANDARD_AXIS: Axis = {min: -6, max: 6, step: 1};
 
 export const STANDARD_GRID: Grid = {x: STANDARD_AXIS, y: STANDARD_AXIS};
 
+/** A number line to draw whole numbers on. */
+export const WHOLE_STEP_AXIS: Axis = {min: -7, max: 7, step: 1};
+
+/** A number line so short that its half steps are wider than a finger's aim. */
+export const HALF_STEP_AXIS: Axis = {min: -4, max: 4, step: 1};
+
 /** A number line is a grid without height. */
 export function gridOf(board: DrawingKey['board']): Grid {
   return board.kind === 'graph'
@@ -22,10 +29,13 @@ export function gridOf(board: DrawingKey['board']): Grid {
     : {x: board.axis, y: {min: 0, max: 0, step: 1}};
 }
 
-/** Where things can be put: grid points, or half steps of a number line. */
+/** Where things can be put: grid points, or half steps of a short number line. */
 export function stopsOf(board: DrawingKey['board']): Grid {
   const {x, y} = gridOf(board);
-  return board.kind === 'graph' ? {x, y} : {x: {...x, step: x.step / 2}, y};
+  const isHalved =
+    board.kind === 'number-line' &&
+    (x.max - x.min) / x.step <= TOUCH.mostHalvedSteps;
+  return isHalved ? {x: {...x, step: x.step / 2}, y} : {x, y};
 }
 
 export function ticksOf({min, max, step}: Axis): number[] {

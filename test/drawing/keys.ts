@@ -1,4 +1,8 @@
-import {STANDARD_AXIS, STANDARD_GRID} from '../../src/drawing/grid';
+import {
+  HALF_STEP_AXIS,
+  STANDARD_GRID,
+  WHOLE_STEP_AXIS,
+} from '../../src/drawing/grid';
 import type {DrawingKey, Target} from '../../src/drawing/types';
 
 const axis = (min, max, step = 1) => ({min, max, step});
@@ -12,8 +16,8 @@ export const onGrid = (
   targets,
 });
 
-const onNumberLine = (target): DrawingKey => ({
-  board: {kind: 'number-line', axis: STANDARD_AXIS},
+const onNumberLine = (target, numbers): DrawingKey => ({
+  board: {kind: 'number-line', axis: numbers},
   targets: [target],
 });
 
@@ -21,9 +25,10 @@ export const points = (...list): Target => ({kind: 'points', points: list});
 export const line = (...through) => ({kind: 'line', through});
 export const open = at => ({at, isClosed: false});
 export const closed = at => ({at, isClosed: true});
-export const marksKey = (...values) => onNumberLine({kind: 'marks', values});
+export const marksKey = (...values) =>
+  onNumberLine({kind: 'marks', values}, HALF_STEP_AXIS);
 export const intervalsKey = (...intervals) =>
-  onNumberLine({kind: 'intervals', intervals});
+  onNumberLine({kind: 'intervals', intervals}, WHOLE_STEP_AXIS);
 
 const shaded = ({through}, style, inside) => ({
   kind: 'half-plane',
@@ -38,10 +43,13 @@ const fitKey = (x, y, ...scatter) =>
 
 /** A few keys of each kind of drawn answer. */
 export const SAMPLE_KEYS = {
-  marks: [marksKey(-3, 3), marksKey(-2.5, 4), marksKey(-1.5, 5)],
+  marks: [marksKey(-3, 3), marksKey(-2.5, 4), marksKey(-1.5, 2)],
   intervals: [
     intervalsKey({from: open(2)}),
-    intervalsKey({to: closed(-3.5)}),
+    onNumberLine(
+      {kind: 'intervals', intervals: [{to: closed(-1.5)}]},
+      HALF_STEP_AXIS,
+    ),
     intervalsKey({from: open(-2), to: closed(3)}),
     intervalsKey({to: open(-3)}, {from: closed(2)}),
   ],

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {SAMPLE_KEYS, closed, open} from '../../../test/drawing/keys';
+import {SAMPLE_KEYS, marksKey, closed, open} from '../../../test/drawing/keys';
 import {pressesFor} from '../../../test/drawing/presses';
 import {say} from '../../i18n';
 import {speakSentence} from '../../typeset/sentence';
@@ -34,11 +34,25 @@ test('a tap plots a point, a drag moves it and a second tap removes it', () => {
 });
 
 test('marks snap to half steps, and one too many replaces the nearest', () => {
-  const [part] = draw(SAMPLE_KEYS.marks[0], slide(-1.4), slide(5), slide(4.1));
+  const [part] = draw(SAMPLE_KEYS.marks[0], slide(-1.4), slide(3), slide(4.1));
   expect(part.values).toEqual([-1.5, 4]);
 });
 
+test('a touch lands in the same place whatever the answer is', () => {
+  for (const key of [marksKey(2), marksKey(2.5), marksKey(-1)]) {
+    expect(draw(key, slide(2.2))[0].values).toEqual([2]);
+    expect(draw(key, slide(2.3))[0].values).toEqual([2.5]);
+  }
+});
+
+test('a saved number line from -6 to 6 keeps its half steps', () => {
+  const board = {kind: 'number-line', axis: {min: -6, max: 6, step: 1}};
+  const key = {...marksKey(-4.5), board};
+  expect(gradeDrawing(key, draw(key, slide(-4.4)))).toBe('correct');
+});
+
 test.each([
+  ['a long one has whole steps', [slide(1.4, 7)], {from: closed(1)}],
   ['a drag makes a segment', [slide(3, -2)], {from: closed(-2), to: closed(3)}],
   ['a drag off the end makes a ray', [slide(1, 7)], {from: closed(1)}],
   ['a tap opens an endpoint', [slide(1, -7), slide(1)], {to: open(1)}],

@@ -1,5 +1,9 @@
 import type {Axis} from '../../../../drawing/figure';
-import {isOnAxis, STANDARD_AXIS} from '../../../../drawing/grid';
+import {
+  HALF_STEP_AXIS,
+  isOnAxis,
+  WHOLE_STEP_AXIS,
+} from '../../../../drawing/grid';
 import type {MistakeId} from '../../../../algebra/mistakes/ids';
 import {fill, oneOf} from '../../../kit';
 import type {Draw, Sketch, SkillGenerator} from '../../../kit';
@@ -14,7 +18,7 @@ import {
 } from './marks';
 import words from './words.json';
 
-const AXIS_IN_TWOS: Axis = {min: -10, max: 10, step: 2};
+const AXIS_IN_TWOS: Axis = {min: -8, max: 8, step: 2};
 
 interface Slip {
   id: MistakeId;
@@ -55,7 +59,7 @@ const withItsOpposite: Draw = random => {
   return {
     title: words.title,
     ...fill(words.withItsOpposite, values),
-    ...marking(STANDARD_AXIS, [value, -value]),
+    ...marking(WHOLE_STEP_AXIS, [value, -value]),
   };
 };
 
@@ -75,7 +79,7 @@ const twoOpposites: Draw = random => {
     title: words.title,
     ...fill(words.twoOpposites, values),
     ...marking(
-      STANDARD_AXIS,
+      WHOLE_STEP_AXIS,
       [-first, -second],
       [{id: 'negative-order', values: [first, second]}],
     ),
@@ -108,7 +112,7 @@ function twoMarks(axis: Axis, firsts: DrawMark[], seconds: DrawMark[]): Draw {
 }
 
 const decimalAndBars = twoMarks(
-  STANDARD_AXIS,
+  HALF_STEP_AXIS,
   [negativeDecimal],
   [absoluteValue, absoluteValue, oppositeOfNegative],
 );
@@ -117,7 +121,7 @@ export const numberLinePoints: SkillGenerator = {
   easy: oneOf(withItsOpposite, twoOpposites),
   medium: decimalAndBars,
   hard: oneOf(
-    twoMarks(STANDARD_AXIS, [negatedFraction], [distanceBetween]),
+    twoMarks(HALF_STEP_AXIS, [negatedFraction], [distanceBetween]),
     twoMarks(
       AXIS_IN_TWOS,
       [negatedInteger],

@@ -1,6 +1,6 @@
 import type {MistakeId} from '../../../../algebra/mistakes/ids';
 import type {Notation} from '../../../../algebra/syntax/tree';
-import {STANDARD_AXIS} from '../../../../drawing/grid';
+import {HALF_STEP_AXIS} from '../../../../drawing/grid';
 import type {Sentence} from '../../../../i18n';
 import {fill} from '../../../kit';
 import type {Random} from '../../../kit';
@@ -18,7 +18,7 @@ export interface Mark {
 
 export type DrawMark = (random: Random) => Mark;
 
-const REACH = STANDARD_AXIS.max;
+const REACH = HALF_STEP_AXIS.max;
 
 /** −2.5 */
 export const negativeDecimal: DrawMark = random => {

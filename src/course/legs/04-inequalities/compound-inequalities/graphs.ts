@@ -1,6 +1,6 @@
 import {mirror} from '../../../../algebra/syntax/relations';
 import type {Notation} from '../../../../algebra/syntax/tree';
-import {STANDARD_AXIS} from '../../../../drawing/grid';
+import {WHOLE_STEP_AXIS} from '../../../../drawing/grid';
 import type {Target} from '../../../../drawing/types';
 import {fill, math, withOtherEndpoint} from '../../../kit';
 import type {Sketch} from '../../../kit';
@@ -72,7 +72,7 @@ export function graphCompound(
   return {
     title: words.titles.graph,
     math: shown,
-    expected: onNumberLine(STANDARD_AXIS, graphOf(compound)),
+    expected: onNumberLine(WHOLE_STEP_AXIS, graphOf(compound)),
     hints: {
       aim: words[joiner].aim,
       ...fill(words.hints, {between, trial: claimOf(compound, between)}),

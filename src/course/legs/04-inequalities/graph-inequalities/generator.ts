@@ -2,7 +2,7 @@ import Fraction from 'fraction.js';
 import {mirror} from '../../../../algebra/syntax/relations';
 import type {Notation} from '../../../../algebra/syntax/tree';
 import type {Axis} from '../../../../drawing/figure';
-import {STANDARD_AXIS} from '../../../../drawing/grid';
+import {HALF_STEP_AXIS, WHOLE_STEP_AXIS} from '../../../../drawing/grid';
 import {
   fill,
   meansGreater,
@@ -18,7 +18,9 @@ import words from './words.json';
 
 /** Leaves at least two ticks for the ray, whichever way it runs. */
 function axisAround(at: number): Axis {
-  const {min, max, step} = STANDARD_AXIS;
+  const {min, max, step} = Number.isInteger(at)
+    ? WHOLE_STEP_AXIS
+    : HALF_STEP_AXIS;
   const shift = Math.abs(at) > max - 2 ? Math.sign(at) * max : 0;
   return {min: min + shift, max: max + shift, step};
 }
