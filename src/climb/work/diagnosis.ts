@@ -20,6 +20,7 @@ import {drawnLine} from './tutor/drawnLine';
 import {howItChecksOut, safeEvidence, whatItDoes} from './tutor/evidence';
 import type {AtLine} from './place';
 import {slipInStages, usualMistakes} from './tutor/replayStages';
+import {hasAnswerShape} from './typedLine';
 
 function readAnswer(key: AnswerKey, text: string): Line | undefined {
   const answer = parse(key.answer);
@@ -134,6 +135,9 @@ export function diagnoseLine(
     likely: usualMistakes(problem),
   });
   if (mistake) return say({key: `mistakes.${mistake}`});
+  // Evidence steers clear of the answer, so its absence would confirm a guess.
+  if (hasAnswerShape(problem, typed))
+    return say({key: 'radio.ownLine.mayBeAnswer'});
   const isFactoring = goal.task === 'factor';
   const comparison = {
     right: line,

@@ -1,5 +1,13 @@
+import {advisedMove} from '../../../test/followRadio';
 import {linesOf, move, solving, workOn, write} from '../../../test/working';
+import {solve} from '../../algebra/solver';
+import {print} from '../../algebra/syntax/print';
+import {buildProblem} from '../../course/build';
 import {exercise, storyProblem} from '../../course/kit';
+import {TIERS} from '../../course/problem';
+import {SKILLS} from '../../course/route';
+import {advance, startWork} from './advance';
+import {placeOf} from './place';
 import {hintsFor} from './radio';
 
 const example = options => solving('3(x - 4) = 5x + 2', '-7', options);
@@ -66,6 +74,60 @@ describe('an own line', () => {
   test.each(['test', 'window'])('is not taken in the %s', mode => {
     const work = example({mode});
     expect(write(work, '3x - 12 = 5x + 2')).toBe(work);
+  });
+});
+
+describe('an own line before the last stretch of work', () => {
+  const onFirstLine = (skillId, tier) => {
+    const work = startWork(buildProblem({skillId, tier, seed: 0}), 'practice');
+    if (placeOf(work).kind !== 'opening') return work;
+    return advance(work, {type: 'move', ...advisedMove(work)});
+  };
+  const gradeOf = (work, text) => write(work, text).grade?.isCorrect;
+
+  test('is a Check, right or wrong, where a story keeps one root', () => {
+    const work = onFirstLine('factoring-word-problems', 'easy');
+    expect(linesOf(work)).toEqual(['x(x + 2) = 63']);
+    expect(gradeOf(work, 'x = 7')).toBe(true);
+    expect(gradeOf(work, 'x = 6')).toBe(false);
+    expect(write(work, 'x = 7 or x = -9').steps).toHaveLength(2);
+  });
+
+  test('is a step where the story asks for more than x', () => {
+    const work = onFirstLine('equation-word-problems', 'medium');
+    expect(linesOf(work)).toEqual(['2x + 2(x + 4) = 48']);
+    expect(work.problem.expected.answer).toBe('14');
+    expect(linesOf(write(work, 'x = 10'))).toContain('x = 10');
+    expect(gradeOf(work, 'x = 14')).toBeUndefined();
+    expect(write(work, 'x = 97').feedback.text).toContain('answer field');
+  });
+
+  test('may name a slope, but a whole line is a Check', () => {
+    const work = onFirstLine('write-slope-intercept', 'hard');
+    const slope = print(solve(placeOf(work).line, placeOf(work).goal).answer);
+    expect(gradeOf(work, `m = ${slope}`)).toBeUndefined();
+    expect(gradeOf(work, 'm = 97')).toBeUndefined();
+    expect(gradeOf(work, work.problem.expected.answer)).toBe(true);
+    expect(gradeOf(work, 'y = 97x + 1')).toBe(false);
+  });
+
+  test('is never graded when right but free when wrong', () => {
+    const works = SKILLS.flatMap(({id}) =>
+      TIERS.map(tier => onFirstLine(id, tier)),
+    ).filter(
+      ({steps, problem}) =>
+        steps.length > 0 && /\d/.test(problem.expected.answer),
+    );
+    const lopsided = works.filter(work => {
+      const right = work.problem.expected.answer;
+      const wrong = right.replace(/\d/, digit => (digit === '7' ? 5 : 7));
+      return (
+        gradeOf(work, right) &&
+        write(work, wrong).feedback.kind === 'refused-line'
+      );
+    });
+    expect(works.length).toBeGreaterThan(40);
+    expect(lopsided.map(work => work.problem.origin)).toEqual([]);
   });
 });
 

@@ -5,11 +5,11 @@ import {unlessUnreadable} from '../../algebra/syntax/unreadable';
 import {say, type Sentence} from '../../i18n';
 import {checkResponse} from './check';
 import {diagnoseLine} from './diagnosis';
+import {isFinalAnswer} from './finalAnswer';
 import {placeOf} from './place';
 import {addStep} from './steps';
-import {hasAnswerShape, readTypedLine} from './typedLine';
+import {readTypedLine} from './typedLine';
 import type {Work} from './types';
-import {isAccepted} from './veil';
 
 function refuse(work: Work, text: Sentence): Work {
   return {...work, feedback: {kind: 'refused-line', text}};
@@ -24,12 +24,7 @@ export function writeOwnLine(work: Work, text: string): Work {
   if (!reading.ok) return refuse(work, say(reading.fix));
   const {line} = reading;
 
-  // Before the last stretch, `m = 3` is a step on the way and not an answer.
-  const endsInAnswer =
-    place.stage === problem.stages.length - 1 && !problem.hints;
-  if (
-    endsInAnswer ? hasAnswerShape(problem, line) : isAccepted(problem, line)
-  ) {
+  if (isFinalAnswer(problem, place, line)) {
     return checkResponse(work, {kind: 'typed', text});
   }
   if (print(line) === print(place.line)) {

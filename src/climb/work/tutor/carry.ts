@@ -97,6 +97,7 @@ function arithmeticIn({ending}: Problem): Line[] {
     const line = step.line === undefined ? undefined : parse(step.line);
     if (line?.kind !== 'relation') return [];
     return line.sides
+      .slice(0, -1)
       .filter(side => letters(side).length === 0 && !isNumber(side))
       .slice(0, 1);
   });
