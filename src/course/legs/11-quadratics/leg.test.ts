@@ -71,8 +71,9 @@ function greatestValueIn(text) {
   return Math.max(...integersFrom(0, total).map(x => x * otherFactor(x)));
 }
 
-function fitsItsStory({text, expected}) {
+function fitsItsStory({text, figure, expected}) {
   const answer = Number(expected.answer);
+  if (figure) expect(figure.grid.x.max).toBeLessThan(answer);
   if (text.includes('greatest'))
     return expect(answer).toBe(greatestValueIn(text));
   const [height] = mathIn(text);

@@ -12,9 +12,19 @@ import {irrationalRoots} from '../roots';
 import {parabolaAt} from '../vertex';
 import words from './words.json';
 
+const SHARE_OF_FLIGHT_SHOWN = 0.8;
+const MOST_SQUARES_WIDE = 9;
+const TIME_STEPS = [0.25, 0.5];
 const MOST_SQUARES_HIGH = 7;
 const HEIGHT_STEPS = [1, 2, 5, 10, 20];
 const LARGEST_HEIGHT_STEP = 50;
+
+/** The graph runs past the peak, and stops short of the landing that is asked for. */
+function timeAxis(landing: number) {
+  const shown = SHARE_OF_FLIGHT_SHOWN * landing;
+  const step = TIME_STEPS.find(size => shown / size < MOST_SQUARES_WIDE) ?? 1;
+  return axisOf({step, title: words.timeTitle}, Math.floor(shown / step));
+}
 
 function flightGraph(pull: number, landing: number, heightTitle: string) {
   const peak = (pull * landing * landing) / 4;
@@ -22,7 +32,7 @@ function flightGraph(pull: number, landing: number, heightTitle: string) {
     HEIGHT_STEPS.find(size => peak / size < MOST_SQUARES_HIGH) ??
     LARGEST_HEIGHT_STEP;
   return graphOf([parabolaAt(landing / 2, peak, -pull)], {
-    x: axisOf({step: 1, title: words.timeTitle}, landing + 2),
+    x: timeAxis(landing),
     y: axisOf({step, title: heightTitle}, Math.floor(peak / step) + 1),
   });
 }
