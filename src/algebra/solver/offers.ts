@@ -71,6 +71,19 @@ function mostTempting(wrongTurns: Move[], usual: Step, goal: Goal): Move[] {
     .map(({move}) => move);
 }
 
+/** In a system, a slip in the equation that is waiting its turn tempts nobody. */
+function besideTheWork(
+  wrongTurns: Move[],
+  {before, move: usual}: Step,
+): Move[] {
+  const [part] = usual.target;
+  if (before.kind !== 'joined' || part === undefined) return wrongTurns;
+  const beside = wrongTurns.filter(
+    ({id, target}) => id === usual.id || (target[0] ?? part) === part,
+  );
+  return beside.length > 0 ? beside : wrongTurns.slice(0, 1);
+}
+
 /** The moves besides the usual one, and which of them help. */
 function otherMoves({before: line, move: usual}: Step, goal: Goal) {
   const planner = PLANNERS[goal.task];
@@ -93,7 +106,11 @@ function fillRow(usual: Step, first: OfferedMove, goal: Goal): OfferedMove[] {
   const inWords = (move: Move) => putInWords(usual.before, move, goal);
   const others = otherMoves(usual, goal);
   const helpful = others.helpful.map(inWords);
-  const wrongTurns = mostTempting(others.unhelpful, usual, goal);
+  const wrongTurns = mostTempting(
+    besideTheWork(others.unhelpful, usual),
+    usual,
+    goal,
+  );
   const row = [first];
 
   function offer(offered: OfferedMove): boolean {
