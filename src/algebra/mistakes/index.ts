@@ -1,5 +1,6 @@
 import {MOST_OUTCOMES_PER_RULE} from '../../config/diagnosis';
 import {withGivens} from '../moves/expressions/givens';
+import type {MoveId} from '../moves/ids';
 import type {Goal} from '../moves/types';
 import type {Line} from '../syntax/tree';
 import {unlessUnreadable} from '../syntax/unreadable';
@@ -41,7 +42,9 @@ function search({
   likely = [],
   matcher,
 }: Inquiry): MistakeId | undefined {
-  const replay = replayOf(start, goal, typed);
+  // A story's one number is too little to pin on a method that it does not teach.
+  const mayUse = (method: MoveId) => !matcher || goal.moves.includes(method);
+  const replay = replayOf(start, goal, typed, mayUse);
   if (!replay) return undefined;
   const matches = matcher ?? matcherFor(withGivens(start, goal), goal, typed);
   // Right work that was only rounded would match every slip that changes nothing.

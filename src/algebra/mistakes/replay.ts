@@ -17,11 +17,17 @@ const SYSTEM_METHODS: MoveId[] = ['add-equations', 'substitute'];
 const QUADRATIC_METHODS: MoveId[] = ['zero-product', 'complete-square'];
 
 /** The climber may have used a method that the solver passed over. */
-function otherRoutes(start: Line, goal: Goal, steps: Step[]): Step[] {
+function otherRoutes(
+  start: Line,
+  goal: Goal,
+  steps: Step[],
+  mayUse: Replay['mayUse'],
+): Step[] {
   const isUsed = (id: MoveId) => steps.some(({move}) => move.id === id);
-  const byFormula: MoveId[] = QUADRATIC_METHODS.some(isUsed)
-    ? ['use-formula']
-    : [];
+  const byFormula: MoveId[] =
+    mayUse('use-formula') && QUADRATIC_METHODS.some(isUsed)
+      ? ['use-formula']
+      : [];
   const methods = isSystemToSolve(start, goal) ? SYSTEM_METHODS : byFormula;
   return methods
     .filter(id => !isUsed(id))
@@ -104,6 +110,7 @@ export function replayOf(
   start: Line,
   asked: Goal,
   typed: Line,
+  mayUse: Replay['mayUse'] = () => true,
 ): Replay | undefined {
   // Slips are made on exact values, and rounded afterward.
   const isRounded = asked.form.startsWith('rounded-');
@@ -112,7 +119,7 @@ export function replayOf(
   if (solution.kind === 'unsupported') return undefined;
   const steps = [
     ...solution.steps,
-    ...otherRoutes(start, goal, solution.steps),
+    ...otherRoutes(start, goal, solution.steps, mayUse),
   ];
   const lines = distinct(
     [start, ...steps.flatMap(step => linesOf(step, goal))],
@@ -127,6 +134,7 @@ export function replayOf(
     steps,
     sites: freshSites(lines),
     spots: firstAndLast(distinct(spots, outlineOf)),
+    mayUse,
     typed,
   };
 }

@@ -1,3 +1,4 @@
+import type {MoveId} from '../moves/ids';
 import type {Spot} from '../moves/solving/shape/spot';
 import type {Goal, Step} from '../moves/types';
 import type {Expr, Line, Path} from '../syntax/tree';
@@ -19,6 +20,8 @@ export interface Replay {
   sites: Site[];
   /** Every equation and inequality on the way. */
   spots: Spot[];
+  /** Whether the climber may have used the method that this move marks. */
+  mayUse(method: MoveId): boolean;
   /** What the climber wrote. */
   typed: Line;
 }

@@ -1,4 +1,6 @@
 import type Fraction from 'fraction.js';
+import memoizeOne from 'memoize-one';
+import type {MoveId} from '../../moves/ids';
 import {
   coefficientsOn,
   differenceOf,
@@ -22,7 +24,7 @@ import type {FaultyRule, Replay} from '../types';
 import {scaled} from './terms';
 
 /** The first line that reads `ax² + bx + c` once its terms are on one side. */
-function firstQuadratic({spots}: Replay) {
+const firstQuadratic = memoizeOne(({spots}: Replay) => {
   for (const spot of spots) {
     const quadratic =
       isEquation(spot.relation) &&
@@ -30,18 +32,24 @@ function firstQuadratic({spots}: Replay) {
     if (quadratic) return {spot, quadratic};
   }
   return undefined;
-}
+});
 
-/** The slip gives the values that the unknown is found to have. */
-function inQuadratic(slip: (quadratic: Quadratic) => Expr[]): FaultyRule {
+/** It gives the values that the unknown is found to have. */
+type Slip = (quadratic: Quadratic) => Expr[];
+
+function inMethod(method: MoveId, slip: Slip): FaultyRule {
   return replay => {
-    const found = firstQuadratic(replay);
+    const found = replay.mayUse(method) && firstQuadratic(replay);
     if (!found || found.quadratic.b.n === 0n) return [];
     return slip(found.quadratic).map(values =>
       equation(letter(found.spot.unknown), values),
     );
   };
 }
+
+const inFormula = (slip: Slip) => inMethod('use-formula', slip);
+
+const inCompleting = (slip: Slip) => inMethod('complete-square', slip);
 
 const spread = (square: Fraction) => eitherSign(root(fractionExpr(square)));
 
@@ -60,7 +68,7 @@ function byFormula(
 }
 
 /** `-b` as `b`, `-4ac` as `+4ac`, or the square of a negative `b` as negative. */
-export const misSignFormula = inQuadratic(quadratic => {
+export const misSignFormula = inFormula(quadratic => {
   const {b, c} = quadratic;
   const ways = [
     byFormula({...quadratic, b: b.neg()}),
@@ -71,14 +79,14 @@ export const misSignFormula = inQuadratic(quadratic => {
 });
 
 /** `-b ± √D/(2a)`. */
-export const shortenBar = inQuadratic(quadratic => {
+export const shortenBar = inFormula(quadratic => {
   const {a, b} = quadratic;
   const offset = spread(discriminantOf(quadratic));
   return [around(b.neg(), quotient(offset, fractionExpr(a.mul(2))))];
 });
 
 /** Over `2` for `2a`, or solved as if `a` were 1. */
-export const solveWithoutLead = inQuadratic(quadratic => {
+export const solveWithoutLead = inFormula(quadratic => {
   const {a} = quadratic;
   if (isOne(a.abs())) return [];
   return [
@@ -88,7 +96,7 @@ export const solveWithoutLead = inQuadratic(quadratic => {
 });
 
 /** `√-24` as `√24`. */
-export const rootNegativeDiscriminant = inQuadratic(quadratic => [
+export const rootNegativeDiscriminant = inFormula(quadratic => [
   byFormula(quadratic, discriminantOf(quadratic).abs()),
 ]);
 
@@ -102,7 +110,7 @@ function byCompleting(
 }
 
 /** `x² + 6x` completed with `36`, `3` or `18`. */
-export const completeWrongly = inQuadratic(quadratic => {
+export const completeWrongly = inCompleting(quadratic => {
   const whole = quadratic.b.div(quadratic.a);
   const half = whole.div(2);
   return [
@@ -116,13 +124,13 @@ export const completeWrongly = inQuadratic(quadratic => {
 });
 
 /** `x² + 6x = 16` as `(x + 3)² = 16`. */
-export const completeOneSide = inQuadratic(quadratic => [
+export const completeOneSide = inCompleting(quadratic => [
   byCompleting(quadratic, quadratic.b.div(quadratic.a.mul(2)), ZERO),
 ]);
 
 /** `2x² = 3x + 4` read as `b = 3` and `c = 4`. */
 export const readAcrossEquals: FaultyRule = replay => {
-  const spot = firstQuadratic(replay)?.spot;
+  const spot = replay.mayUse('use-formula') && firstQuadratic(replay)?.spot;
   if (!spot) return [];
   const [squaredSide = [], far = []] = spot.sides
     .map(side => coefficientsOn(side, spot.unknown) ?? [])
