@@ -182,12 +182,28 @@ export function groupChildren(expr: Expr): Expr {
 
 type Values = Readonly<Record<string, Expr>>;
 
+/** `-x` at zero is `-(0)`, since `-0` would look like a number. */
+function withZerosGrouped(values: Values): Values {
+  return Object.fromEntries(
+    Object.entries(values).map(([name, inner]) => [
+      name,
+      isDigits(inner, '0') ? {kind: 'group', inner} : inner,
+    ]),
+  );
+}
+
 /** Writes values in place of letters: `2x` with x = -3 is `2(-3)`. */
 export function substitute(line: Expr, values: Values): Expr;
 export function substitute(line: Line, values: Values): Line;
 export function substitute(line: Line, values: Values): Line {
   if (line.kind === 'letter') return values[line.name] ?? line;
-  const changed = mapChildren(line, child => substitute(child, values));
+  const leadsWithMinus = line.kind === 'sum' && line.terms[0]?.sign === '-';
+  const changed = mapChildren(line, (child, at) =>
+    substitute(
+      child,
+      leadsWithMinus && at === 0 ? withZerosGrouped(values) : values,
+    ),
+  );
   return isExpr(changed) ? groupChildren(changed) : changed;
 }
 

@@ -12,6 +12,9 @@ const FINISHED = {
       '(x + 1)/2',
       '-4/(x^2y)',
       'x + (-3)',
+      'x + -3',
+      '-2|x|',
+      '|-x + 3|',
     ],
     ...[
       '3x sqrt(2x)',
@@ -87,6 +90,8 @@ const UNFINISHED = {
     'y = 2x; x = 4': 'systemOpen',
   },
   simplified: {
+    '|-2x|': 'minusInBars',
+    '3|x/(-2)| + 1': 'minusInBars',
     '3(x + 1)': 'expand',
     '-(x + 1)': 'expand',
     '(x + 1)^2': 'expand',

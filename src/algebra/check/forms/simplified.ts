@@ -41,6 +41,12 @@ function somePair<Item>(
   );
 }
 
+/** Books leave `|2x|` and `|3 - x|` as they are, but not `|-2x|`. */
+function barsFault(inner: Expr): Fault | undefined {
+  const hasMinus = writtenTerm(inner).minuses > 0;
+  return simplifiedFault(inner) ?? (hasMinus ? 'minusInBars' : undefined);
+}
+
 function factorFault(factor: Expr): Fault | undefined {
   switch (factor.kind) {
     case 'sum':
@@ -51,10 +57,9 @@ function factorFault(factor: Expr): Fault | undefined {
       if (simplifiedFault(factor.exponent)) return 'exponentWork';
       return powerFault(factor) ?? simplifiedFault(factor.base);
     case 'abs':
+      return hasLetters(factor) ? barsFault(factor.inner) : 'workOut';
     case 'call':
-      return letters(factor).length > 0
-        ? simplifiedFault(factor.inner)
-        : 'workOut';
+      return hasLetters(factor) ? simplifiedFault(factor.inner) : 'workOut';
     case 'letter':
       return undefined;
     default:

@@ -56,7 +56,14 @@ describe('the lines on the board', () => {
     '3^(1/4) * 27^(1/4) → (3 * 27)^(1/4) → 81^(1/4) → 3',
     '5^n * 5^9 → 5^(n + 9)',
     '1^n → 1',
+    '|-2x| → 2|x|',
   ])('%s', work => expectWork(work));
+
+  it('never writes a minus zero', () => {
+    const givens = [parse('x = 0')];
+    expectWork('-x + 3 → -(0) + 3 → 3', {givens});
+    expectWork('-x^2 + 1 → -(0)^2 + 1 → 0 + 1 → 1', {givens});
+  });
 
   it('follows the method being taught', () => {
     expectWork('(x - 7)^2 → x^2 - 7x - 7x + 49 → x^2 - 14x + 49', {

@@ -1,4 +1,5 @@
 import type {Expr} from '../../syntax/tree';
+import * as bars from './edits/bars';
 import * as point from './edits/decimalPoint';
 import * as dividing from './edits/dividing';
 import * as expanding from './edits/expanding';
@@ -74,7 +75,7 @@ export const AFTER_THE_INSIDE: FinderTable = {
   mixed: [fractions.unmixNumber],
   percent: [point.percentAsDecimal],
   group: [expanding.dropIdleParentheses],
-  abs: [roots.absoluteValue],
+  abs: [bars.absoluteValue, bars.dropMinusInBars],
   root: [
     roots.takeRoot,
     roots.extractPerfectPower,

@@ -4,6 +4,7 @@ import {
   children,
   groupChildren,
   hasSeveralTerms,
+  isDigits,
   isExpr,
   letters,
   mapChildren,
@@ -66,7 +67,8 @@ export function isWholeTerm({parent}: Site): boolean {
 function termsFor(site: Site, part: Expr, takesSign: boolean): Term[] {
   const sign = signBefore(site);
   if (sign === '±') return [{sign, expr: afterMinus(part) ?? part}];
-  if (takesSign) return termsOf(part);
+  const isLeadingZero = indexOf(site) === 0 && isDigits(part, '0');
+  if (takesSign || isLeadingZero) return termsOf(part);
   const blendsIn = indexOf(site) === 0 || hasSeveralTerms(part);
   return sign === '+' && blendsIn ? termsOf(part) : [{sign, expr: part}];
 }

@@ -9,14 +9,14 @@ import {
   root,
 } from '../../../syntax/build';
 import type {Line} from '../../../syntax/tree';
-import {hasSeveralTerms, isExpr, letters} from '../../../syntax/walk';
+import {hasSeveralTerms, isExpr} from '../../../syntax/walk';
 import {polynomialOf, primeFactors, toExpr, valueOf} from '../../../value';
 import {isInteger, isNegative, isOne} from '../../../value/rational';
 import type {Refusal} from '../../types';
 import {isRounding} from '../rounding';
 import {factoredLevels} from '../terms/factored';
 import {multiplyTerms} from '../terms/multiply';
-import {hasDecimals, rationalRoot} from '../terms/numbers';
+import {rationalRoot} from '../terms/numbers';
 import {
   allFactors,
   besides,
@@ -162,21 +162,6 @@ export function splitRoot(site: Site<'root'>): Edit | undefined {
     name: 'splitRoot',
     make: () => ({
       result: quotient(rootOf(s * n, radicand.top), rootOf(d, radicand.bottom)),
-    }),
-  };
-}
-
-export function absoluteValue({node}: Site<'abs'>): Edit | undefined {
-  const {inner} = node;
-  const value = letters(inner).length === 0 && valueOf(node);
-  if (!value) return undefined;
-  return {
-    id: 'evaluate',
-    name: 'absoluteValue',
-    mentions: () => ({chip: node}),
-    make: () => ({
-      work: node,
-      result: toExpr(value, {decimals: hasDecimals(inner)}),
     }),
   };
 }
