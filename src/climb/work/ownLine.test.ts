@@ -1,6 +1,7 @@
 import {advisedMove} from '../../../test/followRadio';
 import {linesOf, move, solving, workOn, write} from '../../../test/working';
 import {solve} from '../../algebra/solver';
+import {parse} from '../../algebra/syntax/parse';
 import {print} from '../../algebra/syntax/print';
 import {buildProblem} from '../../course/build';
 import {exercise, storyProblem} from '../../course/kit';
@@ -9,6 +10,7 @@ import {SKILLS} from '../../course/route';
 import {advance, startWork} from './advance';
 import {placeOf} from './place';
 import {hintsFor} from './radio';
+import {hasAnswerShape} from './typedLine';
 
 const example = options => solving('3(x - 4) = 5x + 2', '-7', options);
 
@@ -120,10 +122,12 @@ describe('an own line before the last stretch of work', () => {
     );
     const lopsided = works.filter(work => {
       const right = work.problem.expected.answer;
-      const wrong = right.replace(/\d/, digit => (digit === '7' ? 5 : 7));
+      const wrong = right.replace(/\d/, '97$&');
+      const isFree = write(work, wrong).feedback?.kind === 'refused-line';
       return (
-        gradeOf(work, right) &&
-        write(work, wrong).feedback.kind === 'refused-line'
+        isFree &&
+        hasAnswerShape(work.problem, parse(wrong)) &&
+        gradeOf(work, right)
       );
     });
     expect(works.length).toBeGreaterThan(40);
