@@ -13,6 +13,14 @@ export function without<Item>(items: readonly Item[], ...gone: Item[]): Item[] {
   return items.filter(item => !gone.includes(item));
 }
 
+/** The last run may be shorter. */
+export function inRunsOf<Item>(size: number, items: readonly Item[]): Item[][] {
+  const length = Math.ceil(items.length / size);
+  return Array.from({length}, (_, at) =>
+    items.slice(at * size, (at + 1) * size),
+  );
+}
+
 export function groupsBy<Item>(
   items: readonly Item[],
   keyOf: (item: Item) => string,

@@ -4,7 +4,7 @@ import {parse} from '../syntax/parse';
 import {hasPlusMinus} from '../syntax/plusMinus';
 import {print} from '../syntax/print';
 import type {ReadOptions} from '../syntax/spelling';
-import {equalSides, isEquation} from '../syntax/statements';
+import {equalSides} from '../syntax/statements';
 import type {Expr, Line, Relation} from '../syntax/tree';
 import {
   hasLetters,
@@ -14,6 +14,8 @@ import {
   someNode,
 } from '../syntax/walk';
 import {areEquivalent} from '../value';
+import {asListed} from './listing';
+import {withoutArithmetic} from './shownWork';
 import type {AnswerKey} from './types';
 
 const FUNCTION_NAMES = ['f', 'g', 'h'];
@@ -87,14 +89,6 @@ function showsWorkFor(answer: Line, typed: Relation): boolean {
   );
 }
 
-/** “`x = 7` and `x = -7`” lists two solutions. Nobody means both at once. */
-function withAndAsOr(typed: Line): Line {
-  if (typed.kind !== 'joined' || typed.by !== 'and') return typed;
-  const isListing =
-    letters(typed).length === 1 && typed.parts.every(isEquation);
-  return isListing ? {...typed, by: 'or'} : typed;
-}
-
 /** `x_1` and `x_2` are solutions for `x`, and the `f(x)` of a range is `y`. */
 function withPlainName(typed: Line, name: string): Line {
   if (!isExpr(typed))
@@ -110,11 +104,12 @@ const isLongName = (node: Line) =>
 
 function statementAsMeant(typed: Line, answer: Line, {unknown}: Asking): Line {
   const name = someNode(typed, isLongName) && (unknown ?? letters(answer)[0]);
-  return withAndAsOr(name ? withPlainName(typed, name) : typed);
+  return asListed(name ? withPlainName(typed, name) : typed);
 }
 
 /** The answer that was meant, without any name or work that stands before it. */
-export function asMeant(typed: Line, answer: Line, asking: Asking): Line {
+export function asMeant(line: Line, answer: Line, asking: Asking): Line {
+  const typed = withoutArithmetic(line);
   if (typed.kind !== 'relation' && typed.kind !== 'joined') return typed;
   if (typed.kind === 'joined' || typed.signs.some(sign => sign !== '='))
     return statementAsMeant(typed, answer, asking);

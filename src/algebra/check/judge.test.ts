@@ -55,6 +55,26 @@ describe.each([
     {answer: 'x <= 5', form: 'simplified', alsoRight: ['0 <= x <= 5']},
     ['x ≤ 5', '5 ≥ x ≥ 0'],
   ],
+  [
+    {answer: '0, 3, -3'},
+    ['x = 0; x = 3; x = -3', 'x = 0, x = 3, and x = -3', 'x = 0 & x = ±3'],
+  ],
+  [
+    {answer: '(1, 2), (-3, 6)'},
+    ['x = 1, y = 2 or x = -3, y = 6', 'y = 6, x = -3; x = 1, y = 2'],
+  ],
+  [{answer: '3/4'}, ['m = 6/8 = 3/4']],
+  [
+    {answer: '2.65', form: 'rounded-2'},
+    ['x = √7 ≈ 2.65', '√7 ≈ 2.65', '~2.65'],
+  ],
+  [
+    {answer: '4.07 × 10^(-5)', form: 'scientific'},
+    ['4.07 x 10^-5', '4.07X10⁻⁵'],
+  ],
+  [{answer: 'r = C/(2π)', form: 'solved-for'}, ['r = C/(2pi)']],
+  [{answer: 'no solution'}, ['x = no solution', 'There is no solution.', 'Ø']],
+  [{answer: 'all real numbers'}, ['any real number', 'x = all reals']],
   [{answer: '2.50', form: 'rounded-2'}, ['2.5', '2.50']],
 ])('the answer %j', (key, spellings) => {
   test.each(spellings)('may be typed as %s', typed => {
@@ -67,6 +87,11 @@ test.each([
   [{answer: '1'}, '2 1/2'],
   [{answer: '2, 3'}, '2'],
   [{answer: '0'}, '1/0'],
+  [{answer: '(1, 2), (-3, 6)'}, 'x = 1, y = 6 or x = -3, y = 2'],
+  [{answer: '(1, 2)'}, 'x = 1 or y = 2'],
+  [{answer: 'no solution'}, 'x = 1; x = 2'],
+  [{answer: '4'}, 'x = 9/2 = 4'],
+  [{answer: '18'}, '19 hours'],
   [{answer: '2'}, '7 + (-5) = 12'],
   [{answer: '2'}, '7 + 5 = 2'],
   [{answer: '7x', form: 'any'}, 'y = 7x'],
@@ -91,6 +116,8 @@ test.each([
   [{answer: 'x >= 8', unknown: 'x'}, '8', 'as an inequality'],
   [{answer: '2 < x < 5'}, '(2, 5)', 'as an inequality'],
   [{answer: '2 < x < 5'}, 'x > 2, x < 5', 'one chain'],
+  [{answer: '18'}, '18 cm^2', 'without a unit'],
+  [{answer: '1', unknown: 'x'}, 'x = 1 hour', 'without a unit'],
   [{answer: '18'}, '18 km', 'without a unit'],
   [{answer: '7', unknown: 'x'}, '7 days', 'without a unit'],
   [{answer: '3.7 × 10^(-6)', form: 'scientific'}, '3.7e-6', 'power of ten'],
@@ -123,6 +150,10 @@ test('a polynomial scores only once it is fully factored', () => {
   expect(verdictOf(key, '2x² + 10x + 12')).toBe('wrong-form');
   expect(verdictOf(key, '(2x + 4)(x + 3)')).toBe('wrong-form');
   expect(verdictOf(key, '2(x + 3)(x + 2)')).toBe('correct');
+});
+
+test.each(['prime', 'no slope'])('"%s" is not marked as algebra', typed => {
+  expect(verdictOf({answer: 'x^2 + 9'}, typed)).toBe('unreadable');
 });
 
 test('a prime polynomial is its own answer', () => {

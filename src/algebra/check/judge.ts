@@ -12,6 +12,7 @@ import {readOptionsFor, subjectOf, asMeant, wording} from './intent';
 import {nearMissFix} from './nearMiss';
 import {roundLine} from './rounding';
 import type {AnswerKey, Form, Verdict} from './types';
+import {isInWords} from './words';
 
 const FORMS_WITH_SUBJECT: Form[] = ['solved-for', 'slope-intercept', 'vertex'];
 
@@ -85,6 +86,7 @@ function verdictOn(key: AnswerKey, answer: Line, line: Line): Verdict {
       : {kind: 'wrong-form', fix};
   }
   if (hasBlank(typed)) throw new Unreadable('blank');
+  if (isInWords(typed, answer)) throw new Unreadable('words');
   const letterAsked = key.isRule ? letters(answer)[0] : unknown;
   const fix = nearMissFix(typed, answer, letterAsked);
   if (fix) return {kind: 'wrong-form', fix};

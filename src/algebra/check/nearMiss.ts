@@ -5,7 +5,13 @@ import {read} from '../syntax/parse';
 import {print} from '../syntax/print';
 import {isEquation, isInequality, soleSign} from '../syntax/statements';
 import type {Joined, Line, Relation} from '../syntax/tree';
-import {hasLetters, isExpr, letters, substitute} from '../syntax/walk';
+import {
+  hasLetters,
+  isExpr,
+  letters,
+  someNode,
+  substitute,
+} from '../syntax/walk';
 import {areEquivalent} from '../value';
 import {describeFault, type Fault} from './forms/fault';
 import {wording} from './intent';
@@ -57,15 +63,19 @@ function guessesForBoundaries(typed: Line, answer: Line): Guess[] {
   return areFound ? [[answer, 'boundariesOnly']] : [];
 }
 
-/** `18 km` or `18 hours`, as `wording` has it. A lone letter could be algebra. */
-const WITH_UNIT = /^(-?[\d.]+)(km|cm|kg|ft|lb|mph|feet|[a-z]{3,}s)$/i;
+/** `18 km/h` or `x = 18 hours`, as `wording` has it. A lone letter could be algebra. */
+const WITH_UNIT =
+  /^((?:[a-z]=)?-?[\d./]+)([kcm]m|[km]g|ml|in|ft|yd|mi|lb|oz|hr|mph|min|sec|day|gal|lbs|hrs|[a-z]{4,})(\^[23]|\/[a-z]+)?$/i;
 
 /** A calculator’s `3.7e-6`. */
 const WITH_E = /^(-?[\d.]+)e([-+]\d+)$/i;
 
+const isProduct = ({kind}: Line) => kind === 'product';
+
 /** Both spellings are of a number, which no answer such as `2x + 3` can be. */
 function guessesForSpelling(typed: Line, answer: Line): Guess[] {
-  if (isExpr(answer) && hasLetters(answer)) return [];
+  if (letters(answer).length > (isExpr(answer) ? 0 : 1)) return [];
+  if (!someNode(typed, isProduct)) return [];
   const text = wording(typed);
   const respellings: [string, Fault][] = [
     [text.replace(WITH_UNIT, '$1'), 'unit'],
@@ -92,6 +102,7 @@ function guessesFor(typed: Line, answer: Line, unknown?: string): Guess[] {
     case 'relation':
       return [
         ...guessesForLetter(typed, unknown),
+        ...guessesForSpelling(typed, answer),
         ...guessesForBound(typed, answer),
       ];
     case 'joined':

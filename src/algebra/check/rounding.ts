@@ -1,6 +1,6 @@
 import {joined, num} from '../syntax/build';
 import type {Line} from '../syntax/tree';
-import {isExpr, mapChildren} from '../syntax/walk';
+import {isExpr, mapChildren, places as placesIn} from '../syntax/walk';
 import {expandPlusMinus, roundedDigits, valueOf} from '../value';
 
 /** The line with each of its numeric values rounded, and any `±` written out. */
@@ -15,4 +15,12 @@ export function roundLine(line: Line, places: number): Line {
   const value = valueOf(line);
   const digits = value && roundedDigits(value, places);
   return digits ? num(digits) : line;
+}
+
+/** The most decimal places that any number in a line is written to. */
+export function placesWritten(line: Line): number {
+  const counts = placesIn(line).map(({node}) =>
+    node.kind === 'number' ? (node.digits.split('.')[1]?.length ?? 0) : 0,
+  );
+  return Math.max(...counts);
 }

@@ -1,7 +1,8 @@
 import Fraction from 'fraction.js';
 import {TRIAL_INPUTS} from '../../config/diagnosis';
 import type {Message} from '../../i18n';
-import {holdsFor, placesWritten, pointsOf, valuesOf} from '../mistakes/outcome';
+import {placesWritten} from '../check/rounding';
+import {holdsFor, pointsOf, valuesOf} from '../mistakes/outcome';
 import {num, pair} from '../syntax/build';
 import {print} from '../syntax/print';
 import type {Line} from '../syntax/tree';

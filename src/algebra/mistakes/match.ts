@@ -1,5 +1,6 @@
 import {soleItem} from '../../utils/lists';
 import {placesOf} from '../check/forms';
+import {placesWritten} from '../check/rounding';
 import {isSystemToSolve} from '../moves/solving/shape/system';
 import type {Goal} from '../moves/types';
 import {equation, letter} from '../syntax/build';
@@ -25,13 +26,7 @@ import {
   ODD_INPUTS,
   sizeOf,
 } from './estimate';
-import {
-  holdsFor,
-  placesWritten,
-  pointsOf,
-  statedExpr,
-  valuesOf,
-} from './outcome';
+import {holdsFor, pointsOf, statedExpr, valuesOf} from './outcome';
 import type {Matcher} from './types';
 
 /** The places that an answer may have been rounded to, unless it is exact. */

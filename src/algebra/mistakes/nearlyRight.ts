@@ -1,4 +1,5 @@
 import {placesOf} from '../check/forms';
+import {placesWritten} from '../check/rounding';
 import type {Form} from '../check/types';
 import type {Line} from '../syntax/tree';
 import {
@@ -15,7 +16,7 @@ import {
 import {num} from '../syntax/build';
 import {ONE, tenTo} from '../value/rational';
 import type {MistakeId} from './ids';
-import {placesWritten, valuesOf} from './outcome';
+import {valuesOf} from './outcome';
 
 /** The name for a right value that is not yet in the form asked for. */
 export function unfinishedAs(

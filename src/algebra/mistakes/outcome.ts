@@ -2,7 +2,7 @@ import {negative, plus} from '../syntax/build';
 import {linksOf} from '../syntax/relations';
 import {isEquation} from '../syntax/statements';
 import type {Expr, Line} from '../syntax/tree';
-import {isExpr, letters, places} from '../syntax/walk';
+import {isExpr, letters} from '../syntax/walk';
 import {
   polynomialOf,
   solutionsOf,
@@ -58,12 +58,4 @@ export function pointsOf(line: Line, names: string[]): Assignment[] {
 export function holdsFor(line: Line, given: Assignment): boolean {
   const cases = casesOf(line, Object.keys(given).sort()) ?? [];
   return cases.some(links => links.every(link => truthOf(link, given)));
-}
-
-/** The most decimal places that any number in a line is written to. */
-export function placesWritten(line: Line): number {
-  const counts = places(line).map(({node}) =>
-    node.kind === 'number' ? (node.digits.split('.')[1]?.length ?? 0) : 0,
-  );
-  return Math.max(...counts);
 }

@@ -111,7 +111,7 @@ function readList(cursor: Cursor): Line {
 /** line := list (";" list)*, and then nothing more */
 export function readLine(cursor: Cursor): Line {
   // People often carry on from the question: "= 12".
-  cursor.take('=');
+  if (!cursor.take('=')) cursor.take('≈');
   const line = readJoined(cursor, 'system', readList);
   const {text} = cursor.ahead;
   if (text) throw new Unreadable(isCloser(text) ? 'unopened' : 'misplaced');

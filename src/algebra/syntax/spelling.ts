@@ -11,16 +11,23 @@ export interface ReadOptions {
 }
 
 const PHRASES: [RegExp, Phrase['phrase']][] = [
-  [/^(no(real)?(solution|root)s?|none|emptyset|∅|\{\})$/, 'no-solution'],
-  [/^(allreal(s|numbers?)?|allnumbers|ℝ)$/, 'all-real-numbers'],
-  [/^infinite(lymany)?(solutions?)?$/, 'infinitely-many'],
+  [
+    /^(no(real)?(solution|root|answer)s?|none|emptyset|[∅ø]|\{\})$/,
+    'no-solution',
+  ],
+  [/^((all|any|every)(reals?|(real)?numbers?)|ℝ)$/, 'all-real-numbers'],
+  [/^(an)?infinite(lymany|numberof)?(solutions?)?$/, 'infinitely-many'],
   [/^(undefined|not(a)?real(number)?)$/, 'undefined'],
 ];
-const MAY_BE_PHRASE = /^\s*([a-z][a-z ]{3}|[∅ℝ{])/i;
+const MAY_BE_PHRASE = /^\s*([a-z]\s*=\s*)?([a-z][a-z ]{3}|[∅øℝ{])/i;
+const LEAD_IN = /^([a-z]=|there(is|are))/;
 
 export function readPhrase(text: string): Phrase | undefined {
   if (!MAY_BE_PHRASE.test(text)) return undefined;
-  const squeezed = text.toLowerCase().replace(/[\s.]/g, '');
+  const squeezed = text
+    .toLowerCase()
+    .replace(/[\s.]/g, '')
+    .replace(LEAD_IN, '');
   const found = PHRASES.find(([pattern]) => pattern.test(squeezed));
   return found && {kind: 'phrase', phrase: found[1]};
 }
@@ -32,6 +39,7 @@ const SUPERSCRIPTS = /[⁰¹²³⁴-⁹⁺⁻ⁿˣ]+/g;
 const FRACTION_GLYPH = /(\d ?)?([¼-¾⅐-⅞])/g;
 const DIGITS_WITH_COMMAS = /[\d.]+(,[\d.]+)+/g;
 const PLUS_THEN_MINUS = /\+[-−]/;
+const X_FOR_TIMES = /(\d\s*)x(?=\s*10\s*\^)/gi;
 const THOUSANDS = /^[1-9]\d{0,2}(,\d{3})+(\.\d*)?$/;
 
 const plain = (glyphs: string) => glyphs.normalize('NFKC');
@@ -59,9 +67,16 @@ function joinPlusMinus(text: string, values: ReadOptions['values']): string {
   return text.replace(/(^|[=(,])\s*\+[-−]| \+[-−] /g, '$1±');
 }
 
+/** The letters that stand in for `×` and `π` on a keyboard. */
+function withSymbols(text: string, letters: ReadOptions['letters']): string {
+  const crossed = text.includes('10') ? text.replace(X_FOR_TIMES, '$1×') : text;
+  return letters?.includes('π') ? crossed.replace(/pi/gi, 'π') : crossed;
+}
+
 /** Rewrites the spellings that span more than one token. */
-export function respell(typed: string, {values}: ReadOptions): string {
-  const text = NOT_ASCII.test(typed) ? spellOutGlyphs(typed) : typed;
+export function respell(typed: string, {values, letters}: ReadOptions): string {
+  const plainText = NOT_ASCII.test(typed) ? spellOutGlyphs(typed) : typed;
+  const text = withSymbols(plainText, letters);
   const signed = PLUS_THEN_MINUS.test(text)
     ? joinPlusMinus(text, values)
     : text;

@@ -23,6 +23,10 @@ export function isInequality(line: Line): boolean {
   return line.kind === 'relation' && line.signs.some(sign => /[<>]/.test(sign));
 }
 
+/** The parts of a line, however they are joined. */
+export const statementsIn = (line: Line): Line[] =>
+  line.kind === 'joined' ? line.parts.flatMap(statementsIn) : [line];
+
 export function isSystem(line: Line): line is Joined & {by: 'system'} {
   return line.kind === 'joined' && line.by === 'system';
 }

@@ -21,6 +21,8 @@ const SPELLINGS = new Map(
     '<=': ['≤', '⩽', '=<'],
     '>=': ['≥', '⩾', '=>'],
     '≠': ['!=', '<>', '=/='],
+    '≈': ['~'],
+    and: ['&'],
     sqrt: ['√'],
     cbrt: ['∛'],
   }).flatMap(([symbol, others]) => others.map(other => [other, symbol])),

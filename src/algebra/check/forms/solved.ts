@@ -1,6 +1,6 @@
 import {expandPlusMinus} from '../../syntax/plusMinus';
 import {linksOf} from '../../syntax/relations';
-import {soleSign} from '../../syntax/statements';
+import {soleSign, statementsIn} from '../../syntax/statements';
 import type {Expr, Line, Relation} from '../../syntax/tree';
 import {letters, ungroup} from '../../syntax/walk';
 import {solutionsOf} from '../../value';
@@ -52,9 +52,6 @@ export function valuesFault(
       return firstFault(expandPlusMinus(line), faultOf);
   }
 }
-
-const statementsIn = (line: Line): Line[] =>
-  line.kind === 'joined' ? line.parts.flatMap(statementsIn) : [line];
 
 export function solvedForFault(
   line: Line,
