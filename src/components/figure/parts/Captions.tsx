@@ -1,9 +1,12 @@
 import {G, Text} from 'react-native-svg';
 import type {ColorName} from '../../../config/palette';
 import type {Weight} from '../../../config/typography';
+import {textWidth} from '../../../drawing/layout/frame';
+import {horizontal, straightPath} from '../../../drawing/layout/paths';
 import type {Caption} from '../../../drawing/layout/ticks';
 import {usePalette} from '../../../hooks/usePalette';
 import {useTypeStyle} from '../../../hooks/useTypeStyle';
+import {Trace} from './Trace';
 
 interface CaptionsProps {
   captions: Caption[];
@@ -17,6 +20,15 @@ interface CaptionsProps {
 /** From the middle of a digit down to its baseline, in ems. */
 const BASELINE_DROP = 0.35;
 
+/** A line through each caption, which covers it when drawn as wide as the text is high. */
+function spineOf(captions: Caption[], size: number): string {
+  const lines = captions.map(({text, at: [x, y]}) => {
+    const reach = Math.max(1, (textWidth(text, size) - size / 2) / 2);
+    return horizontal(y, x - reach, x + reach);
+  });
+  return straightPath(...lines);
+}
+
 export function Captions({
   captions,
   size,
@@ -26,29 +38,25 @@ export function Captions({
 }: CaptionsProps) {
   const palette = usePalette();
   const {fontFamily} = useTypeStyle({weight});
-  const texts = captions.map(({text, at: [x, y]}, index) => (
-    <Text
-      key={index}
-      x={x}
-      y={y + size * BASELINE_DROP}
-      fontFamily={fontFamily}
-      fontSize={size}
-      textAnchor="middle">
-      {text}
-    </Text>
-  ));
+  if (captions.length === 0) {
+    return null;
+  }
   return (
     <>
       {hasHalo && (
-        <G
-          fill={palette.paper}
-          stroke={palette.paper}
-          strokeWidth={4}
-          strokeLinejoin="round">
-          {texts}
-        </G>
+        <Trace path={spineOf(captions, size)} color="paper" width={size} />
       )}
-      <G fill={palette[color]}>{texts}</G>
+      <G
+        fill={palette[color]}
+        fontFamily={fontFamily}
+        fontSize={size}
+        textAnchor="middle">
+        {captions.map(({text, at: [x, y]}, index) => (
+          <Text key={index} x={x} y={y + size * BASELINE_DROP}>
+            {text}
+          </Text>
+        ))}
+      </G>
     </>
   );
 }
