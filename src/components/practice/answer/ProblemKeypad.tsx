@@ -1,4 +1,5 @@
 import {memo, useMemo} from 'react';
+import {shallow} from 'zustand/vanilla/shallow';
 import type {Problem} from '../../../course/problem';
 import {Keypad} from '../../keypad/Keypad';
 import {useControls} from '../controls/useControls';
@@ -10,6 +11,11 @@ interface ProblemKeypadProps {
   isOpen: boolean;
   isLow: boolean;
   canHide: boolean;
+}
+
+/** A shut keypad takes on a new problem's keys only when it opens. */
+function looksTheSame(before: ProblemKeypadProps, after: ProblemKeypadProps) {
+  return (!before.isOpen && !after.isOpen) || shallow(before, after);
 }
 
 export const ProblemKeypad = memo(function ProblemKeypad({
@@ -35,4 +41,4 @@ export const ProblemKeypad = memo(function ProblemKeypad({
       onHide={canHide ? showMoves : undefined}
     />
   );
-});
+}, looksTheSame);

@@ -1,5 +1,5 @@
 import {memo} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View, type ViewProps} from 'react-native';
 import type {Operation} from '../../../algebra/moves/types';
 import {MATH_SIZE} from '../../../config/practice';
 import type {Axis} from '../../../typeset/fit';
@@ -21,6 +21,10 @@ interface StepRowProps extends PageLine {
 
 const NOTE_SIZE = 17;
 
+function SlidingIn(viewProps: ViewProps) {
+  return <Entrance motion="slide" {...viewProps} />;
+}
+
 /** A line of work, under the name of the move that led to it. */
 export const StepRow = memo(function StepRow({
   place,
@@ -35,8 +39,9 @@ export const StepRow = memo(function StepRow({
 }: StepRowProps) {
   const room = width ?? Infinity;
   const drawn = {math, axis, size: MATH_SIZE[fit][age]};
+  const Row = place > 0 ? SlidingIn : View;
   return (
-    <Entrance motion={place > 0 ? 'slide' : 'fade'} style={styles[fit]}>
+    <Row style={styles[fit]}>
       <Kept>{label !== undefined && <MoveLabel label={label} />}</Kept>
       {note !== undefined && (
         <MathView math={note} size={NOTE_SIZE} color="accent" room={room} fit />
@@ -49,7 +54,7 @@ export const StepRow = memo(function StepRow({
       {operation && width !== null && (
         <BothSides {...drawn} operation={operation} width={width} />
       )}
-    </Entrance>
+    </Row>
   );
 });
 
