@@ -1,11 +1,18 @@
+import {isInForm} from '../algebra/check/forms';
 import {judge} from '../algebra/check/judge';
+import {withGivens} from '../algebra/moves/expressions/givens';
+import type {Goal} from '../algebra/moves/types';
+import {nextStep} from '../algebra/solver';
+import {parse} from '../algebra/syntax/parse';
 import {print} from '../algebra/syntax/print';
+import type {Line} from '../algebra/syntax/tree';
+import {MOST_STEPS} from '../config/solver';
 import {idealDrawing} from '../drawing/drawings';
 import {fitsItsAxes} from '../drawing/fits';
 import {gradeDrawing} from '../drawing/grade';
-import type {Expected, LikelyMistake, Problem} from './problem';
+import type {Expected, LikelyMistake, Problem, Stage} from './problem';
 import {describeOption} from './prompt';
-import {stepsOf} from './stage';
+import {goalOf} from './stage';
 
 const LONE_NUMBER = /^-?[\d.]+(\/\d+)?$/;
 const NUMBERS = /[-−]?\d+([,./]\d+)*/g;
@@ -41,13 +48,22 @@ function numbersInWrittenHints({hints, stages}: Problem): string[] {
   return numbers.map(number => number.replace('−', '-').replaceAll(',', ''));
 }
 
-/** The numbers in moves such as "Divide both sides by 4". */
-function numbersInMoves(problem: Problem): string[] {
-  return problem.stages
-    .filter(stage => stage.task === 'solve')
-    .flatMap(stage => stepsOf(problem, stage))
-    .filter(step => step.before.kind === 'relation')
-    .flatMap(({move}) => (move.operand ? print(move.operand) : []));
+const isBeingSolved = (line: Line, {unknown}: Goal) =>
+  line.kind === 'relation' && !isInForm(line, 'solved-for', unknown);
+
+/** The numbers in moves such as "Divide both sides by 4". The arithmetic that follows is skipped. */
+function numbersInMoves(problem: Problem, stage: Stage): string[] {
+  if (stage.task !== 'solve') return [];
+  const goal = goalOf(problem, stage);
+  const numbers: string[] = [];
+  let line = withGivens(parse(stage.start), goal);
+  for (let count = 0; count < MOST_STEPS; count++) {
+    const step = isBeingSolved(line, goal) && nextStep(line, goal);
+    if (!step) break;
+    if (step.move.operand) numbers.push(print(step.move.operand));
+    line = step.result;
+  }
+  return numbers;
 }
 
 /** As in 4x = 16, where the hint "divide by 4" would name the answer. */
@@ -58,7 +74,9 @@ function hintNamesAnswer(problem: Problem): boolean {
   }
   return (
     numbersInWrittenHints(problem).includes(expected.answer) ||
-    numbersInMoves(problem).includes(expected.answer)
+    problem.stages.some(stage =>
+      numbersInMoves(problem, stage).includes(expected.answer),
+    )
   );
 }
 
