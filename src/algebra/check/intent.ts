@@ -104,7 +104,7 @@ const isLongName = (node: Line) =>
 
 function statementAsMeant(typed: Line, answer: Line, {unknown}: Asking): Line {
   const name = someNode(typed, isLongName) && (unknown ?? letters(answer)[0]);
-  return asListed(name ? withPlainName(typed, name) : typed);
+  return asListed(name ? withPlainName(typed, name) : typed, answer);
 }
 
 /** The answer that was meant, without any name or work that stands before it. */

@@ -63,6 +63,7 @@ describe.each([
     {answer: '(1, 2), (-3, 6)'},
     ['x = 1, y = 2 or x = -3, y = 6', 'y = 6, x = -3; x = 1, y = 2'],
   ],
+  [{answer: 'y = 1; y + 2 = 5', form: 'any'}, ['y = 1; y = 3']],
   [{answer: '3/4'}, ['m = 6/8 = 3/4']],
   [
     {answer: '2.65', form: 'rounded-2'},

@@ -1,6 +1,6 @@
 import {inRunsOf} from '../../utils/lists';
 import {joined} from '../syntax/build';
-import {isEquation, statementsIn} from '../syntax/statements';
+import {isEquation, isSystem, statementsIn} from '../syntax/statements';
 import type {Line} from '../syntax/tree';
 import {letters} from '../syntax/walk';
 
@@ -12,10 +12,10 @@ const givesOneLetter = (line: Line) =>
  * means `x = 7` and `x = -7` at once, so a letter that comes up again starts
  * another solution.
  */
-export function asListed(typed: Line): Line {
+export function asListed(typed: Line, answer: Line): Line {
   if (typed.kind !== 'joined') return typed;
   const {length} = letters(typed);
-  if (length === 0) return typed;
+  if (length === 0 || isSystem(answer)) return typed;
   const parts = statementsIn(typed);
   if (parts.length === length || !parts.every(givesOneLetter)) return typed;
   const solutions = inRunsOf(length, parts);
