@@ -26,6 +26,11 @@ body,
   display: flex;
 }
 
+input:focus {
+  outline: 2px solid #6f52f0;
+  outline-offset: 1px;
+}
+
 :focus:not(input) {
   outline: none;
 }

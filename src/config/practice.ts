@@ -13,6 +13,12 @@ export const LOW_KEYPAD_HEIGHT = 600;
 /** Under this window height the card has too little room, and the page scrolls. */
 export const FIXED_PAGE_HEIGHT = 560;
 
+/** Under this window height, a tablet's parts take turns as a phone's do. */
+export const SIDEBAR_HEIGHT = 400;
+
+/** A story of more characters than this is as tall as a graph. */
+export const LONG_STORY = 130;
+
 /** A narrower top bar has room for the altitude alone. */
 export const PILL_DETAIL_WIDTH = 350;
 
@@ -37,8 +43,8 @@ export const SKY_HEIGHT = {trail: 56, badge: 130};
 
 /** A checked board has a legend in place of its controls. */
 export const BOARD_HEIGHT = {
-  graph: {least: 300, best: 440, checked: 380},
-  numberLine: {least: 200, best: 220, checked: 200},
+  graph: {open: {least: 300, best: 440}, checked: {least: 200, best: 380}},
+  numberLine: {open: {least: 200, best: 220}, checked: {least: 160, best: 200}},
 };
 
 /** Values for `flexShrink`, far enough apart that parts give up height in turn. */

@@ -18,7 +18,7 @@ export function Wordmark() {
           {t('common.appName')}
         </Label>
       </View>
-      <Label weight="medium" color="white" centered>
+      <Label weight="medium" color="white" maxScale={1.3} centered>
         {t('climbers.tagline')}
       </Label>
     </View>

@@ -86,15 +86,15 @@ export function DrawingBoard({
         {hasRail && <View style={styles.rail}>{partControls}</View>}
       </View>
       <View style={[styles.panel, hasSidePanel && styles.sidePanel]}>
-        {isChecked ? (
-          <Legend drawingKey={drawingKey} drawing={drawing} />
-        ) : (
-          <FixedRoom>
+        <FixedRoom>
+          {isChecked ? (
+            <Legend drawingKey={drawingKey} drawing={drawing} />
+          ) : (
             <BoardControls {...editing}>
               {!hasRail && partControls}
             </BoardControls>
-          </FixedRoom>
-        )}
+          )}
+        </FixedRoom>
       </View>
     </View>
   );

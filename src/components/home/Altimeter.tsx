@@ -17,9 +17,11 @@ export function Altimeter({
 }: AltimeterProps) {
   const {t} = useTranslation();
   const {isTight} = useSizes();
+  // Any larger, and a small screen's words would leave the plain sky.
+  const maxScale = isTight ? 1.3 : undefined;
   return (
     <View style={style}>
-      <Label variant="overline" color="gold">
+      <Label variant="overline" color="gold" maxScale={maxScale}>
         {t('home.altitude')}
       </Label>
       <Label
@@ -32,7 +34,10 @@ export function Altimeter({
           {t('home.altitudeUnit')}
         </Label>
       </Label>
-      <Label variant={isTight ? 'caption' : 'body'} color="white">
+      <Label
+        variant={isTight ? 'caption' : 'body'}
+        color="white"
+        maxScale={maxScale}>
         {t('route.legAndTitle', {index, title})}
       </Label>
     </View>

@@ -32,7 +32,7 @@ export function HomeworkFrame({
   children,
 }: HomeworkFrameProps) {
   const {t} = useTranslation();
-  const {hasTwoColumns: isSideways, gutter} = useSizes();
+  const {hasTwoColumns: isSideways, isTight, gutter} = useSizes();
   const {belowTopBar, left, right, bottom} = useScreenEdges();
   const isUnlocked = useAppStore(state => state.isUnlocked);
   const legIndex = playingLeg(useClimb().standing, isUnlocked).index;
@@ -57,9 +57,9 @@ export function HomeworkFrame({
           {!isSideways && scenery}
         </View>
         <View style={[styles.column, column]}>
-          <Card style={styles.card}>
+          <Card style={[styles.card, isTight && styles.tightCard]}>
             <Overflow ground="card">
-              <View style={styles.content}>{children}</View>
+              <View style={{gap: isTight ? 4 : 8}}>{children}</View>
             </Overflow>
           </Card>
           {isSideways && buttons}
@@ -86,6 +86,6 @@ const styles = StyleSheet.create({
   sky: {flexGrow: 1},
   column: {width: '100%', flexShrink: 1, alignSelf: 'center', gap: 8},
   card: {flexShrink: 1},
-  content: {gap: 8},
+  tightCard: {paddingHorizontal: 12, paddingVertical: 10},
   panel: {flex: 1, alignSelf: 'flex-end'},
 });

@@ -2,6 +2,7 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {waitingProblem} from '../../climb/problems';
 import {useAppStore} from '../../hooks/useAppStore';
+import {useSizes} from '../../hooks/useSizes';
 import {Divider} from '../common/Divider';
 import {Label} from '../common/Label';
 import {TextButton} from '../common/TextButton';
@@ -20,6 +21,8 @@ export const HomeworkIntro = memo(function HomeworkIntro({
     ({climb, isUnlocked}) =>
       climb && waitingProblem(climb, 'homework', isUnlocked)?.work.problem.math,
   );
+  const {isTight} = useSizes();
+  const hasPromise = unfinished === undefined;
   return (
     <>
       {unfinished !== undefined && (
@@ -36,10 +39,14 @@ export const HomeworkIntro = memo(function HomeworkIntro({
           <Divider />
         </>
       )}
-      <Label role="heading" variant="heading">
+      <Label role="heading" variant={isTight ? 'button' : 'heading'}>
         {t('homework.heading')}
       </Label>
-      {unfinished === undefined && <Label>{t('homework.promise')}</Label>}
+      {hasPromise && (
+        <Label variant={isTight ? 'caption' : 'body'}>
+          {t('homework.promise')}
+        </Label>
+      )}
       <SentenceView
         sentence={t('homework.tip')}
         variant="caption"

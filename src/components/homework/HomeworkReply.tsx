@@ -58,12 +58,15 @@ export function HomeworkReply({
       )}
       {reading.kind === 'problem' && (
         <>
-          <Label color="muted">{t('homework.lockedBody')}</Label>
+          <Label variant="caption" color="muted">
+            {t('homework.lockedBody')}
+          </Label>
           <Button
             kind="onward"
             icon="lockOpen"
             label={t('homework.unlock')}
             onPress={onUnlock}
+            style={styles.unlock}
           />
         </>
       )}
@@ -72,5 +75,6 @@ export function HomeworkReply({
 }
 
 const styles = StyleSheet.create({
+  unlock: {marginTop: 4},
   choices: {flexDirection: 'row', flexWrap: 'wrap', gap: 6},
 });

@@ -2,6 +2,7 @@ import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Destination} from '../../climb/types';
+import {LOW_KEYPAD_HEIGHT} from '../../config/practice';
 import {useActions} from '../../hooks/useActions';
 import {useBackOverride} from '../../hooks/useBackOverride';
 import {useSizes} from '../../hooks/useSizes';
@@ -12,6 +13,10 @@ import {ToolButton} from '../common/ToolButton';
 import {EntryField} from '../keypad/EntryField';
 import {KeyboardScope} from '../keypad/KeyboardScope';
 import {Keypad} from '../keypad/Keypad';
+import {
+  useLayoutName,
+  useUsefulHeight,
+} from '../practice/layouts/useLayoutName';
 import {HomeworkFrame} from './HomeworkFrame';
 import {HomeworkIntro} from './HomeworkIntro';
 import {HomeworkReply} from './HomeworkReply';
@@ -24,17 +29,25 @@ interface HomeworkScreenProps {
 }
 
 const LETTERS = ['x', 'y'];
+const ONE_COLUMN = ['<', '>', ','];
 const ONE_ROW = ['<', '>', '|', ','];
 const TWO_ROWS = ['<', '<=', '>', '>=', '|', 'mixed', 'times', '÷', ','];
 
 /** Where the climber types a problem from class. Practice takes it from there. */
 export function HomeworkScreen({onGo, onBack}: HomeworkScreenProps) {
   const {t} = useTranslation();
-  const {isTight} = useSizes();
+  const {isTight, hasTwoColumns} = useSizes();
+  const height = useUsefulHeight();
+  const isCramped = useLayoutName() === 'scrolling';
+  const isLow = !hasTwoColumns && height < LOW_KEYPAD_HEIGHT;
+  const rowKeys = isTight ? ONE_ROW : TWO_ROWS;
   const {resumeHomework} = useActions();
-  const {entry, reading, edit, start, clear} = useHomeworkForm(onGo);
+  const {entry, reading, edit, start, clear, dismissReading} =
+    useHomeworkForm(onGo);
   const [isLeaving, setIsLeaving] = useState(false);
   const isEmpty = entry.row.length === 0;
+  // In large text, a reply needs the keypad's room.
+  const hasKeypad = !(reading && isCramped);
 
   const handleKey = useCallback(
     (key: Key) => edit(typed => pressKey(typed, key)),
@@ -62,12 +75,14 @@ export function HomeworkScreen({onGo, onBack}: HomeworkScreenProps) {
               entry={entry}
               placeholder={t('homework.placeholder')}
               tone={reading?.kind === 'refused' ? 'fix' : undefined}
-              hasCaret
+              hasCaret={hasKeypad}
+              onPress={hasKeypad ? undefined : dismissReading}
             />
             <Keypad
               letters={LETTERS}
-              extraKeys={isTight ? ONE_ROW : TWO_ROWS}
-              isOpen
+              extraKeys={isLow ? ONE_COLUMN : rowKeys}
+              isLow={isLow}
+              isOpen={hasKeypad}
               onKey={handleKey}
             />
           </>

@@ -55,5 +55,6 @@ export function useHomeworkForm(onGo: (destination: Destination) => void) {
     edit,
     start,
     clear,
+    dismissReading: () => setForm({entry}),
   };
 }

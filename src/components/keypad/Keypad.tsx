@@ -38,11 +38,13 @@ export const Keypad = memo(function Keypad({
   }
   const ownRows = amberRows(keySet);
   const isNumbers = page === 'numbers';
-  const side = isLow && isNumbers ? amberColumn(keySet) : undefined;
+  const numberRows = pageRows('numbers', keySet).length;
+  const sidePlaces = onHide ? numberRows - 1 : numberRows;
+  const side = isLow && isNumbers ? amberColumn(keySet, sidePlaces) : undefined;
   const amber = isNumbers && !side ? ownRows : [];
   // Other pages take the height of both parts, so that turning moves nothing.
   const {gap, height} = useKeypadMetrics(
-    (side ? 0 : ownRows.length) + pageRows('numbers', keySet).length,
+    (side ? 0 : ownRows.length) + numberRows,
   );
 
   const handlePress = useCallback(

@@ -46,7 +46,11 @@ export function PatchToast() {
   }
   return (
     <View style={[styles.lane, {top, left: left + MIN_TARGET, right}]}>
-      <Animated.View entering={APPEAR} exiting={VANISH} style={styles.toast}>
+      <Animated.View
+        testID="toast"
+        entering={APPEAR}
+        exiting={VANISH}
+        style={styles.toast}>
         <StampedPatch key={first.id} id={first.id} size={48} />
         <View style={styles.words}>
           <Label variant="overline" color="gold" maxScale={PILL_TEXT_SCALE}>

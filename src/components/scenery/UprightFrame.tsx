@@ -22,7 +22,8 @@ export function UprightFrame({
   const {top, near} = sceneColors(legIndex);
   const isShort = sizeClass === 'landscape' || (isTight && !scrolls);
   const sides = {paddingLeft: edges.left, paddingRight: edges.right};
-  const scene = {minHeight: isShort ? sceneHeight / 3 : sceneHeight};
+  const uprightHeight = isTight ? sceneHeight * 0.6 : sceneHeight;
+  const scene = {minHeight: isShort ? sceneHeight / 3 : uprightHeight};
   // Only the sky at the top of a scene reaches up behind a title, never its peak.
   const skyReach = hero ? scene.minHeight / 6 : edges.belowTopBar;
   const ground = {paddingBottom: dock ? SPACE.cardGap : edges.bottom};

@@ -27,7 +27,7 @@ export function UnlockFrame({
   onClose,
   children,
 }: UnlockFrameProps) {
-  const {isTight} = useSizes();
+  const {isTight, sizeClass} = useSizes();
   const isDocked = !useHasLargeText() && isTight;
   return (
     <ScreenFrame
@@ -48,16 +48,18 @@ export function UnlockFrame({
         <Label color="muted" style={styles.message}>
           {message}
         </Label>
-        <View aria-hidden style={styles.previews}>
-          {PREVIEWED_LEGS.map(legIndex => (
-            <View key={legIndex} style={styles.preview}>
-              <Image
-                source={sceneImages(legIndex).small}
-                style={styles.scene}
-              />
-            </View>
-          ))}
-        </View>
+        {sizeClass !== 'landscape' && (
+          <View aria-hidden style={styles.previews}>
+            {PREVIEWED_LEGS.map(legIndex => (
+              <View key={legIndex} style={styles.preview}>
+                <Image
+                  source={sceneImages(legIndex).small}
+                  style={styles.scene}
+                />
+              </View>
+            ))}
+          </View>
+        )}
         {children}
         {!isDocked && <View style={styles.footer}>{footer}</View>}
       </Card>

@@ -83,10 +83,10 @@ export function amberRows({letters, extraKeys}: KeySet): Key[][] {
   return rows;
 }
 
-/** The amber keys, if they are few and narrow enough to stand in a column. */
-export function amberColumn(keySet: KeySet): Key[] | undefined {
+/** The amber keys, if they are narrow and fill a column of this many places. */
+export function amberColumn(keySet: KeySet, places: number): Key[] | undefined {
   const keys = amberRows(keySet).flat();
-  const fits = keys.length === SPARE_KEYS.length && !keys.some(isPhraseKey);
+  const fits = keys.length === places && !keys.some(isPhraseKey);
   return fits ? keys : undefined;
 }
 

@@ -11,6 +11,8 @@ import {Trace} from '../parts/Trace';
 import type {PictureProps} from './types';
 
 const WIDEST = 260;
+/** Keeps a title clear of the mark in an option's corner. */
+const LEFTMOST_TITLE = 38;
 
 export function MappingPicture({
   figure: {pairs},
@@ -66,7 +68,9 @@ export function MappingPicture({
             stroke={palette.outline}
           />
           <Captions
-            captions={[{text: title, at: [x, top / 2 + 1]}]}
+            captions={[
+              {text: title, at: [Math.max(x, LEFTMOST_TITLE), top / 2 + 1]},
+            ]}
             size={fontSize}
           />
           <Captions

@@ -15,7 +15,7 @@ export const nameHeight = (sets: BandNamesProps['sets'], fontSize: number) =>
 export function BandNames({frame, sets}: BandNamesProps) {
   const size = frame.fontSize + 1;
   const captions = sets.map(({name = ''}, index) =>
-    captionFrom(name, [12, frame.y(sets.length - index) + 4], size),
+    captionFrom(name, [12, frame.y(sets.length - index) - 1], size),
   );
   return (
     <Captions

@@ -6,6 +6,7 @@ export const RAIL_WIDTH = 54;
 export const CONTROLS_GAP = 4;
 
 const ROW_HEIGHT = 48;
+const RAIL_HEIGHT = 4 * ROW_HEIGHT - CONTROLS_GAP;
 const INSTRUCTION_HEIGHT = 24;
 
 /** Whether there are parts to pick from, or a side to shade. */
@@ -29,5 +30,5 @@ export function placeControls(drawingKey: DrawingKey, room: Size) {
   if (beside > Math.max(below, rail)) {
     return 'beside';
   }
-  return rail > below ? 'rail' : 'below';
+  return rail > below && overButtons >= RAIL_HEIGHT ? 'rail' : 'below';
 }

@@ -5,8 +5,8 @@ import {emptyDrawing} from '../../../drawing/drawings';
 import type {Drawing, DrawingKey} from '../../../drawing/types';
 import {useActions} from '../../../hooks/useActions';
 import {useDraft} from '../../../hooks/useProblem';
-import {useSizes} from '../../../hooks/useSizes';
 import {DrawingBoard} from '../../graph/DrawingBoard';
+import {useLayoutName} from '../layouts/useLayoutName';
 
 interface BoardProps {
   drawingKey: DrawingKey;
@@ -15,23 +15,21 @@ interface BoardProps {
 
 export const Board = memo(function Board({drawingKey, isChecked}: BoardProps) {
   const {updateDraft} = useActions();
-  const {hasTwoColumns} = useSizes();
+  const layout = useLayoutName();
   const blank = useMemo(() => emptyDrawing(drawingKey), [drawingKey]);
   const drawing = useDraft(draft => draft.drawing) ?? blank;
   const handleChange = useCallback(
     (changed: Drawing) => updateDraft({drawing: changed}),
     [updateDraft],
   );
-  const {least, best, checked} =
-    BOARD_HEIGHT[drawingKey.board.kind === 'graph' ? 'graph' : 'numberLine'];
+  const kind = drawingKey.board.kind === 'graph' ? 'graph' : 'numberLine';
+  const {least, best} = BOARD_HEIGHT[kind][isChecked ? 'checked' : 'open'];
   return (
     <View
       style={[
         styles.board,
-        !hasTwoColumns && {
-          height: isChecked ? checked : best,
-          minHeight: least,
-        },
+        layout === 'upright' && {height: best, minHeight: least},
+        layout === 'scrolling' && {height: best},
       ]}>
       <DrawingBoard
         drawingKey={drawingKey}

@@ -1,6 +1,7 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {GIVES_WAY} from '../../../config/practice';
 import type {ChoiceOption} from '../../../course/problem';
 import {useActions} from '../../../hooks/useActions';
 import {useDraft} from '../../../hooks/useProblem';
@@ -38,7 +39,7 @@ export const Choices = memo(function Choices({
   const hasLargeText = useHasLargeText();
   const arePaired = options.every(option => fitsHalfARow(option, hasLargeText));
   return (
-    <Overflow ground="dock">
+    <Overflow ground="dock" style={styles.list}>
       <View
         role="radiogroup"
         aria-label={t('practice.choices')}
@@ -59,5 +60,7 @@ export const Choices = memo(function Choices({
 });
 
 const styles = StyleSheet.create({
+  // Options give way before the verdict under them does.
+  list: {flexShrink: GIVES_WAY.second},
   options: {flexDirection: 'row', flexWrap: 'wrap', gap: 6},
 });

@@ -31,7 +31,7 @@ export const WhyNote = memo(function WhyNote({work}: WhyNoteProps) {
       motion="slide"
       role="note"
       style={[styles.note, {backgroundColor}]}>
-      <View style={styles.header}>
+      <View style={[styles.header, styles.inset]}>
         <Label variant="overline" color="amberInk" maxScale={1.3}>
           {t(
             work.steps.length > 0
@@ -46,7 +46,7 @@ export const WhyNote = memo(function WhyNote({work}: WhyNoteProps) {
         />
       </View>
       <Overflow ground="amberTint">
-        <SentenceView sentence={why} />
+        <SentenceView sentence={why} style={styles.inset} />
         <View style={styles.footer}>
           {origin && (
             <TextButton
@@ -66,14 +66,16 @@ const styles = StyleSheet.create({
   note: {
     flexShrink: 1,
     minHeight: 84,
-    paddingHorizontal: 16,
+    paddingHorizontal: 10,
     paddingTop: 8,
     borderRadius: RADIUS.pill,
   },
+  // As far in as the link's own padding puts its icon.
+  inset: {paddingHorizontal: 6},
   header: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
   },
-  footer: {alignItems: 'flex-start', minHeight: 14, marginLeft: -6},
+  footer: {alignItems: 'flex-start', minHeight: 14},
 });

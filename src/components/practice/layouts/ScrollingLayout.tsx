@@ -68,7 +68,7 @@ export function ScrollingLayout({
         <View
           style={[
             styles.reading,
-            parts.board !== false && styles.aboveBoard,
+            parts.board !== false && !hasSky && styles.aboveBoard,
             !hasSky && styles.fill,
           ]}>
           <ScrollView
@@ -122,12 +122,12 @@ const styles = StyleSheet.create({
   filling: {height: '100%'},
   fill: {flex: 1},
   reading: {flexShrink: 1},
-  aboveBoard: {minHeight: 176},
+  aboveBoard: {minHeight: '36%'},
   window: {borderRadius: RADIUS.card},
   card: {paddingHorizontal: 12, paddingVertical: 10, boxShadow: 'none'},
   panel: {padding: 8},
   more: {right: 8, bottom: 8},
-  board: {flexShrink: 1, padding: 4},
+  board: {flexShrink: 1, minHeight: 214, padding: 4},
   scratchpad: {flexGrow: 1, flexShrink: 1, flexBasis: '64%'},
   dock: {gap: 6},
   away: {display: 'none'},

@@ -19,12 +19,14 @@ export function SidewaysLayout({
 }: LayoutProps) {
   const leg = useSceneLeg(open);
   const {top, left, right, bottom} = useScreenEdges();
+  const {kind} = open.work.problem.expected;
   const isScratching = parts.scratchpad !== false;
-  const isDrawn = open.work.problem.expected.kind === 'drawn' && !parts.ask;
+  const isDrawn = kind === 'drawn' && !parts.ask;
   // In the keypad's place, a note takes nothing from the problem.
-  const isNoteOnRight =
-    open.work.problem.expected.kind === 'typed' && !hasKeypad;
+  const isNoteOnRight = kind === 'typed' && !hasKeypad;
   const turn = parts.moves || parts.board;
+  const canScroll =
+    kind === 'choice' || (isNoteOnRight && parts.note !== false);
   const reach = !hasSky && styles.growing;
   return (
     <View style={[styles.screen, {paddingBottom: bottom}]}>
@@ -56,7 +58,7 @@ export function SidewaysLayout({
         {parts.scratchpad}
         <InputPanel
           isAway={isScratching || isDrawn}
-          style={(!turn || isNoteOnRight) && styles.shrinking}>
+          style={canScroll && styles.shrinking}>
           {!isDrawn && parts.answer}
           {isNoteOnRight && parts.note}
           {parts.keypad}

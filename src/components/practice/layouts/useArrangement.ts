@@ -1,16 +1,23 @@
 import {
   CROWDED_HEIGHT,
-  FIXED_PAGE_HEIGHT,
+  LONG_STORY,
   LOW_KEYPAD_HEIGHT,
   ROOM_FOR_ALL_HEIGHT,
 } from '../../../config/practice';
 import type {Problem} from '../../../course/problem';
 import {useSizes} from '../../../hooks/useSizes';
-import {useTextScale} from '../../../hooks/useTextScale';
 import {ScrollingLayout} from './ScrollingLayout';
 import {SidewaysLayout} from './SidewaysLayout';
 import {TabletLayout} from './TabletLayout';
 import {UprightLayout} from './UprightLayout';
+import {useLayoutName, useUsefulHeight} from './useLayoutName';
+
+const LAYOUTS = {
+  upright: UprightLayout,
+  scrolling: ScrollingLayout,
+  sideways: SidewaysLayout,
+  tablet: TabletLayout,
+};
 
 function hasTallFigure({figure}: Problem): boolean {
   if (figure?.kind === 'table') {
@@ -19,32 +26,28 @@ function hasTallFigure({figure}: Problem): boolean {
   return figure !== undefined && figure.kind !== 'number-line';
 }
 
+const hasLongStory = ({text = ''}: Problem) => text.length > LONG_STORY;
+
 const isDrawnOnGrid = ({expected}: Problem) =>
   expected.kind === 'drawn' && expected.board.kind === 'graph';
 
-/** The layout for this window, and how much room it leaves a problem. Large text counts as a shorter window. */
+/** The layout for this window, and how much room it leaves a problem. */
 export function useArrangement(problem: Problem) {
-  const {sizeClass, isTight, hasTwoColumns, height} = useSizes();
-  const usefulHeight = height / useTextScale();
-  const oneColumn =
-    usefulHeight < FIXED_PAGE_HEIGHT ? ScrollingLayout : UprightLayout;
-  const layouts = {
-    compact: oneColumn,
-    regular: oneColumn,
-    landscape: SidewaysLayout,
-    wide: TabletLayout,
-  };
-  const Layout = layouts[sizeClass];
+  const {isTight, hasTwoColumns} = useSizes();
+  const height = useUsefulHeight();
+  const name = useLayoutName();
+  const isVeryShort = !hasTwoColumns && height < LOW_KEYPAD_HEIGHT;
   const hasTallCard =
-    hasTallFigure(problem) || (isDrawnOnGrid(problem) && !hasTwoColumns);
-  const isCrowded = hasTallCard && isTight && usefulHeight < CROWDED_HEIGHT;
+    hasTallFigure(problem) ||
+    (isDrawnOnGrid(problem) && !hasTwoColumns) ||
+    (hasLongStory(problem) && isVeryShort);
+  const isCrowded = hasTallCard && isTight && height < CROWDED_HEIGHT;
   return {
-    Layout,
+    Layout: LAYOUTS[name],
     isTight,
     isCrowded,
-    scrollsAsOne: Layout === ScrollingLayout,
-    fitsAll: sizeClass === 'wide' || usefulHeight >= ROOM_FOR_ALL_HEIGHT,
-    hasLowKeypad:
-      !hasTwoColumns && (isCrowded || usefulHeight < LOW_KEYPAD_HEIGHT),
+    scrollsAsOne: name === 'scrolling',
+    fitsAll: name === 'tablet' || height >= ROOM_FOR_ALL_HEIGHT,
+    hasLowKeypad: isVeryShort || (isCrowded && !hasTwoColumns),
   };
 }

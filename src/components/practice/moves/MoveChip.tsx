@@ -18,6 +18,8 @@ interface MoveChipProps extends Pick<
 }
 
 const TILE_HEIGHT = {tight: 58, regular: 68};
+/** Below 1, so that a full row of tiles fills the width and a lone tile does not. */
+const TILE_GROWTH = 1 / 3;
 const ROW_HEIGHT = 48;
 /** Two labels share a phone's row, each on two lines if need be. */
 const WORDY_WIDTH = 130;
@@ -43,7 +45,9 @@ export function MoveChip({
       onPress={onPress}
       style={[
         styles.chip,
-        !isTile && {flexBasis: WORDY_WIDTH * textScale},
+        isTile
+          ? {flexGrow: TILE_GROWTH * textScale}
+          : {flexBasis: WORDY_WIDTH * textScale},
         {minWidth},
       ]}
       faceStyle={[styles.face, !isTile && styles.wordy, {borderColor: edge}]}>

@@ -1,6 +1,9 @@
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
+import {PILL_DETAIL_WIDTH} from '../../../config/practice';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
+import {useSizes} from '../../../hooks/useSizes';
+import {useTextScale} from '../../../hooks/useTextScale';
 import {Card} from '../../common/Card';
 import {Dock} from '../../common/Dock';
 import {Label} from '../../common/Label';
@@ -27,13 +30,15 @@ export function PauseFrame({
   onClose,
   children,
 }: PauseFrameProps) {
+  const {width} = useSizes();
+  const textScale = useTextScale();
   useAnnouncement(title);
   return (
     <ScreenFrame
       legIndex={legIndex}
       topBar={
         <TopBar onClose={onClose}>
-          <StatusPill hasDetail />
+          <StatusPill hasDetail={width >= PILL_DETAIL_WIDTH * textScale} />
         </TopBar>
       }
       hero={
@@ -46,9 +51,7 @@ export function PauseFrame({
       }
       dock={
         <Dock>
-          <TapGuard scene={title} style={styles.stack}>
-            {buttons}
-          </TapGuard>
+          <TapGuard scene={title}>{buttons}</TapGuard>
         </Dock>
       }>
       <Card style={styles.stack}>{children}</Card>

@@ -4,6 +4,7 @@ import type {Destination, Pause} from '../../../climb/types';
 import {legAt, LEGS, skillById} from '../../../course/route';
 import {useActions} from '../../../hooks/useActions';
 import {Button} from '../../common/Button';
+import {ButtonRow} from '../../common/ButtonRow';
 import {Label} from '../../common/Label';
 import {MasteredPause} from './MasteredPause';
 import {PauseFrame} from './PauseFrame';
@@ -67,19 +68,16 @@ export function PauseView({pause, onGo}: PauseViewProps) {
       legIndex={offer.legIndex}
       title={offer.title}
       buttons={
-        <>
-          <Button
-            kind="onward"
-            label={offer.label}
-            iconAfter="arrowRight"
-            onPress={offer.accept}
-          />
-          <Button
-            kind="secondary"
-            label={t('practice.pause.keepPracticing')}
-            onPress={handleContinue}
-          />
-        </>
+        <ButtonRow
+          minor={
+            <Button
+              kind="secondary"
+              label={t('practice.pause.keepPracticing')}
+              onPress={handleContinue}
+            />
+          }>
+          <Button kind="onward" label={offer.label} onPress={offer.accept} />
+        </ButtonRow>
       }
       onClose={handleClose}>
       <Label variant="heading">{offer.topic}</Label>

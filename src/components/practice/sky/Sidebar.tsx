@@ -1,7 +1,7 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
-import {legRemainder, skillState} from '../../../climb/practice/skills';
+import {StyleSheet, View} from 'react-native';
+import {legRemainder} from '../../../climb/practice/skills';
 import {streakOn} from '../../../climb/history/streak';
 import {FIXED_COLORS} from '../../../config/palette';
 import {RADIUS} from '../../../config/spacing';
@@ -12,8 +12,8 @@ import {Icon} from '../../common/Icon';
 import {Label} from '../../common/Label';
 import {PILL_TEXT_SCALE, PillButton} from '../../common/Pill';
 import {SegmentedProgress} from '../../common/SegmentedProgress';
-import {SkillStatus} from '../parts/SkillStatus';
 import {useControls} from '../controls/useControls';
+import {SidebarSkills} from './SidebarSkills';
 import {useCampDistance} from './useCampDistance';
 import {useOccasion} from './useOccasion';
 
@@ -31,7 +31,9 @@ const AltitudeToCamp = memo(function AltitudeToCamp() {
       <Label variant="altitude" size={46} color="white" maxScale={1}>
         {t('common.meters', {meters})}
       </Label>
-      <Label color="mist">{toCamp}</Label>
+      <Label color="mist" maxScale={PILL_TEXT_SCALE}>
+        {toCamp}
+      </Label>
     </View>
   );
 });
@@ -70,19 +72,7 @@ export function Sidebar({leg, skillId}: SidebarProps) {
           filled={progress?.done ?? legRemainder(climb, leg).fraction}
         />
       </View>
-      <ScrollView tabIndex={0} style={styles.fill}>
-        <View role="list">
-          {leg.skills.map(({id, title}) => (
-            <SkillStatus
-              key={id}
-              title={title}
-              state={skillState(climb, id)}
-              isCurrent={id === skillId}
-              isOnScenery
-            />
-          ))}
-        </View>
-      </ScrollView>
+      <SidebarSkills leg={leg} skillId={skillId} />
       {days > 0 && (
         <View style={styles.row}>
           <Icon name="flame" color="amber" size={20} />
