@@ -1,10 +1,10 @@
-import AxeBuilder from '@axe-core/playwright';
 import {lessonFor} from '../../src/course/lessons';
 import {SKILLS} from '../../src/course/route';
 import {speakSentence} from '../../src/typeset/sentence';
 import {speakMath} from '../../src/typeset/speech';
 import {answerField} from './support/answering';
 import {button, changeDevice, openApp, shownText} from './support/app';
+import {audit} from './support/audit';
 import {expect, test} from './support/fixture';
 
 const {idea, examples} = lessonFor(SKILLS[0].id);
@@ -74,12 +74,7 @@ test('a lesson works by keyboard, and fits a small dark screen with large text',
   );
   expect(overflow).toBeLessThanOrEqual(1);
 
-  const {violations} = await new AxeBuilder({page})
-    .include('#app')
-    .exclude('iframe')
-    .withTags(['wcag2a', 'wcag2aa'])
-    .analyze();
-  expect(violations).toEqual([]);
+  await audit(page, 'a lesson at its end');
 });
 
 test('a lesson opened from Why? returns to the problem as it was', async ({

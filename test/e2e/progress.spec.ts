@@ -1,6 +1,7 @@
 import {LEGS} from '../../src/course/route';
 import {answer, openProblem} from './support/answering';
 import {button, openApp, shownText} from './support/app';
+import {audit} from './support/audit';
 import {expect, test} from './support/fixture';
 
 const [firstLeg] = LEGS;
@@ -35,6 +36,7 @@ test('eight right of ten master a skill, and the next one becomes new', async ({
     `${firstSkill.title}Mastered`,
     `${secondSkill.title}New`,
   ]);
+  await audit(page, 'a mastered skill');
 });
 
 test('three misses in a row bring an offer of the lesson', async ({page}) => {
@@ -75,6 +77,7 @@ test('a camp test passed offline is saved, and the camp shows as reached', async
   await expect(shownText(page, '3 of 10')).toBeVisible();
   await answerRight(page, 8);
   await expect(shownText(page, 'Camp reached')).toBeVisible();
+  await audit(page, 'a camp reached');
 
   await openApp(page, {climber: 'Noor'});
   await button(page, 'Route map').tap();

@@ -1,6 +1,7 @@
 import type {Browser, Page} from '@playwright/test';
 import {answer, openProblem} from './support/answering';
 import {button, openApp, shownText} from './support/app';
+import {audit} from './support/audit';
 import {expect, test, watchForFaults} from './support/fixture';
 
 const PLACES = [1, 2, 3, 4, 5];
@@ -28,7 +29,7 @@ async function playWindow(page: Page) {
 
 async function windowOn(browser: Browser, {time, ...device}) {
   const context = await browser.newContext(device);
-  const faults = await watchForFaults(context);
+  const faults = watchForFaults(context);
   const page = await context.newPage();
   await page.clock.setSystemTime(time);
   await openApp(page, {demo: CLIMBER_ON_LEG_2});
@@ -59,7 +60,7 @@ test('two devices on the same leg and date get the same five problems', async ({
 });
 
 test.describe('in Kathmandu', () => {
-  test.use({timezoneId: 'Asia/Kathmandu'});
+  test.use({timezoneId: 'Asia/Kathmandu', reducedMotion: 'reduce'});
 
   test('a finished window shows its summary until local midnight', async ({
     page,
@@ -69,6 +70,7 @@ test.describe('in Kathmandu', () => {
     const [first] = await playWindow(page);
     await expect(shownText(page, 'Today’s five, done')).toBeVisible();
     await expect(button(page, /^Right /)).toHaveCount(5);
+    await audit(page, 'a finished window');
 
     await button(page, 'Close').tap();
     await expect(windowCard(page)).toContainText('done, 5 right');

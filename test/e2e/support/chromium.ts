@@ -14,5 +14,10 @@ function findChromium(): string {
 
 export const launchOptions = {
   executablePath: findChromium(),
-  args: ['--disable-background-networking', '--disable-component-update'],
+  args: [
+    // This replaces Playwright's list. Each new window would load the address bar's popups, which takes over a second.
+    '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,PaintHolding,DestroyProfileOnBrowserClose,MediaRouter',
+    // Blocking by `route` would turn the cache off.
+    '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost',
+  ],
 };

@@ -1,7 +1,7 @@
 import {test as base, expect, type BrowserContext} from '@playwright/test';
 
-/** Collects console errors and warnings, and blocks and collects outside requests. */
-export async function watchForFaults(context: BrowserContext) {
+/** Collects console errors and warnings, and attempts to reach another machine. */
+export function watchForFaults(context: BrowserContext) {
   const faults: string[] = [];
   context.on('console', message => {
     if (['error', 'warning'].includes(message.type())) {
@@ -11,9 +11,10 @@ export async function watchForFaults(context: BrowserContext) {
   context.on('weberror', thrown =>
     faults.push(`Uncaught: ${thrown.error().stack}`),
   );
-  await context.route(/^https?:\/\/(?!localhost[:/])/, route => {
-    faults.push(`Outside request: ${route.request().url()}`);
-    return route.abort();
+  context.on('request', request => {
+    if (/^https?:\/\/(?!localhost[:/])/.test(request.url())) {
+      faults.push(`Outside request: ${request.url()}`);
+    }
   });
   return faults;
 }
@@ -22,7 +23,7 @@ export async function watchForFaults(context: BrowserContext) {
 export const test = base.extend<{faults: string[]}>({
   faults: [
     async ({context}, run) => {
-      const faults = await watchForFaults(context);
+      const faults = watchForFaults(context);
       await run(faults);
       expect(faults).toEqual([]);
     },
