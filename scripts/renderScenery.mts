@@ -19,7 +19,7 @@ for (const file of files.filter(name => name.startsWith('scene-'))) {
   const {name} = path.parse(file);
   const ratio = name.endsWith('-wide') ? PIXEL_RATIO.tablet : PIXEL_RATIO.phone;
   await render(file, name, ratio);
-  // Twelve full scenes on the patch board would take 55 MB of memory.
+  // A full scene takes about 5 MB of memory, which is too much for a thumbnail.
   if (/^scene-\d+$/.test(name)) {
     await render(file, `${name}-small`, PIXEL_RATIO.small);
   }

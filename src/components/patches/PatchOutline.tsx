@@ -2,8 +2,8 @@ import {StyleSheet, View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import {usePalette} from '../../hooks/usePalette';
 import {Icon} from '../common/Icon';
-import {lookOf, SHAPES} from './looks';
-import {PATCH_VIEW_BOX, type PatchArtProps} from './PatchArt';
+import {lookOf, PATCH_VIEW_BOX, SHAPES} from './looks';
+import type {PatchArtProps} from './PatchArt';
 
 /** The place where a patch will be sewn on. */
 export function PatchOutline({size, ...patch}: PatchArtProps) {

@@ -5,6 +5,11 @@ import {legAt, LEGS} from '../../course/route';
 import {say} from '../../i18n';
 import type {IconName} from '../common/Icon';
 
+/** An outline's box, with room for its border and its shadow. */
+export const PATCH_BOX = {x: -4, y: -3, width: 108, height: 108};
+
+export const PATCH_VIEW_BOX = Object.values(PATCH_BOX).join(' ');
+
 /** Outlines in a box of 100 by 100, and how wide the words on the ribbon may run. */
 export const SHAPES = {
   arch: {
