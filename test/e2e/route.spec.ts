@@ -32,6 +32,22 @@ test('the route map holds only the scenes near the screen', async ({page}) => {
   await expect(scene('01')).toHaveCount(0);
 });
 
+for (const climber of ['Noor', 'Priya', 'Kenji']) {
+  test(`the route map keeps ${climber} in view when the phone is turned`, async ({
+    page,
+  }) => {
+    await openApp(page, {demo: climber});
+    await button(page, 'Route map').tap();
+    const here = button(page, /You are here/);
+    await expect(here).toBeInViewport({ratio: 1});
+
+    await page.setViewportSize({width: 844, height: 390});
+    await expect(here).toBeInViewport({ratio: 1});
+    await page.setViewportSize({width: 390, height: 844});
+    await expect(here).toBeInViewport({ratio: 1});
+  });
+}
+
 test('after a refund, a leg that holds progress can only be looked at', async ({
   page,
 }) => {

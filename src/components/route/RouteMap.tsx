@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -14,9 +13,10 @@ import {Pill} from '../common/Pill';
 import {TopBar} from '../common/TopBar';
 import {Fade} from '../scenery/Fade';
 import {currentPlace, stopsOf, type Stop} from './stops';
-import {createSight, SightContext, type Sight} from './sight';
+import {SightContext} from './sight';
 import {Stretch} from './Stretch';
 import {stretchShape} from './stretchShape';
+import {useRouteScroll} from './useRouteScroll';
 
 interface RouteMapProps {
   climb: Climb;
@@ -27,7 +27,6 @@ interface RouteMapProps {
 }
 
 const HEM_HEIGHT = 20;
-const SCROLL_THROTTLE_MS = 50;
 
 /** The route scrolls below the top bar, since a sign's words would show through its pills. */
 export function RouteMap({
@@ -47,20 +46,12 @@ export function RouteMap({
   const here = currentPlace(climb, isUnlocked);
   const count = {reached: climb.standing.camps.length, total: LEGS.length};
 
-  const stopsInView = (screen.height - belowTopBar) / height;
-  const centeredOnHere =
-    stops.length - here + markerY / height - stopsInView / 2;
-  const firstInView = Math.max(
-    0,
-    Math.min(centeredOnHere, stops.length - stopsInView),
-  );
-
-  function sightFrom(stopsAbove: number): Sight {
-    const highest = stops.length - stopsAbove;
-    return {lowest: highest + 1 - stopsInView, highest};
-  }
-
-  const [sight] = useState(() => createSight(sightFrom(firstInView)));
+  const {list, listProps, sight} = useRouteScroll({
+    height,
+    total: stops.length,
+    inView: (screen.height - belowTopBar) / height,
+    firstMiddle: stops.length - here + markerY / height,
+  });
 
   function actionFor({leg}: Stop) {
     if (leg) {
@@ -82,20 +73,11 @@ export function RouteMap({
       <View style={[styles.route, {marginTop: belowTopBar}]}>
         <SightContext value={sight}>
           <FlatList
+            {...listProps}
+            ref={list}
             data={stops}
             bounces={false}
             keyExtractor={stop => String(stop.place)}
-            getItemLayout={(_, index) => ({
-              index,
-              length: height,
-              offset: index * height,
-            })}
-            initialScrollIndex={firstInView}
-            initialNumToRender={Math.ceil(stopsInView) + 1}
-            onScroll={({nativeEvent}) =>
-              sight.setState(sightFrom(nativeEvent.contentOffset.y / height))
-            }
-            scrollEventThrottle={SCROLL_THROTTLE_MS}
             ListFooterComponent={
               <View style={[styles.shore, {height: insets.bottom}]} />
             }

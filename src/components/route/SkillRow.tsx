@@ -9,7 +9,7 @@ import {usePalette} from '../../hooks/usePalette';
 import {useHasLargeText} from '../../hooks/useTextScale';
 import {Icon} from '../common/Icon';
 import {Label} from '../common/Label';
-import {MasteryPip} from '../common/MasteryPip';
+import {MasteryPips} from '../common/MasteryPips';
 import {SegmentedProgress} from '../common/SegmentedProgress';
 import {Tappable} from '../common/Tappable';
 
@@ -32,7 +32,7 @@ export function SkillRow({climb, skill, isOpen, onLesson}: SkillRowProps) {
       disabled={!isOpen}
       onPress={() => onLesson(skill.id)}
       style={[styles.row, isLearning && {backgroundColor: palette.tint}]}>
-      <MasteryPip state={state} size={25} />
+      <MasteryPips states={[state]} size={25} />
       <View style={styles.words}>
         <Label variant="row">{skill.title}</Label>
         <Label

@@ -26,7 +26,7 @@ const BREATHING: CSSAnimationProperties = {
 export function ClimberMarker() {
   const isStill = useReducedMotion();
   return (
-    <View style={styles.slot}>
+    <>
       <Animated.View style={[styles.halo, !isStill && BREATHING]}>
         <Svg width={HALO_SIZE} height={HALO_SIZE} viewBox="-70 -70 140 140">
           <Glow radius={70} />
@@ -36,13 +36,13 @@ export function ClimberMarker() {
       <View style={[styles.disc, styles.here]}>
         <ClimberFigure height={48} packColor={white} />
       </View>
-    </View>
+    </>
   );
 }
 
 export function StopMarker({stop}: {stop: Stop}) {
   return (
-    <View style={styles.slot}>
+    <>
       <View style={[styles.disc, stop.isPassed && styles.passed]}>
         <Icon name={stop.isLocked ? 'lock' : 'tent'} color="white" size={26} />
       </View>
@@ -51,17 +51,11 @@ export function StopMarker({stop}: {stop: Stop}) {
           <Icon name="check" color="night" size={15} strokeWidth={3} />
         </View>
       )}
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  slot: {
-    width: MARKER_SIZE,
-    height: MARKER_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
   halo: {
     position: 'absolute',
     width: HALO_SIZE,

@@ -4,19 +4,20 @@ import {CARD_SHADOW, RADIUS} from '../../config/spacing';
 import {usePalette} from '../../hooks/usePalette';
 import {Badge} from '../common/Badge';
 import {Label} from '../common/Label';
-import {MasteryPip} from '../common/MasteryPip';
+import {MasteryPips} from '../common/MasteryPips';
 import type {Stop} from './stops';
-import {wordsFor} from './stopWords';
+import type {StopWords} from './stopWords';
 
 interface StopSignProps {
   stop: Stop;
+  words: StopWords;
   isHere: boolean;
 }
 
-export function StopSign({stop, isHere}: StopSignProps) {
+export function StopSign({stop, words, isHere}: StopSignProps) {
   const {t} = useTranslation();
   const palette = usePalette();
-  const {title, detail, badge} = wordsFor(stop, t);
+  const {title, detail, badge} = words;
   const {leg} = stop;
   const quietTone = isHere ? 'violet' : 'glass';
   return (
@@ -42,16 +43,7 @@ export function StopSign({stop, isHere}: StopSignProps) {
         {detail}
       </Label>
       <View style={styles.footer}>
-        <View style={styles.pips}>
-          {stop.skills.map((state, index) => (
-            <MasteryPip
-              key={index}
-              state={state}
-              size={13}
-              isOnScenery={!isHere}
-            />
-          ))}
-        </View>
+        <MasteryPips states={stop.skills} size={13} isOnScenery={!isHere} />
         <Badge {...badge} tone={stop.isPassed ? 'amber' : quietTone} />
       </View>
     </View>
@@ -75,5 +67,4 @@ const styles = StyleSheet.create({
     gap: 6,
     marginTop: 4,
   },
-  pips: {flexDirection: 'row', gap: 2},
 });

@@ -6,10 +6,11 @@ import {useScreenEdges} from '../../hooks/useScreenEdges';
 import {useSizes} from '../../hooks/useSizes';
 import {Tappable} from '../common/Tappable';
 import {TrailLine} from '../scenery/TrailLine';
+import {NearSight} from './NearSight';
 import {ClimberMarker, MARKER_SIZE, StopMarker} from './StopMarker';
 import type {Stop} from './stops';
 import {StopSign} from './StopSign';
-import {speakStop} from './stopWords';
+import {speakStop, wordsFor} from './stopWords';
 import {StretchScenery} from './StretchScenery';
 import {bend, type StretchShape} from './stretchShape';
 
@@ -31,6 +32,7 @@ export function Stretch({stop, currentPlace, shape, onPress}: StretchProps) {
   const {height, signHeight, markerY} = shape;
   const isHere = place === currentPlace;
   const isOnLeft = place % 2 === 1;
+  const words = wordsFor(stop, t);
 
   const routeWidth = Math.min(ROUTE_WIDTH, width - 2 * (edges.left + 4));
   const swing = ((routeWidth - MARKER_SIZE) / 2) * (isOnLeft ? -1 : 1);
@@ -42,30 +44,40 @@ export function Stretch({stop, currentPlace, shape, onPress}: StretchProps) {
   return (
     <View style={[styles.stretch, {height, paddingTop: height - signHeight}]}>
       <StretchScenery leg={leg} />
-      <Svg
-        aria-hidden
-        width={width}
-        height={height}
-        style={StyleSheet.absoluteFill}>
-        <TrailLine
-          path={fromBelow}
-          width={11}
-          isWalked={place <= currentPlace}
-        />
-        {leg && (
-          <TrailLine path={onward} width={11} isWalked={place < currentPlace} />
-        )}
-      </Svg>
+      <NearSight place={place}>
+        <Svg
+          aria-hidden
+          width={width}
+          height={height}
+          style={StyleSheet.absoluteFill}>
+          <TrailLine
+            path={fromBelow}
+            width={11}
+            isWalked={place <= currentPlace}
+          />
+          {leg && (
+            <TrailLine
+              path={onward}
+              width={11}
+              isWalked={place < currentPlace}
+            />
+          )}
+        </Svg>
+      </NearSight>
       <Tappable
-        aria-label={speakStop(stop, isHere, t)}
+        aria-label={speakStop(stop, words, isHere, t)}
         disabled={!onPress}
         onPress={onPress}
         style={[
           styles.stop,
           {width: routeWidth, flexDirection: isOnLeft ? 'row' : 'row-reverse'},
         ]}>
-        {isHere ? <ClimberMarker /> : <StopMarker stop={stop} />}
-        <StopSign stop={stop} isHere={isHere} />
+        <View style={styles.marker}>
+          <NearSight place={place}>
+            {isHere ? <ClimberMarker /> : <StopMarker stop={stop} />}
+          </NearSight>
+        </View>
+        <StopSign stop={stop} words={words} isHere={isHere} />
       </Tappable>
     </View>
   );
@@ -78,4 +90,10 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   stop: {alignItems: 'center', gap: 12, borderRadius: RADIUS.card},
+  marker: {
+    width: MARKER_SIZE,
+    height: MARKER_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

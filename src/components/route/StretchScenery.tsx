@@ -4,15 +4,10 @@ import {LEGS, type Leg} from '../../course/route';
 import {BrandMark} from '../common/BrandMark';
 import {Fade} from '../scenery/Fade';
 import {Scenery} from '../scenery/Scenery';
-import {useIsNearSight} from './sight';
+import {NearSight} from './NearSight';
 import {SCENE_HEIGHT} from './stretchShape';
 
 const OPEN_SKY = sceneColors(LEGS.length).top;
-
-/** A decoded scene takes about 5 MB, so only those near the screen are held. */
-function NearScenery({legIndex}: {legIndex: number}) {
-  return useIsNearSight(legIndex) && <Scenery legIndex={legIndex} />;
-}
 
 /** A leg's scene, melting into the ground of the next. Above the last is open sky. */
 export function StretchScenery({leg}: {leg?: Leg}) {
@@ -31,10 +26,12 @@ export function StretchScenery({leg}: {leg?: Leg}) {
         StyleSheet.absoluteFill,
         {backgroundColor: sceneColors(index).near},
       ]}>
-      <View style={styles.scene}>
-        <NearScenery legIndex={index} />
-        <Fade edge="top" color={above} height={SCENE_HEIGHT / 5} />
-      </View>
+      <NearSight place={index}>
+        <View style={styles.scene}>
+          <Scenery legIndex={index} />
+          <Fade edge="top" color={above} height={SCENE_HEIGHT / 5} />
+        </View>
+      </NearSight>
     </View>
   );
 }

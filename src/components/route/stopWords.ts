@@ -33,10 +33,16 @@ export function wordsFor(stop: Stop, t: TFunction) {
   };
 }
 
+export type StopWords = ReturnType<typeof wordsFor>;
+
 /** Says in words what the marker and the pips show. */
-export function speakStop(stop: Stop, isHere: boolean, t: TFunction): string {
+export function speakStop(
+  stop: Stop,
+  {title, detail, badge}: StopWords,
+  isHere: boolean,
+  t: TFunction,
+): string {
   const {leg, skills} = stop;
-  const {title, detail, badge} = wordsFor(stop, t);
   const mastered = skills.filter(state => state === 'mastered').length;
   const parts = new Set([
     leg ? t('route.legAndTitle', {index: leg.index, title: leg.title}) : title,

@@ -5,7 +5,7 @@ import type {SkillState} from '../../../climb/practice/skills';
 import {FIXED_COLORS} from '../../../config/palette';
 import {RADIUS} from '../../../config/spacing';
 import {Label} from '../../common/Label';
-import {MasteryPip} from '../../common/MasteryPip';
+import {MasteryPips} from '../../common/MasteryPips';
 
 interface SkillStatusProps {
   title: string;
@@ -26,8 +26,8 @@ export const SkillStatus = memo(function SkillStatus({
       accessible
       role="listitem"
       style={[styles.row, isCurrent && styles.current]}>
-      <MasteryPip
-        state={state}
+      <MasteryPips
+        states={[state]}
         size={isOnScenery ? 15 : 26}
         isOnScenery={isOnScenery}
       />
