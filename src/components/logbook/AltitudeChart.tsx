@@ -16,6 +16,16 @@ const MARGIN = 12;
 const GRID_LINES = 4;
 const LEAST_RANGE_M = 100;
 
+/** A day within a level run adds nothing to the line. */
+function isCorner(
+  {altitudeM}: DayAltitude,
+  index: number,
+  days: DayAltitude[],
+) {
+  const neighbors = [days[index - 1], days[index + 1]];
+  return neighbors.some(day => day?.altitudeM !== altitudeM);
+}
+
 export function AltitudeChart({days}: {days: DayAltitude[]}) {
   const {t} = useTranslation();
   const palette = usePalette();
@@ -39,7 +49,9 @@ export function AltitudeChart({days}: {days: DayAltitude[]}) {
   // The first morning began at sea level, so even one day makes a slope.
   const points = [
     {time: start, altitudeM: 0},
-    ...days.map(day => ({...day, time: endOfDay(parseISO(day.date))})),
+    ...days
+      .filter(isCorner)
+      .map(day => ({...day, time: endOfDay(parseISO(day.date))})),
   ];
   const slope = area<(typeof points)[number]>(
     point => xAt(point.time),
