@@ -1,4 +1,4 @@
-import {scaleLinear} from 'd3-scale';
+import {interpolate} from 'react-native-reanimated';
 import {Circle, G, Path} from 'react-native-svg';
 import {FIXED_COLORS} from '../../config/palette';
 import {SUMMIT_M} from '../../course/route';
@@ -8,7 +8,8 @@ import {headingAt, pointAt} from './trailShape';
 
 const {amber, night, white} = FIXED_COLORS;
 /** In degrees. Near the summit it lies low, to stay clear of the top bar. */
-const leanAt = scaleLinear([SUMMIT_M - 600, SUMMIT_M], [24, 68]).clamp(true);
+const leanAt = (altitudeM: number) =>
+  interpolate(altitudeM, [SUMMIT_M - 600, SUMMIT_M], [24, 68], 'clamp');
 const HEAD_HEIGHT = 32;
 
 /** Leans back from the way ahead, so that it never hides the next camp. */

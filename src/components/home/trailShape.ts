@@ -1,4 +1,4 @@
-import {scaleLinear} from 'd3-scale';
+import {interpolate} from 'react-native-reanimated';
 import {LEGS, SUMMIT_M} from '../../course/route';
 
 /** The part of the mountain's drawing that is always in view, in its own units. */
@@ -23,7 +23,8 @@ const CAMP_PLACES = [
   {x: 278},
 ];
 
-const yAt = scaleLinear([0, SUMMIT_M], [SEA_LEVEL_Y, SUMMIT_Y]);
+const yAt = (altitudeM: number) =>
+  interpolate(altitudeM, [0, SUMMIT_M], [SEA_LEVEL_Y, SUMMIT_Y]);
 
 export const CAMPS = LEGS.flatMap(leg => {
   const place = CAMP_PLACES[leg.index - 1];
@@ -38,11 +39,10 @@ const BENDS = [
   ...CAMPS.map(({leg, x}) => ({altitudeM: leg.endAltitudeM, x})),
 ];
 const BEND_ALTITUDES = BENDS.map(bend => bend.altitudeM);
+const BEND_XS = BENDS.map(bend => bend.x);
 
-const xAt = scaleLinear(
-  BEND_ALTITUDES,
-  BENDS.map(bend => bend.x),
-);
+const xAt = (altitudeM: number) =>
+  interpolate(altitudeM, BEND_ALTITUDES, BEND_XS);
 
 export function pointAt(altitudeM: number) {
   return {x: xAt(altitudeM), y: yAt(altitudeM)};
