@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {RADIUS} from '../../config/spacing';
@@ -6,17 +7,18 @@ import {usePalette} from '../../hooks/usePalette';
 import type {Sentence} from '../../i18n';
 import {Label} from '../common/Label';
 import {Tappable} from '../common/Tappable';
+import type {ReadingAction} from './reading';
 import {SectionTitle} from './SectionTitle';
 
 interface ExampleHeaderProps {
   title: Sentence;
   tier: Tier;
-  onPickTier(tier: Tier): void;
+  dispatch(action: ReadingAction): void;
 }
 
 const TAB_TEXT_SCALE = 1.4;
 
-export function ExampleHeader({title, tier, onPickTier}: ExampleHeaderProps) {
+export const ExampleHeader = memo(function ExampleHeader({title, tier, dispatch}: ExampleHeaderProps) {
   const {t} = useTranslation();
   const {divider, accent} = usePalette();
   return (
@@ -27,7 +29,7 @@ export function ExampleHeader({title, tier, onPickTier}: ExampleHeaderProps) {
             key={option}
             role="tab"
             aria-selected={option === tier}
-            onPress={() => onPickTier(option)}
+            onPress={() => dispatch({type: 'tier', tier: option})}
             style={styles.tab}>
             <Label
               weight="medium"
@@ -44,7 +46,7 @@ export function ExampleHeader({title, tier, onPickTier}: ExampleHeaderProps) {
       <SectionTitle overline={t('lesson.example')} title={title} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: {paddingBottom: 2},

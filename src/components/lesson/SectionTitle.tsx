@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import type {Sentence} from '../../i18n';
 import {Label} from '../common/Label';
 import {SentenceView} from '../math/SentenceView';
@@ -7,7 +8,7 @@ interface SectionTitleProps {
   title: Sentence;
 }
 
-export function SectionTitle({overline, title}: SectionTitleProps) {
+export const SectionTitle = memo(function SectionTitle({overline, title}: SectionTitleProps) {
   return (
     <>
       <Label variant="overline" color="accent">
@@ -16,4 +17,4 @@ export function SectionTitle({overline, title}: SectionTitleProps) {
       <SentenceView sentence={title} variant="heading" role="heading" />
     </>
   );
-}
+});

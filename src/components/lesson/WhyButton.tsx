@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {RADIUS} from '../../config/spacing';
@@ -6,23 +7,25 @@ import {useHasLargeText} from '../../hooks/useTextScale';
 import {Icon} from '../common/Icon';
 import {Label} from '../common/Label';
 import {Tappable} from '../common/Tappable';
+import type {ReadingAction} from './reading';
 
 interface WhyButtonProps {
-  stepNumber: number;
+  /** From 0. */
+  step: number;
   isOpen: boolean;
-  onPress(): void;
+  dispatch(action: ReadingAction): void;
 }
 
-export function WhyButton({stepNumber, isOpen, onPress}: WhyButtonProps) {
+export const WhyButton = memo(function WhyButton({step, isOpen, dispatch}: WhyButtonProps) {
   const {t} = useTranslation();
   const {amberTint} = usePalette();
   const corner = useHasLargeText() ? styles.under : styles.beside;
   const ink = isOpen ? 'amberInk' : 'accent';
   return (
     <Tappable
-      aria-label={t('lesson.whyStep', {number: stepNumber})}
+      aria-label={t('lesson.whyStep', {number: step + 1})}
       aria-expanded={isOpen}
-      onPress={onPress}
+      onPress={() => dispatch({type: 'why', step})}
       style={[styles.button, corner, isOpen && {backgroundColor: amberTint}]}>
       <Icon name="why" color={ink} size={17} />
       <Label variant="caption" weight="medium" color={ink}>
@@ -30,7 +33,7 @@ export function WhyButton({stepNumber, isOpen, onPress}: WhyButtonProps) {
       </Label>
     </Tappable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

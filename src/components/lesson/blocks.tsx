@@ -75,9 +75,9 @@ function stepBlocks(
     ),
     control: (
       <WhyButton
-        stepNumber={number}
+        step={index}
         isOpen={isOpen}
-        onPress={() => dispatch({type: 'why', step: index})}
+        dispatch={dispatch}
       />
     ),
   };
@@ -146,7 +146,7 @@ export function exampleBlocks(lesson: Lesson, desk: Desk): Block[] {
     <ExampleHeader
       title={title}
       tier={tier}
-      onPickTier={picked => desk.dispatch({type: 'tier', tier: picked})}
+      dispatch={desk.dispatch}
     />
   );
   return [
