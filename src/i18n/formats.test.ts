@@ -1,9 +1,14 @@
-import {say} from '.';
+import {i18n} from '.';
 
-test('one number format serves every altitude', () => {
-  const inMeters = meters => say({key: 'common.meters', values: {meters}});
-  inMeters(0);
-  const create = jest.spyOn(Intl, 'NumberFormat');
-  expect(inMeters(8849)).toMatch(/^8,849\sm$/);
-  expect(create).not.toHaveBeenCalled();
+const date = new Date(2027, 8, 3, 23, 59);
+
+test.each([
+  ['logbook.number', {value: 0}, '0'],
+  ['logbook.number', {value: 8849}, '8,849'],
+  ['logbook.number', {value: 1_000_000}, '1,000,000'],
+  ['logbook.day', {date}, 'Sep 3'],
+  ['patches.date', {date}, 'Sep 3, 2027'],
+  ['home.summitDate', {date}, 'September 3, 2027'],
+])('%s writes %j as "%s"', (key, values, words) => {
+  expect(i18n.t(key, values)).toBe(words);
 });

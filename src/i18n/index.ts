@@ -1,6 +1,6 @@
 import {createInstance, type ParseKeys} from 'i18next';
-import {FORMATS} from './formats';
 import {en} from './locales/en';
+import {FORMATS} from './locales/en/formats';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
