@@ -18,7 +18,11 @@ interface ExampleHeaderProps {
 
 const TAB_TEXT_SCALE = 1.4;
 
-export const ExampleHeader = memo(function ExampleHeader({title, tier, dispatch}: ExampleHeaderProps) {
+export const ExampleHeader = memo(function ExampleHeader({
+  title,
+  tier,
+  dispatch,
+}: ExampleHeaderProps) {
   const {t} = useTranslation();
   const {divider, accent} = usePalette();
   return (

@@ -8,7 +8,10 @@ interface SectionTitleProps {
   title: Sentence;
 }
 
-export const SectionTitle = memo(function SectionTitle({overline, title}: SectionTitleProps) {
+export const SectionTitle = memo(function SectionTitle({
+  overline,
+  title,
+}: SectionTitleProps) {
   return (
     <>
       <Label variant="overline" color="accent">

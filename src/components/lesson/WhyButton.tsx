@@ -16,7 +16,11 @@ interface WhyButtonProps {
   dispatch(action: ReadingAction): void;
 }
 
-export const WhyButton = memo(function WhyButton({step, isOpen, dispatch}: WhyButtonProps) {
+export const WhyButton = memo(function WhyButton({
+  step,
+  isOpen,
+  dispatch,
+}: WhyButtonProps) {
   const {t} = useTranslation();
   const {amberTint} = usePalette();
   const corner = useHasLargeText() ? styles.under : styles.beside;

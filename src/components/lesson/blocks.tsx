@@ -73,13 +73,7 @@ function stepBlocks(
     spoken: speakSentence(
       say({key: 'lesson.spokenStep', values: {number, label: step.label}}),
     ),
-    control: (
-      <WhyButton
-        step={index}
-        isOpen={isOpen}
-        dispatch={dispatch}
-      />
-    ),
+    control: <WhyButton step={index} isOpen={isOpen} dispatch={dispatch} />,
   };
   return [
     heading,
@@ -143,11 +137,7 @@ export function exampleBlocks(lesson: Lesson, desk: Desk): Block[] {
   );
   const room = {...desk.room, axis};
   const header = (
-    <ExampleHeader
-      title={title}
-      tier={tier}
-      dispatch={desk.dispatch}
-    />
+    <ExampleHeader title={title} tier={tier} dispatch={desk.dispatch} />
   );
   return [
     {id: BLOCK_IDS.example, view: header},

@@ -47,10 +47,10 @@ export function RouteMap({
   const count = {reached: climb.standing.camps.length, total: LEGS.length};
 
   const {list, listProps, sight} = useRouteScroll({
-    height,
-    total: stops.length,
-    inView: (screen.height - belowTopBar) / height,
-    firstMiddle: stops.length - here + markerY / height,
+    stops: stops.length,
+    stretchHeight: height,
+    room: screen.height - belowTopBar,
+    middle: (stops.length - here) * height + markerY,
   });
 
   function actionFor({leg}: Stop) {
