@@ -1,11 +1,10 @@
 import {without} from '../../utils/lists';
 import {equation, letter} from '../syntax/build';
 import {parse} from '../syntax/parse';
-import {hasPlusMinus} from '../syntax/plusMinus';
 import {print} from '../syntax/print';
 import type {ReadOptions} from '../syntax/spelling';
 import {equalSides} from '../syntax/statements';
-import type {Expr, Line, Relation} from '../syntax/tree';
+import type {Expr, Line, Notation, Relation} from '../syntax/tree';
 import {
   hasLetters,
   isExpr,
@@ -30,19 +29,19 @@ function functionNamesBeside(known: readonly string[]): string[] {
   return without(FUNCTION_NAMES, ...known.map(name => name.toLowerCase()));
 }
 
-function valuesIn(answer: Line): ReadOptions['values'] {
+function valuesIn(answer: Line, written: Notation): ReadOptions['values'] {
   if (answer.kind === 'pair') return undefined;
-  return answer.kind === 'joined' || hasPlusMinus(answer) ? 'several' : 'one';
+  return answer.kind === 'joined' || written.includes('±') ? 'several' : 'one';
 }
 
-/** How to read what is typed for an answer of this shape. */
-export function readOptionsFor(answer: Line, unknown?: string): ReadOptions {
+/** How to read what is typed for a key, given its answer as a line. */
+export function readOptionsFor(key: AnswerKey, answer: Line): ReadOptions {
   const known = letters(answer);
-  if (unknown) known.push(unknown);
+  if (key.unknown) known.push(key.unknown);
   return {
     letters: known,
     functions: functionNamesBeside(known),
-    values: valuesIn(answer),
+    values: valuesIn(answer, key.answer),
   };
 }
 

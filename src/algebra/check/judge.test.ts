@@ -88,6 +88,8 @@ test.each([
   [{answer: '1'}, '2 1/2'],
   [{answer: '2, 3'}, '2'],
   [{answer: '0'}, '1/0'],
+  [{answer: 'x'}, 'sqrt x'],
+  [{answer: '0'}, 'no solution'],
   [{answer: '(1, 2), (-3, 6)'}, 'x = 1, y = 6 or x = -3, y = 2'],
   [{answer: '(1, 2)'}, 'x = 1 or y = 2'],
   [{answer: 'no solution'}, 'x = 1; x = 2'],

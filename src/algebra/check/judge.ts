@@ -4,7 +4,7 @@ import type {Message} from '../../i18n';
 import {parse, read} from '../syntax/parse';
 import type {Line, RelationSign} from '../syntax/tree';
 import {unlessUnreadable, Unreadable} from '../syntax/unreadable';
-import {hasBlank, letters, mapChildren} from '../syntax/walk';
+import {letters, mapChildren} from '../syntax/walk';
 import {compareLines} from '../value/solutions/equivalence';
 import {formFault, formFix, placesOf} from './forms';
 import {describeFault, type Fault} from './forms/fault';
@@ -40,10 +40,11 @@ function withOpenEnds(line: Line): Line {
 }
 
 function unknownOf(key: AnswerKey, answer: Line): string | undefined {
+  if (key.unknown || answer.kind !== 'relation') return key.unknown;
   const subject = FORMS_WITH_SUBJECT.includes(key.form)
     ? subjectOf(answer)
     : undefined;
-  return key.unknown ?? (subject?.kind === 'letter' ? subject.name : undefined);
+  return subject?.kind === 'letter' ? subject.name : undefined;
 }
 
 /** A prime polynomial is its own answer, so there the question does score. */
@@ -63,37 +64,60 @@ function isExactAnswer({exact, unknown}: AnswerKey, typed: Line): boolean {
   return compareLines(parse(exact), typed, unknown);
 }
 
-/** A line with whatever this key does not ask about taken away. */
-function asCompared(line: Line, {form, anyEndpoints}: AnswerKey): Line {
-  const places = placesOf(form);
-  const rounded = places === undefined ? line : roundLine(line, places);
-  return anyEndpoints ? withOpenEnds(rounded) : rounded;
+/** Compares two lines without whatever this key does not ask about. */
+function agreeAsAsked(
+  key: AnswerKey,
+  answer: Line,
+  typed: Line,
+  unknown?: string,
+): boolean {
+  const places = placesOf(key.form);
+  const asAsked = (line: Line) => {
+    const rounded = places === undefined ? line : roundLine(line, places);
+    return key.anyEndpoints ? withOpenEnds(rounded) : rounded;
+  };
+  return compareLines(asAsked(answer), asAsked(typed), unknown);
 }
 
-function verdictOn(key: AnswerKey, answer: Line, line: Line): Verdict {
+/** What is left to fix in a line of the right value. */
+function fixForForm(
+  key: AnswerKey,
+  answer: Line,
+  typed: Line,
+  unknown?: string,
+) {
+  if (isEcho(key, answer, typed)) return describeFault('echo');
+  const lacksWords =
+    answer.kind === 'phrase' && typed.kind !== 'phrase' && key.form !== 'any';
+  const fix = lacksWords
+    ? describeFault('conclude')
+    : formFix(typed, key.form, unknown);
+  return fix && !isExactAnswer(key, typed) ? fix : undefined;
+}
+
+/** `excuse` may find a right idea in a line of the wrong value. */
+function verdictOn(
+  key: AnswerKey,
+  answer: Line,
+  line: Line,
+  excuse?: typeof nearMissFix,
+): Verdict {
   const typed = asMeant(line, answer, key);
   const unknown = unknownOf(key, answer);
-  if (compareLines(asCompared(answer, key), asCompared(typed, key), unknown)) {
-    if (isEcho(key, answer, typed))
-      return {kind: 'wrong-form', fix: describeFault('echo')};
-    const lacksWords =
-      answer.kind === 'phrase' && typed.kind !== 'phrase' && key.form !== 'any';
-    const fix = lacksWords
-      ? describeFault('conclude')
-      : formFix(typed, key.form, unknown);
-    return !fix || isExactAnswer(key, typed)
-      ? {kind: 'correct'}
-      : {kind: 'wrong-form', fix};
+  if (agreeAsAsked(key, answer, typed, unknown)) {
+    const fix = fixForForm(key, answer, typed, unknown);
+    return fix ? {kind: 'wrong-form', fix} : {kind: 'correct'};
   }
-  if (hasBlank(typed)) throw new Unreadable('blank');
-  if (isInWords(typed, answer)) throw new Unreadable('words');
-  const letterAsked = key.isRule ? letters(answer)[0] : unknown;
-  const fix = nearMissFix(typed, answer, letterAsked);
+  const fix = excuse?.(
+    typed,
+    answer,
+    key.isRule ? letters(answer)[0] : unknown,
+  );
   if (fix) return {kind: 'wrong-form', fix};
   const other = key.alsoRight?.[0];
   if (!other) return {kind: 'wrong'};
   const alsoRight = key.alsoRight?.slice(1);
-  return verdictOn({...key, alsoRight}, parse(other), line);
+  return verdictOn({...key, alsoRight}, parse(other), line, excuse);
 }
 
 /** Whether `judge` would call a line correct. Its form rules most lines out quickly. */
@@ -109,13 +133,18 @@ export function isCorrectLine(key: AnswerKey, line: Line): boolean {
   );
 }
 
+function verdictOnText(key: AnswerKey, text: string): Verdict {
+  const answer = parseAnswer(key.answer);
+  const reading = read(text, readOptionsFor(key, answer));
+  if (!reading.ok) return unreadable(reading.fix);
+  if (text.includes('▢')) throw new Unreadable('blank');
+  const verdict = verdictOn(key, answer, reading.line, nearMissFix);
+  if (verdict.kind === 'wrong' && isInWords(text, reading.line, answer))
+    throw new Unreadable('words');
+  return verdict;
+}
+
 /** Holds what was typed against a key: first its value, exactly, and then its form. */
 export function judge(key: AnswerKey, typed: string): Verdict {
-  const answer = parseAnswer(key.answer);
-  const reading = read(typed, readOptionsFor(answer, key.unknown));
-  if (!reading.ok) return unreadable(reading.fix);
-  return unlessUnreadable(
-    () => verdictOn(key, answer, reading.line),
-    unreadable,
-  );
+  return unlessUnreadable(() => verdictOnText(key, typed), unreadable);
 }

@@ -74,8 +74,8 @@ const isProduct = ({kind}: Line) => kind === 'product';
 
 /** Both spellings are of a number, which no answer such as `2x + 3` can be. */
 function guessesForSpelling(typed: Line, answer: Line): Guess[] {
-  if (letters(answer).length > (isExpr(answer) ? 0 : 1)) return [];
-  if (!someNode(typed, isProduct)) return [];
+  if (isExpr(answer) ? hasLetters(answer) : !isEquation(answer)) return [];
+  if (letters(answer).length > 1 || !someNode(typed, isProduct)) return [];
   const text = wording(typed);
   const respellings: [string, Fault][] = [
     [text.replace(WITH_UNIT, '$1'), 'unit'],
@@ -111,12 +111,10 @@ function guessesFor(typed: Line, answer: Line, unknown?: string): Guess[] {
         ...guessesForTwoValues(typed, answer),
       ];
     default:
-      return hasLetters(typed)
-        ? [
-            ...guessesForSpelling(typed, answer),
-            ...guessesForLetter(typed, unknown),
-          ]
-        : [];
+      if (!hasLetters(typed)) return [];
+      return guessesForSpelling(typed, answer).concat(
+        guessesForLetter(typed, unknown),
+      );
   }
 }
 

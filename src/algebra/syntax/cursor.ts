@@ -2,7 +2,7 @@ import type {ReadOptions} from './spelling';
 import type {Token} from './tokens';
 import {Unreadable} from './unreadable';
 
-const END: Token = {kind: 'symbol', text: ''};
+const END: Token = {kind: '', text: ''};
 
 /** The parser's place among the tokens. */
 export class Cursor {
@@ -20,7 +20,7 @@ export class Cursor {
     this.ahead = this.peek(0);
   }
 
-  /** Past either end there is a token with no text. */
+  /** Past either end there is a token of no kind. */
   peek(offset: number): Token {
     const at = this.index + offset;
     return (at < this.tokens.length && this.tokens[at]) || END;
@@ -37,8 +37,8 @@ export class Cursor {
     return token;
   }
 
-  take(text: string): boolean {
-    const isThere = this.ahead.text === text;
+  take(symbol: string): boolean {
+    const isThere = this.ahead.kind === symbol;
     if (isThere) this.next();
     return isThere;
   }

@@ -29,10 +29,10 @@ function emptySlot(before: string, after: string): Unreadable | undefined {
 
 /** Why there is no number, letter or bracket where one has to be. */
 export function missingOperand(cursor: Cursor): Unreadable {
-  const before = cursor.peek(-1).text;
-  const after = cursor.ahead.text;
+  const before = cursor.peek(-1).kind;
+  const after = cursor.ahead.kind;
   if (CLOSERS.has(before) && isCloser(after)) {
-    const slot = emptySlot(cursor.peek(-2).text, cursor.peek(1).text);
+    const slot = emptySlot(cursor.peek(-2).kind, cursor.peek(1).kind);
     return slot ?? new Unreadable('emptyBrackets');
   }
   const slot = emptySlot(before, after);
@@ -52,6 +52,6 @@ export function missingOperand(cursor: Cursor): Unreadable {
 
 /** Why a bracket does not close where it has to. */
 export function missingCloser(cursor: Cursor): Unreadable {
-  const isComma = cursor.ahead.text === ',';
+  const isComma = cursor.ahead.kind === ',';
   return new Unreadable(isComma ? 'misplacedComma' : 'unclosed');
 }

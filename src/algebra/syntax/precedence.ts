@@ -29,7 +29,8 @@ function startsWithDigit(expr: Expr): boolean {
 
 function factorNeedsThem(product: NodeOf<'product'>, index: number): boolean {
   const factor = product.factors[index];
-  if (!factor) return false;
+  if (!factor || factor.kind === 'letter' || factor.kind === 'group')
+    return false;
   if (product.style !== 'implicit') {
     return index === 0 ? factor.kind === 'sum' : hasOuterSign(factor);
   }

@@ -30,10 +30,10 @@ const isWhole = ({kind, text}: Token) =>
   kind === 'number' && !text.includes('.');
 
 function takeSign(cursor: Cursor): Sign | undefined {
-  const {text} = cursor.ahead;
-  if (text !== '+' && text !== '-' && text !== '±') return undefined;
+  const {kind} = cursor.ahead;
+  if (kind !== '+' && kind !== '-' && kind !== '±') return undefined;
   cursor.next();
-  return text;
+  return kind;
 }
 
 /** signed := sign signed | operand */
@@ -49,7 +49,7 @@ function readSigned(
 }
 
 function readBracketed(cursor: Cursor): Expr {
-  const closer = CLOSERS.get(cursor.ahead.text);
+  const closer = CLOSERS.get(cursor.ahead.kind);
   if (!closer) throw missingOperand(cursor);
   cursor.next();
   const inner = cursor.nested(readSum);
@@ -60,20 +60,21 @@ function readBracketed(cursor: Cursor): Expr {
 function readLetterOrCall(cursor: Cursor): Expr {
   const {letters, functions} = cursor.options;
   const typed = cursor.next().text;
-  const name = matchCase(typed, functions);
-  const opener = cursor.ahead.text;
-  if (opener === '{' || (opener === '(' && functions?.includes(name))) {
-    return {kind: 'call', name, inner: readBracketed(cursor)};
+  const opener = cursor.ahead.kind;
+  if (opener === '{' || opener === '(') {
+    const name = matchCase(typed, functions);
+    if (opener === '{' || functions?.includes(name))
+      return {kind: 'call', name, inner: readBracketed(cursor)};
   }
   return letter(matchCase(typed, letters));
 }
 
 /** atom := number | letter | call | ▢ | root atom | "|" sum "|" | "(" sum ")" */
 function readAtom(cursor: Cursor): Expr {
-  const {kind, text} = cursor.ahead;
+  const {kind} = cursor.ahead;
   if (kind === 'number') return {kind, digits: cursor.next().text};
   if (kind === 'letter') return readLetterOrCall(cursor);
-  if (CLOSERS.has(text)) {
+  if (CLOSERS.has(kind)) {
     // A fraction gets its parentheses back wherever they have to show.
     const inner = readBracketed(cursor);
     return isStacked(inner) ? inner : group(inner);
@@ -111,7 +112,7 @@ function takeMixed(cursor: Cursor): Expr | undefined {
   const isMixed =
     isWhole(cursor.peek(1)) &&
     isWhole(cursor.ahead) &&
-    cursor.peek(2).text === '/' &&
+    cursor.peek(2).kind === '/' &&
     isWhole(cursor.peek(3));
   if (!isMixed) return undefined;
   const whole = cursor.next().text;
@@ -121,12 +122,12 @@ function takeMixed(cursor: Cursor): Expr | undefined {
 }
 
 function isAtFactor(cursor: Cursor, isInBars: boolean): boolean {
-  const {kind, text} = cursor.ahead;
+  const {kind} = cursor.ahead;
   if (kind === 'letter') return true;
-  if (kind === 'symbol')
-    return text === '|' ? !isInBars : OPENS_FACTOR.has(text);
+  if (kind !== 'number')
+    return kind === '|' ? !isInBars : OPENS_FACTOR.has(kind);
   const before = cursor.peek(-1);
-  if (isCloser(before.text) || before.text === '|') return true;
+  if (isCloser(before.kind) || before.kind === '|') return true;
   throw new Unreadable(
     before.kind === 'letter' ? 'numberAfterLetter' : 'adjacentNumbers',
   );
@@ -135,30 +136,30 @@ function isAtFactor(cursor: Cursor, isInBars: boolean): boolean {
 /** run := (mixed | power) ("/" signed power | power)* */
 function readRun(cursor: Cursor, isInBars: boolean): Expr {
   const first = withSuffixes(cursor, takeMixed(cursor) ?? readAtom(cursor));
-  if (cursor.isAtEnd()) return first;
   let factors = [first];
-  for (;;) {
+  while (!cursor.isAtEnd()) {
     if (cursor.take('/')) {
       factors = [quotient(undelimited(product(factors)), readSlot(cursor))];
     } else if (isAtFactor(cursor, isInBars)) {
       factors.push(readPower(cursor));
     } else {
-      return product(factors);
+      break;
     }
   }
+  return product(factors);
 }
 
 /** term := run (("*" | "×" | "÷") signed run)* */
 function readTerm(cursor: Cursor, isInBars: boolean): Expr {
   let term = readRun(cursor, isInBars);
   for (;;) {
-    const {text} = cursor.ahead;
-    if (text !== '*' && text !== '×' && text !== '÷') return term;
+    const {kind} = cursor.ahead;
+    if (kind !== '*' && kind !== '×' && kind !== '÷') return term;
     cursor.next();
     const operand = readSigned(cursor, readRun, isInBars);
-    const style = text === '*' ? 'dot' : 'cross';
+    const style = kind === '*' ? 'dot' : 'cross';
     term =
-      text === '÷'
+      kind === '÷'
         ? quotient(term, operand, 'obelus')
         : product([term, operand], style);
   }

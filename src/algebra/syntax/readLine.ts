@@ -7,24 +7,24 @@ import {Unreadable} from './unreadable';
 
 const RELATION_SIGNS = new Set(['=', '<', '<=', '>', '>=', '≠', '≈']);
 
-const isRelationSign = (text: string): text is RelationSign =>
-  RELATION_SIGNS.has(text);
+const isRelationSign = (kind: string): kind is RelationSign =>
+  RELATION_SIGNS.has(kind);
 
-const isComma = (text: string) => text === ',';
+const isComma = (kind: string) => kind === ',';
 
 /** Whether this bracket comes next, with a certain mark directly inside it. */
 function isAtBracket(
   cursor: Cursor,
   opener: string,
-  isMark: (text: string) => boolean,
+  isMark: (kind: string) => boolean,
 ): boolean {
-  if (cursor.ahead.text !== opener) return false;
+  if (cursor.ahead.kind !== opener) return false;
   for (let offset = 1, depth = 1; depth > 0; offset++) {
-    const {text} = cursor.peek(offset);
-    if (!text) return false;
-    if (depth === 1 && isMark(text)) return true;
-    if (CLOSERS.has(text)) depth++;
-    if (isCloser(text)) depth--;
+    const {kind} = cursor.peek(offset);
+    if (!kind) return false;
+    if (depth === 1 && isMark(kind)) return true;
+    if (CLOSERS.has(kind)) depth++;
+    if (isCloser(kind)) depth--;
   }
   return false;
 }
@@ -35,7 +35,7 @@ function readPair(cursor: Cursor): Pair {
   const x = readSum(cursor);
   if (!cursor.take(',')) throw new Unreadable('misplacedComma');
   const y = readSum(cursor);
-  if (cursor.ahead.text === ']') throw new Unreadable('misplacedComma');
+  if (cursor.ahead.kind === ']') throw new Unreadable('misplacedComma');
   if (!cursor.take(')')) throw missingCloser(cursor);
   return pair(x, y);
 }
@@ -65,9 +65,9 @@ function readStatement(cursor: Cursor): Line {
   if (cursor.isAtEnd()) return first;
   const sides = [first];
   const signs: RelationSign[] = [];
-  for (let {text} = cursor.ahead; isRelationSign(text); {text} = cursor.ahead) {
+  for (let {kind} = cursor.ahead; isRelationSign(kind); {kind} = cursor.ahead) {
     cursor.next();
-    signs.push(text);
+    signs.push(kind);
     sides.push(readSum(cursor));
   }
   return signs.length > 0 ? {kind: 'relation', sides, signs} : first;
@@ -75,7 +75,7 @@ function readStatement(cursor: Cursor): Line {
 
 /** Takes `or` or `and`, with the comma that a sentence would put before it. */
 function takeWord(cursor: Cursor, word: string): boolean {
-  if (cursor.peek(1).text === word) cursor.take(',');
+  if (cursor.peek(1).kind === word) cursor.take(',');
   return cursor.take(word);
 }
 
@@ -113,7 +113,7 @@ export function readLine(cursor: Cursor): Line {
   // People often carry on from the question: "= 12".
   if (!cursor.take('=')) cursor.take('≈');
   const line = readJoined(cursor, 'system', readList);
-  const {text} = cursor.ahead;
-  if (text) throw new Unreadable(isCloser(text) ? 'unopened' : 'misplaced');
+  const {kind} = cursor.ahead;
+  if (kind) throw new Unreadable(isCloser(kind) ? 'unopened' : 'misplaced');
   return line;
 }

@@ -38,9 +38,12 @@ const INVISIBLE = /[\u200b-\u200f\u2060]/g;
 const SUPERSCRIPTS = /[⁰¹²³⁴-⁹⁺⁻ⁿˣ]+/g;
 const FRACTION_GLYPH = /(\d ?)?([¼-¾⅐-⅞])/g;
 const DIGITS_WITH_COMMAS = /[\d.]+(,[\d.]+)+/g;
-const PLUS_THEN_MINUS = /\+[-−]/;
 const X_FOR_TIMES = /(\d\s*)x(?=\s*10\s*\^)/gi;
+const PI = /pi/gi;
 const THOUSANDS = /^[1-9]\d{0,2}(,\d{3})+(\.\d*)?$/;
+
+/** Most lines have no sign of any of these, which one look can tell. */
+const MAY_NEED_RESPELLING = /[^ -~]|,\d{3}|\+-|10\s*\^|pi/i;
 
 const plain = (glyphs: string) => glyphs.normalize('NFKC');
 
@@ -55,7 +58,6 @@ function spellOutGlyphs(text: string): string {
 }
 
 function joinThousands(text: string): string {
-  if (!text.includes(',')) return text;
   return text.replace(DIGITS_WITH_COMMAS, digits =>
     THOUSANDS.test(digits) ? digits.replace(/,/g, '') : digits,
   );
@@ -67,25 +69,19 @@ function joinPlusMinus(text: string, values: ReadOptions['values']): string {
   return text.replace(/(^|[=(,])\s*\+[-−]| \+[-−] /g, '$1±');
 }
 
-/** The letters that stand in for `×` and `π` on a keyboard. */
-function withSymbols(text: string, letters: ReadOptions['letters']): string {
-  const crossed = text.includes('10') ? text.replace(X_FOR_TIMES, '$1×') : text;
-  return letters?.includes('π') ? crossed.replace(/pi/gi, 'π') : crossed;
-}
-
 /** Rewrites the spellings that span more than one token. */
 export function respell(typed: string, {values, letters}: ReadOptions): string {
-  const plainText = NOT_ASCII.test(typed) ? spellOutGlyphs(typed) : typed;
-  const text = withSymbols(plainText, letters);
-  const signed = PLUS_THEN_MINUS.test(text)
-    ? joinPlusMinus(text, values)
-    : text;
+  if (!MAY_NEED_RESPELLING.test(typed)) return typed;
+  const spelled = NOT_ASCII.test(typed) ? spellOutGlyphs(typed) : typed;
+  const crossed = spelled.replace(X_FOR_TIMES, '$1×');
+  const text = letters?.includes('π') ? crossed.replace(PI, 'π') : crossed;
+  const signed = joinPlusMinus(text, values);
   return values === 'one' ? joinThousands(signed) : signed;
 }
 
 /** The problem's own letter, where the typed one differs only in case. */
-export function matchCase(name: string, known: readonly string[] = []): string {
-  if (known.length === 0 || known.includes(name)) return name;
+export function matchCase(name: string, known?: readonly string[]): string {
+  if (!known || known.includes(name)) return name;
   const lower = name.toLowerCase();
   return known.find(other => other.toLowerCase() === lower) ?? name;
 }

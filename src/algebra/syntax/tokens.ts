@@ -1,8 +1,9 @@
 import {Unreadable} from './unreadable';
 
 export interface Token {
-  kind: 'number' | 'letter' | 'symbol';
-  /** One spelling for each meaning: `≤` and `=<` are both `<=`. */
+  /** `number`, `letter`, or a symbol in its one spelling: `≤` and `=<` are both `<=`. */
+  kind: string;
+  /** A number's digits, or a letter's name. */
   text: string;
 }
 
@@ -27,6 +28,7 @@ const SPELLINGS = new Map(
     cbrt: ['∛'],
   }).flatMap(([symbol, others]) => others.map(other => [other, symbol])),
 );
+for (const symbol of SYMBOLS) SPELLINGS.set(symbol, symbol);
 
 const WORD = /sqrt|cbrt|abs(?=\s*\()|or|and/;
 const LETTER = /[a-zπ](?:_(?:\d+|[a-z]|\([^()]+\)))?/i;
@@ -39,6 +41,7 @@ const SPACE_OR_DOLLARS = /^[\s$]/;
 
 const ZERO = '0'.charCodeAt(0);
 const NINE = '9'.charCodeAt(0);
+const SPACE = ' '.charCodeAt(0);
 const POINT = '.'.charCodeAt(0);
 
 const isInNumber = (code: number) =>
@@ -55,21 +58,19 @@ function tidyDigits(digits: string): string {
 }
 
 function letterOrSymbol(piece: string): Token {
-  if (SYMBOLS.has(piece)) return {kind: 'symbol', text: piece};
   const text = piece.replace(/\s/g, '');
-  const symbol = SPELLINGS.get(text) ?? text.toLowerCase();
-  if (SYMBOLS.has(symbol)) return {kind: 'symbol', text: symbol};
+  const symbol = SPELLINGS.get(text.toLowerCase());
+  if (symbol) return {kind: symbol, text};
   if (LETTER.test(text.charAt(0))) return {kind: 'letter', text};
   throw new Unreadable('unknownSymbol');
 }
 
-/** The pieces that most lines are made of, ready made. */
-const COMMON_TOKENS = new Map(
-  [...SYMBOLS, ...'abcdefghijklmnopqrstuvwxyz'].map(piece => [
-    piece,
-    letterOrSymbol(piece),
-  ]),
-);
+/** The characters that most lines are made of, ready made and listed by their codes. */
+const COMMON_TOKENS = Array.from({length: 128}, (_, code) => {
+  const character = String.fromCharCode(code);
+  const isToken = SYMBOLS.has(character) || LETTER.test(character);
+  return isToken ? letterOrSymbol(character) : undefined;
+});
 
 function endOfNumber(text: string, start: number): number {
   let end = start;
@@ -77,30 +78,37 @@ function endOfNumber(text: string, start: number): number {
   return end;
 }
 
-/** The word, letter or sign that starts here. */
-function pieceAt(text: string, start: number): string {
+/** The end of the word, letter or sign that starts here. */
+function endOfPiece(text: string, start: number): number {
+  const isLast = start + 1 === text.length;
+  if (isLast || isInNumber(text.charCodeAt(start + 1))) return start + 1;
   LONG_PIECE.lastIndex = start;
-  return LONG_PIECE.test(text)
-    ? text.slice(start, LONG_PIECE.lastIndex)
-    : text.charAt(start);
+  return LONG_PIECE.test(text) ? LONG_PIECE.lastIndex : start + 1;
+}
+
+/** Nothing, for a space or a dollar sign. */
+function tokenBetween(text: string, start: number, end: number) {
+  const code = text.charCodeAt(start);
+  const isCommon = end === start + 1 && code < COMMON_TOKENS.length;
+  const common = isCommon && COMMON_TOKENS[code];
+  if (common) return common;
+  const piece = text.slice(start, end);
+  return SPACE_OR_DOLLARS.test(piece) ? undefined : letterOrSymbol(piece);
 }
 
 export function tokenize(text: string): Token[] {
   const tokens: Token[] = [];
-  for (let at = 0; at < text.length;) {
-    const end = endOfNumber(text, at);
-    if (end > at) {
-      tokens.push({kind: 'number', text: tidyDigits(text.slice(at, end))});
-      at = end;
-    } else if (text.charAt(at) === ' ') {
-      at++;
+  for (let start = 0, end = 0; start < text.length; start = end) {
+    const code = text.charCodeAt(start);
+    if (code === SPACE) {
+      end = start + 1;
+    } else if (isInNumber(code)) {
+      end = endOfNumber(text, start);
+      tokens.push({kind: 'number', text: tidyDigits(text.slice(start, end))});
     } else {
-      const piece = pieceAt(text, at);
-      const common = COMMON_TOKENS.get(piece);
-      if (common) tokens.push(common);
-      else if (!SPACE_OR_DOLLARS.test(piece))
-        tokens.push(letterOrSymbol(piece));
-      at += piece.length;
+      end = endOfPiece(text, start);
+      const token = tokenBetween(text, start, end);
+      if (token) tokens.push(token);
     }
   }
   return tokens;

@@ -24,7 +24,19 @@ export type Assignment = Readonly<Record<string, Value>>;
 const THIRD = new Fraction(1, 3);
 const HUNDREDTH = fromRational(new Fraction(1, 100));
 
-const numberValue = (digits: string) => fromRational(fromDigits(digits));
+const readyMade = (keys: string[], make: (key: string) => Value) => {
+  const common = new Map(keys.map(key => [key, make(key)]));
+  return (key: string) => common.get(key) ?? make(key);
+};
+
+// Every line is built from these few, and a value is never changed.
+const numberValue = readyMade(
+  Array.from({length: 101}, (_, whole) => String(whole)),
+  digits => fromRational(fromDigits(digits)),
+);
+const letterValue = readyMade([...'abcdefghijklmnopqrstuvwxyz'], name =>
+  fromPolynomial(variable(name)),
+);
 
 function sumValue(
   {terms}: NodeOf<'sum'>,
@@ -102,7 +114,7 @@ export function valueOf(expr: Expr, given?: Assignment): Value | undefined {
     case 'number':
       return numberValue(expr.digits);
     case 'letter':
-      return given?.[expr.name] ?? fromPolynomial(variable(expr.name));
+      return given?.[expr.name] ?? letterValue(expr.name);
     case 'sum':
       return sumValue(expr, given);
     case 'product':

@@ -11,7 +11,7 @@ import {
 import {isNumeric} from './coefficients';
 import {normOf, splitAtRoot} from './conjugate';
 import {integerRoot} from './integers';
-import {samePolynomial} from './polynomial';
+import {samePolynomial, UNIT} from './polynomial';
 import {isNegative, tenTo, withPoint, ZERO} from './rational';
 import type {Monomial, Polynomial, Power, Value} from './types';
 
@@ -84,12 +84,16 @@ export function signOf({top, bottom}: Value): number | undefined {
 
 export const compareValues = (a: Value, b: Value) => signOf(subtract(a, b));
 
-const hasRadicand = (terms: Polynomial) =>
-  terms.some(({powers}) => powers.some(({base}) => base.kind === 'radicand'));
+function hasRadicand(terms: Polynomial): boolean {
+  for (const {powers} of terms) {
+    for (const {base} of powers) if (base.kind === 'radicand') return true;
+  }
+  return false;
+}
 
 /** Only roots of sums can write one value in two ways. */
 const hasRootOfSum = ({top, bottom}: Value) =>
-  hasRadicand(top) || hasRadicand(bottom);
+  hasRadicand(top) || (bottom !== UNIT && hasRadicand(bottom));
 
 /** `√(3 + 2√2) - √2 - 1` is zero without looking it, and must not be divided by. */
 export function revealZero(value: Value): Value {

@@ -36,6 +36,7 @@ export function asConstant(polynomial: Polynomial): Fraction | undefined {
 }
 
 export function samePolynomial(a: Polynomial, b: Polynomial): boolean {
+  if (a === b) return true;
   if (a.length !== b.length) return false;
   return a.every((mine, index) => {
     const theirs = b[index];

@@ -24,7 +24,7 @@ import {hasAnswerShape} from './typedLine';
 
 function readAnswer(key: AnswerKey, text: string): Line | undefined {
   const answer = parse(key.answer);
-  const reading = read(text, readOptionsFor(answer, key.unknown));
+  const reading = read(text, readOptionsFor(key, answer));
   return reading.ok ? asMeant(reading.line, answer, key) : undefined;
 }
 

@@ -2,7 +2,7 @@ import {expandPlusMinus} from '../../syntax/plusMinus';
 import {linksOf} from '../../syntax/relations';
 import {soleSign, statementsIn} from '../../syntax/statements';
 import type {Expr, Line, Relation} from '../../syntax/tree';
-import {letters, ungroup} from '../../syntax/walk';
+import {isExpr, letters, ungroup} from '../../syntax/walk';
 import {solutionsOf} from '../../value';
 import {firstFault, type Fault} from './fault';
 
@@ -28,6 +28,7 @@ export function valuesFault(
   unknown: string | undefined,
   faultOf: (value: Expr) => Fault | undefined,
 ): Fault | undefined {
+  if (isExpr(line)) return firstFault(expandPlusMinus(line), faultOf);
   const inAny = (parts: readonly Line[], name?: string) =>
     firstFault(parts, part => valuesFault(part, name, faultOf));
   switch (line.kind) {
@@ -48,8 +49,6 @@ export function valuesFault(
       if (values) return inAny(values);
       return unknown ? 'notSolvedFor' : 'notSolved';
     }
-    default:
-      return firstFault(expandPlusMinus(line), faultOf);
   }
 }
 

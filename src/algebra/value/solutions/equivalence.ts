@@ -24,6 +24,7 @@ import {sameGraph} from './graphs';
 import {guardedParts, intervalsOf, sameIntervals} from './intervals';
 import {sameLinear} from './linear';
 import {sameSignTable} from './signTable';
+import {sameWhenSolved} from './solvedAlike';
 import {sameSystem, solveSystem} from './systems';
 import {allFound} from './zeros';
 
@@ -163,8 +164,10 @@ function sameLine(a: Line, b: Line, unknown?: string): boolean | Unsettled {
     if (outcome === 'unsure') return alwaysEqual(a, b);
     if (outcome) return outcome === 'same';
   }
-  const isSame = sameLinear(a, b);
-  if (isSame !== undefined) return isSame;
+  if (a.kind === 'relation' && b.kind === 'relation') {
+    const isSame = sameWhenSolved(a, b) ?? sameLinear(a, b);
+    if (isSame !== undefined) return isSame;
+  }
   if (a.kind === 'phrase' && b.kind === 'phrase') return a.phrase === b.phrase;
   if (hasBlank(a) || hasBlank(b)) return false;
   const mine = itemsOf(a);

@@ -40,6 +40,7 @@ function guardedPart(expr: Expr): Expr | undefined {
 
 /** The parts whose sign decides whether an expression has a value, or which. */
 export function guardedParts(expr: Expr, found: Expr[] = []): Expr[] {
+  if (expr.kind === 'number' || expr.kind === 'letter') return found;
   const part = guardedPart(expr);
   if (part && part.kind !== 'number') found.push(part);
   for (const child of children(expr)) guardedParts(child, found);
