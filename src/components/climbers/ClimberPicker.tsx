@@ -42,6 +42,7 @@ export function ClimberPicker({
   return (
     <ScreenFrame
       legIndex={BRAND_SCENE}
+      isSparse={!hasClimbers}
       topBar={<TopBar onBack={onBack} />}
       hero={<Wordmark />}
       sceneHeight={224}>

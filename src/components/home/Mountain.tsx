@@ -80,7 +80,7 @@ export const Mountain = memo(function Mountain({
           <TrailLine path={trailBetween(0, altitudeM)} width={7} isWalked />
           <Circle cx={shore.x} cy={shore.y} r={4} fill={FIXED_COLORS.amber} />
           <G fontFamily={FACES.medium} fontSize={13} fill={FIXED_COLORS.white}>
-            <Text x={shore.x + 18} y={shore.y + 6}>
+            <Text x={shore.x + 36} y={shore.y - 2}>
               {t('route.seaLevel')}
             </Text>
             <Text x={summit.x + 19} y={summit.y + 4}>

@@ -6,8 +6,10 @@ import {UprightFrame} from './UprightFrame';
 
 /** Cards in front of a leg's scenery. Large text needs the whole width, however the device is held. */
 export function ScreenFrame(props: FrameProps) {
-  const {hasTwoColumns} = useSizes();
+  const {hasTwoColumns, sizeClass} = useSizes();
   const hasLargeText = useHasLargeText();
-  const Frame = hasTwoColumns && !hasLargeText ? SidewaysFrame : UprightFrame;
+  const isPoster = props.isSparse && sizeClass === 'wide';
+  const Frame =
+    hasTwoColumns && !hasLargeText && !isPoster ? SidewaysFrame : UprightFrame;
   return <Frame {...props} />;
 }

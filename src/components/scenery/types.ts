@@ -9,6 +9,8 @@ export interface FrameProps {
   sceneHeight?: number;
   /** When false, the children get all the spare height and nothing scrolls. */
   scrolls?: boolean;
+  /** So little would leave half of a tablet empty, so the scenery keeps the whole width. */
+  isSparse?: boolean;
   dock?: ReactNode;
   children: ReactNode;
 }

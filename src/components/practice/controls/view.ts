@@ -44,12 +44,15 @@ export function takesTyping(
   return hasField && work.status === 'open' && !isScratching;
 }
 
+/**
+ * When an open problem's card takes the room of the sky. Where all that follows the
+ * card scrolls with it, only the card alone can, or its Close would scroll away.
+ */
+export type SkyCover = 'never' | 'whenAlone' | 'aboveInput' | 'always';
+
 interface Room {
   isTight: boolean;
-  /** Whether the open problem's card needs the room of the sky. */
-  isCrowded: boolean;
-  /** Whether what follows the card scrolls with it, and would take its Close away. */
-  scrollsAsOne: boolean;
+  coversSky: SkyCover;
   /** Whether moves and input can stay open together. */
   fitsAll: boolean;
 }
@@ -59,7 +62,7 @@ export function shownParts(
   work: Work,
   view: PracticeView,
   hasOffers: boolean,
-  {isTight, isCrowded, scrollsAsOne, fitsAll}: Room,
+  {isTight, coversSky, fitsAll}: Room,
 ) {
   const kind = view.field === 'answer' ? work.problem.expected.kind : 'typed';
   const isOpen = work.status === 'open';
@@ -79,10 +82,14 @@ export function shownParts(
   const keypad = kind === 'typed' && (fitsAll || (isOpen && panel === 'input'));
   const board =
     isClear && kind === 'drawn' && !(isTight && (moves || isHelping));
-  const isCardAlone =
-    (keypad || board) && view.field === 'answer' && !work.feedback;
+  const coverings = {
+    never: false,
+    whenAlone: (keypad || board) && view.field === 'answer' && !work.feedback,
+    aboveInput: keypad || board,
+    always: true,
+  };
   return {
-    sky: !(isCrowded && isOpen && (isCardAlone || !scrollsAsOne)),
+    sky: !(isOpen && coverings[coversSky]),
     moves: isClear && moves,
     keypad,
     board,

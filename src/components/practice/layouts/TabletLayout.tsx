@@ -35,7 +35,7 @@ export function TabletLayout({open, ...parts}: LayoutProps) {
           {marginLeft: inset, marginRight: right, marginBottom: bottom},
         ]}>
         <View style={styles.work}>
-          <Card style={styles.card}>
+          <Card style={[styles.card, !isChoice && styles.spring]}>
             {parts.page}
             {parts.moves}
           </Card>
@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
   },
   tallDesk: {minHeight: '66%'},
   work: {flex: 1, gap: GAP, maxWidth: COLUMN_WIDTH},
-  card: {flexGrow: 1, flexShrink: 3, padding: 20},
+  card: {flexShrink: 3, padding: 20},
   spring: {flexGrow: 1},
   scratchpad: {flex: 1.4},
   input: {

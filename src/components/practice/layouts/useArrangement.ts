@@ -6,6 +6,7 @@ import {
 } from '../../../config/practice';
 import type {Problem} from '../../../course/problem';
 import {useSizes} from '../../../hooks/useSizes';
+import type {SkyCover} from '../controls/view';
 import {ScrollingLayout} from './ScrollingLayout';
 import {SidewaysLayout} from './SidewaysLayout';
 import {TabletLayout} from './TabletLayout';
@@ -31,6 +32,16 @@ const hasLongStory = ({text = ''}: Problem) => text.length > LONG_STORY;
 const isDrawnOnGrid = ({expected}: Problem) =>
   expected.kind === 'drawn' && expected.board.kind === 'graph';
 
+function coverWhenCrowded(
+  layout: keyof typeof LAYOUTS,
+  height: number,
+): SkyCover {
+  if (layout === 'scrolling') {
+    return 'whenAlone';
+  }
+  return height < LOW_KEYPAD_HEIGHT ? 'always' : 'aboveInput';
+}
+
 /** The layout for this window, and how much room it leaves a problem. */
 export function useArrangement(problem: Problem) {
   const {isTight, hasTwoColumns} = useSizes();
@@ -41,13 +52,14 @@ export function useArrangement(problem: Problem) {
     hasTallFigure(problem) ||
     (isDrawnOnGrid(problem) && !hasTwoColumns) ||
     (hasLongStory(problem) && isVeryShort);
-  const isCrowded = hasTallCard && isTight && height < CROWDED_HEIGHT;
+  const isShort = isTight && height < CROWDED_HEIGHT;
+  const needsRow = isShort && (hasTallCard || hasLongStory(problem));
   return {
     Layout: LAYOUTS[name],
     isTight,
-    isCrowded,
-    scrollsAsOne: name === 'scrolling',
+    coversSky:
+      hasTallCard && isShort ? coverWhenCrowded(name, height) : 'never',
     fitsAll: name === 'tablet' || height >= ROOM_FOR_ALL_HEIGHT,
-    hasLowKeypad: isVeryShort || (isCrowded && !hasTwoColumns),
+    hasLowKeypad: isVeryShort || (needsRow && !hasTwoColumns),
   };
 }

@@ -2,6 +2,7 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import type {Offer} from '../../../climb/work/types';
+import {useHasLargeText} from '../../../hooks/useTextScale';
 import {TapGuard} from '../../common/TapGuard';
 import {useControls} from '../controls/useControls';
 import {MoveChip} from './MoveChip';
@@ -28,6 +29,7 @@ export const ChipRow = memo(function ChipRow({
   const {chooseMove, chooseOption} = useControls();
   // Openings take a row each, unless a figure needs the height.
   const sharesRow = hasFigure && offers.length === 2;
+  const inRow = useHasLargeText() && offers.length === 4 ? 2 : offers.length;
   return (
     <TapGuard
       scene={`${scene} ${asking?.label}`}
@@ -51,7 +53,7 @@ export const ChipRow = memo(function ChipRow({
               operation={offer.operation}
               minWidth={
                 sharesRow || offer.source.kind === 'rule'
-                  ? `${EVEN_SHARE / offers.length}%`
+                  ? `${EVEN_SHARE / inRow}%`
                   : '100%'
               }
               onPress={() => chooseMove(offer)}

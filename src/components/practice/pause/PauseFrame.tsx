@@ -36,6 +36,7 @@ export function PauseFrame({
   return (
     <ScreenFrame
       legIndex={legIndex}
+      isSparse
       topBar={
         <TopBar onClose={onClose}>
           <StatusPill hasDetail={width >= PILL_DETAIL_WIDTH * textScale} />
