@@ -3,11 +3,17 @@ import {launchOptions} from './test/e2e/support/chromium';
 
 const port = Number(process.env.E2E_PORT ?? 4173);
 
+// React gives its warnings only on the dev server.
+const server = process.env.DEV_SERVER
+  ? 'npm run dev'
+  : 'npm run preview:build -- --logLevel error && npm run preview:serve';
+
 export default defineConfig({
   testDir: 'test/e2e',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: 2,
+  // One more than two cores, since a test often waits for a frame or a timer.
+  workers: 3,
   reporter: 'list',
   // Generous, because a slow machine must not fail a test.
   timeout: 120_000,
@@ -22,7 +28,7 @@ export default defineConfig({
     launchOptions,
   },
   webServer: {
-    command: `npm run preview:build -- --logLevel error && npm run preview:serve -- --port ${port} --strictPort`,
+    command: `${server} -- --port ${port} --strictPort`,
     port,
     timeout: 180_000,
     // Lets Vite release its lock, which would refuse a run right after this one.
