@@ -3,14 +3,15 @@ import type {Offer} from '../../components/home/goal';
 import {Home} from '../../components/home/Home';
 import {useActions} from '../../hooks/useActions';
 import {useAppStore} from '../../hooks/useAppStore';
-import type {RouteProps} from '../types';
-import {useClimbInView} from '../useClimbInView';
 import {useGoTo} from '../useGoTo';
+import {withClimbInView} from '../withClimbInView';
 
-export function HomeRoute({navigation}: RouteProps<'Home'>) {
+export const HomeRoute = withClimbInView<'Home'>(function HomeRoute({
+  climb,
+  navigation,
+}) {
   const actions = useActions();
   const goTo = useGoTo();
-  const climb = useClimbInView();
   const today = useAppStore(state => state.today);
   const isUnlocked = useAppStore(state => state.isUnlocked);
   useFocusEffect(actions.leave);
@@ -24,18 +25,16 @@ export function HomeRoute({navigation}: RouteProps<'Home'>) {
   }
 
   return (
-    climb && (
-      <Home
-        climb={climb}
-        today={today}
-        isUnlocked={isUnlocked}
-        onContinue={() => goTo(actions.continueClimb())}
-        onOffer={handleOffer}
-        onWindow={() => goTo(actions.startWindow())}
-        onOpen={link => navigation.navigate(link)}
-        onSwitch={() => navigation.navigate('Climbers')}
-        onDismissTip={actions.dismissTip}
-      />
-    )
+    <Home
+      climb={climb}
+      today={today}
+      isUnlocked={isUnlocked}
+      onContinue={() => goTo(actions.continueClimb())}
+      onOffer={handleOffer}
+      onWindow={() => goTo(actions.startWindow())}
+      onOpen={link => navigation.navigate(link)}
+      onSwitch={() => navigation.navigate('Climbers')}
+      onDismissTip={actions.dismissTip}
+    />
   );
-}
+});

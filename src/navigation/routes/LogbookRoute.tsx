@@ -2,14 +2,15 @@ import {isSkillOpen, playingLeg} from '../../climb/legs';
 import {Logbook} from '../../components/logbook/Logbook';
 import {useActions} from '../../hooks/useActions';
 import {useAppStore} from '../../hooks/useAppStore';
-import type {RouteProps} from '../types';
-import {useClimbInView} from '../useClimbInView';
 import {useGoTo} from '../useGoTo';
+import {withClimbInView} from '../withClimbInView';
 
-export function LogbookRoute({navigation}: RouteProps<'Logbook'>) {
+export const LogbookRoute = withClimbInView<'Logbook'>(function LogbookRoute({
+  climb,
+  navigation,
+}) {
   const actions = useActions();
   const goTo = useGoTo();
-  const climb = useClimbInView();
   const isUnlocked = useAppStore(state => state.isUnlocked);
 
   function handleLesson(skillId: string) {
@@ -21,16 +22,14 @@ export function LogbookRoute({navigation}: RouteProps<'Logbook'>) {
   }
 
   return (
-    climb && (
-      <Logbook
-        climb={climb}
-        legIndex={playingLeg(climb.standing, isUnlocked).index}
-        onLesson={handleLesson}
-        onPractice={skillId => goTo(actions.practiceSkill(skillId))}
-        onRetry={miss => goTo(actions.retryMiss(miss))}
-        onContinue={() => goTo(actions.continueClimb())}
-        onBack={navigation.goBack}
-      />
-    )
+    <Logbook
+      climb={climb}
+      legIndex={playingLeg(climb.standing, isUnlocked).index}
+      onLesson={handleLesson}
+      onPractice={skillId => goTo(actions.practiceSkill(skillId))}
+      onRetry={miss => goTo(actions.retryMiss(miss))}
+      onContinue={() => goTo(actions.continueClimb())}
+      onBack={navigation.goBack}
+    />
   );
-}
+});

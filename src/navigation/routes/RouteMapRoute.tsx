@@ -4,34 +4,31 @@ import {RouteMap} from '../../components/route/RouteMap';
 import type {Leg} from '../../course/route';
 import {useActions} from '../../hooks/useActions';
 import {useAppStore} from '../../hooks/useAppStore';
-import type {RouteProps} from '../types';
-import {useClimbInView} from '../useClimbInView';
 import {useGoTo} from '../useGoTo';
+import {withClimbInView} from '../withClimbInView';
 
-export function RouteMapRoute({navigation}: RouteProps<'RouteMap'>) {
-  const {startTest} = useActions();
-  const goTo = useGoTo();
-  const climb = useClimbInView();
-  const isUnlocked = useAppStore(state => state.isUnlocked);
-  if (!climb) {
-    return null;
-  }
+export const RouteMapRoute = withClimbInView<'RouteMap'>(
+  function RouteMapRoute({climb, navigation}) {
+    const {startTest} = useActions();
+    const goTo = useGoTo();
+    const isUnlocked = useAppStore(state => state.isUnlocked);
 
-  const handleLeg = (leg: Leg) => {
-    if (legAccess(climb, leg, isUnlocked) === 'locked') {
-      navigation.navigate('Unlock');
-    } else {
-      navigation.navigate('Leg', {legIndex: leg.index});
-    }
-  };
+    const handleLeg = (leg: Leg) => {
+      if (legAccess(climb, leg, isUnlocked) === 'locked') {
+        navigation.navigate('Unlock');
+      } else {
+        navigation.navigate('Leg', {legIndex: leg.index});
+      }
+    };
 
-  return (
-    <RouteMap
-      climb={climb}
-      isUnlocked={isUnlocked}
-      onLeg={handleLeg}
-      onFinalTest={() => goTo(startTest(FINAL_TEST))}
-      onBack={navigation.goBack}
-    />
-  );
-}
+    return (
+      <RouteMap
+        climb={climb}
+        isUnlocked={isUnlocked}
+        onLeg={handleLeg}
+        onFinalTest={() => goTo(startTest(FINAL_TEST))}
+        onBack={navigation.goBack}
+      />
+    );
+  },
+);
