@@ -1,4 +1,4 @@
-import {useReducer} from 'react';
+import {memo, useReducer} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {RADIUS, SPACE} from '../../config/spacing';
@@ -37,6 +37,17 @@ function speakStep({label, expr}: LessonStep): string {
     : speakSentence(label);
 }
 
+const LessonTopBar = memo(function LessonTopBar({
+  onClose,
+}: Pick<LessonScreenProps, 'onClose'>) {
+  const {t} = useTranslation();
+  return (
+    <TopBar onClose={onClose}>
+      <Pill icon="book" label={t('lesson.title')} />
+    </TopBar>
+  );
+});
+
 export function LessonScreen({
   skill,
   lesson,
@@ -44,7 +55,6 @@ export function LessonScreen({
   onExit,
   onClose,
 }: LessonScreenProps) {
-  const {t} = useTranslation();
   const {dock} = usePalette();
   const isLow = useSizes().sizeClass === 'landscape';
   const fontScale = useMathScale();
@@ -76,11 +86,7 @@ export function LessonScreen({
       legIndex={skill.legIndex}
       scrolls={false}
       sceneHeight={isLow ? 0 : SCENE_HEIGHT}
-      topBar={
-        <TopBar onClose={onClose}>
-          <Pill icon="book" label={t('lesson.title')} />
-        </TopBar>
-      }
+      topBar={<LessonTopBar onClose={onClose} />}
       dock={!isLow && <Dock>{controls}</Dock>}>
       <View style={styles.columns}>
         <Card style={styles.card}>

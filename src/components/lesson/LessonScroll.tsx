@@ -19,7 +19,12 @@ const BEFORE_LOADING: PageLayout = {height: 1, places: {}};
 export function LessonScroll({blocksFor, spotlight}: LessonScrollProps) {
   const {accent} = usePalette();
   const [viewport, handleLayout] = useMeasuredSize();
-  const [layout, setLayout] = useState(BEFORE_LOADING);
+  // Kept as text, so that the same report twice renders nothing.
+  const [report, setReport] = useState<string>();
+  const layout: PageLayout = useMemo(
+    () => (report ? JSON.parse(report) : BEFORE_LOADING),
+    [report],
+  );
   const scroller = useRef<ScrollView>(null);
   const offset = useRef(0);
   const animated = !useReducedMotion();
@@ -62,7 +67,7 @@ export function LessonScroll({blocksFor, spotlight}: LessonScrollProps) {
         />
       )}
       {blocks && (
-        <TypesetPage blocks={blocks} layout={layout} onLayout={setLayout} />
+        <TypesetPage blocks={blocks} layout={layout} onReport={setReport} />
       )}
     </ScrollView>
   );

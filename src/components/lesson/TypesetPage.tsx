@@ -1,4 +1,4 @@
-import {useCallback, useState} from 'react';
+import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {usePalette} from '../../hooks/usePalette';
 import {useServices} from '../../hooks/useServices';
@@ -15,14 +15,15 @@ import type {Block} from './types';
 interface TypesetPageProps {
   blocks: Block[];
   layout: PageLayout;
-  onLayout(layout: PageLayout): void;
+  /** Gets a `PageLayout` as JSON. */
+  onReport(report: string): void;
 }
 
 /**
  * The HTML view only typesets, since phones' screen readers miss KaTeX. It
  * reports where each block lies, and words, buttons and figures are laid there.
  */
-export function TypesetPage({blocks, layout, onLayout}: TypesetPageProps) {
+export function TypesetPage({blocks, layout, onReport}: TypesetPageProps) {
   const {HtmlView} = useServices();
   const css = pageStyle(usePalette(), useTextScale());
   const [heights, setHeights] = useState<Record<string, number>>({});
@@ -36,10 +37,6 @@ export function TypesetPage({blocks, layout, onLayout}: TypesetPageProps) {
           : `<div style="height:${heights[block.id] ?? 0}px"></div>`,
     })),
   };
-  const handleMessage = useCallback(
-    (message: string) => onLayout(JSON.parse(message)),
-    [onLayout],
-  );
 
   function handleMeasure(id: string, height: number) {
     setHeights(known => ({...known, [id]: height}));
@@ -51,7 +48,7 @@ export function TypesetPage({blocks, layout, onLayout}: TypesetPageProps) {
         <HtmlView
           html={PAGE_HTML}
           message={JSON.stringify(content)}
-          onMessage={handleMessage}
+          onMessage={onReport}
         />
       </View>
       {blocks.map(block => {
