@@ -49,6 +49,8 @@ export default defineConfig(({mode}) => ({
   build: {
     outDir: '../out/preview',
     emptyOutDir: true,
+    // A patch that is earned with the network off still has its cloth.
+    assetsInlineLimit: file => file.includes('assets/patches/') || undefined,
     rolldownOptions: {
       input: ['index.html', 'panel.html'].map(
         page => `${import.meta.dirname}/${page}`,
