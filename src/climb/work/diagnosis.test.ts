@@ -1,4 +1,5 @@
 import {check, solving, workOn, write} from '../../../test/working';
+import {storyProblem} from '../../course/kit';
 import {idealDrawing} from '../../drawing/drawings';
 import {STANDARD_AXIS, STANDARD_GRID} from '../../drawing/grid';
 import {say} from '../../i18n';
@@ -180,4 +181,18 @@ describe('a drawing is read as algebra', () => {
     const stage = {start: 'y + 2 = -x', form: 'solved-for', unknown: 'y'};
     expect(mistakeIn(stage, board, from(-2), from(2))).toBe('wrong-inverse');
   });
+});
+
+test('a factoring story is not blamed on the quadratic formula', () => {
+  const story = storyProblem({
+    text: 'A floor of 55 square feet is `x` by `x + 6` feet. How wide is it?',
+    model: 'x(x + 6) = 55',
+    modelWords: {},
+    ending: [{label: 'A width is positive', line: 'x = 5'}],
+    answer: '5',
+    slips: [],
+  });
+  const mistakeBy = skill => check(workOn(story, {skill}), '2').grade.mistake;
+  expect(mistakeBy('quadratic-models')).toBe('short-fraction-bar');
+  expect(mistakeBy('factoring-word-problems')).toBeUndefined();
 });
