@@ -108,11 +108,10 @@ function verdictOn(
     const fix = fixForForm(key, answer, typed, unknown);
     return fix ? {kind: 'wrong-form', fix} : {kind: 'correct'};
   }
-  const fix = excuse?.(
-    typed,
-    answer,
-    key.isRule ? letters(answer)[0] : unknown,
-  );
+  const fix = excuse?.(typed, answer, {
+    question: key.question,
+    unknown: key.isRule ? letters(answer)[0] : unknown,
+  });
   if (fix) return {kind: 'wrong-form', fix};
   const other = key.alsoRight?.[0];
   if (!other) return {kind: 'wrong'};

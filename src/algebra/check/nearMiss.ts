@@ -15,6 +15,9 @@ import {
 import {areEquivalent} from '../value';
 import {describeFault, type Fault} from './forms/fault';
 import {wording} from './intent';
+import type {AnswerKey} from './types';
+
+type Asking = Pick<AnswerKey, 'question' | 'unknown'>;
 
 /** What may have been meant, and the slip that it would be. */
 type Guess = [meant: Line, slip: Fault];
@@ -63,9 +66,9 @@ function guessesForBoundaries(typed: Line, answer: Line): Guess[] {
   return areFound ? [[answer, 'boundariesOnly']] : [];
 }
 
-/** `18 km/h` or `x = 18 hours`, as `wording` has it. A lone letter could be algebra. */
+/** `18 km/h` or `x = 18 hours`, as `wording` has it. */
 const WITH_UNIT =
-  /^((?:[a-z]=)?-?[\d./]+)([kcm]m|[km]g|ml|in|ft|yd|mi|lb|oz|hr|mph|min|sec|day|gal|lbs|hrs|[a-z]{4,})(\^[23]|\/[a-z]+)?$/i;
+  /^((?:[a-z]=)?-?[\d./]+)([kcm]?m|[km]g|ml|in|ft|yd|mi|lb|oz|hr|mph|min|sec|day|gal|lbs|hrs|[a-z]{4,})(\^[23]|\/[a-z]+)?$/i;
 
 /** A calculator’s `3.7e-6`. */
 const WITH_E = /^(-?[\d.]+)e([-+]\d+)$/i;
@@ -73,12 +76,19 @@ const WITH_E = /^(-?[\d.]+)e([-+]\d+)$/i;
 const isProduct = ({kind}: Line) => kind === 'product';
 
 /** Both spellings are of a number, which no answer such as `2x + 3` can be. */
-function guessesForSpelling(typed: Line, answer: Line): Guess[] {
+function guessesForSpelling(
+  typed: Line,
+  answer: Line,
+  {question, unknown}: Asking,
+): Guess[] {
   if (isExpr(answer) ? hasLetters(answer) : !isEquation(answer)) return [];
   if (letters(answer).length > 1 || !someNode(typed, isProduct)) return [];
   const text = wording(typed);
+  // Where the problem has an m of its own, `3m` is algebra and not meters.
+  const isAlgebra =
+    /\dm\b/i.test(text) && (unknown === 'm' || question?.includes('m'));
   const respellings: [string, Fault][] = [
-    [text.replace(WITH_UNIT, '$1'), 'unit'],
+    [isAlgebra ? text : text.replace(WITH_UNIT, '$1'), 'unit'],
     [text.replace(WITH_E, '$1 × 10^($2)'), 'scientificShape'],
   ];
   return respellings.flatMap(([meant, slip]): Guess[] => {
@@ -87,7 +97,8 @@ function guessesForSpelling(typed: Line, answer: Line): Guess[] {
   });
 }
 
-function guessesFor(typed: Line, answer: Line, unknown?: string): Guess[] {
+function guessesFor(typed: Line, answer: Line, asking: Asking): Guess[] {
+  const {unknown} = asking;
   switch (typed.kind) {
     case 'percent':
       return [[typed.inner, 'percentSign']];
@@ -102,7 +113,7 @@ function guessesFor(typed: Line, answer: Line, unknown?: string): Guess[] {
     case 'relation':
       return [
         ...guessesForLetter(typed, unknown),
-        ...guessesForSpelling(typed, answer),
+        ...guessesForSpelling(typed, answer, asking),
         ...guessesForBound(typed, answer),
       ];
     case 'joined':
@@ -112,7 +123,7 @@ function guessesFor(typed: Line, answer: Line, unknown?: string): Guess[] {
       ];
     default:
       if (!hasLetters(typed)) return [];
-      return guessesForSpelling(typed, answer).concat(
+      return guessesForSpelling(typed, answer, asking).concat(
         guessesForLetter(typed, unknown),
       );
   }
@@ -122,11 +133,12 @@ function guessesFor(typed: Line, answer: Line, unknown?: string): Guess[] {
 export function nearMissFix(
   typed: Line,
   answer: Line,
-  unknown?: string,
+  asking: Asking,
 ): Message | undefined {
+  const {unknown} = asking;
   const isRight = ([meant]: Guess) => areEquivalent(meant, answer, unknown);
   const guess =
-    guessesFor(typed, answer, unknown).find(isRight) ??
+    guessesFor(typed, answer, asking).find(isRight) ??
     guessesForBoundaries(typed, answer).find(isRight);
   return (
     guess && describeFault(guess[1], unknown ? {letter: unknown} : undefined)
