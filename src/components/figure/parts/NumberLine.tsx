@@ -1,4 +1,4 @@
-import {ticksOf} from '../../../drawing/grid';
+import {stopsOf, ticksOf} from '../../../drawing/grid';
 import type {Frame} from '../../../drawing/layout/frame';
 import {
   arrowhead,
@@ -16,7 +16,7 @@ interface NumberLineProps {
 /** How far the line, or a ray on it, runs past the last tick. */
 export const OVERRUN = 14;
 
-/** An axis that runs on both ways, with small ticks at the half steps. */
+/** An axis that runs on both ways, with small ticks wherever a point can be put. */
 export function NumberLine({frame}: NumberLineProps) {
   const {grid, left, right, bottom} = frame;
   const tails = [
@@ -24,12 +24,11 @@ export function NumberLine({frame}: NumberLineProps) {
     horizontal(bottom, right, right + OVERRUN),
   ];
   const arrows = tails.map(tail => arrowhead(tail, 5));
-  const halves = ticksOf(grid.x)
-    .slice(1)
-    .map(x => vertical(frame.x(x - grid.x.step / 2), bottom - 3, bottom + 3));
+  const stops = ticksOf(stopsOf({kind: 'number-line', axis: grid.x}).x);
+  const ticks = stops.map(x => vertical(frame.x(x), bottom - 3, bottom + 3));
   return (
     <>
-      <Trace path={straightPath(...halves)} color="outline" width={1} />
+      <Trace path={straightPath(...ticks)} color="outline" width={1} />
       <Trace
         path={straightPath(...tails, ...arrows)}
         color="muted"
