@@ -15,7 +15,7 @@ export function CrashScreen({onRestart}: CrashScreenProps) {
   const hasClimber = useAppStore(state => state.climb !== undefined);
   useAnnouncement(t('common.crashTitle'));
   return (
-    <ScreenFrame legIndex={BRAND_SCENE}>
+    <ScreenFrame isSparse legIndex={BRAND_SCENE}>
       <MessageCard
         title={t('common.crashTitle')}
         message={t('common.crashMessage')}>

@@ -11,7 +11,7 @@ interface UnreadScreenProps {
 export function UnreadScreen({onRetry}: UnreadScreenProps) {
   const {t} = useTranslation();
   return (
-    <ScreenFrame legIndex={BRAND_SCENE}>
+    <ScreenFrame isSparse legIndex={BRAND_SCENE}>
       <MessageCard
         title={t('common.unreadTitle')}
         message={t('storage.unread')}>

@@ -46,7 +46,7 @@ export function Logbook({
 
   if (tally.answered === 0) {
     return (
-      <ScreenFrame legIndex={legIndex} topBar={topBar}>
+      <ScreenFrame isSparse legIndex={legIndex} topBar={topBar}>
         <MessageCard
           title={t('logbook.emptyTitle')}
           message={t('logbook.emptyMessage')}>
