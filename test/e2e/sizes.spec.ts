@@ -57,3 +57,17 @@ test('a missed choice keeps the right one in view under its solution', async ({
     page.getByRole('radio', {name: /^The right answer/}),
   ).toBeInViewport(WHOLE);
 });
+
+test('in large text, a reply to homework takes turns with the keypad', async ({
+  page,
+}) => {
+  await openApp(page, {demo: 'Noor', textScale: 2});
+  await button(page, /Homework/).tap();
+  await keypad(page).waitFor();
+  await page.keyboard.type('d = rt\n');
+  await expect(button(page, 'Solve for t')).toBeInViewport(WHOLE);
+  await expect(keypad(page)).toBeHidden();
+
+  await button(page, /^Your problem/).tap();
+  await expect(keypad(page)).toBeInViewport(WHOLE);
+});

@@ -79,10 +79,11 @@ async function settingsAndStore(page: Page, look: Look) {
   ]);
   await button(page, 'Back').tap();
 
-  await tapThrough(page, look, ['Unlock legs 4 to 12', /^Buy once/]);
   await changeDevice(page, {store: 'unreachable'});
-  await tapThrough(page, look, ['Restore purchase']);
-  await changeDevice(page, {store: 'reachable', buy: 'pending'});
+  await tapThrough(page, look, ['Unlock legs 4 to 12']);
+  await changeDevice(page, {store: 'reachable'});
+  await tapThrough(page, look, ['Try again', /^Buy once/]);
+  await changeDevice(page, {buy: 'pending'});
   await button(page, /^Buy once/).tap();
   await look('a purchase that waits');
   await changeDevice(page, {approve: ''});
@@ -94,6 +95,7 @@ async function homework(page: Page, look: Look) {
   await tapThrough(page, look, [/Homework/]);
   await page.keyboard.type('x + y = 5, x - y = 1\n');
   await look('a locked topic');
+  await page.keyboard.press('Backspace');
   await tapThrough(page, look, ['More symbols', /^abc/, /^ABC/, 'Back']);
   await button(page, 'Keep typing').tap();
   await button(page, 'Clear').tap();
