@@ -11,6 +11,7 @@ import {Tappable} from '../../common/Tappable';
 import {SentenceView} from '../../math/SentenceView';
 import {useControls} from '../controls/useControls';
 import {formNote} from './formNote';
+import {PlaceInSet} from './PlaceInSet';
 
 interface CardHeaderProps {
   problem: Problem;
@@ -69,6 +70,7 @@ export const CardHeader = memo(function CardHeader({
           )}
         </View>
       </View>
+      {hasClose && <PlaceInSet />}
       {canUndo && (
         <Tappable
           aria-label={t('practice.undo')}
