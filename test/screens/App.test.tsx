@@ -11,9 +11,14 @@ jest.mock('react-native/Libraries/Utilities/BackHandler', () =>
   jest.requireActual('react-native/Libraries/Utilities/BackHandler.android'),
 );
 
+// Ids seed the problems, and a problem decides whether Back first closes a keypad.
+let mockIdCount = 0;
+jest.mock('uuid', () => ({v4: () => `phone-${mockIdCount++}`}));
+
 const HOME = /switch climber$/;
 
 beforeEach(() => {
+  mockIdCount = 0;
   jest.useFakeTimers({doNotFake: ['setImmediate', 'nextTick']});
   jest.spyOn(console, 'error');
   jest.spyOn(console, 'warn');
