@@ -26,6 +26,8 @@ export function Launch() {
   const status = useAppStore(state => state.status);
   const firstScreen = useAppStore(state => state.firstScreen);
   const [restart, setRestart] = useState<Start>();
+  // There a toast would cover the camp's own patch, so it waits.
+  const [isOnResult, setIsOnResult] = useState(false);
 
   if (status === 'launching') {
     return <Splash />;
@@ -43,6 +45,7 @@ export function Launch() {
           <CrashScreen
             onRestart={start => {
               setRestart(start);
+              setIsOnResult(false);
               resetErrorBoundary();
             }}
           />
@@ -50,10 +53,13 @@ export function Launch() {
         <NavigationContainer
           theme={DarkTheme}
           initialState={{routes}}
+          onStateChange={state =>
+            setIsOnResult(state?.routes.at(-1)?.name === 'TestResult')
+          }
           documentTitle={{enabled: false}}>
           <Screens />
         </NavigationContainer>
-        <PatchToast />
+        {!isOnResult && <PatchToast />}
       </ErrorBoundary>
     </NoticeFrame>
   );
