@@ -23,7 +23,7 @@ function partsOf(run: Run): Cluster {
 }
 
 /** Short neighbors share one text, since each text is a view to build. */
-function joinShortWords(clusters: Cluster[]): Cluster[] {
+export function joinShortWords(clusters: Cluster[]): Cluster[] {
   const joined: Cluster[] = [];
   for (const cluster of clusters) {
     const pair = [...(joined.at(-1) ?? []), ...cluster];
@@ -47,5 +47,5 @@ export function clustersOf(sentence: Sentence): Cluster[] {
       clusters.at(-1)?.push(part);
     }
   }
-  return joinShortWords(clusters.filter(cluster => cluster.length > 0));
+  return clusters.filter(cluster => cluster.length > 0);
 }

@@ -1,4 +1,4 @@
-import {clustersOf} from './clusters';
+import {clustersOf, joinShortWords} from './clusters';
 import {outlineEntry, outlineMath, outlineOperation} from './outline';
 
 const fraction = (top, bottom) => ({kind: 'fraction', slots: [top, bottom]});
@@ -79,5 +79,11 @@ test('punctuation stays with the math in a sentence', () => {
   const shapes = clustersOf('It costs $`5`, so (`x`).').map(cluster =>
     cluster.map(part => (typeof part === 'string' ? part : '#')).join(''),
   );
-  expect(shapes).toEqual(['It costs', '$#,', 'so', '(#).']);
+  expect(shapes).toEqual(['It', 'costs', '$#,', 'so', '(#).']);
+});
+
+test('short words join, but never across math', () => {
+  const joined = joinShortWords(clustersOf('Add `3` to both of the sides'));
+  const texts = joined.map(([part]) => (typeof part === 'string' ? part : '#'));
+  expect(texts).toEqual(['Add', '#', 'to both of', 'the sides']);
 });

@@ -8,9 +8,10 @@ import {
 } from 'react-native';
 import type {ColorName} from '../../config/palette';
 import {TYPESET} from '../../config/typeset';
+import {useHasLargeText} from '../../hooks/useTextScale';
 import {useTypeStyle, type TypeOptions} from '../../hooks/useTypeStyle';
 import type {Sentence} from '../../i18n';
-import {clustersOf, type Cluster} from '../../typeset/clusters';
+import {clustersOf, joinShortWords, type Cluster} from '../../typeset/clusters';
 import {UNITS_PER_EM, type Outline} from '../../typeset/outline';
 import {hasMath, speakSentence} from '../../typeset/sentence';
 import {Label} from '../common/Label';
@@ -55,6 +56,7 @@ export const SentenceView = memo(function SentenceView({
   ...type
 }: SentenceViewProps) {
   const {fontSize = 0, lineHeight = 0} = useTypeStyle(type);
+  const hasLargeText = useHasLargeText();
   if (!hasMath(sentence)) {
     return (
       <View style={[styles.sentence, style]}>
@@ -64,6 +66,9 @@ export const SentenceView = memo(function SentenceView({
       </View>
     );
   }
+  const words = clustersOf(sentence);
+  // Lines of large text are so short that joined words would leave them ragged.
+  const clusters = hasLargeText ? words : joinShortWords(words);
   const mathSize = fontSize * TYPESET.inlineScale;
   const flow = {
     justifyContent: JUSTIFY[align],
@@ -100,7 +105,7 @@ export const SentenceView = memo(function SentenceView({
   return (
     <View style={[styles.sentence, style]}>
       <View aria-hidden style={[styles.words, flow]}>
-        {clustersOf(sentence).map(renderCluster)}
+        {clusters.map(renderCluster)}
       </View>
       <SpokenText role={role}>{speakSentence(sentence)}</SpokenText>
     </View>
