@@ -2,7 +2,6 @@ import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Image, Text} from 'react-native-svg';
 import type {Patch} from '../../climb/history/patches';
-import {FIXED_COLORS} from '../../config/palette';
 import {FACES} from '../../config/typography';
 import {ICONS} from '../common/icons';
 import {CLOTH_IMAGES} from './clothImages';
