@@ -8,11 +8,14 @@ export interface Size {
 }
 
 /**
- * What `pick` makes of a view's size, null until it is laid out, and the handler
+ * What `pick` makes of a view's size, `guess` until it is laid out, and the handler
  * for its `onLayout`. A new size renders nothing unless that value changes.
  */
-export function useMeasured<Value>(pick: (size: Size) => Value) {
-  const [value, setValue] = useState<Value | null>(null);
+export function useMeasured<Value>(
+  pick: (size: Size) => Value,
+  guess: Value | null = null,
+) {
+  const [value, setValue] = useState(guess);
   const handleLayout = useCallback(
     (event: LayoutChangeEvent) => {
       const {width, height} = event.nativeEvent.layout;

@@ -1,12 +1,8 @@
 import {useCallback} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {describeBoard} from '../../drawing/describe';
 import type {Drawing, DrawingKey} from '../../drawing/types';
 import {useMeasured} from '../../hooks/useMeasuredSize';
-import {speakSentence} from '../../typeset/sentence';
 import {FixedRoom} from '../practice/parts/FixedRoom';
-import {BoardPaper} from './BoardPaper';
-import {CheckedBoard} from './CheckedBoard';
 import {BoardControls} from './controls/BoardControls';
 import {PartTabs} from './controls/PartTabs';
 import {
@@ -18,8 +14,6 @@ import {
 } from './controls/place';
 import {ShadeButtons} from './controls/ShadeButtons';
 import {Legend} from './Legend';
-import {OpenBoard} from './OpenBoard';
-import {useBoardFrame} from './useBoardFrame';
 import {useSketch} from './useSketch';
 
 interface DrawingBoardProps {
@@ -37,11 +31,10 @@ export function DrawingBoard({
   onChange,
   isChecked,
 }: DrawingBoardProps) {
-  const {board} = drawingKey;
   const [place, handleRoomLayout] = useMeasured(
     useCallback(room => placeControls(drawingKey, room), [drawingKey]),
+    'below',
   );
-  const [frame, handleStageLayout] = useBoardFrame(board, isChecked);
   const [sketch, changeSketch] = useSketch(drawingKey, drawing, onChange);
   const hasSidePanel = place === 'beside';
   const hasRail = place === 'rail' && !isChecked;
@@ -58,31 +51,7 @@ export function DrawingBoard({
       onLayout={handleRoomLayout}
       style={[styles.room, hasSidePanel && styles.sideBySide]}>
       <View style={styles.desk}>
-        <View
-          accessible
-          role="img"
-          aria-label={speakSentence(
-            describeBoard(drawingKey, drawing, isChecked),
-          )}
-          onLayout={handleStageLayout}
-          style={styles.stage}>
-          {frame && (
-            <View aria-hidden style={styles.centered}>
-              <View testID="board">
-                <BoardPaper frame={frame} board={board} />
-                {isChecked ? (
-                  <CheckedBoard
-                    frame={frame}
-                    drawingKey={drawingKey}
-                    drawing={drawing}
-                  />
-                ) : (
-                  <OpenBoard frame={frame} {...editing} />
-                )}
-              </View>
-            </View>
-          )}
-        </View>
+        <BoardStage {...editing} isChecked={isChecked} />
         {hasRail && <View style={styles.rail}>{partControls}</View>}
       </View>
       <View style={[styles.panel, hasSidePanel && styles.sidePanel]}>
@@ -104,7 +73,6 @@ const styles = StyleSheet.create({
   room: {flex: 1, gap: CONTROLS_GAP},
   sideBySide: {flexDirection: 'row'},
   desk: {flex: 1, flexDirection: 'row', gap: CONTROLS_GAP, minHeight: 96},
-  stage: {flex: 1},
   // A row that wraps after each control, so that they keep their own height.
   rail: {
     flexDirection: 'row',
@@ -112,12 +80,6 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     width: RAIL_WIDTH,
     gap: CONTROLS_GAP,
-  },
-  centered: {
-    position: 'absolute',
-    inset: 0,
-    alignItems: 'center',
-    justifyContent: 'center',
   },
   panel: {gap: CONTROLS_GAP},
   sidePanel: {width: SIDE_PANEL_WIDTH, justifyContent: 'center'},
