@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import type {Drawing, DrawingKey} from '../../drawing/types';
 import {useMeasured} from '../../hooks/useMeasuredSize';
 import {FixedRoom} from '../practice/parts/FixedRoom';
+import {BoardStage} from './BoardStage';
 import {BoardControls} from './controls/BoardControls';
 import {PartTabs} from './controls/PartTabs';
 import {
