@@ -1,4 +1,3 @@
-import {I18nextProvider} from 'react-i18next';
 import {StatusBar} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {
@@ -7,7 +6,6 @@ import {
 } from 'react-native-safe-area-context';
 import {DisplayProvider} from './src/components/common/DisplayProvider';
 import {AppProvider} from './src/hooks/AppProvider';
-import {i18n} from './src/i18n';
 import {Launch} from './src/navigation/Launch';
 import type {Services} from './src/services';
 
@@ -20,13 +18,11 @@ export function App({services}: AppProps) {
     <GestureHandlerRootView>
       <StatusBar barStyle="light-content" />
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <I18nextProvider i18n={i18n}>
-          <AppProvider services={services}>
-            <DisplayProvider>
-              <Launch />
-            </DisplayProvider>
-          </AppProvider>
-        </I18nextProvider>
+        <AppProvider services={services}>
+          <DisplayProvider>
+            <Launch />
+          </DisplayProvider>
+        </AppProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

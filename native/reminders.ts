@@ -7,7 +7,7 @@ import notifee, {
 import {addDays} from 'date-fns/addDays';
 import {Linking} from 'react-native';
 import {LIGHT_PALETTE} from '../src/config/palette';
-import {say} from '../src/i18n';
+import {t} from '../src/i18n';
 import {dateAtTime} from '../src/i18n/timeOfDay';
 import type {PermissionState, Reminders} from '../src/services/reminders';
 
@@ -49,13 +49,13 @@ async function obtainPermission(): Promise<PermissionState> {
 async function repeatDaily(time: string) {
   await notifee.createChannel({
     id: REMINDER_ID,
-    name: say({key: 'settings.reminder'}),
+    name: t('settings.reminder'),
   });
   await notifee.createTriggerNotification(
     {
       id: REMINDER_ID,
-      title: say({key: 'settings.notification.title'}),
-      body: say({key: 'settings.notification.body'}),
+      title: t('settings.notification.title'),
+      body: t('settings.notification.body'),
       android: {
         channelId: REMINDER_ID,
         smallIcon: 'ic_notification',

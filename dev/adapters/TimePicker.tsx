@@ -1,13 +1,12 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {TimeDialog} from '../../src/components/settings/TimeDialog';
 import {RADIUS} from '../../src/config/spacing';
 import {useIsDark, usePalette} from '../../src/hooks/usePalette';
 import {useTypeStyle} from '../../src/hooks/useTypeStyle';
+import {t} from '../../src/i18n';
 import type {TimePickerProps} from '../../src/services';
 
 export function TimePicker({time, onPick, onDismiss}: TimePickerProps) {
-  const {t} = useTranslation();
   const {accent, card, ink} = usePalette();
   const {fontFamily, fontSize} = useTypeStyle({variant: 'title'});
   const colorScheme = useIsDark() ? 'dark' : 'light';

@@ -1,4 +1,4 @@
-import {say, type Sentence} from '../i18n';
+import {t, type Sentence} from '../i18n';
 import {plotOfPart} from './answer';
 import {describeInterval, describePlot, withName} from './describePlot';
 import {isBlankPart, pointBesideVertex} from './drawings';
@@ -9,46 +9,32 @@ import {bestGridLine} from './plots';
 import type {Drawing, DrawingKey, DrawnPart, Target} from './types';
 
 function describeAxis({min, max, step, title}: Axis): Sentence {
-  const range = say({
-    key: 'figures.axis',
-    values: {
-      min: numberAsMath(min),
-      max: numberAsMath(max),
-      step: numberAsMath(step),
-    },
+  const range = t('figures.axis', {
+    min: numberAsMath(min),
+    max: numberAsMath(max),
+    step: numberAsMath(step),
   });
-  return title
-    ? say({key: 'figures.titledAxis', values: {title, range}})
-    : range;
+  return title ? t('figures.titledAxis', {title, range}) : range;
 }
 
 const describeMarks = (values: number[]) =>
-  say({
-    key: 'figures.plot.dots',
-    values: {points: numbersAsMath(values), count: values.length},
-  });
+  t('figures.plot.dots', {points: numbersAsMath(values), count: values.length});
 
 function describeBox([least, lower, median, upper, greatest]: FiveNumbers) {
-  return say({
-    key: 'figures.box',
-    values: {
-      least: numberAsMath(least),
-      lower: numberAsMath(lower),
-      median: numberAsMath(median),
-      upper: numberAsMath(upper),
-      greatest: numberAsMath(greatest),
-    },
+  return t('figures.box', {
+    least: numberAsMath(least),
+    lower: numberAsMath(lower),
+    median: numberAsMath(median),
+    upper: numberAsMath(upper),
+    greatest: numberAsMath(greatest),
   });
 }
 
 function describeBar({min, step}: Axis, height: number, index: number) {
-  return say({
-    key: 'figures.bar',
-    values: {
-      from: numberAsMath(min + index * step),
-      to: numberAsMath(min + (index + 1) * step),
-      height: numberAsMath(height),
-    },
+  return t('figures.bar', {
+    from: numberAsMath(min + index * step),
+    to: numberAsMath(min + (index + 1) * step),
+    height: numberAsMath(height),
   });
 }
 
@@ -59,10 +45,10 @@ function describeTable({rows, headings}: Extract<Figure, {kind: 'table'}>) {
     rows.map(row => row[index]),
   );
   return (isSideways ? columns : rows).map((line, index) => {
-    const cells = line.map(cell => cell || say({key: 'figures.emptyCell'}));
-    return say({
-      key: isSideways ? 'figures.column' : 'figures.row',
-      values: {number: index + 1, cells: cells.join(', ')},
+    const cells = line.map(cell => cell || t('figures.emptyCell'));
+    return t(isSideways ? 'figures.column' : 'figures.row', {
+      number: index + 1,
+      cells: cells.join(', '),
     });
   });
 }
@@ -72,20 +58,20 @@ function introduce(figure: Figure): Sentence {
   switch (figure.kind) {
     case 'graph': {
       const {x, y} = figure.grid;
-      return say({key, values: {x: describeAxis(x), y: describeAxis(y)}});
+      return t(key, {x: describeAxis(x), y: describeAxis(y)});
     }
     case 'table':
     case 'mapping':
-      return say({key});
+      return t(key);
     case 'right-triangle':
-      return say({key, values: figure.labels});
+      return t(key, figure.labels);
     case 'histogram':
-      return say({
-        key,
-        values: {axis: describeAxis(figure.axis), title: figure.countTitle},
+      return t(key, {
+        axis: describeAxis(figure.axis),
+        title: figure.countTitle,
       });
     default:
-      return say({key, values: {axis: describeAxis(figure.axis)}});
+      return t(key, {axis: describeAxis(figure.axis)});
   }
 }
 
@@ -104,10 +90,7 @@ function listData(figure: Figure): Sentence[] {
       return describeTable(figure);
     case 'mapping':
       return figure.pairs.map(([x, y]) =>
-        say({
-          key: 'figures.arrow',
-          values: {from: numberAsMath(x), to: numberAsMath(y)},
-        }),
+        t('figures.arrow', {from: numberAsMath(x), to: numberAsMath(y)}),
       );
     case 'dot-plot':
       return figure.sets.map(set =>
@@ -138,7 +121,7 @@ function describeTarget(grid: Grid, target: Target): Sentence {
       return describePlot(grid, {kind: 'dots', points: target.points});
     case 'fit': {
       const points = pointsAsMath(bestGridLine(grid, target.scatter));
-      return say({key: 'figures.plot.fit', values: {points}});
+      return t('figures.plot.fit', {points});
     }
     case 'parabola':
       return describePlot(grid, target, [pointBesideVertex(grid, target)]);
@@ -158,7 +141,7 @@ function describePart(grid: Grid, target: Target, part: DrawnPart): Sentence {
   const plot = plotOfPart(target, part);
   return plot && part.handles
     ? describePlot(grid, plot, part.handles)
-    : say({key: 'figures.plot.stroke'});
+    : t('figures.plot.stroke');
 }
 
 /** The climber's answer in words; empty while nothing is drawn. */
@@ -183,12 +166,8 @@ export function describeBoard(
   const drawn = describeDrawing(key, drawing);
   return [
     describeFigure(key.board),
-    drawn && say({key: 'drawing.spoken.yours', values: {text: drawn}}),
-    showsAnswer &&
-      say({
-        key: 'drawing.spoken.correct',
-        values: {text: describeTargets(key)},
-      }),
+    drawn && t('drawing.spoken.yours', {text: drawn}),
+    showsAnswer && t('drawing.spoken.correct', {text: describeTargets(key)}),
   ]
     .filter(Boolean)
     .join(' ');

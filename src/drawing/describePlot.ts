@@ -1,4 +1,4 @@
-import {say, type Sentence} from '../i18n';
+import {t, type Sentence} from '../i18n';
 import type {Endpoint, Grid, HalfPlane, Interval, Plot, Point} from './figure';
 import {heightAt, isVertical} from './geometry';
 import {numberAsMath, pointAsMath, pointsAsMath} from './numbers';
@@ -31,27 +31,27 @@ function kindOfDots({isOpen, showsPairs}: Extract<Plot, {kind: 'dots'}>) {
 function describeShape(plot: Plot, points: Sentence): Sentence {
   switch (plot.kind) {
     case 'dots':
-      return say({
-        key: `figures.plot.${kindOfDots(plot)}`,
-        values: {points, count: plot.points.length},
+      return t(`figures.plot.${kindOfDots(plot)}`, {
+        points,
+        count: plot.points.length,
       });
     case 'half-plane':
-      return say({
-        key: `figures.plot.${plot.isDashed ? 'dashedEdge' : 'solidEdge'}`,
-        values: {points, side: say({key: `figures.side.${shadedSide(plot)}`})},
+      return t(`figures.plot.${plot.isDashed ? 'dashedEdge' : 'solidEdge'}`, {
+        points,
+        side: t(`figures.side.${shadedSide(plot)}`),
       });
     case 'parabola':
-      return say({
-        key: `figures.plot.${plot.leading > 0 ? 'opensUp' : 'opensDown'}`,
-        values: {points, vertex: pointAsMath(plot.vertex)},
+      return t(`figures.plot.${plot.leading > 0 ? 'opensUp' : 'opensDown'}`, {
+        points,
+        vertex: pointAsMath(plot.vertex),
       });
     default:
-      return say({key: `figures.plot.${plot.kind}`, values: {points}});
+      return t(`figures.plot.${plot.kind}`, {points});
   }
 }
 
 export const withName = (name: string | undefined, text: Sentence) =>
-  name ? say({key: 'figures.named', values: {name, text}}) : text;
+  name ? t('figures.named', {name, text}) : text;
 
 export const describePlot = (
   grid: Grid,
@@ -60,10 +60,7 @@ export const describePlot = (
 ): Sentence => withName(plot.name, describeShape(plot, pointsAsMath(points)));
 
 const describeEndpoint = ({at, isClosed}: Endpoint) =>
-  say({
-    key: `figures.interval.${isClosed ? 'closed' : 'open'}`,
-    values: {at: numberAsMath(at)},
-  });
+  t(`figures.interval.${isClosed ? 'closed' : 'open'}`, {at: numberAsMath(at)});
 
 function shapeOf({from, to}: Interval) {
   if (from && to) {
@@ -77,11 +74,8 @@ function shapeOf({from, to}: Interval) {
 
 export function describeInterval(interval: Interval): Sentence {
   const {from, to} = interval;
-  return say({
-    key: `figures.interval.${shapeOf(interval)}`,
-    values: {
-      from: from ? describeEndpoint(from) : '',
-      to: to ? describeEndpoint(to) : '',
-    },
+  return t(`figures.interval.${shapeOf(interval)}`, {
+    from: from ? describeEndpoint(from) : '',
+    to: to ? describeEndpoint(to) : '',
   });
 }

@@ -1,4 +1,4 @@
-import {i18n} from '.';
+import {t} from '.';
 
 const date = new Date(2027, 8, 3, 23, 59);
 
@@ -10,5 +10,5 @@ test.each([
   ['patches.date', {date}, 'Sep 3, 2027'],
   ['home.summitDate', {date}, 'September 3, 2027'],
 ])('%s writes %j as "%s"', (key, values, words) => {
-  expect(i18n.t(key, values)).toBe(words);
+  expect(t(key, values)).toBe(words);
 });

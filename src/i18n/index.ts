@@ -22,10 +22,12 @@ export interface Message {
   values?: Record<string, string | number>;
 }
 
-export const i18n = createInstance();
+const LANGUAGE = 'en';
+
+const i18n = createInstance();
 
 i18n.init({
-  lng: 'en',
+  lng: LANGUAGE,
   resources: {en: {translation: en}},
   initAsync: false,
   // Unless it is stated, each lookup first tests whether its key is a sentence.
@@ -38,16 +40,26 @@ for (const [name, format] of Object.entries(FORMATS)) {
   i18n.services.formatter?.add(name, format);
 }
 
-const translate = i18n.t as (key: WordKey, options: object) => Sentence;
+const lookUp = i18n.t as (key: WordKey, options: object) => string;
 
-/** One row of moves asks for the same few words many times, and a lookup is slow. */
-const FIXED_SENTENCES = new Map<WordKey, Sentence>();
-i18n.on('languageChanged', () => FIXED_SENTENCES.clear());
+/** A screen asks for the same few words many times, and a lookup is slow. */
+const templates = new Map<string, string>();
 
-export function say({key, values}: Message): Sentence {
-  if (values) return translate(key, {replace: values, count: values.count});
-  const sentence =
-    FIXED_SENTENCES.get(key) ?? translate(key, {skipInterpolation: true});
-  FIXED_SENTENCES.set(key, sentence);
-  return sentence;
+function templateFor(key: WordKey, count: unknown): string {
+  const name = `${key} ${count}`;
+  const template =
+    templates.get(name) ?? lookUp(key, {count, skipInterpolation: true});
+  templates.set(name, template);
+  return template;
 }
+
+/** The words for a key. No hook is needed, since the language never changes while the app runs. */
+export function t(key: WordKey, values?: object): Sentence {
+  const count = values && 'count' in values ? values.count : undefined;
+  const template = templateFor(key, count);
+  return values
+    ? i18n.services.interpolator.interpolate(template, values, LANGUAGE, {})
+    : template;
+}
+
+export const say = ({key, values}: Message) => t(key, values);

@@ -2,7 +2,7 @@ import {newClimb} from '../climb/climber';
 import {standingFromScores} from '../climb/sets/tests';
 import type {Climb, Climber, ClimberSummary, DayLog} from '../climb/types';
 import {SKILLS} from '../course/route';
-import {say} from '../i18n';
+import {t} from '../i18n';
 import {climberKeys} from './keys';
 import type {Change, Records} from './records';
 import {MODES} from './schemas/basics';
@@ -75,7 +75,7 @@ export async function loadClimb(records: Records, id: string): Promise<Climb> {
     take<unknown>(keys.part(part), PART_SCHEMAS[part]),
   ) as Partial<Climb>;
   const climb = {
-    ...newClimb(id, say({key: 'storage.unnamedClimber'})),
+    ...newClimb(id, t('storage.unnamedClimber')),
     ...parts,
     skills: tableOf(SKILL_IDS, skill => take(keys.skill(skill), skillProgress)),
     problems: tableOf(MODES, mode => take(keys.problem(mode), openProblem)),

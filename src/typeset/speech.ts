@@ -1,5 +1,5 @@
 import type {Notation} from '../algebra/syntax/tree';
-import {say} from '../i18n';
+import {t} from '../i18n';
 import type {Entry} from './entry/types';
 import {entryMarks} from './marks/fromEntry';
 import {notationMarks} from './marks/fromNotation';
@@ -17,41 +17,35 @@ const WORDLIKE_LETTER = /^[aghlms]$/;
 
 function speakLetter(letter: string): string {
   if (/^[A-Z]$/.test(letter)) {
-    return say({key: 'speech.capital', values: {letter}});
+    return t('speech.capital', {letter});
   }
-  return WORDLIKE_LETTER.test(letter)
-    ? say({key: 'speech.quoted', values: {letter}})
-    : letter;
+  return WORDLIKE_LETTER.test(letter) ? t('speech.quoted', {letter}) : letter;
 }
 
 function speakSign(text: string, isPrefix: boolean): string {
   const name = SIGNS[text]?.name;
   if (name === 'minus' && isPrefix) {
-    return say({key: 'speech.signs.negative'});
+    return t('speech.signs.negative');
   }
-  return name ? say({key: `speech.signs.${name}`}) : text;
+  return name ? t(`speech.signs.${name}`) : text;
 }
 
 function speakFraction({top, bottom, isMixedPart}: MarkOf<'fraction'>): string {
   const values = {top: speakRow(top), bottom: speakRow(bottom)};
   if (isMixedPart) {
-    return say({key: 'speech.mixedPart', values});
+    return t('speech.mixedPart', values);
   }
   const isPlain = isShort(top) && isShort(bottom);
-  return say({
-    key: isPlain ? 'speech.shortFraction' : 'speech.fraction',
-    values,
-  });
+  return t(isPlain ? 'speech.shortFraction' : 'speech.fraction', values);
 }
 
 function speakExponent(marks: readonly Mark[]): string {
   const inner = speakRow(marks);
   if (inner === '2' || inner === '3') {
-    return say({key: inner === '2' ? 'speech.squared' : 'speech.cubed'});
+    return t(inner === '2' ? 'speech.squared' : 'speech.cubed');
   }
-  return say({
-    key: isShort(marks) ? 'speech.shortExponent' : 'speech.exponent',
-    values: {inner},
+  return t(isShort(marks) ? 'speech.shortExponent' : 'speech.exponent', {
+    inner,
   });
 }
 
@@ -67,31 +61,30 @@ function speakMark({mark, role}: CastMark): string {
     case 'word':
       return wordText(mark.word);
     case 'blank':
-      return say({key: 'speech.blank'});
+      return t('speech.blank');
     case 'fraction':
       return speakFraction(mark);
     case 'exponent':
       return speakExponent(mark.inner);
     case 'subscript':
-      return say({
-        key: isShort(mark.inner) ? 'speech.shortSubscript' : 'speech.subscript',
-        values: innerValues(mark.inner),
-      });
+      return t(
+        isShort(mark.inner) ? 'speech.shortSubscript' : 'speech.subscript',
+        innerValues(mark.inner),
+      );
     case 'root':
-      return say({
-        key: mark.index === 2 ? 'speech.squareRoot' : 'speech.cubeRoot',
-        values: innerValues(mark.inner),
-      });
+      return t(
+        mark.index === 2 ? 'speech.squareRoot' : 'speech.cubeRoot',
+        innerValues(mark.inner),
+      );
     case 'fence':
-      return say({
-        key:
-          mark.fence === 'argument' && isShort(mark.inner)
-            ? 'speech.shortArgument'
-            : `speech.fences.${mark.fence}`,
-        values: innerValues(mark.inner),
-      });
+      return t(
+        mark.fence === 'argument' && isShort(mark.inner)
+          ? 'speech.shortArgument'
+          : `speech.fences.${mark.fence}`,
+        innerValues(mark.inner),
+      );
     case 'caret':
-      return say({key: 'speech.caret'});
+      return t('speech.caret');
     case 'active':
       return speakRow(mark.inner);
   }
@@ -126,7 +119,7 @@ function needsTimes(
 function speakRow(marks: readonly Mark[]): string {
   const phrases = castRoles(marks).flatMap((cast, index) =>
     needsTimes(cast, marks[index - 1])
-      ? [say({key: 'speech.signs.times'}), speakMark(cast)]
+      ? [t('speech.signs.times'), speakMark(cast)]
       : [speakMark(cast)],
   );
   return phrases.join(' ').replace(/,$/, '');
@@ -138,7 +131,7 @@ export function speakMath(math: Notation): string {
 }
 
 export function speakEntry({row}: Entry): string {
-  return speakRow(entryMarks(row)) || say({key: 'speech.empty'});
+  return speakRow(entryMarks(row)) || t('speech.empty');
 }
 
 /** An entry with its caret, unless that stands at the very end. */

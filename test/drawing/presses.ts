@@ -13,7 +13,7 @@ import {isSamePoint, offsetFrom} from '../../src/drawing/geometry';
 import {gridOf} from '../../src/drawing/grid';
 import {gridPointsOn} from '../../src/drawing/plots';
 import type {DrawingKey} from '../../src/drawing/types';
-import {i18n} from '../../src/i18n';
+import {t} from '../../src/i18n';
 
 export type Press = {button: string} | {tab: number};
 
@@ -40,7 +40,7 @@ class Rehearsal {
   }
 
   press(words: string, next: Sketch) {
-    this.presses.push({button: i18n.t(`drawing.${words}`)});
+    this.presses.push({button: t(`drawing.${words}`)});
     this.sketch = next;
   }
 

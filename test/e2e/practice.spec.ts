@@ -1,6 +1,6 @@
 import {EXAMPLE_EQUATION, EXAMPLE_LINE} from '../../dev/exampleProblems';
 import {buildProblem} from '../../src/course/build';
-import {say} from '../../src/i18n';
+import {t} from '../../src/i18n';
 import {speakSentence} from '../../src/typeset/sentence';
 import {
   answerField,
@@ -151,7 +151,7 @@ test('a typical wrong answer has its mistake named', async ({page}) => {
   await typeAnswer(page, mistake.answer, problem);
   await button(page, 'Check').tap();
 
-  const diagnosis = speakSentence(say({key: `mistakes.${mistake.id}`}));
+  const diagnosis = speakSentence(t(`mistakes.${mistake.id}`));
   await expect(page.locator('#app').getByText(diagnosis)).toBeVisible();
 });
 

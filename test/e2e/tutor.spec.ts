@@ -1,5 +1,5 @@
 import {explainMiss} from '../../src/climb/work/diagnosis';
-import {say} from '../../src/i18n';
+import {t} from '../../src/i18n';
 import {speakSentence} from '../../src/typeset/sentence';
 import {wrongResponse} from '../responses';
 import {answerField, openProblem} from './support/answering';
@@ -7,7 +7,7 @@ import {button, openApp, shownText} from './support/app';
 import {expect, test} from './support/fixture';
 
 const SAID = [
-  ['7', say({key: 'mistakes.wrong-inverse'})],
+  ['7', t('mistakes.wrong-inverse')],
   ['9', 'That makes the left side `21`, not `11`.'],
   ['4', 'It checks out: `2(4) + 3 = 11`.'],
 ];

@@ -1,7 +1,7 @@
 import {buildSync} from 'esbuild';
 import {execFileSync} from 'node:child_process';
 import {join} from 'node:path';
-import {say} from '../../src/i18n';
+import {t} from '../../src/i18n';
 
 const MINUTE = 60_000;
 const INPUTS = process.env.LONG_RUN ? 1_000_000 : 5000;
@@ -50,11 +50,11 @@ test(
 
 test('input past a bound is refused, at no cost', () => {
   const refusals = [
-    say({key: 'answers.unreadable.tooBig'}),
-    say({key: 'answers.unreadable.tooDeep'}),
-    say({key: 'answers.unreadable.tooLong', values: {most: 1000}}),
+    t('answers.unreadable.tooBig'),
+    t('answers.unreadable.tooDeep'),
+    t('answers.unreadable.tooLong', {most: 1000}),
   ];
-  const declined = say({key: 'radio.homework.unsupported'});
+  const declined = t('radio.homework.unsupported');
   const isRefused = ({isGraded, check, homework}) =>
     !isGraded &&
     refusals.includes(check) &&

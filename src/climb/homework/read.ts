@@ -11,7 +11,7 @@ import {valueOf} from '../../algebra/value';
 import {completeSketch} from '../../course/complete';
 import {exercise} from '../../course/kit';
 import type {Problem} from '../../course/problem';
-import {say, type Message, type Sentence, type WordKey} from '../../i18n';
+import {say, t, type Message, type Sentence, type WordKey} from '../../i18n';
 import type {ExtraKey} from '../../typeset/entry/types';
 import {choicesFor, type HomeworkChoice} from './choices';
 import {interpret, type Question} from './question';
@@ -84,7 +84,7 @@ function passedBound(line: Line): Message | undefined {
 }
 
 function refusal(key: WordKey): HomeworkReading {
-  return {kind: 'refused', reason: say({key})};
+  return {kind: 'refused', reason: t(key)};
 }
 
 /** Turns typed math into a problem, asking what to do only where it must. */

@@ -2,12 +2,12 @@ import {check, solving, workOn, write} from '../../../test/working';
 import {storyProblem} from '../../course/kit';
 import {idealDrawing} from '../../drawing/drawings';
 import {STANDARD_AXIS, STANDARD_GRID} from '../../drawing/grid';
-import {say} from '../../i18n';
+import {t} from '../../i18n';
 import {readHomework} from '../homework/read';
 import {advance, startWork} from './advance';
 import {explainMiss} from './diagnosis';
 
-const sentenceFor = id => say({key: `mistakes.${id}`});
+const sentenceFor = id => t(`mistakes.${id}`);
 
 function homework(task, text) {
   const form = task === 'factor' ? 'factored' : 'simplified';
@@ -68,13 +68,13 @@ describe('an answer that no mistake explains', () => {
 
   test('is told nothing that happens to hold the right answer', () => {
     const work = check(homework('solve', 'x + 3 = 11'), '5');
-    expect(work.feedback.text).toBe(say({key: 'tutor.otherwise.steps'}));
+    expect(work.feedback.text).toBe(t('tutor.otherwise.steps'));
   });
 });
 
 test('a rounded answer to an exact question is told so', () => {
   const work = check(homework('solve', '3x = 1'), '0.33');
-  expect(work.feedback.text).toBe(say({key: 'tutor.notExact'}));
+  expect(work.feedback.text).toBe(t('tutor.notExact'));
 });
 
 test('a right answer is shown to check out', () => {

@@ -15,7 +15,7 @@ import type {Problem, Response} from '../../course/problem';
 import {drawingFeedback} from '../../drawing/feedback';
 import {gradeDrawing} from '../../drawing/grade';
 import type {Drawing, DrawingKey} from '../../drawing/types';
-import {say, type Sentence} from '../../i18n';
+import {say, t, type Sentence} from '../../i18n';
 import {drawnLine} from './tutor/drawnLine';
 import {howItChecksOut, safeEvidence, whatItDoes} from './tutor/evidence';
 import type {AtLine} from './place';
@@ -97,16 +97,15 @@ export function explainMiss(
   mistake?: MistakeId,
 ): Sentence | undefined {
   const {expected} = problem;
-  const named = mistake && say({key: `mistakes.${mistake}`});
+  const named = mistake && t(`mistakes.${mistake}`);
   if (expected.kind === 'drawn' && response.kind === 'drawn') {
     return named ?? say(drawingFeedback(expected, response.drawing, 'wrong'));
   }
   if (expected.kind !== 'typed' || response.kind !== 'typed') {
-    return named ?? say({key: 'tutor.otherOption'});
+    return named ?? t('tutor.otherOption');
   }
   const wasExactAsked = placesOf(expected.form) === undefined;
-  if (mistake === 'rounding-slip' && wasExactAsked)
-    return say({key: 'tutor.notExact'});
+  if (mistake === 'rounding-slip' && wasExactAsked) return t('tutor.notExact');
   const typed = readAnswer(expected, response.text);
   return named ?? (typed && whatItDoes(problem, expected, typed));
 }
@@ -134,10 +133,9 @@ export function diagnoseLine(
     typed,
     likely: usualMistakes(problem),
   });
-  if (mistake) return say({key: `mistakes.${mistake}`});
+  if (mistake) return t(`mistakes.${mistake}`);
   // Evidence steers clear of the answer, so its absence would confirm a guess.
-  if (hasAnswerShape(problem, typed))
-    return say({key: 'radio.ownLine.mayBeAnswer'});
+  if (hasAnswerShape(problem, typed)) return t('radio.ownLine.mayBeAnswer');
   const isFactoring = goal.task === 'factor';
   const comparison = {
     right: line,
@@ -149,5 +147,5 @@ export function diagnoseLine(
   // With a letter's value given, no other input means anything.
   const evidence =
     goal.givens.length === 0 ? safeEvidence(problem, comparison) : undefined;
-  return evidence ?? say({key: 'radio.ownLine.differs'});
+  return evidence ?? t('radio.ownLine.differs');
 }

@@ -1,5 +1,5 @@
 import {buildProblem} from '../../course/build';
-import {say} from '../../i18n';
+import {t} from '../../i18n';
 import {advance, startWork} from './advance';
 import {offersFor} from './offers';
 
@@ -21,10 +21,8 @@ describe('a model for a story whose answer is a number', () => {
   });
 
   it('calls only a number a final answer', () => {
-    const isAnAnswer = say({key: 'radio.model.isAnAnswer'});
+    const isAnAnswer = t('radio.model.isAnAnswer');
     expect(write('72').feedback.text).toBe(isAnAnswer);
-    expect(write('x + 24').feedback.text).toBe(
-      say({key: 'radio.model.differs'}),
-    );
+    expect(write('x + 24').feedback.text).toBe(t('radio.model.differs'));
   });
 });

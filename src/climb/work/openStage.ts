@@ -6,7 +6,7 @@ import {unlessUnreadable} from '../../algebra/syntax/unreadable';
 import {isExpr} from '../../algebra/syntax/walk';
 import {areEquivalent, compareLines} from '../../algebra/value';
 import type {Problem} from '../../course/problem';
-import {say, type Sentence} from '../../i18n';
+import {say, t, type Sentence} from '../../i18n';
 import type {AtOpening} from './place';
 import type {Attempt} from './steps';
 import {hasAnswerShape, readTypedLine} from './typedLine';
@@ -43,7 +43,7 @@ export function openStage(
     : reading.line;
   // Judging `x = 7` here would let answers be tried for free.
   if (hasAnswerShape(problem, model)) {
-    return {reason: say({key: 'radio.model.isAnAnswer'})};
+    return {reason: t('radio.model.isAnAnswer')};
   }
   const outcome = unlessUnreadable<boolean | Sentence>(
     () => compareLines(start, model),
@@ -56,6 +56,6 @@ export function openStage(
     areEquivalent(parse(answer), model),
   );
   return {
-    reason: say({key: slip ? `mistakes.${slip.id}` : 'radio.model.differs'}),
+    reason: t(slip ? `mistakes.${slip.id}` : 'radio.model.differs'),
   };
 }

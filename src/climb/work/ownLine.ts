@@ -2,7 +2,7 @@ import {followsFrom} from '../../algebra/solver/followsFrom';
 import {solve} from '../../algebra/solver';
 import {print} from '../../algebra/syntax/print';
 import {unlessUnreadable} from '../../algebra/syntax/unreadable';
-import {say, type Sentence} from '../../i18n';
+import {say, t, type Sentence} from '../../i18n';
 import {checkResponse} from './check';
 import {diagnoseLine} from './diagnosis';
 import {isFinalAnswer} from './finalAnswer';
@@ -28,7 +28,7 @@ export function writeOwnLine(work: Work, text: string): Work {
     return checkResponse(work, {kind: 'typed', text});
   }
   if (print(line) === print(place.line)) {
-    return refuse(work, say({key: 'radio.ownLine.unchanged'}));
+    return refuse(work, t('radio.ownLine.unchanged'));
   }
   const objection = unlessUnreadable(
     () =>
@@ -39,12 +39,12 @@ export function writeOwnLine(work: Work, text: string): Work {
   );
   if (objection) return refuse(work, objection);
   if (solve(line, place.goal).kind === 'unsupported') {
-    return refuse(work, say({key: 'radio.ownLine.deadEnd'}));
+    return refuse(work, t('radio.ownLine.deadEnd'));
   }
   return addStep(work, {
     stage: place.stage,
-    label: say({key: 'radio.ownLine.label'}),
-    why: say({key: 'radio.ownLine.why'}),
+    label: t('radio.ownLine.label'),
+    why: t('radio.ownLine.why'),
     line: print(line),
   });
 }

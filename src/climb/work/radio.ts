@@ -3,7 +3,7 @@ import {parse} from '../../algebra/syntax/parse';
 import {print} from '../../algebra/syntax/print';
 import type {Notation} from '../../algebra/syntax/tree';
 import type {Hint, HintLevels, Problem} from '../../course/problem';
-import {say} from '../../i18n';
+import {say, t} from '../../i18n';
 import {placeOf, type AtLine, type AtOpening} from './place';
 import type {Work} from './types';
 import {veil} from './veil';
@@ -11,13 +11,13 @@ import {veil} from './veil';
 const hasBlanks = (line: Notation) => line.includes('▢');
 
 function showVeiled(line: Notation): Hint {
-  if (line === '▢') return {text: say({key: 'radio.oneBlank'}), line};
+  if (line === '▢') return {text: t('radio.oneBlank'), line};
   const key = hasBlanks(line) ? 'radio.blanks' : 'radio.workUndone';
-  return {text: say({key}), line};
+  return {text: t(key), line};
 }
 
 function showNext(line: Notation, veiled: Notation | undefined): Hint {
-  return veiled ? showVeiled(veiled) : {text: say({key: 'radio.next'}), line};
+  return veiled ? showVeiled(veiled) : {text: t('radio.next'), line};
 }
 
 function openingHints(problem: Problem, place: AtOpening): HintLevels {
@@ -33,7 +33,7 @@ function moveHints(problem: Problem, {line, goal, next}: AtLine): HintLevels {
   const {aim, advice} = describeMove(line, next.move, goal);
   const shown =
     next.result.kind === 'phrase'
-      ? {text: say({key: 'radio.verdict.next'})}
+      ? {text: t('radio.verdict.next')}
       : showNext(print(next.result), veil(problem, next));
   return [{text: say(aim)}, {text: say(advice)}, shown];
 }
@@ -43,18 +43,14 @@ function lastStepHints({stages}: Problem, veiled: Notation): HintLevels {
   const isFactoring = stages.at(-1)?.task === 'factor';
   const finish = isFactoring ? 'radio.last.factor' : 'radio.last.workOut';
   const advice = hasBlanks(veiled) ? 'radio.last.fill' : finish;
-  return [
-    {text: say({key: 'radio.last.aim'})},
-    {text: say({key: advice})},
-    showVeiled(veiled),
-  ];
+  return [{text: t('radio.last.aim')}, {text: t(advice)}, showVeiled(veiled)];
 }
 
 function readingHints(topic: 'readOff' | 'verdict'): HintLevels {
   return [
-    {text: say({key: `radio.${topic}.aim`})},
-    {text: say({key: `radio.${topic}.advice`})},
-    {text: say({key: `radio.${topic}.next`})},
+    {text: t(`radio.${topic}.aim`)},
+    {text: t(`radio.${topic}.advice`)},
+    {text: t(`radio.${topic}.next`)},
   ];
 }
 

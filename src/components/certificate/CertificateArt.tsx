@@ -1,6 +1,5 @@
 import {parseISO} from 'date-fns/parseISO';
 import type {Ref} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Image, StyleSheet, View} from 'react-native';
 import type {Certificate} from '../../climb/types';
 import {FINAL_TEST_RULES} from '../../config/climb';
@@ -8,6 +7,7 @@ import {FIXED_COLORS} from '../../config/palette';
 import {legAt, LEGS} from '../../course/route';
 import {IsDarkContext} from '../../hooks/usePalette';
 import {TextScaleContext} from '../../hooks/useTextScale';
+import {t} from '../../i18n';
 import {BrandMark} from '../common/BrandMark';
 import {Label} from '../common/Label';
 import {PatchArt} from '../patches/PatchArt';
@@ -27,7 +27,6 @@ export const CERTIFICATE_SIZE = {width: 350, height: 620};
 const PAPER = '#FFF9EA';
 
 function Poster({unit}: {unit: number}) {
-  const {t} = useTranslation();
   const summit = legAt(LEGS.length);
   return (
     <View style={[styles.poster, {paddingTop: 16 * unit}]}>
@@ -55,7 +54,6 @@ function Poster({unit}: {unit: number}) {
 }
 
 function Footer({date, unit}: {date: string; unit: number}) {
-  const {t} = useTranslation();
   return (
     <View style={[styles.footer, {marginTop: 14 * unit}]}>
       <View style={styles.corner}>
@@ -84,7 +82,6 @@ export function CertificateArt({
   width,
   ref,
 }: CertificateArtProps) {
-  const {t} = useTranslation();
   const unit = width / CERTIFICATE_SIZE.width;
   const date = t('patches.date', {date: parseISO(certificate.date)});
   const deed = t('certificate.deed', {

@@ -1,5 +1,4 @@
 import {useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import type {Certificate} from '../../climb/types';
 import {sceneColors} from '../../config/scenery';
@@ -10,6 +9,7 @@ import {useMeasuredSize, type Size} from '../../hooks/useMeasuredSize';
 import {useScreenEdges} from '../../hooks/useScreenEdges';
 import {useServices} from '../../hooks/useServices';
 import {useSizes} from '../../hooks/useSizes';
+import {t} from '../../i18n';
 import type {ImageSharing} from '../../services';
 import {Button} from '../common/Button';
 import {ButtonRow} from '../common/ButtonRow';
@@ -41,7 +41,6 @@ export function CertificateScreen({
   certificate,
   onBack,
 }: CertificateScreenProps) {
-  const {t} = useTranslation();
   const {imageSharing} = useServices();
   const edges = useScreenEdges();
   const isSideways = useSizes().sizeClass === 'landscape';

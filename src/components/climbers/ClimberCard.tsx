@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {Image, StyleSheet, View} from 'react-native';
 import {playingLeg} from '../../climb/legs';
 import type {ClimberSummary} from '../../climb/types';
@@ -6,6 +5,7 @@ import {RADIUS} from '../../config/spacing';
 import {SUMMIT_M} from '../../course/route';
 import {useSizes} from '../../hooks/useSizes';
 import {useHasLargeText} from '../../hooks/useTextScale';
+import {t} from '../../i18n';
 import {Card} from '../common/Card';
 import {Icon} from '../common/Icon';
 import {Label} from '../common/Label';
@@ -30,7 +30,6 @@ export function ClimberCard({
   onOpen,
   onManage,
 }: ClimberCardProps) {
-  const {t} = useTranslation();
   const {isTight} = useSizes();
   const hasLargeText = useHasLargeText();
   const {index, title} = playingLeg(standing, isUnlocked);

@@ -1,8 +1,8 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import type {Climber, ClimberSummary} from '../../climb/types';
 import {BRAND_SCENE} from '../../config/scenery';
+import {t} from '../../i18n';
 import {Button} from '../common/Button';
 import {Label} from '../common/Label';
 import {TopBar} from '../common/TopBar';
@@ -30,7 +30,6 @@ export function ClimberPicker({
   onDelete,
   onBack,
 }: ClimberPickerProps) {
-  const {t} = useTranslation();
   const [managed, setManaged] = useState<Climber>();
   const hasClimbers = climbers.length > 0;
 

@@ -1,6 +1,6 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
+import {t} from '../../i18n';
 import {Button} from '../common/Button';
 import {Dialog} from '../common/Dialog';
 import {TextButton} from '../common/TextButton';
@@ -18,7 +18,6 @@ export function ManageDialog({
   onDelete,
   onDismiss,
 }: ManageDialogProps) {
-  const {t} = useTranslation();
   const [isConfirming, setConfirming] = useState(false);
   const question = t('climbers.confirmTitle', {name});
   useAnnouncement(isConfirming ? question : undefined);

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {KeyboardAvoidingView, StyleSheet, TextInput, View} from 'react-native';
 import {nameFault} from '../../climb/climber';
 import {MAX_NAME_LENGTH} from '../../config/climb';
@@ -9,6 +8,7 @@ import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {usePalette} from '../../hooks/usePalette';
 import {useSizes} from '../../hooks/useSizes';
 import {useTypeStyle} from '../../hooks/useTypeStyle';
+import {t} from '../../i18n';
 import {Button} from '../common/Button';
 import {Card} from '../common/Card';
 import {Label} from '../common/Label';
@@ -23,7 +23,6 @@ interface NameFormProps {
 }
 
 export function NameForm({presentName, onSave, onBack}: NameFormProps) {
-  const {t} = useTranslation();
   const palette = usePalette();
   const {hasTwoColumns, buttonHeight} = useSizes();
   const {fontFamily, fontSize} = useTypeStyle({variant: 'key'});

@@ -1,10 +1,9 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {t} from '../../i18n';
 import {BrandMark} from '../common/BrandMark';
 import {Label} from '../common/Label';
 
 export function Wordmark() {
-  const {t} = useTranslation();
   return (
     <View style={styles.block}>
       <View style={styles.name}>

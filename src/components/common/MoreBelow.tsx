@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {RADIUS} from '../../config/spacing';
 import {useIsSettled} from '../../hooks/useIsSettled';
 import {usePalette} from '../../hooks/usePalette';
+import {t} from '../../i18n';
 import {Icon} from './Icon';
 import {Label} from './Label';
 import {PILL_TEXT_SCALE} from './Pill';
@@ -16,7 +16,6 @@ interface MoreBelowProps {
 
 /** Marks the edge where content is cut off. */
 export function MoreBelow({onMakeRoom, style}: MoreBelowProps) {
-  const {t} = useTranslation();
   const {primary, key, outline} = usePalette();
   // Steps fold and figures shrink a moment after they overflow.
   const isLasting = useIsSettled('cut');

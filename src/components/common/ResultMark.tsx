@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {usePalette} from '../../hooks/usePalette';
+import {t} from '../../i18n';
 import {Icon} from './Icon';
 
 interface ResultMarkProps {
@@ -19,7 +19,6 @@ export function ResultMark({
   isDecorative = false,
   isInControl = false,
 }: ResultMarkProps) {
-  const {t} = useTranslation();
   const palette = usePalette();
   const shape = isRight
     ? {borderRadius: size / 2, backgroundColor: palette.right}

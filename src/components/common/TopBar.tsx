@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useScreenEdges} from '../../hooks/useScreenEdges';
+import {t} from '../../i18n';
 import {Pill, PillButton} from './Pill';
 
 interface TopBarProps {
@@ -22,7 +22,6 @@ export function TopBar({
   leading,
   children,
 }: TopBarProps) {
-  const {t} = useTranslation();
   const {top, left, right} = useScreenEdges();
   return (
     <View style={[styles.bar, {top, left, right}]}>

@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {isBlankDrawing} from '../../drawing/drawings';
 import type {Drawing, DrawingKey, Target} from '../../drawing/types';
+import {t} from '../../i18n';
 import {Label} from '../common/Label';
 import {ANSWER_PEN, penForPart} from './pens';
 import {Swatch} from './Swatch';
@@ -22,7 +22,6 @@ const ENTRIES = {
 } as const satisfies Record<Target['kind'], object>;
 
 export function Legend({drawingKey: {targets}, drawing}: LegendProps) {
-  const {t} = useTranslation();
   const kind = targets[0]?.kind ?? 'line';
   const alike = targets.filter(target => target.kind === kind);
   const {yours, correct} = ENTRIES[kind];

@@ -5,7 +5,7 @@ import type {Sketch} from '../../drawing/edit/types';
 import {numberAsMath, pointAsMath} from '../../drawing/numbers';
 import type {Drawing, DrawingKey} from '../../drawing/types';
 import {useServices} from '../../hooks/useServices';
-import {say, type Sentence} from '../../i18n';
+import {t, type Sentence} from '../../i18n';
 import {speakSentence} from '../../typeset/sentence';
 
 const FIRST_GRIP = {index: 0, grip: 0};
@@ -14,11 +14,11 @@ function describeChange(key: DrawingKey, sketch: Sketch): Sentence {
   const text = describeDrawing(key, sketch.drawing);
   const held = focusOf(key, sketch).grips[sketch.grip];
   if (!held) {
-    return text || say({key: 'drawing.spoken.blank'});
+    return text || t('drawing.spoken.blank');
   }
   const place =
     key.board.kind === 'graph' ? pointAsMath(held, 1) : numberAsMath(held[0]);
-  return say({key: 'drawing.spoken.holding', values: {place, text}});
+  return t('drawing.spoken.holding', {place, text});
 }
 
 /** Adds what is held to a drawing, and tells a screen reader of each change. */

@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {View, type StyleProp, type ViewStyle} from 'react-native';
 import type {Leg} from '../../course/route';
 import {useSizes} from '../../hooks/useSizes';
+import {t} from '../../i18n';
 import {Label} from '../common/Label';
 
 interface AltimeterProps {
@@ -15,7 +15,6 @@ export function Altimeter({
   leg: {index, title},
   style,
 }: AltimeterProps) {
-  const {t} = useTranslation();
   const {isTight} = useSizes();
   // Any larger, and a small screen's words would leave the plain sky.
   const maxScale = isTight ? 1.3 : undefined;

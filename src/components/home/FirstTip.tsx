@@ -1,9 +1,8 @@
-import {useTranslation} from 'react-i18next';
+import {t} from '../../i18n';
 import {GlassNote} from '../common/GlassNote';
 import {TextButton} from '../common/TextButton';
 
 export function FirstTip({onDismiss}: {onDismiss(): void}) {
-  const {t} = useTranslation();
   return (
     <GlassNote icon="lightbulb" text={t('home.tip')}>
       <TextButton label={t('home.gotIt')} color="gold" onPress={onDismiss} />

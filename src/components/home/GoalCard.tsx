@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSizes} from '../../hooks/useSizes';
+import {t} from '../../i18n';
 import {Button} from '../common/Button';
 import {Card} from '../common/Card';
 import type {IconName} from '../common/Icon';
@@ -22,7 +22,6 @@ const OFFER_ICONS: Record<Offer['kind'], IconName> = {
 };
 
 export function GoalCard({goal, onContinue, onOffer}: GoalCardProps) {
-  const {t} = useTranslation();
   const {isTight} = useSizes();
   const {overline, title, remaining, progress, offer} = goal;
   return (

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {playingLeg} from '../../climb/legs';
 import {streakOn} from '../../climb/history/streak';
 import type {Climb, LocalDate} from '../../climb/types';
@@ -34,7 +33,6 @@ export function Home({
   onSwitch,
   onDismissTip,
 }: HomeProps) {
-  const {t} = useTranslation();
   const {climber, standing, streak} = climb;
   return (
     <HomeFrame
@@ -48,7 +46,7 @@ export function Home({
         />
       }>
       <GoalCard
-        goal={describeGoal(climb, isUnlocked, t)}
+        goal={describeGoal(climb, isUnlocked)}
         onContinue={onContinue}
         onOffer={onOffer}
       />

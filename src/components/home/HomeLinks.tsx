@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSizes} from '../../hooks/useSizes';
 import {useHasLargeText, useTextScale} from '../../hooks/useTextScale';
+import {t} from '../../i18n';
 import {Icon, type IconName} from '../common/Icon';
 import {Label} from '../common/Label';
 import {Lipped} from '../common/Lipped';
@@ -36,7 +36,6 @@ interface LinkRowProps extends HomeLinksProps {
 
 /** A row of quiet buttons. Two have room for their icons beside their labels. */
 function LinkRow({links, onOpen}: LinkRowProps) {
-  const {t} = useTranslation();
   const {buttonHeight} = useSizes();
   const isRow = !useHasLargeText();
   const isIconAbove = isRow && links.length > 2;

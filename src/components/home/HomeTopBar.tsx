@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {FIXED_COLORS} from '../../config/palette';
 import {RADIUS} from '../../config/spacing';
+import {t} from '../../i18n';
 import {Avatar} from '../climbers/Avatar';
 import {Icon} from '../common/Icon';
 import {Label} from '../common/Label';
@@ -16,7 +16,6 @@ interface HomeTopBarProps {
 }
 
 export function HomeTopBar({name, streakDays, onSwitch}: HomeTopBarProps) {
-  const {t} = useTranslation();
   const switcher = (
     <Tappable
       aria-label={t('home.switchClimber', {name})}

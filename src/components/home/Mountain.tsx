@@ -1,5 +1,4 @@
 import {memo, useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Circle, G, Path, Text, parse} from 'react-native-svg';
 import {nextCamp} from '../../climb/legs';
@@ -8,6 +7,7 @@ import {FIXED_COLORS} from '../../config/palette';
 import {FACES} from '../../config/typography';
 import {SUMMIT_M} from '../../course/route';
 import {useMeasuredSize, type Size} from '../../hooks/useMeasuredSize';
+import {t} from '../../i18n';
 import {TrailLine} from '../scenery/TrailLine';
 import {CampMarker} from './CampMarker';
 import {ClimberPin} from './ClimberPin';
@@ -52,7 +52,6 @@ export const Mountain = memo(function Mountain({
   clearTop,
   clearRight,
 }: MountainProps) {
-  const {t} = useTranslation();
   const [size, handleLayout] = useMeasuredSize();
   const scenery = useMemo(() => parse(drawing.svg)?.children, []);
   const {altitudeM, camps} = standing;

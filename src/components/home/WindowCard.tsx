@@ -1,9 +1,9 @@
-import {useTranslation} from 'react-i18next';
 import {scoreOf} from '../../climb/sets/sets';
 import type {ProblemSet} from '../../climb/types';
 import type {WindowStatus} from '../../climb/sets/window';
 import {useSizes} from '../../hooks/useSizes';
 import {useHasLargeText} from '../../hooks/useTextScale';
+import {t} from '../../i18n';
 import {Badge} from '../common/Badge';
 import {RowCard} from '../common/RowCard';
 
@@ -14,7 +14,6 @@ interface WindowCardProps {
 }
 
 export function WindowCard({status, set, onPress}: WindowCardProps) {
-  const {t} = useTranslation();
   const {isTight} = useSizes();
   const isCrowded = useHasLargeText() || isTight;
   const counts = {

@@ -1,10 +1,10 @@
 import {parseISO} from 'date-fns/parseISO';
-import type {TFunction} from 'i18next';
 import {isLegOpen, nextCamp} from '../../climb/legs';
 import {legRemainder} from '../../climb/practice/skills';
 import {FINAL_TEST, testRules} from '../../climb/sets/tests';
 import type {Climb} from '../../climb/types';
 import {LEGS, type Leg} from '../../course/route';
+import {t} from '../../i18n';
 
 /** A way onward that Home offers beside Continue climb. */
 export type Offer =
@@ -19,7 +19,7 @@ export interface Goal {
   offer?: Offer;
 }
 
-function campGoal(climb: Climb, leg: Leg, t: TFunction): Goal {
+function campGoal(climb: Climb, leg: Leg): Goal {
   const {skills, problems, fraction} = legRemainder(climb, leg);
   const segments = leg.skills.length;
   const camp = {
@@ -41,7 +41,7 @@ function campGoal(climb: Climb, leg: Leg, t: TFunction): Goal {
   return {...camp, remaining};
 }
 
-function finalGoal(t: TFunction): Goal {
+function finalGoal(): Goal {
   return {
     overline: t('home.allCamps'),
     title: t('route.finalTest'),
@@ -51,11 +51,7 @@ function finalGoal(t: TFunction): Goal {
 }
 
 /** What the climber is heading for, in words. */
-export function describeGoal(
-  climb: Climb,
-  isUnlocked: boolean,
-  t: TFunction,
-): Goal {
+export function describeGoal(climb: Climb, isUnlocked: boolean): Goal {
   const {certificate, standing} = climb;
   if (certificate) {
     return {
@@ -66,7 +62,7 @@ export function describeGoal(
     };
   }
   const leg = nextCamp(standing);
-  const goal = leg ? campGoal(climb, leg, t) : finalGoal(t);
+  const goal = leg ? campGoal(climb, leg) : finalGoal();
   const isOpen = isLegOpen(leg?.index ?? LEGS.length, isUnlocked);
   return isOpen ? goal : {...goal, offer: {kind: 'unlock'}};
 }

@@ -1,5 +1,4 @@
 import {memo, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {playingLeg} from '../../climb/legs';
 import {sceneColors} from '../../config/scenery';
@@ -8,6 +7,7 @@ import {useAppStore} from '../../hooks/useAppStore';
 import {useClimb} from '../../hooks/useClimb';
 import {useScreenEdges} from '../../hooks/useScreenEdges';
 import {useSizes} from '../../hooks/useSizes';
+import {t} from '../../i18n';
 import {Card} from '../common/Card';
 import {Dock} from '../common/Dock';
 import {TopBar} from '../common/TopBar';
@@ -31,7 +31,6 @@ export function HomeworkFrame({
   onBack,
   children,
 }: HomeworkFrameProps) {
-  const {t} = useTranslation();
   const {hasTwoColumns: isSideways, isTight, gutter} = useSizes();
   const {belowTopBar, left, right, bottom} = useScreenEdges();
   const isUnlocked = useAppStore(state => state.isUnlocked);

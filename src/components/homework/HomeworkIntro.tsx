@@ -1,8 +1,8 @@
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {waitingProblem} from '../../climb/problems';
 import {useAppStore} from '../../hooks/useAppStore';
 import {useSizes} from '../../hooks/useSizes';
+import {t} from '../../i18n';
 import {Divider} from '../common/Divider';
 import {Label} from '../common/Label';
 import {TextButton} from '../common/TextButton';
@@ -16,7 +16,6 @@ interface HomeworkIntroProps {
 export const HomeworkIntro = memo(function HomeworkIntro({
   onResume,
 }: HomeworkIntroProps) {
-  const {t} = useTranslation();
   const unfinished = useAppStore(
     ({climb, isUnlocked}) =>
       climb && waitingProblem(climb, 'homework', isUnlocked)?.work.problem.math,

@@ -1,9 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {HomeworkChoice, HomeworkReading} from '../../climb/homework/read';
 import {legAt} from '../../course/route';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
-import {say, type Sentence} from '../../i18n';
+import {t, type Sentence} from '../../i18n';
 import {speakSentence} from '../../typeset/sentence';
 import {Button} from '../common/Button';
 import {Label} from '../common/Label';
@@ -22,10 +21,10 @@ function headline(reading: HomeworkReading): Sentence {
     case 'refused':
       return reading.reason;
     case 'choose':
-      return say({key: 'homework.choose'});
+      return t('homework.choose');
     case 'problem': {
       const {index, title} = legAt(reading.legIndex);
-      return say({key: 'homework.locked', values: {index, title}});
+      return t('homework.locked', {index, title});
     }
   }
 }
@@ -36,7 +35,6 @@ export function HomeworkReply({
   onChoose,
   onUnlock,
 }: HomeworkReplyProps) {
-  const {t} = useTranslation();
   const sentence = headline(reading);
   useAnnouncement(speakSentence(sentence));
   return (

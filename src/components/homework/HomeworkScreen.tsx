@@ -1,11 +1,11 @@
 import {useCallback, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Destination} from '../../climb/types';
 import {LOW_KEYPAD_HEIGHT} from '../../config/practice';
 import {useActions} from '../../hooks/useActions';
 import {useBackOverride} from '../../hooks/useBackOverride';
 import {useSizes} from '../../hooks/useSizes';
+import {t} from '../../i18n';
 import type {Key} from '../../typeset/entry/keys';
 import {pressKey} from '../../typeset/entry/press';
 import {Button} from '../common/Button';
@@ -35,7 +35,6 @@ const TWO_ROWS = ['<', '<=', '>', '>=', '|', 'mixed', 'times', '÷', ','];
 
 /** Where the climber types a problem from class. Practice takes it from there. */
 export function HomeworkScreen({onGo, onBack}: HomeworkScreenProps) {
-  const {t} = useTranslation();
   const {isTight, hasTwoColumns} = useSizes();
   const height = useUsefulHeight();
   const isCramped = useLayoutName() === 'scrolling';

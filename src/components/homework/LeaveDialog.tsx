@@ -1,4 +1,4 @@
-import {useTranslation} from 'react-i18next';
+import {t} from '../../i18n';
 import {Button} from '../common/Button';
 import {Dialog} from '../common/Dialog';
 
@@ -9,7 +9,6 @@ interface LeaveDialogProps {
 
 /** Asks before a half-typed problem is lost. */
 export function LeaveDialog({onStay, onLeave}: LeaveDialogProps) {
-  const {t} = useTranslation();
   return (
     <Dialog
       title={t('homework.leave.title')}

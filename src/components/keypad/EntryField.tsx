@@ -1,5 +1,4 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Pressable, StyleSheet} from 'react-native';
 import type {Notation} from '../../algebra/syntax/tree';
 import type {ColorName} from '../../config/palette';
@@ -7,6 +6,7 @@ import {FIELD_HEIGHT, FIELD_TEXT_SCALE, MATH_SIZE} from '../../config/practice';
 import {RADIUS} from '../../config/spacing';
 import {usePalette} from '../../hooks/usePalette';
 import {useSizes} from '../../hooks/useSizes';
+import {t} from '../../i18n';
 import {isStatement} from '../../typeset/entry/notation';
 import type {Entry} from '../../typeset/entry/types';
 import {speakEntry} from '../../typeset/speech';
@@ -47,7 +47,6 @@ export function EntryField({
   children,
   onPress,
 }: EntryFieldProps) {
-  const {t} = useTranslation();
   const palette = usePalette();
   const fit = useSizes().isTight ? 'tight' : 'regular';
   const isEmpty = entry.row.length === 0;

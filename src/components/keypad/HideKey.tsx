@@ -1,7 +1,7 @@
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {KEYPAD_COLUMNS} from '../../config/entry';
+import {t} from '../../i18n';
 import {Icon} from '../common/Icon';
 import {Lipped} from '../common/Lipped';
 import {keyPlace} from './KeypadKey';
@@ -17,7 +17,6 @@ export const HideKey = memo(function HideKey({
   isInAmberRow,
   onPress,
 }: HideKeyProps) {
-  const {t} = useTranslation();
   return (
     <Lipped
       kind="keyAlt"

@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import type {ColorName} from '../../config/palette';
 import {KEY_TEXT_SCALE} from '../../config/practice';
+import {t} from '../../i18n';
 import {
   isPhraseKey,
   JOINING_WORDS,
@@ -30,7 +30,6 @@ const IN_TEXT_FACE = /^[\d.,;%+±×÷=()-]$/;
 const TIMES_TEN = {sign: '×', math: '10^n'} as const;
 
 export function KeyFace({cell, color}: KeyFaceProps) {
-  const {t} = useTranslation();
   const ink = {color, maxScale: KEY_TEXT_SCALE};
   if (
     typeof cell !== 'string' ||

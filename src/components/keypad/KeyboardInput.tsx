@@ -1,7 +1,7 @@
 import {memo, useState, type Ref} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, TextInput, type TextInputKeyPressEvent} from 'react-native';
 import {MAX_ENTRY_ATOMS} from '../../config/entry';
+import {t} from '../../i18n';
 import {ARROW_KEYS, typeText} from '../../typeset/entry/keyboard';
 import {pressKey, type Editor} from '../../typeset/entry/press';
 
@@ -26,7 +26,6 @@ export const KeyboardInput = memo(function KeyboardInput({
   onEdit,
   onEnter,
 }: KeyboardInputProps) {
-  const {t} = useTranslation();
   const [text, setText] = useState(PADDING);
 
   function handleChangeText(changed: string) {

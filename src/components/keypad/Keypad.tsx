@@ -1,6 +1,6 @@
 import {memo, useCallback, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {t} from '../../i18n';
 import type {Key} from '../../typeset/entry/keys';
 import {
   amberColumn,
@@ -31,7 +31,6 @@ export const Keypad = memo(function Keypad({
   onHide,
   ...keySet
 }: KeypadProps) {
-  const {t} = useTranslation();
   const [page, setPage] = useState<PageName>('numbers');
   if (!isOpen && page !== 'numbers') {
     setPage('numbers');

@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {BRAND_SCENE} from '../../config/scenery';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useAppStore} from '../../hooks/useAppStore';
+import {t} from '../../i18n';
 import {Button} from '../common/Button';
 import {MessageCard} from '../common/MessageCard';
 import {ScreenFrame} from '../scenery/ScreenFrame';
@@ -11,7 +11,6 @@ interface CrashScreenProps {
 }
 
 export function CrashScreen({onRestart}: CrashScreenProps) {
-  const {t} = useTranslation();
   const hasClimber = useAppStore(state => state.climb !== undefined);
   useAnnouncement(t('common.crashTitle'));
   return (

@@ -1,5 +1,4 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
   SafeAreaInsetsContext,
@@ -10,13 +9,13 @@ import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useAppStore} from '../../hooks/useAppStore';
 import {usePalette} from '../../hooks/usePalette';
 import {useScreenEdges} from '../../hooks/useScreenEdges';
+import {t} from '../../i18n';
 import type {Notice} from '../../state/types';
 import {Icon} from '../common/Icon';
 import {Label} from '../common/Label';
 import {PILL_TEXT_SCALE, PillButton} from '../common/Pill';
 
 function NoticeBanner({notice}: {notice: Notice}) {
-  const {t} = useTranslation();
   const {dismissNotice} = useActions();
   const palette = usePalette();
   const {top, left, right} = useScreenEdges();

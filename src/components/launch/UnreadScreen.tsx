@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {BRAND_SCENE} from '../../config/scenery';
+import {t} from '../../i18n';
 import {Button} from '../common/Button';
 import {MessageCard} from '../common/MessageCard';
 import {ScreenFrame} from '../scenery/ScreenFrame';
@@ -9,7 +9,6 @@ interface UnreadScreenProps {
 }
 
 export function UnreadScreen({onRetry}: UnreadScreenProps) {
-  const {t} = useTranslation();
   return (
     <ScreenFrame isSparse legIndex={BRAND_SCENE}>
       <MessageCard

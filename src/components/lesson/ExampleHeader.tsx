@@ -1,10 +1,9 @@
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {RADIUS} from '../../config/spacing';
 import {TIERS, type Tier} from '../../course/problem';
 import {usePalette} from '../../hooks/usePalette';
-import type {Sentence} from '../../i18n';
+import {t, type Sentence} from '../../i18n';
 import {Label} from '../common/Label';
 import {Tappable} from '../common/Tappable';
 import type {ReadingAction} from './reading';
@@ -23,7 +22,6 @@ export const ExampleHeader = memo(function ExampleHeader({
   tier,
   dispatch,
 }: ExampleHeaderProps) {
-  const {t} = useTranslation();
   const {divider, accent} = usePalette();
   return (
     <View style={styles.header}>

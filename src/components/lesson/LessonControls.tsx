@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {t} from '../../i18n';
 import {Button} from '../common/Button';
 import {ButtonRow} from '../common/ButtonRow';
 import {Label} from '../common/Label';
@@ -24,7 +24,6 @@ export function LessonControls({
   onNext,
   onExit,
 }: LessonControlsProps) {
-  const {t} = useTranslation();
   const hasStarted = stepsShown > 0;
   const isFinished = stepsShown >= total;
   return (

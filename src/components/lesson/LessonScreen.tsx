@@ -1,5 +1,4 @@
 import {memo, useReducer} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {RADIUS, SPACE} from '../../config/spacing';
 import type {Lesson, LessonStep} from '../../course/lesson';
@@ -7,6 +6,7 @@ import type {Skill} from '../../course/route';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {usePalette} from '../../hooks/usePalette';
 import {useSizes} from '../../hooks/useSizes';
+import {t} from '../../i18n';
 import {speakSentence} from '../../typeset/sentence';
 import {speakMath} from '../../typeset/speech';
 import {Card} from '../common/Card';
@@ -40,7 +40,6 @@ function speakStep({label, expr}: LessonStep): string {
 const LessonTopBar = memo(function LessonTopBar({
   onClose,
 }: Pick<LessonScreenProps, 'onClose'>) {
-  const {t} = useTranslation();
   return (
     <TopBar onClose={onClose}>
       <Pill icon="book" label={t('lesson.title')} />

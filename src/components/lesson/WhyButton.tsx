@@ -1,9 +1,9 @@
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {RADIUS} from '../../config/spacing';
 import {usePalette} from '../../hooks/usePalette';
 import {useHasLargeText} from '../../hooks/useTextScale';
+import {t} from '../../i18n';
 import {Icon} from '../common/Icon';
 import {Label} from '../common/Label';
 import {Tappable} from '../common/Tappable';
@@ -21,7 +21,6 @@ export const WhyButton = memo(function WhyButton({
   isOpen,
   dispatch,
 }: WhyButtonProps) {
-  const {t} = useTranslation();
   const {amberTint} = usePalette();
   const corner = useHasLargeText() ? styles.under : styles.beside;
   const ink = isOpen ? 'amberInk' : 'accent';

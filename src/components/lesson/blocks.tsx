@@ -2,7 +2,7 @@ import type {Notation} from '../../algebra/syntax/tree';
 import type {Lesson, LessonStep} from '../../course/lesson';
 import {TIERS} from '../../course/problem';
 import type {Figure} from '../../drawing/figure';
-import {say, type Sentence} from '../../i18n';
+import {t, type Sentence} from '../../i18n';
 import {sharedAxis, type Room} from '../../typeset/fit';
 import {lineHtml, sentenceHtml} from '../../typeset/page/html';
 import {speakSentence} from '../../typeset/sentence';
@@ -54,7 +54,7 @@ function numberedHtml(
 }
 
 function noteBlock(id: string, note: Sentence): Block {
-  const heading = sentenceHtml(say({key: 'lesson.whyItWorks'}));
+  const heading = sentenceHtml(t('lesson.whyItWorks'));
   const html = `<div class="note"><h3>${heading}</h3>${sentenceHtml(note)}</div>`;
   return {id, html, spoken: speakSentence(note)};
 }
@@ -70,9 +70,7 @@ function stepBlocks(
   const heading: Block = {
     id,
     html: numberedHtml('step', number, step.label),
-    spoken: speakSentence(
-      say({key: 'lesson.spokenStep', values: {number, label: step.label}}),
-    ),
+    spoken: speakSentence(t('lesson.spokenStep', {number, label: step.label})),
     control: <WhyButton step={index} isOpen={isOpen} dispatch={dispatch} />,
   };
   return [
@@ -90,7 +88,7 @@ function endBlock(
 ): Block {
   const id = BLOCK_IDS.end(reading.stepsShown);
   if (next) {
-    const glimpse = say({key: 'lesson.next', values: {label: next.label}});
+    const glimpse = t('lesson.next', {label: next.label});
     return {
       id,
       html: numberedHtml('next', reading.stepsShown + 1, glimpse),
@@ -101,7 +99,7 @@ function endBlock(
   const view = tier && (
     <TextButton
       icon="trendingUp"
-      label={say({key: 'lesson.harder'})}
+      label={t('lesson.harder')}
       onPress={() => dispatch({type: 'tier', tier})}
     />
   );
@@ -117,7 +115,7 @@ export function ideaBlocks(
   return [
     {
       id: 'title',
-      view: <SectionTitle overline={say({key: 'lesson.idea'})} title={title} />,
+      view: <SectionTitle overline={t('lesson.idea')} title={title} />,
     },
     ...textBlocks('idea', idea),
     ...formulas.map((formula, index) => ({

@@ -2,7 +2,6 @@ import {scaleLinear, scaleTime} from 'd3-scale';
 import {area, curveMonotoneX} from 'd3-shape';
 import {endOfDay} from 'date-fns/endOfDay';
 import {parseISO} from 'date-fns/parseISO';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Svg, {Circle, G, Line, Path, Text} from 'react-native-svg';
 import type {DayAltitude} from '../../climb/history/logbook';
@@ -10,6 +9,7 @@ import {FACES, TYPE_SCALE} from '../../config/typography';
 import {useMeasuredSize} from '../../hooks/useMeasuredSize';
 import {usePalette} from '../../hooks/usePalette';
 import {useTextScale} from '../../hooks/useTextScale';
+import {t} from '../../i18n';
 
 const HEIGHT = 180;
 const MARGIN = 12;
@@ -27,7 +27,6 @@ function isCorner(
 }
 
 export function AltitudeChart({days}: {days: DayAltitude[]}) {
-  const {t} = useTranslation();
   const palette = usePalette();
   const fontSize = TYPE_SCALE.tool.size * Math.min(useTextScale(), 1.5);
   const [size, handleLayout] = useMeasuredSize();

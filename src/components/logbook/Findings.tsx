@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {frequentMistakes, weakestSkills} from '../../climb/history/logbook';
 import type {Climb} from '../../climb/types';
+import {t} from '../../i18n';
 import {Section} from './Section';
 import {SkillLinks, type SkillActions} from './SkillLinks';
 
@@ -9,7 +9,6 @@ interface FindingsProps extends SkillActions {
 }
 
 export function Findings({climb, ...actions}: FindingsProps) {
-  const {t} = useTranslation();
   const weakest = weakestSkills(climb);
   const mistakes = frequentMistakes(climb);
   return (

@@ -1,10 +1,10 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {accuracyOf} from '../../climb/history/logbook';
 import type {Climb} from '../../climb/types';
 import type {Leg} from '../../course/route';
 import {usePalette} from '../../hooks/usePalette';
+import {t} from '../../i18n';
 import {Icon} from '../common/Icon';
 import {Label} from '../common/Label';
 import {SegmentedProgress} from '../common/SegmentedProgress';
@@ -19,7 +19,6 @@ interface LegAccuracyProps extends SkillActions {
 
 /** A leg's accuracy, which unfolds into that of each skill tried. */
 export function LegAccuracy({climb, leg, ...actions}: LegAccuracyProps) {
-  const {t} = useTranslation();
   const {divider} = usePalette();
   const [isUnfolded, setUnfolded] = useState(false);
   const percent = percentRight(accuracyOf(climb, leg.skills));

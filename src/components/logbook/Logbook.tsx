@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {accuracyOf} from '../../climb/history/logbook';
 import type {Climb, Miss} from '../../climb/types';
 import {LEGS, SKILLS} from '../../course/route';
+import {t} from '../../i18n';
 import {Button} from '../common/Button';
 import {MessageCard} from '../common/MessageCard';
 import {Pill} from '../common/Pill';
@@ -30,7 +30,6 @@ export function Logbook({
   onBack,
   ...skillActions
 }: LogbookProps) {
-  const {t} = useTranslation();
   const tally = accuracyOf(climb, SKILLS);
   const legsTried = LEGS.filter(
     leg => accuracyOf(climb, leg.skills).answered > 0,

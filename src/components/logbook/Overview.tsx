@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {altitudeByDay, daysPracticed} from '../../climb/history/logbook';
 import type {DayLog, Tally} from '../../climb/types';
 import {useDays} from '../../hooks/useDays';
+import {t} from '../../i18n';
 import {AltitudeChart} from './AltitudeChart';
 import {Section} from './Section';
 import {Totals} from './Totals';
@@ -13,7 +13,6 @@ interface OverviewProps {
 
 /** The only part of the Logbook that is drawn again once the earlier days are read. */
 export function Overview({latestDay, tally}: OverviewProps) {
-  const {t} = useTranslation();
   const days = useDays(latestDay);
   return (
     <>

@@ -1,10 +1,10 @@
 import {parseISO} from 'date-fns/parseISO';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Miss} from '../../climb/types';
 import {RADIUS} from '../../config/spacing';
 import {skillById} from '../../course/route';
 import {usePalette} from '../../hooks/usePalette';
+import {t} from '../../i18n';
 import {speakSentence} from '../../typeset/sentence';
 import {Icon} from '../common/Icon';
 import {Label} from '../common/Label';
@@ -13,7 +13,6 @@ import {SentenceView} from '../math/SentenceView';
 import {Section} from './Section';
 
 function MissRow({miss, onPress}: {miss: Miss; onPress(): void}) {
-  const {t} = useTranslation();
   const {tint} = usePalette();
   const skill = skillById(miss.origin.skillId).title;
   const day = t('logbook.day', {date: parseISO(miss.date)});
@@ -40,7 +39,6 @@ interface RecentMissesProps {
 }
 
 export function RecentMisses({misses, onRetry}: RecentMissesProps) {
-  const {t} = useTranslation();
   return (
     <Section title={t('logbook.misses')}>
       <Label variant="caption" color="muted">

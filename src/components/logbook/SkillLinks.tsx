@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Skill} from '../../course/route';
 import {useHasLargeText} from '../../hooks/useTextScale';
+import {t} from '../../i18n';
 import {Label} from '../common/Label';
 import {ToolButton} from '../common/ToolButton';
 
@@ -24,7 +24,6 @@ export function SkillLinks({
   onLesson,
   onPractice,
 }: SkillLinksProps) {
-  const {t} = useTranslation();
   const hasLargeText = useHasLargeText();
   return (
     <View style={styles.row}>

@@ -1,12 +1,11 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import type {Tally} from '../../climb/types';
+import {t} from '../../i18n';
 import {Card} from '../common/Card';
 import {Statistic} from '../common/Statistic';
 import {percentRight} from './percent';
 
 export function Totals({days, tally}: {days: number; tally: Tally}) {
-  const {t} = useTranslation();
   const {answered} = tally;
   return (
     <Card style={styles.card}>

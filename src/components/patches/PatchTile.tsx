@@ -1,8 +1,8 @@
 import {parseISO} from 'date-fns/parseISO';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Patch} from '../../climb/history/patches';
 import {legAt} from '../../course/route';
+import {t} from '../../i18n';
 import {Label} from '../common/Label';
 import {SegmentedProgress} from '../common/SegmentedProgress';
 import {PatchArt} from './PatchArt';
@@ -17,7 +17,6 @@ interface PatchTileProps {
 const OUTLINE_SCALE = 0.82;
 
 export function PatchTile({patch, columns, artSize}: PatchTileProps) {
-  const {t} = useTranslation();
   const {id, legIndex, count, goal, earnedOn} = patch;
   const name = t(`patches.names.${id}`);
   const howToEarn = t(`patches.goals.${id}`);

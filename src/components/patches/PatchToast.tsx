@@ -1,5 +1,4 @@
 import {useEffect} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Animated, {FadeIn, FadeOut, ReduceMotion} from 'react-native-reanimated';
 import {newPatchesOf} from '../../climb/history/patches';
@@ -10,6 +9,7 @@ import {useActions} from '../../hooks/useActions';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useClimb} from '../../hooks/useClimb';
 import {useScreenEdges} from '../../hooks/useScreenEdges';
+import {t} from '../../i18n';
 import {Label} from '../common/Label';
 import {PILL_TEXT_SCALE} from '../common/Pill';
 import {StampedPatch} from './StampedPatch';
@@ -25,7 +25,6 @@ const VANISH = FadeOut.duration(DURATION.reducedFade).reduceMotion(
 
 /** Celebrates new patches over any screen, and lets every touch through. */
 export function PatchToast() {
-  const {t} = useTranslation();
   const {markPatchesSeen} = useActions();
   const {top, left, right} = useScreenEdges();
   // A test's patch has its own moment, on the result.

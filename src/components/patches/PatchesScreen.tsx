@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import type {Patch} from '../../climb/history/patches';
+import {t} from '../../i18n';
 import {Card} from '../common/Card';
 import {Divider} from '../common/Divider';
 import {Label} from '../common/Label';
@@ -24,7 +24,6 @@ export function PatchesScreen({
   onOpenCertificate,
   onBack,
 }: PatchesScreenProps) {
-  const {t} = useTranslation();
   const earned = patches.filter(patch => patch.earnedOn);
   const toEarn = patches.filter(patch => !patch.earnedOn);
   const nearestFirst = toEarn.sort(

@@ -2,7 +2,7 @@ import type {Patch} from '../../climb/history/patches';
 import type {PatchId} from '../../climb/types';
 import {sceneColors} from '../../config/scenery';
 import {legAt, LEGS} from '../../course/route';
-import {say} from '../../i18n';
+import {t} from '../../i18n';
 import type {IconName} from '../common/Icon';
 
 /** An outline's box, with room for its border and its shadow. */
@@ -92,7 +92,7 @@ export function lookOf({
     const habit = id as HabitId;
     return {
       ...HABIT_LOOKS[habit],
-      words: say({key: `patches.ribbons.${habit}`}),
+      words: t(`patches.ribbons.${habit}`),
     };
   }
   return {

@@ -1,10 +1,10 @@
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Mode} from '../../climb/work/types';
 import type {Problem} from '../../course/problem';
 import {useDraft} from '../../hooks/useProblem';
 import {useSizes} from '../../hooks/useSizes';
+import {t} from '../../i18n';
 import {Button} from '../common/Button';
 import {ToolButton} from '../common/ToolButton';
 import {FixedRoom} from './parts/FixedRoom';
@@ -30,7 +30,6 @@ const Tool = memo(ToolButton);
 
 /** Check and Next are one button, so that it keeps the focus as it changes. */
 function MainButton({problem, isOpen, field}: MainButtonProps) {
-  const {t} = useTranslation();
   const {check, next} = useControls();
   const {isTight} = useSizes();
   const isEmpty = useDraft(draft =>
@@ -62,7 +61,6 @@ export const ActionRow = memo(function ActionRow({
   isWhyOn,
   ...main
 }: ActionRowProps) {
-  const {t} = useTranslation();
   const controls = useControls();
   const {gutter} = useSizes();
   return (

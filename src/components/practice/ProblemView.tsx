@@ -1,10 +1,10 @@
-import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand/react';
 import type {OpenProblem} from '../../climb/types';
 import {helpFor} from '../../climb/work/help';
 import {useBackOverride} from '../../hooks/useBackOverride';
 import {useScreenAwake} from '../../hooks/useScreenAwake';
 import {useSizes} from '../../hooks/useSizes';
+import {t} from '../../i18n';
 import {KeyboardScope} from '../keypad/KeyboardScope';
 import {ActionRow} from './ActionRow';
 import {AnswerArea} from './answer/AnswerArea';
@@ -32,7 +32,6 @@ interface ProblemViewProps {
 export function ProblemView({open}: ProblemViewProps) {
   const {id, work} = open;
   const {problem, status} = work;
-  const {t} = useTranslation();
   const controls = useControls();
   const view = useStore(controls.view);
   const {Layout, hasLowKeypad, ...room} = useArrangement(problem);

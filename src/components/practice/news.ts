@@ -1,7 +1,7 @@
 import type {OpenProblem} from '../../climb/types';
 import {shownLine} from '../../climb/work/help';
 import type {Work} from '../../climb/work/types';
-import {say, type Sentence} from '../../i18n';
+import {t, type Sentence} from '../../i18n';
 import {speakSentence} from '../../typeset/sentence';
 
 type News = (Sentence | undefined)[];
@@ -16,9 +16,9 @@ function verdict({work: {feedback}, gainM}: OpenProblem): News {
   if (feedback?.kind !== 'correct' && feedback?.kind !== 'wrong') {
     return [feedback?.text];
   }
-  const gain = say({key: 'practice.sky.gainSpoken', values: {meters: gainM}});
+  const gain = t('practice.sky.gainSpoken', {meters: gainM});
   return [
-    say({key: `practice.marks.${feedback.kind}`}),
+    t(`practice.marks.${feedback.kind}`),
     feedback.text,
     gainM > 0 ? gain : undefined,
   ];
@@ -31,13 +31,13 @@ function newsOf(open: OpenProblem, before?: OpenProblem): News {
     return [problem.title, problem.text, lastLine(work), ...verdict(open)];
   }
   if (status === 'given-up' && before.work.status === 'open') {
-    return [say({key: 'practice.result.shown'})];
+    return [t('practice.result.shown')];
   }
   if (feedback && feedback !== before.work.feedback) {
     return verdict(open);
   }
   if (steps.length < before.work.steps.length) {
-    return [say({key: 'practice.undone'}), lastLine(work)];
+    return [t('practice.undone'), lastLine(work)];
   }
   return steps.length > before.work.steps.length
     ? [steps.at(-1)?.label, lastLine(work)]

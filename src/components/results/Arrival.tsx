@@ -1,11 +1,11 @@
 import {useEffect} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Patch} from '../../climb/history/patches';
 import {MIN_TARGET} from '../../config/spacing';
 import {LEGS, type Leg} from '../../course/route';
 import {usePlaySound} from '../../hooks/usePlaySound';
 import {useSizes} from '../../hooks/useSizes';
+import {t} from '../../i18n';
 import {Label} from '../common/Label';
 import {Pill} from '../common/Pill';
 import {StampedPatch} from '../patches/StampedPatch';
@@ -19,7 +19,6 @@ interface ArrivalProps {
 const PATCH_SIZE = {regular: 148, tight: 108};
 
 export function Arrival({leg, patch}: ArrivalProps) {
-  const {t} = useTranslation();
   const {isTight} = useSizes();
   const play = usePlaySound();
   useEffect(() => play('fanfare'), [play]);

@@ -1,8 +1,8 @@
 import {Fragment} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Work} from '../../climb/work/types';
 import {skillById} from '../../course/route';
+import {t} from '../../i18n';
 import {Divider} from '../common/Divider';
 import {Icon} from '../common/Icon';
 import {Label} from '../common/Label';
@@ -18,7 +18,6 @@ interface ResultListProps {
 
 /** Only a typed answer is short enough for a row. The others wait in the review. */
 function TypedAnswers({work}: {work: Work}) {
-  const {t} = useTranslation();
   if (work.problem.expected.kind !== 'typed') {
     return null;
   }

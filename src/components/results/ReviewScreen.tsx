@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {explainMiss} from '../../climb/work/diagnosis';
 import type {Work} from '../../climb/work/types';
 import type {Skill} from '../../course/route';
+import {t} from '../../i18n';
 import {Button} from '../common/Button';
 import {ButtonRow} from '../common/ButtonRow';
 import {Card} from '../common/Card';
@@ -43,7 +43,6 @@ export function ReviewScreen({
   onPractice,
   onBack,
 }: ReviewScreenProps) {
-  const {t} = useTranslation();
   const {problem, grade} = work;
   const {title, text, math, figure, expected} = problem;
   const isRight = grade?.isCorrect === true;

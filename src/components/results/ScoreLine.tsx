@@ -1,14 +1,13 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {scoreOf} from '../../climb/sets/sets';
 import {isPassed, testRules} from '../../climb/sets/tests';
 import type {ProblemSet} from '../../climb/types';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
+import {t} from '../../i18n';
 import {Label} from '../common/Label';
 import {ResultMark} from '../common/ResultMark';
 
 export function ScoreLine({test}: {test: ProblemSet}) {
-  const {t} = useTranslation();
   const {total, passMark} = testRules(test.legIndex);
   const hasPassed = isPassed(test);
   const score = t('results.score', {score: scoreOf(test), total});

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import type {Onward} from '../../climb/sets/onward';
 import type {Patch} from '../../climb/history/patches';
@@ -6,6 +5,7 @@ import {scoreOf} from '../../climb/sets/sets';
 import {FINAL_TEST, testRules} from '../../climb/sets/tests';
 import type {ProblemSet} from '../../climb/types';
 import {legAt, LEGS} from '../../course/route';
+import {t} from '../../i18n';
 import {Button} from '../common/Button';
 import {ButtonRow} from '../common/ButtonRow';
 import {Card} from '../common/Card';
@@ -40,7 +40,6 @@ export function TestResultScreen({
   onGoOn,
   onClose,
 }: TestResultScreenProps) {
-  const {t} = useTranslation();
   const isFinal = test.legIndex === FINAL_TEST;
   const leg = legAt(isFinal ? LEGS.length : test.legIndex);
   const shortBy = testRules(test.legIndex).passMark - scoreOf(test);

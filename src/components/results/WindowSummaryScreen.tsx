@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {scoreOf} from '../../climb/sets/sets';
 import type {ProblemSet} from '../../climb/types';
+import {t} from '../../i18n';
 import {Button} from '../common/Button';
 import {ButtonRow} from '../common/ButtonRow';
 import {Card} from '../common/Card';
@@ -32,7 +32,6 @@ export function WindowSummaryScreen({
   onContinue,
   onClose,
 }: WindowSummaryScreenProps) {
-  const {t} = useTranslation();
   const {results, gainM} = set;
   const score = scoreOf(set);
   const firstMiss = results.findIndex(work => !work.grade?.isCorrect);

@@ -5,7 +5,7 @@ import type {Work} from '../../climb/work/types';
 import type {Expected, Problem, Response} from '../../course/problem';
 import {describeOption} from '../../course/prompt';
 import {describeDrawing} from '../../drawing/describe';
-import {say, type Sentence} from '../../i18n';
+import {t, type Sentence} from '../../i18n';
 
 function describeResponse(response: Response, expected: Expected): Sentence {
   if (response.kind === 'choice' && expected.kind === 'choice') {
@@ -21,10 +21,10 @@ function describeResponse(response: Response, expected: Expected): Sentence {
 export function givenAnswer({grade, problem}: Work): Sentence {
   const response = grade?.response;
   if (!response) {
-    return say({key: 'results.given.skipped'});
+    return t('results.given.skipped');
   }
   const answer = describeResponse(response, problem.expected);
-  return say({key: `results.given.${response.kind}`, values: {answer}});
+  return t(`results.given.${response.kind}`, {answer});
 }
 
 /** The answer as the field would have shown it: `x = 4`. */

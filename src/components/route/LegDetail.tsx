@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {testRules} from '../../climb/sets/tests';
 import type {Climb} from '../../climb/types';
 import {legAt, type Leg} from '../../course/route';
+import {t} from '../../i18n';
 import {Button} from '../common/Button';
 import {Card} from '../common/Card';
 import {Dock} from '../common/Dock';
@@ -27,7 +27,6 @@ interface LegDetailProps {
 }
 
 function LegHeading({leg}: {leg: Leg}) {
-  const {t} = useTranslation();
   const {index, title, campName} = leg;
   const from = index > 1 ? legAt(index - 1).campName : t('route.seaLevel');
   return (
@@ -52,7 +51,6 @@ export function LegDetail({
   onUnlock,
   onBack,
 }: LegDetailProps) {
-  const {t} = useTranslation();
   const score = climb.scores[leg.index];
   const isReached = climb.standing.camps.includes(leg.index);
   const taken = isReached ? 'route.campTestPassed' : 'route.campTestTried';

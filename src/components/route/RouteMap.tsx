@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {nextCamp} from '../../climb/legs';
@@ -9,6 +8,7 @@ import {LEGS, type Leg} from '../../course/route';
 import {useScreenEdges} from '../../hooks/useScreenEdges';
 import {useSizes} from '../../hooks/useSizes';
 import {useTextScale} from '../../hooks/useTextScale';
+import {t} from '../../i18n';
 import {Pill} from '../common/Pill';
 import {TopBar} from '../common/TopBar';
 import {Fade} from '../scenery/Fade';
@@ -36,7 +36,6 @@ export function RouteMap({
   onFinalTest,
   onBack,
 }: RouteMapProps) {
-  const {t} = useTranslation();
   const {belowTopBar} = useScreenEdges();
   const insets = useSafeAreaInsets();
   const screen = useSizes();

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {answersToMaster, skillState} from '../../climb/practice/skills';
 import type {Climb} from '../../climb/types';
@@ -7,6 +6,7 @@ import {RADIUS} from '../../config/spacing';
 import type {Skill} from '../../course/route';
 import {usePalette} from '../../hooks/usePalette';
 import {useHasLargeText} from '../../hooks/useTextScale';
+import {t} from '../../i18n';
 import {Icon} from '../common/Icon';
 import {Label} from '../common/Label';
 import {MasteryPips} from '../common/MasteryPips';
@@ -21,7 +21,6 @@ interface SkillRowProps {
 }
 
 export function SkillRow({climb, skill, isOpen, onLesson}: SkillRowProps) {
-  const {t} = useTranslation();
   const palette = usePalette();
   const hasLargeText = useHasLargeText();
   const state = skillState(climb, skill.id);

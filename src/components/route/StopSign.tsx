@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {CARD_SHADOW, RADIUS} from '../../config/spacing';
 import {usePalette} from '../../hooks/usePalette';
+import {t} from '../../i18n';
 import {Badge} from '../common/Badge';
 import {Label} from '../common/Label';
 import {MasteryPips} from '../common/MasteryPips';
@@ -15,7 +15,6 @@ interface StopSignProps {
 }
 
 export function StopSign({stop, words, isHere}: StopSignProps) {
-  const {t} = useTranslation();
   const palette = usePalette();
   const {title, detail, badge} = words;
   const {leg} = stop;

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Svg from 'react-native-svg';
 import {RADIUS} from '../../config/spacing';
@@ -25,14 +24,13 @@ const ROUTE_WIDTH = 520;
 
 /** One stop over its own scenery, with its share of the trail that winds through. */
 export function Stretch({stop, currentPlace, shape, onPress}: StretchProps) {
-  const {t} = useTranslation();
   const {width} = useSizes();
   const edges = useScreenEdges();
   const {place, leg} = stop;
   const {height, signHeight, markerY} = shape;
   const isHere = place === currentPlace;
   const isOnLeft = place % 2 === 1;
-  const words = wordsFor(stop, t);
+  const words = wordsFor(stop);
 
   const routeWidth = Math.min(ROUTE_WIDTH, width - 2 * (edges.left + 4));
   const swing = ((routeWidth - MARKER_SIZE) / 2) * (isOnLeft ? -1 : 1);
@@ -65,7 +63,7 @@ export function Stretch({stop, currentPlace, shape, onPress}: StretchProps) {
         </Svg>
       </NearSight>
       <Tappable
-        aria-label={speakStop(stop, words, isHere, t)}
+        aria-label={speakStop(stop, words, isHere)}
         disabled={!onPress}
         onPress={onPress}
         style={[

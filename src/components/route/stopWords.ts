@@ -1,9 +1,9 @@
-import type {TFunction} from 'i18next';
 import {testRules} from '../../climb/sets/tests';
+import {t} from '../../i18n';
 import type {IconName} from '../common/Icon';
 import type {Stop} from './stops';
 
-function badgeFor(stop: Stop, t: TFunction): {icon: IconName; label: string} {
+function badgeFor(stop: Stop): {icon: IconName; label: string} {
   const score = {score: stop.bestScore, total: testRules(stop.testIndex).total};
   if (stop.bestScore !== undefined) {
     return stop.isPassed
@@ -15,9 +15,9 @@ function badgeFor(stop: Stop, t: TFunction): {icon: IconName; label: string} {
     : {icon: 'flag', label: t('route.badges.ahead')};
 }
 
-export function wordsFor(stop: Stop, t: TFunction) {
+export function wordsFor(stop: Stop) {
   const {leg} = stop;
-  const badge = badgeFor(stop, t);
+  const badge = badgeFor(stop);
   if (!leg) {
     const rules = t('route.testSize', testRules(stop.testIndex));
     return {
@@ -40,7 +40,6 @@ export function speakStop(
   stop: Stop,
   {title, detail, badge}: StopWords,
   isHere: boolean,
-  t: TFunction,
 ): string {
   const {leg, skills} = stop;
   const mastered = skills.filter(state => state === 'mastered').length;

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {RADIUS} from '../../config/spacing';
 import {isPadFull} from '../../drawing/scratch';
@@ -7,6 +6,7 @@ import type {Stroke} from '../../drawing/types';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useMeasuredSize} from '../../hooks/useMeasuredSize';
 import {usePalette} from '../../hooks/usePalette';
+import {t} from '../../i18n';
 import {Card} from '../common/Card';
 import {Label} from '../common/Label';
 import {ToolButton} from '../common/ToolButton';
@@ -24,7 +24,6 @@ const TOOLS = [
 ] as const;
 
 export function Scratchpad({strokes, onChange, onClose}: ScratchpadProps) {
-  const {t} = useTranslation();
   const {paper} = usePalette();
   const [size, handleLayout] = useMeasuredSize();
   const [tool, setTool] = useState<'pen' | 'eraser'>('pen');

@@ -1,8 +1,8 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useActions} from '../../hooks/useActions';
 import {useAppStore} from '../../hooks/useAppStore';
+import {t} from '../../i18n';
 import {Button} from '../common/Button';
 import {Dialog} from '../common/Dialog';
 import {Icon} from '../common/Icon';
@@ -16,7 +16,6 @@ const CHOICES = [
 ] as const;
 
 export function AppearanceRow() {
-  const {t} = useTranslation();
   const {changeSettings} = useActions();
   const chosen = useAppStore(state => state.settings.appearance);
   const [isChoosing, setChoosing] = useState(false);

@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useAppStore} from '../../hooks/useAppStore';
 import {useSizes} from '../../hooks/useSizes';
+import {t} from '../../i18n';
 import {Avatar} from '../climbers/Avatar';
 import {Icon} from '../common/Icon';
 import {SettingRow} from './SettingRow';
@@ -11,7 +11,6 @@ interface ClimbersRowProps {
 }
 
 export function ClimbersRow({onPress}: ClimbersRowProps) {
-  const {t} = useTranslation();
   const climbers = useAppStore(state => state.climbers);
   const mostAvatars = useSizes().isTight ? 1 : 3;
   const avatars = (

@@ -1,7 +1,7 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {BRAND_SCENE} from '../../config/scenery';
+import {t} from '../../i18n';
 import {GlassNote} from '../common/GlassNote';
 import {Icon} from '../common/Icon';
 import {Label} from '../common/Label';
@@ -13,7 +13,6 @@ import {ScreenFrame} from '../scenery/ScreenFrame';
 import licenses from './licenses.generated.json';
 
 function Credit({work}: {work: keyof typeof licenses}) {
-  const {t} = useTranslation();
   const [isOpen, setOpen] = useState(false);
   return (
     <RowGroup>
@@ -48,7 +47,6 @@ interface CreditsScreenProps {
 }
 
 export function CreditsScreen({onBack}: CreditsScreenProps) {
-  const {t} = useTranslation();
   return (
     <ScreenFrame
       legIndex={BRAND_SCENE}

@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {useActions} from '../../hooks/useActions';
 import {useAppStore} from '../../hooks/useAppStore';
+import {t} from '../../i18n';
 import {Divider} from '../common/Divider';
 import {Tappable} from '../common/Tappable';
 import {StoreNote} from '../unlock/StoreNote';
@@ -12,7 +12,6 @@ interface PurchaseRowsProps {
 }
 
 export function PurchaseRows({onUnlock}: PurchaseRowsProps) {
-  const {t} = useTranslation();
   const {restore} = useActions();
   const isUnlocked = useAppStore(state => state.isUnlocked);
   const {errand, news, run} = useStoreErrand();

@@ -1,8 +1,8 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useActions} from '../../hooks/useActions';
 import {useAppStore} from '../../hooks/useAppStore';
 import {useServices} from '../../hooks/useServices';
+import {t} from '../../i18n';
 import {writeTime} from '../../i18n/timeOfDay';
 import {Divider} from '../common/Divider';
 import {StatusNote} from '../common/StatusNote';
@@ -10,7 +10,6 @@ import {SettingRow} from './SettingRow';
 import {SwitchRow} from './SwitchRow';
 
 export function ReminderRows() {
-  const {t} = useTranslation();
   const {locale, reminders, TimePicker} = useServices();
   const {setReminder} = useActions();
   const {reminderOn, reminderTime, isReminderBlocked} = useAppStore(

@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {BRAND_SCENE} from '../../config/scenery';
 import {useActions} from '../../hooks/useActions';
 import {useAppStore} from '../../hooks/useAppStore';
 import {usePlaySound} from '../../hooks/usePlaySound';
+import {t} from '../../i18n';
 import {Divider} from '../common/Divider';
 import {GlassNote} from '../common/GlassNote';
 import {RowGroup} from '../common/RowGroup';
@@ -28,7 +28,6 @@ export function SettingsScreen({
   onCredits,
   onBack,
 }: SettingsScreenProps) {
-  const {t} = useTranslation();
   const {changeSettings} = useActions();
   const play = usePlaySound();
   const isSoundOn = useAppStore(state => state.settings.soundOn);

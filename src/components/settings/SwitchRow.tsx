@@ -1,9 +1,9 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Animated, {useReducedMotion} from 'react-native-reanimated';
 import {DURATION} from '../../config/motion';
 import {FIXED_COLORS} from '../../config/palette';
 import {usePalette} from '../../hooks/usePalette';
+import {t} from '../../i18n';
 import {Icon, type IconName} from '../common/Icon';
 import {Label} from '../common/Label';
 import {Tappable} from '../common/Tappable';
@@ -22,7 +22,6 @@ const RIM = 3;
 
 /** A switch that the whole row works. It shows its state by word and tick, not only by color. */
 export function SwitchRow({icon, title, isOn, onChange}: SwitchRowProps) {
-  const {t} = useTranslation();
   const {primary, outline} = usePalette();
   const slide = {
     transform: [{translateX: isOn ? TRAVEL : 0}],

@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
+import {t} from '../../i18n';
 import {Button} from '../common/Button';
 import {Dialog} from '../common/Dialog';
 import {TextButton} from '../common/TextButton';
@@ -13,7 +13,6 @@ interface TimeDialogProps {
 
 /** Holds the device's own time field, where that brings no dialog. */
 export function TimeDialog({onSave, onDismiss, children}: TimeDialogProps) {
-  const {t} = useTranslation();
   return (
     <Dialog title={t('settings.reminderTime')} onDismiss={onDismiss}>
       {children}

@@ -1,11 +1,10 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useServices} from '../../hooks/useServices';
 import {useHasLargeText} from '../../hooks/useTextScale';
+import {t} from '../../i18n';
 import {ListRow} from '../common/ListRow';
 
 export function Benefits() {
-  const {t} = useTranslation();
   const {sharesWithFamily} = useServices().billing;
   const hasLargeText = useHasLargeText();
   const benefits = [

@@ -1,4 +1,4 @@
-import {useTranslation} from 'react-i18next';
+import {t} from '../../i18n';
 import {Button} from '../common/Button';
 import {TextButton} from '../common/TextButton';
 import type {Errand} from './useStoreErrand';
@@ -18,7 +18,6 @@ export function CheckoutButtons({
   onBuy,
   onRestore,
 }: CheckoutButtonsProps) {
-  const {t} = useTranslation();
   const isBusy = errand !== undefined;
   const isRestoring = errand === 'restoring';
   const offer = price ? t('unlock.buy', {price}) : t('common.tryAgain');

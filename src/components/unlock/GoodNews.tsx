@@ -1,7 +1,7 @@
 import {useEffect} from 'react';
-import {useTranslation} from 'react-i18next';
 import {GOOD_NEWS_MS} from '../../config/unlock';
 import {usePlaySound} from '../../hooks/usePlaySound';
+import {t} from '../../i18n';
 import {Button} from '../common/Button';
 import {StoreNote, type StoreNews} from './StoreNote';
 import {UnlockFrame} from './UnlockFrame';
@@ -13,7 +13,6 @@ interface GoodNewsProps {
 }
 
 export function GoodNews({news, onDone}: GoodNewsProps) {
-  const {t} = useTranslation();
   const play = usePlaySound();
   const isRestored = news === 'owned' || news === 'family-shared';
   useEffect(() => play('fanfare'), [play]);

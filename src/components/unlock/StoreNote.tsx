@@ -1,4 +1,4 @@
-import {useTranslation} from 'react-i18next';
+import {t} from '../../i18n';
 import {StatusNote, type StatusTone} from '../common/StatusNote';
 
 const TONES = {
@@ -16,6 +16,5 @@ const TONES = {
 export type StoreNews = keyof typeof TONES;
 
 export function StoreNote({news}: {news: StoreNews}) {
-  const {t} = useTranslation();
   return <StatusNote tone={TONES[news]} text={t(`unlock.news.${news}`)} />;
 }

@@ -1,4 +1,4 @@
-import {useTranslation} from 'react-i18next';
+import {t} from '../../i18n';
 import {Benefits} from './Benefits';
 import {CheckoutButtons} from './CheckoutButtons';
 import {GoodNews} from './GoodNews';
@@ -19,7 +19,6 @@ export function UnlockScreen({
   onUnlocked,
   onClose,
 }: UnlockScreenProps) {
-  const {t} = useTranslation();
   const {news, ...checkout} = useCheckout();
   // A restore unlocks a moment before it says whose purchase it found.
   if (isUnlocked && checkout.errand !== 'restoring') {

@@ -1,4 +1,4 @@
-import {say, type Message} from '../../i18n';
+import {say, t, type Message} from '../../i18n';
 import type keypadWords from '../../i18n/locales/en/keypad.json';
 
 /** A digit, a letter, or one of the names in `NAMED_KEYS`. */
@@ -76,7 +76,7 @@ export function isKey(text: string): boolean {
 export function keyLabel(key: Key): string {
   const named = NAMED_KEYS[key];
   if (named) {
-    return say({key: `keypad.keys.${named.word}`});
+    return t(`keypad.keys.${named.word}`);
   }
   const capital: Message = {key: 'keypad.capital', values: {letter: key}};
   return /[A-Z]/.test(key) ? say(capital) : key;

@@ -1,5 +1,5 @@
 import {KEYPAD_COLUMNS} from '../../config/entry';
-import {say} from '../../i18n';
+import {t} from '../../i18n';
 import {isPhraseKey, keyLabel, type Key} from './keys';
 
 export type PageName = 'numbers' | 'symbols' | 'letters' | 'capitals';
@@ -55,7 +55,7 @@ export function cellSpan(cell: Cell): number {
 export function cellLabel(cell: Cell): string {
   return typeof cell === 'string'
     ? keyLabel(cell)
-    : say({key: `keypad.pages.${cell.turnTo}.label`});
+    : t(`keypad.pages.${cell.turnTo}.label`);
 }
 
 function rowSpan(keys: readonly Key[]): number {

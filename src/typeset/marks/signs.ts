@@ -1,4 +1,4 @@
-import {say} from '../../i18n';
+import {t} from '../../i18n';
 import type speech from '../../i18n/locales/en/speech.json';
 import type {Mark, Word} from './types';
 
@@ -48,7 +48,7 @@ export function signMark(notation: string): Mark {
 }
 
 export function wordText(word: Word): string {
-  return say({key: `speech.words.${word}`});
+  return t(`speech.words.${word}`);
 }
 
 function usualRole(mark: Mark): Role {

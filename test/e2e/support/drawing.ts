@@ -2,7 +2,7 @@ import type {Page} from '@playwright/test';
 import type {Grid, Point} from '../../../src/drawing/figure';
 import {gridOf} from '../../../src/drawing/grid';
 import type {DrawingKey} from '../../../src/drawing/types';
-import {i18n} from '../../../src/i18n';
+import {t} from '../../../src/i18n';
 import {gesturesFor, pathOf} from '../../drawing/gestures';
 import {button} from './app';
 
@@ -61,7 +61,7 @@ export async function drawAnswer(page: Page, key: DrawingKey) {
   for (const gesture of gesturesFor(key)) {
     await touchBoard(page, key.board, pathOf(gesture, EVENTS_BETWEEN_AIMS));
     if (gesture.isThenDashed) {
-      await pressButton(page, i18n.t('drawing.controls.solidSpoken'));
+      await pressButton(page, t('drawing.controls.solidSpoken'));
     }
   }
 }

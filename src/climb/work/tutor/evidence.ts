@@ -7,7 +7,7 @@ import {unlessUnreadable} from '../../../algebra/syntax/unreadable';
 import {letters} from '../../../algebra/syntax/walk';
 import type {Problem} from '../../../course/problem';
 import {mathIn} from '../../../course/prompt';
-import {say, type Sentence} from '../../../i18n';
+import {say, t, type Sentence} from '../../../i18n';
 import {endsAtAnswer} from './replayStages';
 import {givesAnswerAway} from '../veil';
 
@@ -44,9 +44,9 @@ export function safeEvidence(
 }
 
 function encouragement({stages}: Problem): Sentence {
-  if (stages.length === 0) return say({key: 'tutor.otherwise.reading'});
+  if (stages.length === 0) return t('tutor.otherwise.reading');
   const isStory = stages.some(({opening}) => opening?.kind === 'write');
-  return say({key: `tutor.otherwise.${isStory ? 'story' : 'steps'}`});
+  return t(`tutor.otherwise.${isStory ? 'story' : 'steps'}`);
 }
 
 /** What a wrong answer does, for when no mistake explains it. */

@@ -1,9 +1,9 @@
-import {useTranslation} from 'react-i18next';
 import {G, Rect} from 'react-native-svg';
 import type {Pair} from '../../../drawing/geometry';
 import {arrowhead, straightPath} from '../../../drawing/layout/paths';
 import {numberLabel} from '../../../drawing/numbers';
 import {usePalette} from '../../../hooks/usePalette';
+import {t} from '../../../i18n';
 import {inOrderOnce} from '../../../utils/lists';
 import {Captions} from '../parts/Captions';
 import {Paper} from '../parts/Paper';
@@ -19,7 +19,6 @@ export function MappingPicture({
   width: room,
   fontSize,
 }: PictureProps<'mapping'>) {
-  const {t} = useTranslation();
   const palette = usePalette();
   const width = Math.min(room, WIDEST);
   const inputs = {

@@ -1,10 +1,9 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {isBlankDrawing} from '../../../drawing/drawings';
 import {clearSketch} from '../../../drawing/edit/editor';
 import {nextInstruction} from '../../../drawing/edit/instruction';
-import {say} from '../../../i18n';
+import {say, t} from '../../../i18n';
 import {Label} from '../../common/Label';
 import {BoardButton} from './BoardButton';
 import {EndpointButton} from './EndpointButton';
@@ -18,7 +17,6 @@ interface BoardControlsProps extends ControlProps {
 
 export function BoardControls({children, ...props}: BoardControlsProps) {
   const {drawingKey, sketch, onChange} = props;
-  const {t} = useTranslation();
   return (
     <>
       <Label variant="caption" color="muted" centered>

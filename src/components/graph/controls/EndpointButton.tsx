@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {focusOf, withPart} from '../../../drawing/edit/editor';
 import {endpointAt, toggleEndpoint} from '../../../drawing/edit/intervals';
+import {t} from '../../../i18n';
 import {inkOf} from '../../common/Lipped';
 import {Swatch} from '../Swatch';
 import {BoardButton} from './BoardButton';
@@ -8,7 +8,6 @@ import type {ControlProps} from './types';
 
 /** Opens or closes the held end of a ray or a segment. */
 export function EndpointButton({drawingKey, sketch, onChange}: ControlProps) {
-  const {t} = useTranslation();
   const {part} = focusOf(drawingKey, sketch);
   if (part.kind !== 'intervals') {
     return null;

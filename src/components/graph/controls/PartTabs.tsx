@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {RADIUS} from '../../../config/spacing';
 import {usePalette} from '../../../hooks/usePalette';
+import {t} from '../../../i18n';
 import {speakSentence} from '../../../typeset/sentence';
 import {Tappable} from '../../common/Tappable';
 import {SentenceView} from '../../math/SentenceView';
@@ -22,7 +22,6 @@ export function PartTabs({
   onChange,
   isUpright,
 }: PartTabsProps) {
-  const {t} = useTranslation();
   const palette = usePalette();
   if (targets.length < 2) {
     return null;

@@ -1,13 +1,12 @@
-import {useTranslation} from 'react-i18next';
 import {flipShade, toggleDashes} from '../../../drawing/edit/curve';
 import {focusOf, withPart} from '../../../drawing/edit/editor';
+import {t} from '../../../i18n';
 import {Swatch} from '../Swatch';
 import {BoardButton} from './BoardButton';
 import type {ControlProps} from './types';
 
 /** A half-plane's two choices: solid or dashed, and which side. */
 export function ShadeButtons({drawingKey, sketch, onChange}: ControlProps) {
-  const {t} = useTranslation();
   const {target, part} = focusOf(drawingKey, sketch);
   if (target.kind !== 'half-plane' || part.kind !== 'curve') {
     return null;

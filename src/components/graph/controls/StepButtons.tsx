@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {addPiece, focusOf, nudge} from '../../../drawing/edit/editor';
+import {t} from '../../../i18n';
 import {BoardButton} from './BoardButton';
 import type {ControlProps} from './types';
 
@@ -14,7 +14,6 @@ const UPRIGHT = [
 
 /** The way to answer without drawing: add a piece, pick a grip, move it. */
 export function StepButtons({drawingKey, sketch, onChange}: ControlProps) {
-  const {t} = useTranslation();
   const {target, grips} = focusOf(drawingKey, sketch);
   const grown = addPiece(drawingKey, sketch);
   const arrows =

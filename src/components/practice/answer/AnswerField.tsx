@@ -1,8 +1,8 @@
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {Notation} from '../../../algebra/syntax/tree';
 import type {Work} from '../../../climb/work/types';
 import {useDraft} from '../../../hooks/useProblem';
+import {t} from '../../../i18n';
 import {entryToNotation} from '../../../typeset/entry/notation';
 import {EMPTY_ENTRY} from '../../../typeset/entry/rows';
 import {Icon} from '../../common/Icon';
@@ -44,7 +44,6 @@ export const AnswerField = memo(function AnswerField({
   rejection,
   hasKeypad,
 }: AnswerFieldProps) {
-  const {t} = useTranslation();
   const {showInput} = useControls();
   const entry = useDraft(draft => draft[field] ?? EMPTY_ENTRY);
   const isOpen = status === 'open';

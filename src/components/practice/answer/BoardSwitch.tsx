@@ -1,4 +1,4 @@
-import {useTranslation} from 'react-i18next';
+import {t} from '../../../i18n';
 import {TextButton} from '../../common/TextButton';
 import {useControls} from '../controls/useControls';
 import type {ShownParts} from '../controls/view';
@@ -10,7 +10,6 @@ interface BoardSwitchProps {
 
 /** Where the board and the moves take turns, the way from one to the other. */
 export function BoardSwitch({shown, hasOffers}: BoardSwitchProps) {
-  const {t} = useTranslation();
   const {showInput, showMoves} = useControls();
   if (shown.moves && !shown.board) {
     return (

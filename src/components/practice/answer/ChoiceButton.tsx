@@ -1,9 +1,9 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {RADIUS} from '../../../config/spacing';
 import type {ChoiceOption} from '../../../course/problem';
 import {describeOption} from '../../../course/prompt';
 import {usePalette} from '../../../hooks/usePalette';
+import {t} from '../../../i18n';
 import {speakSentence} from '../../../typeset/sentence';
 import {ResultMark} from '../../common/ResultMark';
 import {Tappable} from '../../common/Tappable';
@@ -38,7 +38,6 @@ export function ChoiceButton({
   isRight,
   onPress,
 }: ChoiceButtonProps) {
-  const {t} = useTranslation();
   const palette = usePalette();
   const {border, fill} = toneOf(isChosen, isRight);
   const isChecked = isRight !== undefined;

@@ -1,11 +1,11 @@
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {GIVES_WAY} from '../../../config/practice';
 import type {ChoiceOption} from '../../../course/problem';
 import {useActions} from '../../../hooks/useActions';
 import {useDraft} from '../../../hooks/useProblem';
 import {useHasLargeText} from '../../../hooks/useTextScale';
+import {t} from '../../../i18n';
 import {plainSentence} from '../../../typeset/sentence';
 import {Overflow} from '../../common/Overflow';
 import {ChoiceButton} from './ChoiceButton';
@@ -33,7 +33,6 @@ export const Choices = memo(function Choices({
   rightIndex,
   isOpen,
 }: ChoicesProps) {
-  const {t} = useTranslation();
   const {updateDraft} = useActions();
   const chosenIndex = useDraft(draft => draft.choiceIndex);
   const hasLargeText = useHasLargeText();

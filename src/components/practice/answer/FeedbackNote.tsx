@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {RADIUS} from '../../../config/spacing';
 import {usePalette} from '../../../hooks/usePalette';
 import {useHasLargeText} from '../../../hooks/useTextScale';
+import {t} from '../../../i18n';
 import {TextButton} from '../../common/TextButton';
 import {FIELD_TONES} from '../../keypad/EntryField';
 import {SentenceView} from '../../math/SentenceView';
@@ -25,7 +25,6 @@ export function FeedbackNote({
   isFramed,
   offersSolution,
 }: FeedbackNoteProps) {
-  const {t} = useTranslation();
   const palette = usePalette();
   const isStacked = useHasLargeText();
   const {showMeHow} = useControls();

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {t} from '../../../i18n';
 import {Icon} from '../../common/Icon';
 import {Label} from '../../common/Label';
 import {ResultMark} from '../../common/ResultMark';
@@ -11,7 +11,6 @@ interface VerdictMarkProps {
 }
 
 export function VerdictMark({mark}: VerdictMarkProps) {
-  const {t} = useTranslation();
   const color = FIELD_TONES[mark].border;
   return (
     <View style={styles.mark}>

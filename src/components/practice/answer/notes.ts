@@ -1,7 +1,7 @@
 import {FINAL_TEST} from '../../../climb/sets/tests';
 import type {OpenProblem} from '../../../climb/types';
 import type {Feedback, Work} from '../../../climb/work/types';
-import {say, type Sentence} from '../../../i18n';
+import {say, t, type Sentence} from '../../../i18n';
 import type {Field, PracticeView} from '../controls/view';
 
 /** The field that each kind of feedback is about. */
@@ -18,11 +18,11 @@ function praise({grade, hintsUsed, steps, mode}: Work): Sentence | undefined {
     return undefined;
   }
   if (!grade?.isCorrect) {
-    return say({key: 'practice.result.corrected'});
+    return t('practice.result.corrected');
   }
   return hintsUsed > 0
-    ? say({key: 'practice.result.aided'})
-    : say({key: 'practice.result.unaided', values: {count: steps.length}});
+    ? t('practice.result.aided')
+    : t('practice.result.unaided', {count: steps.length});
 }
 
 /** At the leg's cap, a right answer names the test that leads on, if it is open. */
@@ -34,9 +34,9 @@ function wayUp(
     return undefined;
   }
   const isFinal = testAhead === FINAL_TEST;
-  return say({
-    key: isFinal ? 'practice.result.wayToCertificate' : 'practice.result.wayUp',
-  });
+  return t(
+    isFinal ? 'practice.result.wayToCertificate' : 'practice.result.wayUp',
+  );
 }
 
 /** What the tutor says under the field in hand. */
@@ -57,12 +57,12 @@ export function noteFor(
     return said.filter(Boolean).join(' ');
   }
   if (status === 'given-up') {
-    return mode === 'test' ? '' : say({key: 'practice.result.shown'});
+    return mode === 'test' ? '' : t('practice.result.shown');
   }
   const isMissedChoice =
     status === 'wrong' && open.work.problem.expected.kind === 'choice';
   if (isMissedChoice && !feedback?.text) {
-    return say({key: 'practice.result.rightIsMarked'});
+    return t('practice.result.rightIsMarked');
   }
   if (view.keyRefusal) {
     return say(view.keyRefusal);

@@ -1,10 +1,10 @@
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {RADIUS} from '../../../config/spacing';
 import type {Problem} from '../../../course/problem';
 import {usePalette} from '../../../hooks/usePalette';
 import {useSizes} from '../../../hooks/useSizes';
+import {t} from '../../../i18n';
 import {Icon} from '../../common/Icon';
 import {Label} from '../../common/Label';
 import {Tappable} from '../../common/Tappable';
@@ -30,7 +30,6 @@ export const CardHeader = memo(function CardHeader({
   hasClose,
   canUndo,
 }: CardHeaderProps) {
-  const {t} = useTranslation();
   const {tint} = usePalette();
   const {isTight} = useSizes();
   const {undo, leave} = useControls();

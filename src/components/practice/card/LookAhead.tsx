@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {RADIUS} from '../../../config/spacing';
 import {usePalette} from '../../../hooks/usePalette';
+import {t} from '../../../i18n';
 import {Label} from '../../common/Label';
 import {TextButton} from '../../common/TextButton';
 import {useControls} from '../controls/useControls';
@@ -11,7 +11,6 @@ interface LookAheadProps {
 }
 
 export function LookAhead({skillId}: LookAheadProps) {
-  const {t} = useTranslation();
   const {amberTint} = usePalette();
   const {openLesson} = useControls();
   return (

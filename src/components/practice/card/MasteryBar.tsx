@@ -1,7 +1,7 @@
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {MASTERY} from '../../../config/climb';
+import {t} from '../../../i18n';
 import {Label} from '../../common/Label';
 import {SegmentedProgress} from '../../common/SegmentedProgress';
 
@@ -11,7 +11,6 @@ interface MasteryBarProps {
 }
 
 export const MasteryBar = memo(function MasteryBar({count}: MasteryBarProps) {
-  const {t} = useTranslation();
   return (
     <View style={styles.row}>
       <SegmentedProgress

@@ -1,10 +1,9 @@
-import {useTranslation} from 'react-i18next';
+import {t} from '../../../i18n';
 import {Label} from '../../common/Label';
 import {useOccasion} from '../sky/useOccasion';
 
 /** "3 of 10" in a test or the Weather Window, for a card that covers the top bar. */
 export function PlaceInSet() {
-  const {t} = useTranslation();
   const progress = useOccasion()?.progress;
   return (
     progress && (

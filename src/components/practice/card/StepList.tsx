@@ -1,9 +1,9 @@
 import {Fragment, useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import type {Work} from '../../../climb/work/types';
 import {MATH_SIZE} from '../../../config/practice';
 import {useSizes} from '../../../hooks/useSizes';
+import {t} from '../../../i18n';
 import {sharedAxis} from '../../../typeset/fit';
 import {Kept} from '../../common/Kept';
 import {Tappable} from '../../common/Tappable';
@@ -21,7 +21,6 @@ interface StepListProps {
 
 /** The lines of work, aligned on their relation sign, with each move named between them. */
 export function StepList({work, width, capacity, onUnfold}: StepListProps) {
-  const {t} = useTranslation();
   const {isTight, sizeClass} = useSizes();
   const roomyFit = sizeClass === 'wide' ? 'wide' : 'regular';
   const fit = isTight ? 'tight' : roomyFit;

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
   answersToMaster,
@@ -11,6 +10,7 @@ import {skillById} from '../../../course/route';
 import {useClimb} from '../../../hooks/useClimb';
 import {useMeasuredWidth} from '../../../hooks/useMeasuredSize';
 import {useSizes} from '../../../hooks/useSizes';
+import {t} from '../../../i18n';
 import {FigureView} from '../../figure/FigureView';
 import {SentenceView} from '../../math/SentenceView';
 import {WorkedSolution} from '../../results/WorkedSolution';
@@ -51,7 +51,6 @@ export function WorkPage({
   isBrief,
   onMakeRoom,
 }: WorkPageProps) {
-  const {t} = useTranslation();
   const climb = useClimb();
   const {height, isTight} = useSizes();
   const {problem, steps, status, mode} = work;

@@ -1,6 +1,6 @@
 import type {Form} from '../../../algebra/check/types';
 import type {Problem} from '../../../course/problem';
-import {say} from '../../../i18n';
+import {t} from '../../../i18n';
 
 const ASKS_TO_ROUND = /\b(round to|nearest)\b/i;
 
@@ -30,10 +30,7 @@ export function formNote({
     return undefined;
   }
   const note = isRounded(form)
-    ? say({
-        key: 'practice.forms.rounded',
-        values: {count: Number(form.split('-')[1])},
-      })
-    : say({key: `practice.forms.${form}`});
+    ? t('practice.forms.rounded', {count: Number(form.split('-')[1])})
+    : t(`practice.forms.${form}`);
   return title.toLowerCase().includes(note.toLowerCase()) ? undefined : note;
 }

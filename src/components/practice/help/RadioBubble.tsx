@@ -1,5 +1,4 @@
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {HINT_LEVELS} from '../../../climb/work/help';
 import {hintsFor} from '../../../climb/work/radio';
@@ -10,6 +9,7 @@ import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {usePalette} from '../../../hooks/usePalette';
 import {useSizes} from '../../../hooks/useSizes';
 import {useHasLargeText} from '../../../hooks/useTextScale';
+import {t} from '../../../i18n';
 import {speakSentence} from '../../../typeset/sentence';
 import {Icon} from '../../common/Icon';
 import {Label} from '../../common/Label';
@@ -29,7 +29,6 @@ interface RadioBubbleProps {
 const NARROWEST_WITH_HANDSET = 360;
 
 export const RadioBubble = memo(function RadioBubble({work}: RadioBubbleProps) {
-  const {t} = useTranslation();
   const {callRadio, closeHelp} = useControls();
   const backgroundColor = usePalette().radio;
   const {width} = useSizes();

@@ -1,11 +1,11 @@
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Work} from '../../../climb/work/types';
 import {whyFor} from '../../../climb/work/why';
 import {RADIUS} from '../../../config/spacing';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {usePalette} from '../../../hooks/usePalette';
+import {t} from '../../../i18n';
 import {speakSentence} from '../../../typeset/sentence';
 import {Label} from '../../common/Label';
 import {TextButton} from '../../common/TextButton';
@@ -20,7 +20,6 @@ interface WhyNoteProps {
 }
 
 export const WhyNote = memo(function WhyNote({work}: WhyNoteProps) {
-  const {t} = useTranslation();
   const {closeHelp, openLesson} = useControls();
   const backgroundColor = usePalette().amberTint;
   const {origin} = work.problem;

@@ -1,8 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {FIELD_TEXT_SCALE} from '../../../config/practice';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
-import type {Sentence} from '../../../i18n';
+import {t, type Sentence} from '../../../i18n';
 import {speakSentence} from '../../../typeset/sentence';
 import {SentenceView} from '../../math/SentenceView';
 import {CornerButton} from '../parts/CornerButton';
@@ -14,7 +13,6 @@ interface AskProps {
 
 /** What the climber is asked for in place of the answer, and the way back. */
 export function Ask({sentence}: AskProps) {
-  const {t} = useTranslation();
   const {backToAnswer} = useControls();
   useAnnouncement(speakSentence(sentence));
   return (

@@ -1,8 +1,8 @@
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import type {Offer} from '../../../climb/work/types';
 import {useHasLargeText} from '../../../hooks/useTextScale';
+import {t} from '../../../i18n';
 import {TapGuard} from '../../common/TapGuard';
 import {useControls} from '../controls/useControls';
 import {MoveChip} from './MoveChip';
@@ -25,7 +25,6 @@ export const ChipRow = memo(function ChipRow({
   asking,
   hasFigure,
 }: ChipRowProps) {
-  const {t} = useTranslation();
   const {chooseMove, chooseOption} = useControls();
   // Openings take a row each, unless a figure needs the height.
   const sharesRow = hasFigure && offers.length === 2;

@@ -1,8 +1,8 @@
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {OpenProblem} from '../../../climb/types';
 import type {Offer} from '../../../climb/work/types';
+import {t} from '../../../i18n';
 import {Icon} from '../../common/Icon';
 import {Label} from '../../common/Label';
 import {Tappable} from '../../common/Tappable';
@@ -25,7 +25,6 @@ const CAPTION = {variant: 'caption', weight: 'medium', maxScale: 1.5} as const;
 const Invitation = memo(function Invitation({
   hasOwnLines,
 }: Pick<MovesPanelProps, 'hasOwnLines'>) {
-  const {t} = useTranslation();
   const {writeOwnLine} = useControls();
   return (
     <View style={styles.invitation}>

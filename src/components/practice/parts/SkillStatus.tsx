@@ -1,9 +1,9 @@
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {SkillState} from '../../../climb/practice/skills';
 import {FIXED_COLORS} from '../../../config/palette';
 import {RADIUS} from '../../../config/spacing';
+import {t} from '../../../i18n';
 import {Label} from '../../common/Label';
 import {MasteryPips} from '../../common/MasteryPips';
 
@@ -20,7 +20,6 @@ export const SkillStatus = memo(function SkillStatus({
   isOnScenery,
   isCurrent,
 }: SkillStatusProps) {
-  const {t} = useTranslation();
   return (
     <View
       accessible

@@ -1,10 +1,10 @@
 import {useEffect} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {legRemainder} from '../../../climb/practice/skills';
 import {legAt, skillById} from '../../../course/route';
 import {useClimb} from '../../../hooks/useClimb';
 import {usePlaySound} from '../../../hooks/usePlaySound';
+import {t} from '../../../i18n';
 import {Button} from '../../common/Button';
 import {Label} from '../../common/Label';
 import {SegmentedProgress} from '../../common/SegmentedProgress';
@@ -25,7 +25,6 @@ export function MasteredPause({
   onContinue,
   onClose,
 }: MasteredPauseProps) {
-  const {t} = useTranslation();
   const play = usePlaySound();
   const {title, legIndex} = skillById(skillId);
   const leg = legAt(legIndex);

@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {FINAL_TEST, testRules} from '../../../climb/sets/tests';
 import type {Destination, Pause} from '../../../climb/types';
 import {legAt, LEGS, skillById} from '../../../course/route';
 import {useActions} from '../../../hooks/useActions';
+import {t} from '../../../i18n';
 import {Button} from '../../common/Button';
 import {ButtonRow} from '../../common/ButtonRow';
 import {Label} from '../../common/Label';
@@ -16,7 +16,6 @@ interface PauseViewProps {
 
 /** What the guide has to say between two problems. */
 export function PauseView({pause, onGo}: PauseViewProps) {
-  const {t} = useTranslation();
   const {dismissPause, startTest} = useActions();
   const handleContinue = () => onGo(dismissPause());
   const handleClose = () => onGo({screen: 'home'});

@@ -1,5 +1,4 @@
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {legRemainder} from '../../../climb/practice/skills';
 import {streakOn} from '../../../climb/history/streak';
@@ -8,6 +7,7 @@ import {RADIUS} from '../../../config/spacing';
 import type {Leg} from '../../../course/route';
 import {useAppStore} from '../../../hooks/useAppStore';
 import {useClimb} from '../../../hooks/useClimb';
+import {t} from '../../../i18n';
 import {Icon} from '../../common/Icon';
 import {Label} from '../../common/Label';
 import {PILL_TEXT_SCALE, PillButton} from '../../common/Pill';
@@ -24,7 +24,6 @@ interface SidebarProps {
 }
 
 const AltitudeToCamp = memo(function AltitudeToCamp() {
-  const {t} = useTranslation();
   const {meters, toCamp} = useCampDistance();
   return (
     <View accessible>
@@ -40,7 +39,6 @@ const AltitudeToCamp = memo(function AltitudeToCamp() {
 
 /** On a tablet, the leg at a glance, in place of the top bar. */
 export function Sidebar({leg, skillId}: SidebarProps) {
-  const {t} = useTranslation();
   const {leave} = useControls();
   const climb = useClimb();
   const occasion = useOccasion();

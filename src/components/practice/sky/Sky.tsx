@@ -1,5 +1,4 @@
 import {memo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, type LayoutChangeEvent} from 'react-native';
 import {legRemainder} from '../../../climb/practice/skills';
 import {PILL_DETAIL_WIDTH, SKY_HEIGHT} from '../../../config/practice';
@@ -9,6 +8,7 @@ import {useAppStore} from '../../../hooks/useAppStore';
 import {useScreenEdges} from '../../../hooks/useScreenEdges';
 import {useSizes} from '../../../hooks/useSizes';
 import {useTextScale} from '../../../hooks/useTextScale';
+import {t} from '../../../i18n';
 import {selectProblem} from '../../../state/selectors';
 import type {AppState} from '../../../state/types';
 import {Kept} from '../../common/Kept';
@@ -45,7 +45,6 @@ export const Sky = memo(function Sky({
   isBare,
   isCovered,
 }: SkyProps) {
-  const {t} = useTranslation();
   const {leave} = useControls();
   const {width} = useSizes();
   const {top, belowTopBar} = useScreenEdges();

@@ -1,5 +1,5 @@
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
+import {t} from '../../../i18n';
 import {Pill} from '../../common/Pill';
 import {useCampDistance} from './useCampDistance';
 import {useOccasion} from './useOccasion';
@@ -12,7 +12,6 @@ interface StatusPillProps {
 export const StatusPill = memo(function StatusPill({
   hasDetail,
 }: StatusPillProps) {
-  const {t} = useTranslation();
   const occasion = useOccasion();
   const {meters, toCamp} = useCampDistance();
   if (!occasion) {

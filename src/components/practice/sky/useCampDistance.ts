@@ -1,11 +1,10 @@
-import {useTranslation} from 'react-i18next';
 import {nextCamp} from '../../../climb/legs';
 import {useAppStore} from '../../../hooks/useAppStore';
 import {useCountUp} from '../../../hooks/useCountUp';
+import {t} from '../../../i18n';
 
 /** The altitude as it counts up, and how far that leaves to the next camp. */
 export function useCampDistance() {
-  const {t} = useTranslation();
   const meters = useCountUp(
     useAppStore(({climb}) => climb?.standing.altitudeM ?? 0),
   );

@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {placeInSet} from '../../../climb/sets/sets';
 import {FINAL_TEST} from '../../../climb/sets/tests';
 import {useAppStore} from '../../../hooks/useAppStore';
+import {t} from '../../../i18n';
 import {selectProblem} from '../../../state/selectors';
 import type {IconName} from '../../common/Icon';
 
@@ -13,7 +13,6 @@ interface Occasion {
 
 /** What the problem is part of, where that is not the everyday climb. */
 export function useOccasion(): Occasion | undefined {
-  const {t} = useTranslation();
   const mode = useAppStore(state => state.mode);
   const set = useAppStore(({climb}) =>
     mode === 'test' || mode === 'window' ? climb?.[mode] : undefined,

@@ -1,5 +1,5 @@
 import memoizeOne from 'memoize-one';
-import {say, type Message, type Sentence} from '../../../../i18n';
+import {say, t, type Message, type Sentence} from '../../../../i18n';
 import {soleItem} from '../../../../utils/lists';
 import {BLANK, group} from '../../../syntax/build';
 import {print} from '../../../syntax/print';
@@ -95,14 +95,11 @@ function coreOf(spot: Spot): Notation {
 }
 
 const sidesOf = memoizeOne((spot: Spot): Sentence => {
-  const sides = say({
-    key: `solvingMoves.sides.${spot.sides.length > 2 ? 'all' : 'both'}`,
-  });
+  const sides = t(
+    `solvingMoves.sides.${spot.sides.length > 2 ? 'all' : 'both'}`,
+  );
   if (spot.path.length === 0) return sides;
-  return say({
-    key: 'solvingMoves.sides.ofPart',
-    values: {sides, part: nameOf(spot)},
-  });
+  return t('solvingMoves.sides.ofPart', {sides, part: nameOf(spot)});
 });
 
 function askAboutSign(step: Sentence): Question {

@@ -1,5 +1,5 @@
 import memoizeOne from 'memoize-one';
-import {say, type Message, type Sentence} from '../../../../i18n';
+import {t, type Message, type Sentence} from '../../../../i18n';
 import type words from '../../../../i18n/locales/en/solvingMoves.json';
 import {joined} from '../../../syntax/build';
 import type {Expr, Line} from '../../../syntax/tree';
@@ -38,7 +38,7 @@ export function wordsOf(
 }
 
 export function ordinalOf(index: number): Sentence {
-  return say({key: `solvingMoves.ordinals.${ORDINALS[index] ?? 'next'}`});
+  return t(`solvingMoves.ordinals.${ORDINALS[index] ?? 'next'}`);
 }
 
 function kindOf({path, relation}: Spot) {
@@ -48,9 +48,8 @@ function kindOf({path, relation}: Spot) {
 
 /** "the second equation", on a line that has several. */
 export function nameOf(spot: Spot): Sentence {
-  return say({
-    key: `solvingMoves.parts.${kindOf(spot)}`,
-    values: {ordinal: ordinalOf(spot.path.at(-1) ?? 0)},
+  return t(`solvingMoves.parts.${kindOf(spot)}`, {
+    ordinal: ordinalOf(spot.path.at(-1) ?? 0),
   });
 }
 
