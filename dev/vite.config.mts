@@ -15,6 +15,8 @@ const extensions = [
  */
 export const output: Rolldown.OutputOptions = {
   strictExecutionOrder: true,
+  // One wide character would double the memory that a chunk's text takes.
+  charset: 'ascii',
   codeSplitting: {
     groups: [
       {name: 'libraries', test: /node_modules/, tags: ['$initial']},

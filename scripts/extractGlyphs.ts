@@ -1,4 +1,4 @@
-/** Turns the KaTeX glyphs that we draw ourselves into SVG paths and metrics. */
+/** Turns the glyphs that we draw ourselves into SVG paths and metrics. */
 import {readFileSync, writeFileSync} from 'node:fs';
 import {create, type Font, type Path} from 'fontkit';
 
@@ -35,13 +35,15 @@ function relativePath({commands}: Path): string {
   return path.replaceAll(' -', '-');
 }
 
-function extract(fontName: string, characters: string) {
-  const file = `node_modules/katex/dist/fonts/KaTeX_${fontName}.ttf`;
+const mathFont = (name: string) =>
+  `node_modules/katex/dist/fonts/KaTeX_${name}.ttf`;
+
+function extract(file: string, characters: string) {
   const font = create(readFileSync(file)) as Font;
   const entries = [...characters].map(character => {
     const codePoint = character.charCodeAt(0);
     if (!font.hasGlyphForCodePoint(codePoint)) {
-      throw new Error(`${fontName} has no "${character}".`);
+      throw new Error(`${file} has no "${character}".`);
     }
     const {advanceWidth, bbox, path} = font.glyphForCodePoint(codePoint);
     const glyph = {
@@ -58,13 +60,17 @@ function extract(fontName: string, characters: string) {
 
 const glyphs = {
   upright: extract(
-    'Main-Regular',
+    mathFont('Main-Regular'),
     `${LOWERCASE}0123456789 .,;:?/+−±×÷⋅=<>≤≥≈%()|${NEGATING_SLASH}`,
   ),
-  italic: extract('Math-Italic', `${LOWERCASE}${LOWERCASE.toUpperCase()}π`),
-  stretchy: ['Main', 'Size1', 'Size2', 'Size3', 'Size4'].map(size =>
-    extract(`${size}-Regular`, STRETCHY),
+  italic: extract(
+    mathFont('Math-Italic'),
+    `${LOWERCASE}${LOWERCASE.toUpperCase()}π`,
   ),
+  stretchy: ['Main', 'Size1', 'Size2', 'Size3', 'Size4'].map(size =>
+    extract(mathFont(`${size}-Regular`), STRETCHY),
+  ),
+  axis: extract('assets/fonts/Fredoka-Medium.ttf', '0123456789.−'),
 };
 
 writeFileSync(OUTPUT, `${JSON.stringify(glyphs)}\n`);

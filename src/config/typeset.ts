@@ -15,4 +15,6 @@ export const TYPESET = {
   mostJoinedLetters: 12,
   /** KaTeX's output is kept for a few lessons' worth of formulas. */
   mostKeptFormulas: 300,
+  /** Our own typesetting is kept for a problem's worth of math. */
+  mostKeptLines: 40,
 } as const;

@@ -1,4 +1,4 @@
-import {useWindowDimensions} from 'react-native';
+import {createContext, useContext} from 'react';
 import {BREAKPOINTS, BUTTON_HEIGHT, SPACE} from '../config/spacing';
 
 /** A small phone, any other upright screen, a phone on its side, a tablet on its side. */
@@ -27,8 +27,7 @@ function classify(width: number, height: number): SizeClass {
   return isSmall ? 'compact' : 'regular';
 }
 
-export function useSizes(): Sizes {
-  const {width, height} = useWindowDimensions();
+export function sizesFor(width: number, height: number): Sizes {
   const sizeClass = classify(width, height);
   const isTight = sizeClass === 'compact' || sizeClass === 'landscape';
   return {
@@ -40,4 +39,10 @@ export function useSizes(): Sizes {
     gutter: isTight ? SPACE.compactGutter : SPACE.gutter,
     buttonHeight: isTight ? BUTTON_HEIGHT.compact : BUTTON_HEIGHT.regular,
   };
+}
+
+export const SizesContext = createContext(sizesFor(0, 0));
+
+export function useSizes(): Sizes {
+  return useContext(SizesContext);
 }

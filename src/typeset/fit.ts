@@ -1,5 +1,6 @@
 import type {Notation} from '../algebra/syntax/tree';
 import {TYPESET} from '../config/typeset';
+import {rememberRecent} from '../utils/rememberRecent';
 import {outlineMath, UNITS_PER_EM, type Outline} from './outline';
 
 /** How far some lines reach to each side of their relation sign, in points. */
@@ -26,6 +27,9 @@ export interface Fitted {
   overflows: boolean;
 }
 
+/** Each move fits all the lines above it again. */
+const unwrapped = rememberRecent(TYPESET.mostKeptLines, outlineMath);
+
 function within(value: number, least: number, most: number): number {
   return Math.min(most, Math.max(least, value));
 }
@@ -35,7 +39,7 @@ export function sharedAxis(
 ): Axis {
   const axis = {left: 0, right: 0};
   for (const {math, size} of lines) {
-    const {relationX, width} = outlineMath(math);
+    const {relationX, width} = unwrapped(math);
     if (
       relationX !== undefined &&
       width <= TYPESET.longestAlignedEms * UNITS_PER_EM
@@ -54,7 +58,7 @@ export function fitMath(
   wantedSize: number,
   {width, fontScale, axis}: Room,
 ): Fitted {
-  const natural = outlineMath(math);
+  const natural = unwrapped(math);
   const axisWidth = axis ? (axis.left + axis.right) * fontScale : 0;
   const axisScale =
     fontScale * within(width / axisWidth, TYPESET.leastAlignedScale, 1);

@@ -2,7 +2,15 @@ import type {Operation} from '../algebra/moves/types';
 import {parse} from '../algebra/syntax/parse';
 import type {Notation} from '../algebra/syntax/tree';
 import type {Entry} from './entry/types';
-import {enclose, sideBySide, space, type Box, type Placed} from './layout/box';
+import {
+  enclose,
+  sideBySide,
+  space,
+  UNITS_PER_EM,
+  type Box,
+  type Placed,
+} from './layout/box';
+import {textBox} from './layout/glyphs';
 import {joinPieces, measure, relationX, rowBox, type Piece} from './layout/row';
 import type {Style} from './layout/shapes';
 import {trace, type Outline} from './layout/trace';
@@ -12,7 +20,7 @@ import {lineMarks} from './marks/fromLine';
 import {notationMarks, notationRows} from './marks/fromNotation';
 import {signMark} from './marks/signs';
 
-export {UNITS_PER_EM} from './layout/box';
+export {UNITS_PER_EM};
 export type {Outline};
 
 const ROOMY: Style = {scale: 1, isCompact: false};
@@ -95,6 +103,17 @@ export function outlineOperation({sign, math}: Operation): Outline {
     rowBox(operand, COMPACT),
   ];
   return trace(withStrut(sideBySide(parts)));
+}
+
+/** The numbers along an axis, each with the middle of its baseline at so many ems. */
+export function outlineAxisNumbers(
+  numbers: {text: string; x: number; y: number}[],
+): Outline {
+  const parts = numbers.map(({text, x, y}) => {
+    const box = textBox(text, 'axis', 1);
+    return {box, x: x * UNITS_PER_EM - box.width / 2, y: y * UNITS_PER_EM};
+  });
+  return trace(enclose(parts));
 }
 
 interface EntryOptions {

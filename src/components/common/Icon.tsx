@@ -1,5 +1,5 @@
 import {memo} from 'react';
-import {View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import type {ColorName} from '../../config/palette';
 import {usePalette} from '../../hooks/usePalette';
 import {ICONS} from './icons';
@@ -22,8 +22,17 @@ export const Icon = memo(function Icon({
   const palette = usePalette();
   const Drawing = ICONS[name];
   return (
-    <View aria-hidden>
-      <Drawing size={size} color={palette[color]} strokeWidth={strokeWidth} />
-    </View>
+    <Drawing
+      aria-hidden
+      size={size}
+      color={palette[color]}
+      strokeWidth={strokeWidth}
+      style={styles.icon}
+    />
   );
+});
+
+const styles = StyleSheet.create({
+  // A browser gives a drawing none of a view's defaults.
+  icon: {position: 'relative', flexShrink: 0},
 });

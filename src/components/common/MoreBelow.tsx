@@ -1,6 +1,5 @@
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {RADIUS} from '../../config/spacing';
-import {useIsSettled} from '../../hooks/useIsSettled';
 import {usePalette} from '../../hooks/usePalette';
 import {t} from '../../i18n';
 import {Icon} from './Icon';
@@ -17,11 +16,6 @@ interface MoreBelowProps {
 /** Marks the edge where content is cut off. */
 export function MoreBelow({onMakeRoom, style}: MoreBelowProps) {
   const {primary, key, outline} = usePalette();
-  // Steps fold and figures shrink a moment after they overflow.
-  const isLasting = useIsSettled('cut');
-  if (!isLasting) {
-    return null;
-  }
   if (!onMakeRoom) {
     return (
       <View

@@ -8,9 +8,10 @@ import {
 } from 'react-native';
 import type {ColorName} from '../../config/palette';
 import {usePalette} from '../../hooks/usePalette';
-import {Fade} from '../scenery/Fade';
-import {MoreBelow} from './MoreBelow';
 import {useScrollRoom, type ScrollRoom} from '../../hooks/useScrollRoom';
+import {Fade} from '../scenery/Fade';
+import {IfLasting} from './IfLasting';
+import {MoreBelow} from './MoreBelow';
 
 interface OverflowProps {
   /** The color behind the content, into which what is cut off fades. */
@@ -53,13 +54,17 @@ export function Overflow({
       <ScrollView ref={scroller} {...scrollProps} style={styles.shrinking}>
         {children}
       </ScrollView>
-      {isCutAbove && (
-        <Fade edge="top" color={palette[ground]} height={FADE_HEIGHT} />
+      {(isCutAbove || isCutBelow) && (
+        <IfLasting>
+          {isCutAbove && (
+            <Fade edge="top" color={palette[ground]} height={FADE_HEIGHT} />
+          )}
+          {isCutBelow && (
+            <Fade edge="bottom" color={palette[ground]} height={FADE_HEIGHT} />
+          )}
+          {hasMoreBelow && <MoreBelow onMakeRoom={onMakeRoom} />}
+        </IfLasting>
       )}
-      {isCutBelow && (
-        <Fade edge="bottom" color={palette[ground]} height={FADE_HEIGHT} />
-      )}
-      {hasMoreBelow && <MoreBelow onMakeRoom={onMakeRoom} />}
     </View>
   );
 }

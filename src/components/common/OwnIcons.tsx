@@ -1,6 +1,6 @@
-import Svg, {Path} from 'react-native-svg';
+import Svg, {Path, type SvgProps} from 'react-native-svg';
 
-interface OwnIconProps {
+interface OwnIconProps extends SvgProps {
   size: number;
   color: string;
   strokeWidth: number;
@@ -16,9 +16,10 @@ function Outline({
   size,
   color,
   strokeWidth,
+  ...svgProps
 }: OwnIconProps & {path: string}) {
   return (
-    <Svg width={size} height={size} viewBox="0 0 24 24">
+    <Svg width={size} height={size} viewBox="0 0 24 24" {...svgProps}>
       <Path
         d={path}
         fill="none"

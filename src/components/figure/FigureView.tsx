@@ -10,13 +10,10 @@ import {MappingPicture} from './kinds/MappingPicture';
 import {NumberLinePicture} from './kinds/NumberLinePicture';
 import {TablePicture} from './kinds/TablePicture';
 import {TrianglePicture} from './kinds/TrianglePicture';
-import {PictureSlot} from './PictureSlot';
+import {PictureSlot, type PictureLimits} from './PictureSlot';
 
-interface FigureViewProps {
+interface FigureViewProps extends PictureLimits {
   figure: Figure;
-  /** Small enough to sit inside a choice's option. */
-  isCompact?: boolean;
-  maxHeight?: number;
 }
 
 function pictureOf(figure: Figure, room: Room) {
@@ -42,14 +39,10 @@ function pictureOf(figure: Figure, room: Room) {
 
 export const FigureView = memo(function FigureView({
   figure,
-  isCompact,
-  maxHeight,
+  ...limits
 }: FigureViewProps) {
   return (
-    <PictureSlot
-      description={describeFigure(figure)}
-      isCompact={isCompact}
-      maxHeight={maxHeight}>
+    <PictureSlot description={describeFigure(figure)} {...limits}>
       {room => pictureOf(figure, room)}
     </PictureSlot>
   );

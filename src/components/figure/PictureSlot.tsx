@@ -1,18 +1,25 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View, useWindowDimensions} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {FIGURE} from '../../config/drawing';
 import {clamp} from '../../drawing/geometry';
 import type {Room} from '../../drawing/layout/frame';
 import {useMeasuredWidth} from '../../hooks/useMeasuredSize';
+import {useSizes} from '../../hooks/useSizes';
 import type {Sentence} from '../../i18n';
 import {speakSentence} from '../../typeset/sentence';
 import {useFigureFontSize} from './useFigureFontSize';
 
-interface PictureSlotProps {
-  description: Sentence;
+export interface PictureLimits {
+  /** Small enough to sit inside a choice's option. */
   isCompact?: boolean;
   /** Heeded only as far as the picture stays readable. */
   maxHeight?: number;
+  /** The parent's width, where it is known. The picture then shows a frame sooner. */
+  width?: number | null;
+}
+
+interface PictureSlotProps extends PictureLimits {
+  description: Sentence;
   children(room: Room): ReactNode;
 }
 
@@ -21,10 +28,12 @@ export function PictureSlot({
   description,
   isCompact,
   maxHeight = Infinity,
+  width: known,
   children,
 }: PictureSlotProps) {
-  const [width, handleLayout] = useMeasuredWidth();
-  const window = useWindowDimensions();
+  const [measured, handleLayout] = useMeasuredWidth();
+  const width = known ?? measured;
+  const window = useSizes();
   const fontSize = useFigureFontSize();
   const {share, least, most} = FIGURE.graphSide;
   const fullSide = clamp(window.height * share, least, most);
@@ -36,7 +45,7 @@ export function PictureSlot({
       accessible
       role="img"
       aria-label={speakSentence(description)}
-      onLayout={handleLayout}
+      onLayout={known === undefined ? handleLayout : undefined}
       style={styles.slot}>
       <View aria-hidden>
         {width !== null &&

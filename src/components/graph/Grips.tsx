@@ -6,7 +6,7 @@ import {toPixel, type Frame} from '../../drawing/layout/frame';
 import {horizontal, straightPath, vertical} from '../../drawing/layout/paths';
 import type {DrawingKey} from '../../drawing/types';
 import {usePalette} from '../../hooks/usePalette';
-import {Dot} from '../figure/parts/Dot';
+import {Dots} from '../figure/parts/Dots';
 import {Trace} from '../figure/parts/Trace';
 import {Overlay} from './Overlay';
 import {penForPart} from './pens';
@@ -53,10 +53,9 @@ export const Grips = memo(function Grips({
         strokeWidth={6}
         opacity={0.25}
       />
-      {part.kind === 'curve' &&
-        pixels.map((at, index) => (
-          <Dot key={index} at={at} color={color} radius={8} isOpen />
-        ))}
+      {part.kind === 'curve' && (
+        <Dots centers={pixels} color={color} radius={8} isOpen />
+      )}
     </Overlay>
   );
 });

@@ -1,7 +1,7 @@
 import {View} from 'react-native';
 import Svg from 'react-native-svg';
 import {horizontal, straightPath} from '../../drawing/layout/paths';
-import {Dot} from '../figure/parts/Dot';
+import {Dots} from '../figure/parts/Dots';
 import {Trace, type Pen} from '../figure/parts/Trace';
 
 interface SwatchProps {
@@ -25,8 +25,8 @@ export function Swatch({pen, shape}: SwatchProps) {
             path={straightPath(horizontal(HEIGHT / 2, 4, LINE_WIDTH - 4))}
           />
         ) : (
-          <Dot
-            at={[DOT_WIDTH / 2, HEIGHT / 2]}
+          <Dots
+            centers={[[DOT_WIDTH / 2, HEIGHT / 2]]}
             color={pen.color}
             radius={6}
             isOpen={shape === 'ring'}

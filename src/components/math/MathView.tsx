@@ -1,12 +1,16 @@
 import {memo} from 'react';
-import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import type {Notation} from '../../algebra/syntax/tree';
 import type {ColorName} from '../../config/palette';
 import {useMeasuredWidth} from '../../hooks/useMeasuredSize';
-import type {Axis} from '../../typeset/fit';
-import {outlineMath} from '../../typeset/outline';
+import {fitMath, type Axis} from '../../typeset/fit';
 import {speakMath} from '../../typeset/speech';
-import {FittedMath} from './FittedMath';
 import {OutlineView} from './OutlineView';
 import {useMathScale} from './useMathScale';
 
@@ -25,6 +29,11 @@ interface MathViewProps {
   style?: StyleProp<ViewStyle>;
 }
 
+/** Padding on one side moves what is centered by half as much. */
+function shiftedBy(shift: number): ViewStyle {
+  return shift < 0 ? {paddingRight: -2 * shift} : {paddingLeft: 2 * shift};
+}
+
 export const MathView = memo(function MathView({
   math,
   size,
@@ -37,34 +46,39 @@ export const MathView = memo(function MathView({
 }: MathViewProps) {
   const fontScale = useMathScale(maxScale);
   const [measured, handleLayout] = useMeasuredWidth();
+  const width = fit ? (room ?? measured ?? Infinity) : Infinity;
+  const fitted = fitMath(math, size, {width, fontScale, axis});
+  const ink = (
+    <OutlineView outline={fitted.outline} size={fitted.size} color={color} />
+  );
   return (
     <View
       accessible
       role="math"
       aria-label={speakMath(math)}
       onLayout={fit && room === undefined ? handleLayout : undefined}
-      style={[fit ? styles.filling : styles.hugging, style]}>
-      {fit ? (
-        <FittedMath
-          math={math}
-          size={size}
-          fontScale={fontScale}
-          color={color}
-          axis={axis}
-          width={room ?? measured ?? Infinity}
-        />
+      style={[
+        fit ? [styles.filling, shiftedBy(fitted.shift)] : styles.hugging,
+        style,
+      ]}>
+      {fitted.overflows ? (
+        <ScrollView
+          horizontal
+          persistentScrollbar
+          keyboardShouldPersistTaps="always"
+          tabIndex={0}
+          style={styles.scroller}>
+          {ink}
+        </ScrollView>
       ) : (
-        <OutlineView
-          outline={outlineMath(math)}
-          size={size * fontScale}
-          color={color}
-        />
+        ink
       )}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  filling: {alignSelf: 'stretch'},
+  filling: {alignSelf: 'stretch', alignItems: 'center'},
   hugging: {maxWidth: '100%'},
+  scroller: {alignSelf: 'stretch'},
 });

@@ -1,5 +1,4 @@
 import {memo} from 'react';
-import {StyleSheet, View} from 'react-native';
 import type {Operation} from '../../algebra/moves/types';
 import type {ColorName} from '../../config/palette';
 import {outlineOperation} from '../../typeset/outline';
@@ -22,16 +21,10 @@ export const OperationView = memo(function OperationView({
 }: OperationViewProps) {
   const fontScale = useMathScale(maxScale);
   return (
-    <View aria-hidden style={styles.operation}>
-      <OutlineView
-        outline={outlineOperation(operation)}
-        size={size * fontScale}
-        color={color}
-      />
-    </View>
+    <OutlineView
+      outline={outlineOperation(operation)}
+      size={size * fontScale}
+      color={color}
+    />
   );
-});
-
-const styles = StyleSheet.create({
-  operation: {maxWidth: '100%'},
 });

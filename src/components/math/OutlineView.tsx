@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import type {ColorName} from '../../config/palette';
@@ -14,7 +14,8 @@ interface OutlineViewProps {
   children?: ReactNode;
 }
 
-export function OutlineView({
+/** Silent to screen readers, for which its parent speaks. */
+export const OutlineView = memo(function OutlineView({
   outline,
   size,
   color = 'ink',
@@ -25,6 +26,7 @@ export function OutlineView({
   const unit = size / UNITS_PER_EM;
   return (
     <Svg
+      aria-hidden
       width={Math.ceil(width * unit)}
       height={Math.ceil((ascent + descent) * unit)}
       viewBox={`0 ${-ascent} ${width} ${ascent + descent}`}
@@ -33,7 +35,7 @@ export function OutlineView({
       <Path d={path} fill={palette[color]} />
     </Svg>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // In too narrow a parent the drawing scales down whole, and so never clips.

@@ -23,6 +23,8 @@ interface SentenceViewProps extends TypeOptions {
   color?: ColorName;
   align?: 'left' | 'center' | 'right';
   role?: Role;
+  /** Inside a control or a picture that speaks for it. */
+  isSilent?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -52,6 +54,7 @@ export const SentenceView = memo(function SentenceView({
   color,
   align = 'left',
   role,
+  isSilent,
   style,
   ...type
 }: SentenceViewProps) {
@@ -59,11 +62,13 @@ export const SentenceView = memo(function SentenceView({
   const hasLargeText = useHasLargeText();
   if (!hasMath(sentence)) {
     return (
-      <View style={[styles.sentence, style]}>
-        <Label {...type} color={color} role={role} style={{textAlign: align}}>
-          {sentence}
-        </Label>
-      </View>
+      <Label
+        {...type}
+        color={color}
+        role={role}
+        style={[styles.sentence, {textAlign: align}, style]}>
+        {sentence}
+      </Label>
     );
   }
   const words = clustersOf(sentence);
@@ -77,7 +82,7 @@ export const SentenceView = memo(function SentenceView({
 
   function renderPart(part: Cluster[number], index: number) {
     return typeof part === 'string' ? (
-      <Label key={index} {...type} color={color}>
+      <Label key={index} aria-hidden {...type} color={color}>
         {part}
       </Label>
     ) : (
@@ -103,17 +108,17 @@ export const SentenceView = memo(function SentenceView({
   }
 
   return (
-    <View style={[styles.sentence, style]}>
-      <View aria-hidden style={[styles.words, flow]}>
-        {clusters.map(renderCluster)}
-      </View>
-      <SpokenText role={role}>{speakSentence(sentence)}</SpokenText>
+    <View style={[styles.sentence, styles.words, flow, style]}>
+      {clusters.map(renderCluster)}
+      {!isSilent && (
+        <SpokenText role={role}>{speakSentence(sentence)}</SpokenText>
+      )}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  sentence: {flexShrink: 1, maxWidth: '100%'},
+  sentence: {flexShrink: 1, minWidth: 0, maxWidth: '100%'},
   words: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center'},
   cluster: {flexDirection: 'row', alignItems: 'center', maxWidth: '100%'},
 });

@@ -6,7 +6,7 @@ import {smoothPath, straightPath} from '../../drawing/layout/paths';
 import {erase, scaleToShow, thinStroke} from '../../drawing/scratch';
 import type {Stroke} from '../../drawing/types';
 import type {Size} from '../../hooks/useMeasuredSize';
-import {Dot} from '../figure/parts/Dot';
+import {Dots} from '../figure/parts/Dots';
 import {Trace} from '../figure/parts/Trace';
 import {Overlay} from '../graph/Overlay';
 import {TouchSurface} from '../graph/TouchSurface';
@@ -54,8 +54,8 @@ export function PadPage({
               color="paper"
               width={2 * SCRATCHPAD.eraserRadius}
             />
-            <Dot
-              at={tip}
+            <Dots
+              centers={[tip]}
               color="outline"
               radius={SCRATCHPAD.eraserRadius}
               isOpen

@@ -20,6 +20,13 @@ export const straightPath = (...runs: (readonly Point[])[]) =>
 /** SVG path data for handwriting. A lone point makes a dot. */
 export const smoothPath = (points: Point[]) => smooth(points) ?? '';
 
+/** SVG path data for circles of one size, each drawn as two halves. */
+export function circlesPath(centers: readonly Point[], radius: number): string {
+  const half = (across: number) => `a${radius},${radius} 0 0 0 ${across},0`;
+  const circle = `${half(2 * radius)}${half(-2 * radius)}z`;
+  return centers.map(([x, y]) => `M${x - radius},${y}${circle}`).join('');
+}
+
 /** The three points of an arrowhead at the end of a shaft. */
 export function arrowhead(shaft: Pair, size: number): Point[] {
   const base = along(shaft, 1 - size / distance(...shaft));

@@ -10,6 +10,9 @@ export interface Caption {
   at: Point;
 }
 
+/** From the middle of a digit down to its baseline, in ems. */
+export const BASELINE_DROP = 0.35;
+
 const STRIDES = [1, 2, 5, 10, 20];
 const SPARSEST_STRIDE = 50;
 const GRID_NUMBER_GAP = 12;

@@ -2,7 +2,7 @@ import {enclose, sideBySide, type Box} from './box';
 import glyphs from './glyphs.generated.json';
 
 type Glyph = Required<Pick<Box, 'width' | 'ascent' | 'descent' | 'path'>>;
-type Face = 'upright' | 'italic';
+type Face = 'upright' | 'italic' | 'axis';
 
 const FACES: Record<Face, Record<string, Glyph>> = glyphs;
 const NEGATING_SLASH = '\ue020';

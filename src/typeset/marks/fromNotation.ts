@@ -1,6 +1,8 @@
 import {read} from '../../algebra/syntax/parse';
 import {isSystem} from '../../algebra/syntax/statements';
 import type {Notation} from '../../algebra/syntax/tree';
+import {TYPESET} from '../../config/typeset';
+import {rememberRecent} from '../../utils/rememberRecent';
 import {entryMarks} from './fromEntry';
 import {lineMarks} from './fromLine';
 import type {Mark} from './types';
@@ -12,8 +14,7 @@ function fragmentMarks(fragment: Notation): Mark[] {
   return entryMarks(fragment.match(SYMBOL) ?? []);
 }
 
-/** One row of marks for each equation of a system, and one for anything else. */
-export function notationRows(math: Notation): Mark[][] {
+function readRows(math: Notation): Mark[][] {
   const reading = read(math);
   if (!reading.ok) {
     return [fragmentMarks(math)];
@@ -27,6 +28,9 @@ export function notationRows(math: Notation): Mark[][] {
     math.startsWith('+') && !math.startsWith('+/') ? fragmentMarks('+') : [];
   return [[...lead, ...lineMarks(line)]];
 }
+
+/** One row of marks for each equation of a system, and one for anything else. */
+export const notationRows = rememberRecent(TYPESET.mostKeptLines, readRows);
 
 /** All on one row, with "and" between the equations of a system. */
 export function notationMarks(math: Notation): Mark[] {

@@ -2,6 +2,7 @@ import {renderToString} from 'katex';
 import type {Notation} from '../../algebra/syntax/tree';
 import {TYPESET} from '../../config/typeset';
 import type {Sentence} from '../../i18n';
+import {rememberRecent} from '../../utils/rememberRecent';
 import {fitMath, type Room} from '../fit';
 import {UNITS_PER_EM} from '../outline';
 import {runsOf} from '../sentence';
@@ -18,18 +19,9 @@ function escapeHtml(text: string): string {
 }
 
 /** Each step of a lesson asks again for all the math above it. */
-const typesetLately = new Map<string, string>();
-
-function katexHtml(tex: string): string {
-  if (typesetLately.size > TYPESET.mostKeptFormulas) {
-    typesetLately.clear();
-  }
-  const html =
-    typesetLately.get(tex) ??
-    renderToString(tex, {output: 'html', strict: false});
-  typesetLately.set(tex, html);
-  return html;
-}
+const katexHtml = rememberRecent(TYPESET.mostKeptFormulas, tex =>
+  renderToString(tex, {output: 'html', strict: false}),
+);
 
 function runsHtml(sentence: Sentence): string {
   return runsOf(sentence)

@@ -5,7 +5,7 @@ import {ticksOf} from '../../../drawing/grid';
 import {frameBands} from '../../../drawing/layout/frame';
 import {AxisLine} from '../parts/AxisLine';
 import {BandNames, nameHeight} from '../parts/BandNames';
-import {Dot} from '../parts/Dot';
+import {Dots} from '../parts/Dots';
 import {Paper} from '../parts/Paper';
 import {seriesColor} from '../parts/series';
 import type {PictureProps} from './types';
@@ -56,14 +56,14 @@ export function DotPlotPicture({
           <Paper key={setIndex} size={frame}>
             <AxisLine frame={frame} />
             <BandNames frame={frame} sets={[set]} />
-            {dots.map(({value, level}, index) => (
-              <Dot
-                key={index}
-                at={[frame.x(value), frame.bottom - 3 - (level - 0.5) * pitch]}
-                color={seriesColor(setIndex)}
-                radius={pitch * 0.4}
-              />
-            ))}
+            <Dots
+              centers={dots.map(({value, level}) => [
+                frame.x(value),
+                frame.bottom - 3 - (level - 0.5) * pitch,
+              ])}
+              color={seriesColor(setIndex)}
+              radius={pitch * 0.4}
+            />
           </Paper>
         );
       })}

@@ -12,7 +12,7 @@ import {
 } from '../../../drawing/layout/paths';
 import {numbersBeside} from '../../../drawing/layout/ticks';
 import {AxisLine} from '../parts/AxisLine';
-import {Captions} from '../parts/Captions';
+import {AxisNumbers} from '../parts/AxisNumbers';
 import {Paper} from '../parts/Paper';
 import {Trace} from '../parts/Trace';
 import type {PictureProps} from './types';
@@ -53,8 +53,8 @@ export function HistogramPicture({
         width={1.5}
         wash={0.3}
       />
-      <Captions
-        captions={numbersBeside(frame, frame.left - 2, fontSize + 2)}
+      <AxisNumbers
+        numbers={numbersBeside(frame, frame.left - 2, fontSize + 2)}
         size={fontSize}
       />
       <AxisLine frame={frame} />

@@ -68,6 +68,7 @@ export function TablePicture({
                   sentence={cell}
                   color={isHeading(row, column) ? 'accent' : 'ink'}
                   align="center"
+                  isSilent
                 />
               </View>
             ))}

@@ -6,6 +6,7 @@ import {
   vertical,
 } from '../../../drawing/layout/paths';
 import {axisTitles, numbersUnder} from '../../../drawing/layout/ticks';
+import {AxisNumbers} from './AxisNumbers';
 import {Captions} from './Captions';
 import {Trace} from './Trace';
 
@@ -29,8 +30,8 @@ export function AxisLine({frame, rise = 0}: AxisLineProps) {
   return (
     <>
       <Trace path={path} color="muted" width={1.5} />
-      <Captions
-        captions={numbersUnder(frame, bottom + TICK / 2, 4)}
+      <AxisNumbers
+        numbers={numbersUnder(frame, bottom + TICK / 2, 4)}
         size={fontSize}
       />
       <Captions captions={axisTitles(frame)} size={fontSize} color="ink" />

@@ -6,7 +6,7 @@ import {
   horizontal,
   straightPath,
 } from '../../../drawing/layout/paths';
-import {Dot} from './Dot';
+import {Dots} from './Dots';
 import {OVERRUN} from './NumberLine';
 import {Trace, type Pen} from './Trace';
 
@@ -47,9 +47,9 @@ export function NumberLineInk({
     <>
       <Trace path={straightPath(...runs)} color={pen.color} width={pen.width} />
       {circles.map(({at, isClosed}, index) => (
-        <Dot
+        <Dots
           key={index}
-          at={[frame.x(at), level]}
+          centers={[[frame.x(at), level]]}
           color={pen.color}
           radius={pen.width + 3}
           isOpen={!isClosed}

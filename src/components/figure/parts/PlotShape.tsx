@@ -4,7 +4,7 @@ import type {Plot, Point} from '../../../drawing/figure';
 import {toPixel, type Frame} from '../../../drawing/layout/frame';
 import {straightPath} from '../../../drawing/layout/paths';
 import {tracePlot, traceShade} from '../../../drawing/plots';
-import {Dot} from './Dot';
+import {Dots} from './Dots';
 import {Trace, type Pen} from './Trace';
 
 interface PlotShapeProps {
@@ -26,15 +26,14 @@ export function PlotShape({frame, plot, pen, hasShade = true}: PlotShapeProps) {
     straightPath(points.map(point => toPixel(frame, point)));
 
   if (plot.kind === 'dots') {
-    return plot.points.map((point, index) => (
-      <Dot
-        key={index}
-        at={toPixel(frame, point)}
+    return (
+      <Dots
+        centers={plot.points.map(point => toPixel(frame, point))}
         color={pen.color}
         radius={3.5 + 0.6 * pen.width}
         isOpen={plot.isOpen}
       />
-    ));
+    );
   }
   const isHalfPlane = plot.kind === 'half-plane';
   return (

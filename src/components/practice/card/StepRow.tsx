@@ -3,7 +3,6 @@ import {StyleSheet, View, type ViewProps} from 'react-native';
 import type {Operation} from '../../../algebra/moves/types';
 import {MATH_SIZE} from '../../../config/practice';
 import type {Axis} from '../../../typeset/fit';
-import {Kept} from '../../common/Kept';
 import {MathView} from '../../math/MathView';
 import {MoveLabel} from '../../math/MoveLabel';
 import {Entrance} from '../parts/Entrance';
@@ -42,7 +41,7 @@ export const StepRow = memo(function StepRow({
   const Row = place > 0 ? SlidingIn : View;
   return (
     <Row style={styles[fit]}>
-      <Kept>{label !== undefined && <MoveLabel label={label} />}</Kept>
+      {label !== undefined && <MoveLabel label={label} />}
       {note !== undefined && (
         <MathView math={note} size={NOTE_SIZE} color="accent" room={room} fit />
       )}

@@ -113,6 +113,7 @@ export function WorkPage({
           <View onLayout={figureFit.handleLayout} style={styles.given}>
             <FigureView
               figure={problem.figure}
+              width={width}
               maxHeight={figureFit.maxHeight}
             />
           </View>

@@ -3,6 +3,7 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {RADIUS} from '../../../config/spacing';
 import {useScrollRoom} from '../../../hooks/useScrollRoom';
 import {Card} from '../../common/Card';
+import {IfLasting} from '../../common/IfLasting';
 import {MoreBelow} from '../../common/MoreBelow';
 import {ColumnFrame, useColumnGap} from './ColumnFrame';
 import {InputPanel} from './InputPanel';
@@ -87,7 +88,9 @@ export function ScrollingLayout({
           </View>
         </ScrollView>
         {hasMoreBelow && (
-          <MoreBelow onMakeRoom={onMakeRoom} style={styles.more} />
+          <IfLasting>
+            <MoreBelow onMakeRoom={onMakeRoom} style={styles.more} />
+          </IfLasting>
         )}
       </View>
       {parts.board && <Card style={styles.board}>{parts.board}</Card>}

@@ -64,6 +64,7 @@ export function MoveChip({
         size={isTile ? 13 : 15}
         color="accent"
         align="center"
+        isSilent
       />
       {isTile && part !== undefined && (
         <Label variant="tool" color="muted">

@@ -1,10 +1,11 @@
-import {Circle} from 'react-native-svg';
+import {Path} from 'react-native-svg';
 import type {ColorName} from '../../../config/palette';
 import type {Point} from '../../../drawing/figure';
+import {circlesPath} from '../../../drawing/layout/paths';
 import {usePalette} from '../../../hooks/usePalette';
 
-interface DotProps {
-  at: Point;
+interface DotsProps {
+  centers: Point[];
   color: ColorName;
   radius: number;
   isOpen?: boolean;
@@ -12,13 +13,11 @@ interface DotProps {
 
 const RIM = 2.4;
 
-export function Dot({at: [x, y], color, radius, isOpen}: DotProps) {
+export function Dots({centers, color, radius, isOpen}: DotsProps) {
   const palette = usePalette();
   return (
-    <Circle
-      cx={x}
-      cy={y}
-      r={radius - RIM / 2}
+    <Path
+      d={circlesPath(centers, radius - RIM / 2)}
       fill={palette[isOpen ? 'paper' : color]}
       stroke={palette[color]}
       strokeWidth={RIM}
