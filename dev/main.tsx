@@ -13,6 +13,8 @@ window.changeDevice = query => {
   document.dispatchEvent(new Event('visibilitychange'));
 };
 
+// A phone has its fonts at hand, and never lays a screen out in others first.
+await Promise.all([...document.fonts].map(font => font.load()));
 await prepareDevice(readShortcuts(location.search));
 // With the shortcuts gone from the address, a reload is a plain relaunch.
 history.replaceState(null, '', location.pathname);
