@@ -1,5 +1,4 @@
 import {StatusBar} from 'react-native';
-import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
@@ -15,15 +14,13 @@ interface AppProps {
 
 export function App({services}: AppProps) {
   return (
-    <GestureHandlerRootView>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <StatusBar barStyle="light-content" />
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <AppProvider services={services}>
-          <DisplayProvider>
-            <Launch />
-          </DisplayProvider>
-        </AppProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+      <AppProvider services={services}>
+        <DisplayProvider>
+          <Launch />
+        </DisplayProvider>
+      </AppProvider>
+    </SafeAreaProvider>
   );
 }

@@ -1,9 +1,18 @@
-import {transformAsync, type PluginItem} from '@babel/core';
+import {
+  template,
+  transformAsync,
+  types,
+  type PluginItem,
+  type PluginObj,
+} from '@babel/core';
 import type {Plugin} from 'vite';
 
-/** The files through which a launch would reach the other screens, the course and the engine. */
+/** The files through which a launch would reach the other screens, Reanimated, the course and the engine. */
 const GATEWAYS = [
+  'src/navigation/Launch.tsx',
   'src/navigation/Screens.tsx',
+  'src/components/patches/NewPatches.tsx',
+  'src/components/scenery/ScrollPage.tsx',
   'src/state/play.ts',
   'src/climb/problems.ts',
   'src/climb/sets/',
@@ -11,10 +20,26 @@ const GATEWAYS = [
   'src/course/lessons.ts',
 ];
 
-const LAZY_COMMONJS: PluginItem = [
-  '@babel/plugin-transform-modules-commonjs',
-  {lazy: () => true},
-];
+/** Turns each use of a name imported from our own code into a `require` on the spot. */
+const INLINE_REQUIRES: PluginObj = {
+  visitor: {
+    ImportDeclaration(declaration) {
+      const {source, specifiers} = declaration.node;
+      const isOurs = source.value.startsWith('.');
+      if (isOurs && specifiers.every(each => types.isImportSpecifier(each))) {
+        for (const {imported, local} of specifiers) {
+          const uses = declaration.scope.getBinding(local.name)?.referencePaths;
+          uses?.forEach(use =>
+            use.replaceWith(
+              template.expression.ast`require(${source}).${imported}`,
+            ),
+          );
+        }
+        declaration.remove();
+      }
+    },
+  },
+};
 
 async function withBabel(code: string, filename: string, plugin: PluginItem) {
   const output = await transformAsync(code, {
@@ -44,6 +69,6 @@ export const lazyImports: Plugin = {
   apply: 'build',
   transform: (code, filename) =>
     GATEWAYS.some(gateway => filename.includes(gateway))
-      ? withBabel(code, filename, LAZY_COMMONJS)
+      ? withBabel(code, filename, INLINE_REQUIRES)
       : undefined,
 };

@@ -1,11 +1,11 @@
 import {useEffect, useState} from 'react';
-import {useReducedMotion} from 'react-native-reanimated';
 import {DURATION} from '../config/motion';
 import {COUNT_UP_TICKS} from '../config/practice';
+import {useIsStill} from './useIsStill';
 
 /** A whole number that ticks its way to each new target. */
 export function useCountUp(target: number): number {
-  const isStill = useReducedMotion();
+  const isStill = useIsStill();
   const [{from, tick}, setCount] = useState({from: target, tick: 0});
   useEffect(() => {
     if (from === target || isStill) {

@@ -35,4 +35,14 @@ const widthOf = (size: Size) => size.width;
 
 export const useMeasuredSize = () => useMeasured(wholeSize);
 
-export const useMeasuredWidth = () => useMeasured(widthOf);
+/** Measures only where no parent hands the value down. A parent gives null until it knows. */
+export function useMeasuredUnlessKnown<Value>(
+  pick: (size: Size) => Value,
+  known?: Value | null,
+) {
+  const measuring = useMeasured(pick);
+  return known === undefined ? measuring : ([known, undefined] as const);
+}
+
+export const useMeasuredWidth = (known?: number | null) =>
+  useMeasuredUnlessKnown(widthOf, known);

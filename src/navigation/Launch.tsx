@@ -5,7 +5,7 @@ import {CrashScreen} from '../components/launch/CrashScreen';
 import {NoticeFrame} from '../components/launch/NoticeFrame';
 import {Splash} from '../components/launch/Splash';
 import {UnreadScreen} from '../components/launch/UnreadScreen';
-import {PatchToast} from '../components/patches/PatchToast';
+import {NewPatches} from '../components/patches/NewPatches';
 import {useActions} from '../hooks/useActions';
 import {useAppStore} from '../hooks/useAppStore';
 import type {AppState} from '../state/types';
@@ -59,7 +59,7 @@ export function Launch() {
           documentTitle={{enabled: false}}>
           <Screens />
         </NavigationContainer>
-        {!isOnResult && <PatchToast />}
+        {!isOnResult && <NewPatches />}
       </ErrorBoundary>
     </NoticeFrame>
   );

@@ -1,6 +1,7 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {useReducedMotion} from 'react-native-reanimated';
+import {useEffect} from 'react';
 import {DURATION} from '../config/motion';
+import {useIsStill} from '../hooks/useIsStill';
 import {CertificateRoute} from './routes/CertificateRoute';
 import {ClimbersRoute} from './routes/ClimbersRoute';
 import {ClimberNameRoute} from './routes/ClimberNameRoute';
@@ -30,12 +31,22 @@ const FADE = {
   animationDuration: DURATION.reducedFade,
 } as const;
 
+/** By then the first screen is drawn, and nobody has tapped yet. */
+const LULL_MS = 500;
+
+const loadPractice = () => PracticeRoute;
+
 /**
  * Metro loads an import where it is first used, so `getComponent` keeps a
- * screen's code from running until that screen opens.
+ * screen's code from running until that screen opens. Practice has the most
+ * code and is where most launches lead, so it loads in the first lull.
  */
 export function Screens() {
-  const transition = useReducedMotion() ? FADE : undefined;
+  const transition = useIsStill() ? FADE : undefined;
+  useEffect(() => {
+    const timer = setTimeout(loadPractice, LULL_MS);
+    return () => clearTimeout(timer);
+  }, []);
   return (
     <Stack.Navigator screenOptions={{headerShown: false, ...transition}}>
       <Stack.Screen name="Climbers" getComponent={() => ClimbersRoute} />
@@ -47,7 +58,7 @@ export function Screens() {
       <Stack.Screen name="Lesson" getComponent={() => LessonRoute} />
       <Stack.Screen
         name="Practice"
-        getComponent={() => PracticeRoute}
+        getComponent={loadPractice}
         options={NO_SWIPE_BACK}
       />
       <Stack.Screen

@@ -31,8 +31,7 @@ export function PictureSlot({
   width: known,
   children,
 }: PictureSlotProps) {
-  const [measured, handleLayout] = useMeasuredWidth();
-  const width = known ?? measured;
+  const [width, handleLayout] = useMeasuredWidth(known);
   const window = useSizes();
   const fontSize = useFigureFontSize();
   const {share, least, most} = FIGURE.graphSide;
@@ -45,7 +44,7 @@ export function PictureSlot({
       accessible
       role="img"
       aria-label={speakSentence(description)}
-      onLayout={known === undefined ? handleLayout : undefined}
+      onLayout={handleLayout}
       style={styles.slot}>
       <View aria-hidden>
         {width !== null &&

@@ -1,7 +1,7 @@
-import {interpolate} from 'react-native-reanimated';
 import {Circle, G, Path} from 'react-native-svg';
 import {FIXED_COLORS} from '../../config/palette';
 import {SUMMIT_M} from '../../course/route';
+import {interpolate} from '../../utils/interpolate';
 import {ClimberShape} from '../common/ClimberFigure';
 import {Glow} from '../scenery/Glow';
 import {headingAt, pointAt} from './trailShape';
@@ -9,7 +9,11 @@ import {headingAt, pointAt} from './trailShape';
 const {amber, night, white} = FIXED_COLORS;
 /** In degrees. Near the summit it lies low, to stay clear of the top bar. */
 const leanAt = (altitudeM: number) =>
-  interpolate(altitudeM, [SUMMIT_M - 600, SUMMIT_M], [24, 68], 'clamp');
+  interpolate(altitudeM, [
+    [0, 24],
+    [SUMMIT_M - 600, 24],
+    [SUMMIT_M, 68],
+  ]);
 const HEAD_HEIGHT = 32;
 
 /** Leans back from the way ahead, so that it never hides the next camp. */

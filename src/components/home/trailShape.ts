@@ -1,5 +1,5 @@
-import {interpolate} from 'react-native-reanimated';
 import {LEGS, SUMMIT_M} from '../../course/route';
+import {interpolate, type Stop} from '../../utils/interpolate';
 
 /** The part of the mountain's drawing that is always in view, in its own units. */
 export const MOUNTAIN_FRAME = {width: 390, top: 98, bottom: 508};
@@ -24,7 +24,10 @@ const CAMP_PLACES = [
 ];
 
 const yAt = (altitudeM: number) =>
-  interpolate(altitudeM, [0, SUMMIT_M], [SEA_LEVEL_Y, SUMMIT_Y]);
+  interpolate(altitudeM, [
+    [0, SEA_LEVEL_Y],
+    [SUMMIT_M, SUMMIT_Y],
+  ]);
 
 export const CAMPS = LEGS.flatMap(leg => {
   const place = CAMP_PLACES[leg.index - 1];
@@ -33,16 +36,15 @@ export const CAMPS = LEGS.flatMap(leg => {
 
 export type Camp = (typeof CAMPS)[number];
 
-const BENDS = [
-  {altitudeM: 0, x: 44},
-  {altitudeM: 700, x: 116},
-  ...CAMPS.map(({leg, x}) => ({altitudeM: leg.endAltitudeM, x})),
+/** The altitude of each bend, and how far across it lies. */
+const BENDS: Stop[] = [
+  [0, 44],
+  [700, 116],
+  ...CAMPS.map(({leg, x}): Stop => [leg.endAltitudeM, x]),
 ];
-const BEND_ALTITUDES = BENDS.map(bend => bend.altitudeM);
-const BEND_XS = BENDS.map(bend => bend.x);
+const BEND_ALTITUDES = BENDS.map(([altitudeM]) => altitudeM);
 
-const xAt = (altitudeM: number) =>
-  interpolate(altitudeM, BEND_ALTITUDES, BEND_XS);
+const xAt = (altitudeM: number) => interpolate(altitudeM, BENDS);
 
 export function pointAt(altitudeM: number) {
   return {x: xAt(altitudeM), y: yAt(altitudeM)};

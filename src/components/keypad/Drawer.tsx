@@ -1,7 +1,8 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import Animated, {css, useReducedMotion} from 'react-native-reanimated';
+import Animated, {css} from 'react-native-reanimated';
 import {DURATION} from '../../config/motion';
+import {useIsStill} from '../../hooks/useIsStill';
 
 interface DrawerProps {
   isOpen: boolean;
@@ -22,7 +23,7 @@ const RISE = {
 
 /** Rises into its room. Shut, it keeps its children mounted, so that opening is cheap. */
 export function Drawer({isOpen, bleed, children}: DrawerProps) {
-  const isStill = useReducedMotion();
+  const isStill = useIsStill();
   return (
     <View
       style={isOpen ? [styles.open, {marginHorizontal: -bleed}] : styles.shut}>

@@ -1,7 +1,7 @@
 import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
 import {ActivityIndicator, ScrollView, StyleSheet} from 'react-native';
-import {useReducedMotion} from 'react-native-reanimated';
 import {SPACE} from '../../config/spacing';
+import {useIsStill} from '../../hooks/useIsStill';
 import {useMeasuredSize} from '../../hooks/useMeasuredSize';
 import {usePalette} from '../../hooks/usePalette';
 import type {PageLayout} from '../../typeset/page/document';
@@ -27,7 +27,7 @@ export function LessonScroll({blocksFor, spotlight}: LessonScrollProps) {
   );
   const scroller = useRef<ScrollView>(null);
   const offset = useRef(0);
-  const animated = !useReducedMotion();
+  const animated = !useIsStill();
   const blocks = useMemo(
     () => viewport && blocksFor(viewport.width - 2 * SPACE.cardPadding),
     [blocksFor, viewport],

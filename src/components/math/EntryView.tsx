@@ -1,10 +1,5 @@
 import {useCallback, useEffect, useRef, type ReactNode} from 'react';
-import {
-  ScrollView,
-  StyleSheet,
-  View,
-  type LayoutChangeEvent,
-} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {Rect} from 'react-native-svg';
 import type {Notation} from '../../algebra/syntax/tree';
 import type {ColorName} from '../../config/palette';
@@ -29,6 +24,8 @@ interface EntryViewProps {
 
 /** How far the caret and the slot's tint reach above and below what is typed. */
 const OVERSHOOT = {caret: 60, slot: 105};
+/** How far from the left the caret stands, if there is enough math to scroll it there. The narrowest field is wider. */
+const CARET_PLACE = 110;
 const SLOT_RADIUS = 170;
 const SLOT_OPACITY = 0.2;
 
@@ -48,27 +45,21 @@ export function EntryView({
 }: EntryViewProps) {
   const {accent} = usePalette();
   const scaledSize = size * useMathScale(maxScale);
-  const room = useRef(Infinity);
   const scroller = useRef<ScrollView>(null);
   const scrolled = useRef(0);
   const outline = outlineEntry(entry, {lead, hasCaret});
   const {caret, active, ascent, descent} = outline;
   const caretX = ((caret?.x ?? 0) * scaledSize) / UNITS_PER_EM;
 
-  // Scrolling forces a layout, so math that fits is left alone.
+  // Scrolling forces a layout, so short math is left alone.
   const showCaret = useCallback(() => {
-    const x = Math.max(0, caretX + scaledSize - room.current);
+    const x = Math.max(0, caretX - CARET_PLACE);
     if (x > 0 || scrolled.current > 0) {
       scroller.current?.scrollTo({x, animated: false});
     }
     scrolled.current = x;
   }, [caretX, scaledSize]);
   useEffect(showCaret, [showCaret]);
-
-  function handleLayout(event: LayoutChangeEvent) {
-    room.current = event.nativeEvent.layout.width;
-    showCaret();
-  }
 
   return (
     <ScrollView
@@ -77,7 +68,6 @@ export function EntryView({
       bounces={false}
       keyboardShouldPersistTaps="always"
       showsHorizontalScrollIndicator={false}
-      onLayout={handleLayout}
       onContentSizeChange={showCaret}
       contentContainerStyle={[
         styles.content,

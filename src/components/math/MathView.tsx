@@ -23,7 +23,7 @@ interface MathViewProps {
   /** From `sharedAxis`: fits the line, with its relation sign on that axis. */
   axis?: Axis;
   /** The row's width, where it is known. The line then need not be drawn twice. */
-  room?: number;
+  room?: number | null;
   /** Limits growth where the space is fixed, as on a key. */
   maxScale?: number;
   style?: StyleProp<ViewStyle>;
@@ -45,9 +45,12 @@ export const MathView = memo(function MathView({
   style,
 }: MathViewProps) {
   const fontScale = useMathScale(maxScale);
-  const [measured, handleLayout] = useMeasuredWidth();
-  const width = fit ? (room ?? measured ?? Infinity) : Infinity;
-  const fitted = fitMath(math, size, {width, fontScale, axis});
+  const [width, handleLayout] = useMeasuredWidth(fit ? room : null);
+  const fitted = fitMath(math, size, {
+    width: width ?? Infinity,
+    fontScale,
+    axis,
+  });
   const ink = (
     <OutlineView outline={fitted.outline} size={fitted.size} color={color} />
   );
@@ -56,7 +59,7 @@ export const MathView = memo(function MathView({
       accessible
       role="math"
       aria-label={speakMath(math)}
-      onLayout={fit && room === undefined ? handleLayout : undefined}
+      onLayout={handleLayout}
       style={[
         fit ? [styles.filling, shiftedBy(fitted.shift)] : styles.hugging,
         style,

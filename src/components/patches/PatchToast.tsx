@@ -1,20 +1,16 @@
-import {useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Animated, {FadeIn, FadeOut, ReduceMotion} from 'react-native-reanimated';
-import {newPatchesOf} from '../../climb/history/patches';
+import type {Patch} from '../../climb/history/patches';
 import {FIXED_COLORS} from '../../config/palette';
 import {DURATION} from '../../config/motion';
 import {CARD_SHADOW, MIN_TARGET, RADIUS} from '../../config/spacing';
-import {useActions} from '../../hooks/useActions';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
-import {useClimb} from '../../hooks/useClimb';
 import {useScreenEdges} from '../../hooks/useScreenEdges';
 import {t} from '../../i18n';
 import {Label} from '../common/Label';
 import {PILL_TEXT_SCALE} from '../common/Pill';
 import {StampedPatch} from './StampedPatch';
 
-const SHOWN_FOR_MS = 3600;
 // Fades this short suit reduced motion as they are.
 const APPEAR = FadeIn.duration(DURATION.reducedFade).reduceMotion(
   ReduceMotion.Never,
@@ -23,26 +19,16 @@ const VANISH = FadeOut.duration(DURATION.reducedFade).reduceMotion(
   ReduceMotion.Never,
 );
 
-/** Celebrates new patches over any screen, and lets every touch through. */
-export function PatchToast() {
-  const {markPatchesSeen} = useActions();
+interface PatchToastProps {
+  ids: Patch['id'][];
+  pictured: Patch['id'];
+}
+
+/** Names new patches, and lets every touch through. */
+export function PatchToast({ids, pictured}: PatchToastProps) {
   const {top, left, right} = useScreenEdges();
-  // A test's patch has its own moment, on the result.
-  const patches = newPatchesOf(useClimb()).filter(
-    patch => patch.legIndex === undefined && patch.id !== 'whole-route',
-  );
-  const names = patches.map(({id}) => t(`patches.names.${id}`)).join(', ');
-
-  useAnnouncement(names && t('patches.announcement', {names}));
-  useEffect(() => {
-    const timer = names ? setTimeout(markPatchesSeen, SHOWN_FOR_MS) : undefined;
-    return () => clearTimeout(timer);
-  }, [names, markPatchesSeen]);
-
-  const [first] = patches;
-  if (!first) {
-    return null;
-  }
+  const names = ids.map(id => t(`patches.names.${id}`)).join(', ');
+  useAnnouncement(t('patches.announcement', {names}));
   return (
     <View style={[styles.lane, {top, left: left + MIN_TARGET, right}]}>
       <Animated.View
@@ -50,10 +36,10 @@ export function PatchToast() {
         entering={APPEAR}
         exiting={VANISH}
         style={styles.toast}>
-        <StampedPatch key={first.id} id={first.id} size={48} />
+        <StampedPatch key={pictured} id={pictured} size={48} />
         <View style={styles.words}>
           <Label variant="overline" color="gold" maxScale={PILL_TEXT_SCALE}>
-            {t('patches.new', {count: patches.length})}
+            {t('patches.new', {count: ids.length})}
           </Label>
           <Label
             variant="row"

@@ -1,11 +1,9 @@
 import {StyleSheet, View} from 'react-native';
-import Animated, {
-  useReducedMotion,
-  type CSSAnimationProperties,
-} from 'react-native-reanimated';
+import Animated, {type CSSAnimationProperties} from 'react-native-reanimated';
 import Svg, {Circle} from 'react-native-svg';
 import {DURATION} from '../../config/motion';
 import {FIXED_COLORS, LIGHT_PALETTE} from '../../config/palette';
+import {useIsStill} from '../../hooks/useIsStill';
 import {ClimberFigure} from '../common/ClimberFigure';
 import {Icon} from '../common/Icon';
 import {Glow} from '../scenery/Glow';
@@ -24,7 +22,7 @@ const BREATHING: CSSAnimationProperties = {
 };
 
 export function ClimberMarker() {
-  const isStill = useReducedMotion();
+  const isStill = useIsStill();
   return (
     <>
       <Animated.View style={[styles.halo, !isStill && BREATHING]}>

@@ -2,7 +2,7 @@ import {memo} from 'react';
 import {Image, StyleSheet, View, type ImageProps} from 'react-native';
 import {FIXED_COLORS} from '../../config/palette';
 import {sceneColors} from '../../config/scenery';
-import {useMeasured, type Size} from '../../hooks/useMeasuredSize';
+import {useMeasuredUnlessKnown, type Size} from '../../hooks/useMeasuredSize';
 import {Kept} from '../common/Kept';
 import {Fade} from './Fade';
 import {sceneImages} from './sceneImages';
@@ -11,6 +11,8 @@ interface SceneryProps {
   legIndex: number;
   /** Melts into plain sky above, on which white words can stand. */
   hasTitle?: boolean;
+  /** From a parent that measures itself anyway. */
+  shape?: ReturnType<typeof sceneShape> | null;
 }
 
 /** A space flatter than this would crop the peaks off the phone scene. */
@@ -20,7 +22,7 @@ const WIDE_ASPECT = 1.5;
 const TALLEST_ASPECT = 0.92;
 
 /** Without the height, which changes with every line of work. */
-function shapeOf({width, height}: Size) {
+export function sceneShape({width, height}: Size) {
   return {width, isWide: width > height * WIDE_ASPECT};
 }
 
@@ -32,8 +34,9 @@ const Scene = memo(function Scene({source}: Pick<ImageProps, 'source'>) {
 export const Scenery = memo(function Scenery({
   legIndex,
   hasTitle,
+  shape: known,
 }: SceneryProps) {
-  const [shape, handleLayout] = useMeasured(shapeOf);
+  const [shape, handleLayout] = useMeasuredUnlessKnown(sceneShape, known);
   const {top, near} = sceneColors(legIndex);
   const {phone, wide} = sceneImages(legIndex);
   const frame = shape && [

@@ -1,9 +1,8 @@
 import type {ReactNode} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import Animated from 'react-native-reanimated';
-import {DURATION} from '../../config/motion';
 import {useScreenEdges} from '../../hooks/useScreenEdges';
 import {useScrollRoom} from '../../hooks/useScrollRoom';
+import {Entrance} from '../common/Entrance';
 import {Fade} from './Fade';
 
 interface ScrollPageProps {
@@ -36,20 +35,15 @@ export function ScrollPage({skyColor, cutColor, children}: ScrollPageProps) {
           height={CUT_HEIGHT}
         />
       )}
-      <Animated.View
-        style={[
-          styles.band,
-          {
-            height: belowTopBar,
-            backgroundColor: skyColor,
-            opacity: isCutAbove ? 1 : 0,
-          },
-          {
-            transitionProperty: 'opacity',
-            transitionDuration: DURATION.reducedFade,
-          },
-        ]}
-      />
+      {isCutAbove && (
+        <Entrance
+          motion="fade"
+          style={[
+            styles.band,
+            {height: belowTopBar, backgroundColor: skyColor},
+          ]}
+        />
+      )}
     </View>
   );
 }

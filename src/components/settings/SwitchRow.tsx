@@ -1,7 +1,8 @@
 import {StyleSheet, View} from 'react-native';
-import Animated, {useReducedMotion} from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import {DURATION} from '../../config/motion';
 import {FIXED_COLORS} from '../../config/palette';
+import {useIsStill} from '../../hooks/useIsStill';
 import {usePalette} from '../../hooks/usePalette';
 import {t} from '../../i18n';
 import {Icon, type IconName} from '../common/Icon';
@@ -25,7 +26,7 @@ export function SwitchRow({icon, title, isOn, onChange}: SwitchRowProps) {
   const {primary, outline} = usePalette();
   const slide = {
     transform: [{translateX: isOn ? TRAVEL : 0}],
-    transitionDuration: useReducedMotion() ? 0 : DURATION.reducedFade,
+    transitionDuration: useIsStill() ? 0 : DURATION.reducedFade,
   };
   const state = (
     <View aria-hidden style={styles.state}>

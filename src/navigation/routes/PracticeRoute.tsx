@@ -1,5 +1,6 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback} from 'react';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import type {Destination} from '../../climb/types';
 import {PracticeScreen} from '../../components/practice/PracticeScreen';
 import {useAppStore} from '../../hooks/useAppStore';
@@ -32,5 +33,10 @@ export function PracticeRoute({navigation}: RouteProps<'Practice'>) {
     (skillId: string) => navigation.navigate('Lesson', {skillId}),
     [navigation],
   );
-  return <PracticeScreen onGo={handleGo} onOpenLesson={handleOpenLesson} />;
+  // Only this screen is drawn on. Around the whole app, the root would slow the launch.
+  return (
+    <GestureHandlerRootView>
+      <PracticeScreen onGo={handleGo} onOpenLesson={handleOpenLesson} />
+    </GestureHandlerRootView>
+  );
 }

@@ -1,6 +1,7 @@
 import {useEffect, useState, type ReactNode} from 'react';
-import Animated, {css, useReducedMotion} from 'react-native-reanimated';
+import Animated, {css} from 'react-native-reanimated';
 import {DURATION} from '../../../config/motion';
+import {useIsStill} from '../../../hooks/useIsStill';
 
 interface NudgeProps {
   /** Each new cause gives one shake of the head. */
@@ -21,7 +22,7 @@ const SHAKE = {
 } as const;
 
 export function Nudge({cause, children}: NudgeProps) {
-  const isStill = useReducedMotion();
+  const isStill = useIsStill();
   const [shakenAt, setShakenAt] = useState<object>();
   const isShaking = cause !== undefined && cause !== shakenAt && !isStill;
   useEffect(() => {

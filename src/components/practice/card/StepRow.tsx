@@ -5,7 +5,7 @@ import {MATH_SIZE} from '../../../config/practice';
 import type {Axis} from '../../../typeset/fit';
 import {MathView} from '../../math/MathView';
 import {MoveLabel} from '../../math/MoveLabel';
-import {Entrance} from '../parts/Entrance';
+import {Entrance} from '../../common/Entrance';
 import {BothSides} from './BothSides';
 import type {PageLine} from './lines';
 
@@ -36,18 +36,23 @@ export const StepRow = memo(function StepRow({
   width,
   operation,
 }: StepRowProps) {
-  const room = width ?? Infinity;
   const drawn = {math, axis, size: MATH_SIZE[fit][age]};
   const Row = place > 0 ? SlidingIn : View;
   return (
     <Row style={styles[fit]}>
       {label !== undefined && <MoveLabel label={label} />}
       {note !== undefined && (
-        <MathView math={note} size={NOTE_SIZE} color="accent" room={room} fit />
+        <MathView
+          math={note}
+          size={NOTE_SIZE}
+          color="accent"
+          room={width}
+          fit
+        />
       )}
       <MathView
         {...drawn}
-        room={room}
+        room={width}
         color={age === 'newest' ? 'ink' : 'muted'}
       />
       {operation && width !== null && (

@@ -1,7 +1,7 @@
-import {memo, useState} from 'react';
-import {StyleSheet, View, type LayoutChangeEvent} from 'react-native';
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {legRemainder} from '../../../climb/practice/skills';
-import {PILL_DETAIL_WIDTH, SKY_HEIGHT} from '../../../config/practice';
+import {PILL_DETAIL_WIDTH} from '../../../config/practice';
 import {sceneColors} from '../../../config/scenery';
 import type {Leg} from '../../../course/route';
 import {useAppStore} from '../../../hooks/useAppStore';
@@ -19,6 +19,7 @@ import {useControls} from '../controls/useControls';
 import {GainBadge} from './GainBadge';
 import {StatusPill} from './StatusPill';
 import {Trail} from './Trail';
+import {useSkyRoom} from './useSkyRoom';
 
 interface SkyProps {
   leg: Leg;
@@ -48,9 +49,7 @@ export const Sky = memo(function Sky({
   const {leave} = useControls();
   const {width} = useSizes();
   const {top, belowTopBar} = useScreenEdges();
-  const [hasTrail, setHasTrail] = useState(false);
-  const [isHigh, setIsHigh] = useState(false);
-  const [isWide, setIsWide] = useState(true);
+  const [room, handleLayout] = useSkyRoom();
   const textScale = Math.min(useTextScale(), PILL_TEXT_SCALE);
   const isPractice = useAppStore(state => state.mode === 'practice');
   const meters = useAppStore(selectGain);
@@ -59,17 +58,9 @@ export const Sky = memo(function Sky({
   );
   const hasTopBar = inset === 0;
   const hasScenery = !isBare && !isCovered;
-
-  function handleLayout(event: LayoutChangeEvent) {
-    const {layout} = event.nativeEvent;
-    const clear = layout.height - belowTopBar;
-    setIsWide(layout.width / textScale >= PILL_DETAIL_WIDTH);
-    setHasTrail(clear >= SKY_HEIGHT.trail);
-    setIsHigh(clear >= SKY_HEIGHT.badge);
-  }
-
+  const isWide = (room?.width ?? width) / textScale >= PILL_DETAIL_WIDTH;
   const percent = Math.floor(fraction * 100);
-  const isInSky = isHigh || !hasTopBar;
+  const isInSky = room?.fitsBadge || !hasTopBar;
   // Only practice adds to mastery, and a narrow top bar has no room to say so.
   const atCap =
     percent > 0 && isPractice && (isInSky || isWide)
@@ -88,9 +79,9 @@ export const Sky = memo(function Sky({
       style={
         isCovered ? {height: top} : [styles.sky, {minHeight: belowTopBar}]
       }>
-      {hasScenery && <Scenery legIndex={leg.index} />}
+      {hasScenery && <Scenery legIndex={leg.index} shape={room} />}
       <Kept style={styles.ground}>
-        {hasScenery && hasTrail && (
+        {hasScenery && room?.fitsTrail && (
           <Trail
             fraction={fraction}
             width={width}

@@ -1,6 +1,6 @@
 import {memo, useId} from 'react';
 import {StyleSheet, View} from 'react-native';
-import Animated, {useReducedMotion} from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import Svg, {
   Circle,
   Defs,
@@ -11,6 +11,7 @@ import Svg, {
 } from 'react-native-svg';
 import {DURATION} from '../../../config/motion';
 import {FIXED_COLORS} from '../../../config/palette';
+import {useIsStill} from '../../../hooks/useIsStill';
 import {ClimberShape} from '../../common/ClimberFigure';
 
 interface TrailProps {
@@ -67,7 +68,7 @@ export const Trail = memo(function Trail({
   const walking = {
     transform: [{translateX: climberX}, {translateY: -slope * climberX}],
     transitionProperty: 'transform',
-    transitionDuration: useReducedMotion() ? 0 : DURATION.countUp,
+    transitionDuration: useIsStill() ? 0 : DURATION.countUp,
   } as const;
 
   return (

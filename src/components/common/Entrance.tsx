@@ -1,6 +1,7 @@
 import type {ViewProps} from 'react-native';
-import Animated, {css, linear, useReducedMotion} from 'react-native-reanimated';
-import {DURATION, SPRING} from '../../../config/motion';
+import Animated, {css, linear} from 'react-native-reanimated';
+import {DURATION, SPRING} from '../../config/motion';
+import {useIsStill} from '../../hooks/useIsStill';
 
 const SPRING_SAMPLES = 40;
 /** A spring counts as still once its swing has shrunk by e to this power. */
@@ -53,6 +54,6 @@ interface EntranceProps extends ViewProps {
 
 /** Moves into place as it appears, or only fades where motion is reduced. */
 export function Entrance({motion, style, ...viewProps}: EntranceProps) {
-  const arriving = MOTIONS[useReducedMotion() ? 'fade' : motion];
+  const arriving = MOTIONS[useIsStill() ? 'fade' : motion];
   return <Animated.View style={[style, arriving]} {...viewProps} />;
 }
