@@ -56,6 +56,6 @@ input:focus {
   top: 0;
   width: 1px;
   height: 1px;
-  overflow: hidden;
+  contain: strict;
   clip-path: inset(50%);
 }

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import Animated, {css} from 'react-native-reanimated';
 import {DURATION} from '../../config/motion';
 import {useIsStill} from '../../hooks/useIsStill';
+import {OutOfSight} from '../common/OutOfSight';
 
 interface DrawerProps {
   isOpen: boolean;
@@ -28,7 +29,7 @@ export function Drawer({isOpen, bleed, children}: DrawerProps) {
     <View
       style={isOpen ? [styles.open, {marginHorizontal: -bleed}] : styles.shut}>
       <Animated.View style={isOpen && !isStill && RISE}>
-        {children}
+        <OutOfSight isNeeded={isOpen}>{children}</OutOfSight>{' '}
       </Animated.View>
     </View>
   );

@@ -4,6 +4,7 @@ import {LEGS, SKILLS} from '../../course/route';
 import {t} from '../../i18n';
 import {Button} from '../common/Button';
 import {MessageCard} from '../common/MessageCard';
+import {OutOfSight} from '../common/OutOfSight';
 import {Pill} from '../common/Pill';
 import {TopBar} from '../common/TopBar';
 import {ScreenFrame} from '../scenery/ScreenFrame';
@@ -64,19 +65,21 @@ export function Logbook({
     <ScreenFrame legIndex={legIndex} topBar={topBar}>
       <Overview latestDay={climb.latestDay} tally={tally} />
       <Findings climb={climb} {...skillActions} />
-      <Section title={t('logbook.byLeg')}>
-        {legsTried.map(leg => (
-          <LegAccuracy
-            key={leg.index}
-            climb={climb}
-            leg={leg}
-            {...skillActions}
-          />
-        ))}
-      </Section>
-      {climb.misses.length > 0 && (
-        <RecentMisses misses={climb.misses} onRetry={onRetry} />
-      )}
+      <OutOfSight>
+        <Section title={t('logbook.byLeg')}>
+          {legsTried.map(leg => (
+            <LegAccuracy
+              key={leg.index}
+              climb={climb}
+              leg={leg}
+              {...skillActions}
+            />
+          ))}
+        </Section>
+        {climb.misses.length > 0 && (
+          <RecentMisses misses={climb.misses} onRetry={onRetry} />
+        )}
+      </OutOfSight>
     </ScreenFrame>
   );
 }

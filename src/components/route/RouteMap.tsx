@@ -12,7 +12,7 @@ import {t} from '../../i18n';
 import {Pill} from '../common/Pill';
 import {TopBar} from '../common/TopBar';
 import {Fade} from '../scenery/Fade';
-import {currentPlace, stopsOf, type Stop} from './stops';
+import {currentPlace, stopsOf} from './stops';
 import {SightContext} from './sight';
 import {Stretch} from './Stretch';
 import {stretchShape} from './stretchShape';
@@ -52,13 +52,6 @@ export function RouteMap({
     middle: (stops.length - here) * height + markerY,
   });
 
-  function actionFor({leg}: Stop) {
-    if (leg) {
-      return () => onLeg(leg);
-    }
-    return nextCamp(climb.standing) ? undefined : onFinalTest;
-  }
-
   return (
     <View style={styles.screen}>
       <TopBar title={t('route.title')} onBack={onBack}>
@@ -85,7 +78,8 @@ export function RouteMap({
                 stop={item}
                 currentPlace={here}
                 shape={shape}
-                onPress={actionFor(item)}
+                onLeg={onLeg}
+                onFinalTest={nextCamp(climb.standing) ? undefined : onFinalTest}
               />
             )}
           />

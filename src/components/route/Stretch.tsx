@@ -1,6 +1,8 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg from 'react-native-svg';
 import {RADIUS} from '../../config/spacing';
+import type {Leg} from '../../course/route';
 import {useScreenEdges} from '../../hooks/useScreenEdges';
 import {useSizes} from '../../hooks/useSizes';
 import {Tappable} from '../common/Tappable';
@@ -17,13 +19,21 @@ interface StretchProps {
   stop: Stop;
   currentPlace: number;
   shape: StretchShape;
-  onPress?(): void;
+  onLeg(leg: Leg): void;
+  /** Absent until every camp is reached. */
+  onFinalTest?(): void;
 }
 
 const ROUTE_WIDTH = 520;
 
 /** One stop over its own scenery, with its share of the trail that winds through. */
-export function Stretch({stop, currentPlace, shape, onPress}: StretchProps) {
+export const Stretch = memo(function Stretch({
+  stop,
+  currentPlace,
+  shape,
+  onLeg,
+  onFinalTest,
+}: StretchProps) {
   const {width} = useSizes();
   const edges = useScreenEdges();
   const {place, leg} = stop;
@@ -31,6 +41,7 @@ export function Stretch({stop, currentPlace, shape, onPress}: StretchProps) {
   const isHere = place === currentPlace;
   const isOnLeft = place % 2 === 1;
   const words = wordsFor(stop);
+  const onPress = leg ? () => onLeg(leg) : onFinalTest;
 
   const routeWidth = Math.min(ROUTE_WIDTH, width - 2 * (edges.left + 4));
   const swing = ((routeWidth - MARKER_SIZE) / 2) * (isOnLeft ? -1 : 1);
@@ -79,7 +90,7 @@ export function Stretch({stop, currentPlace, shape, onPress}: StretchProps) {
       </Tappable>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   stretch: {
