@@ -2,12 +2,18 @@ import {StyleSheet, View, type ViewProps} from 'react-native';
 import {CARD_SHADOW, RADIUS, SPACE} from '../../config/spacing';
 import {usePalette} from '../../hooks/usePalette';
 
-export function Card({style, ...viewProps}: ViewProps) {
+interface CardProps extends ViewProps {
+  /** With less padding, where room is short. */
+  isTight?: boolean;
+}
+
+export function Card({isTight, style, ...viewProps}: CardProps) {
   const {card, cardBorder} = usePalette();
   return (
     <View
       style={[
         styles.card,
+        isTight && styles.tight,
         {backgroundColor: card, borderColor: cardBorder},
         style,
       ]}
@@ -23,4 +29,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     boxShadow: CARD_SHADOW,
   },
+  tight: {paddingHorizontal: 12, paddingVertical: 10},
 });

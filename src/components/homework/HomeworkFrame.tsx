@@ -56,7 +56,7 @@ export function HomeworkFrame({
           {!isSideways && scenery}
         </View>
         <View style={[styles.column, column]}>
-          <Card style={[styles.card, isTight && styles.tightCard]}>
+          <Card isTight={isTight} style={styles.card}>
             <Overflow ground="card">
               <View style={{gap: isTight ? 4 : 8}}>{children}</View>
             </Overflow>
@@ -85,6 +85,5 @@ const styles = StyleSheet.create({
   sky: {flexGrow: 1},
   column: {width: '100%', flexShrink: 1, alignSelf: 'center', gap: 8},
   card: {flexShrink: 1},
-  tightCard: {paddingHorizontal: 12, paddingVertical: 10},
   panel: {flex: 1, alignSelf: 'flex-end'},
 });

@@ -1,7 +1,6 @@
 import {useCallback, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {Destination} from '../../climb/types';
-import {LOW_KEYPAD_HEIGHT} from '../../config/practice';
 import {useActions} from '../../hooks/useActions';
 import {useBackOverride} from '../../hooks/useBackOverride';
 import {useSizes} from '../../hooks/useSizes';
@@ -13,10 +12,7 @@ import {ToolButton} from '../common/ToolButton';
 import {EntryField} from '../keypad/EntryField';
 import {KeyboardScope} from '../keypad/KeyboardScope';
 import {Keypad} from '../keypad/Keypad';
-import {
-  useLayoutName,
-  useUsefulHeight,
-} from '../practice/layouts/useLayoutName';
+import {useIsVeryShort, useLayoutName} from '../practice/layouts/useLayoutName';
 import {HomeworkFrame} from './HomeworkFrame';
 import {HomeworkIntro} from './HomeworkIntro';
 import {HomeworkReply} from './HomeworkReply';
@@ -35,10 +31,9 @@ const TWO_ROWS = ['<', '<=', '>', '>=', '|', 'mixed', 'times', '÷', ','];
 
 /** Where the climber types a problem from class. Practice takes it from there. */
 export function HomeworkScreen({onGo, onBack}: HomeworkScreenProps) {
-  const {isTight, hasTwoColumns} = useSizes();
-  const height = useUsefulHeight();
+  const {isTight} = useSizes();
   const isCramped = useLayoutName() === 'scrolling';
-  const isLow = !hasTwoColumns && height < LOW_KEYPAD_HEIGHT;
+  const isLow = useIsVeryShort();
   const rowKeys = isTight ? ONE_ROW : TWO_ROWS;
   const {resumeHomework} = useActions();
   const {entry, reading, edit, start, clear, dismissReading} =

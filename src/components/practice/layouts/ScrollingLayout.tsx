@@ -67,7 +67,7 @@ export function ScrollingLayout({
           style={styles.window}
           // A card that holds Close stays put, and its page scrolls inside it.
           contentContainerStyle={!hasSky && styles.fill}>
-          <Card style={[styles.card, !hasSky && styles.fill]}>
+          <Card isTight style={[styles.card, !hasSky && styles.fill]}>
             {parts.page}
           </Card>
           <View
@@ -83,7 +83,9 @@ export function ScrollingLayout({
               </InputPanel>
             )}
             {parts.moves && (
-              <Card style={[styles.card, spaced]}>{parts.moves}</Card>
+              <Card isTight style={[styles.card, spaced]}>
+                {parts.moves}
+              </Card>
             )}
           </View>
         </ScrollView>
@@ -107,7 +109,7 @@ const styles = StyleSheet.create({
   shrinking: {flexShrink: 1},
   aboveBoard: {minHeight: '36%'},
   window: {borderRadius: RADIUS.card},
-  card: {paddingHorizontal: 12, paddingVertical: 10, boxShadow: 'none'},
+  card: {boxShadow: 'none'},
   panel: {padding: 8},
   more: {right: 8, bottom: 8},
   board: {flexShrink: 1, minHeight: 214, padding: 4},

@@ -34,7 +34,9 @@ export function SidewaysLayout({
       <View style={styles.half}>
         <Sky leg={leg} isBare isCovered={!hasSky} />
         <View style={[styles.work, reach, {marginLeft: left}]}>
-          <Card style={[styles.card, styles.page, reach]}>{parts.page}</Card>
+          <Card isTight style={[styles.page, reach]}>
+            {parts.page}
+          </Card>
           <InputPanel isAway={isScratching} style={styles.shrinking}>
             {parts.ask}
             {isDrawn && parts.answer}
@@ -51,7 +53,12 @@ export function SidewaysLayout({
         ]}>
         {parts.help}
         {turn && (
-          <Card style={[styles.card, parts.moves ? styles.page : styles.board]}>
+          <Card
+            isTight
+            style={[
+              styles.shrinking,
+              parts.moves ? styles.page : styles.board,
+            ]}>
             {turn}
           </Card>
         )}
@@ -73,7 +80,6 @@ const styles = StyleSheet.create({
   half: {flex: 1},
   work: {flexShrink: 1, gap: GAP, marginRight: GAP},
   turn: {justifyContent: 'flex-end', gap: GAP},
-  card: {flexShrink: 1, paddingHorizontal: 12, paddingVertical: 10},
   page: {flexShrink: GIVES_WAY.second, minHeight: 86},
   board: {flex: 1, paddingHorizontal: 6, paddingVertical: 6},
   growing: {flexGrow: 1},

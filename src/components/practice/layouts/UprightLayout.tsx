@@ -31,9 +31,10 @@ export function UprightLayout({open, hasSky, ...parts}: LayoutProps) {
         </>
       }>
       <Card
+        isTight={isTight}
         style={[
           styles.card,
-          isTight && styles.tightCard,
+          !isTight && styles.roomyCard,
           !hasSky && styles.growing,
           isScratching && styles.briefCard,
         ]}>
@@ -53,8 +54,8 @@ export function UprightLayout({open, hasSky, ...parts}: LayoutProps) {
 
 const styles = StyleSheet.create({
   growing: {flexGrow: 1},
-  card: {flexShrink: GIVES_WAY.second, paddingVertical: 14},
-  tightCard: {paddingHorizontal: 12, paddingVertical: 10},
+  card: {flexShrink: GIVES_WAY.second},
+  roomyCard: {paddingVertical: 14},
   briefCard: {maxHeight: '38%'},
   shrinking: {flexShrink: 1},
 });

@@ -11,7 +11,7 @@ import {ScrollingLayout} from './ScrollingLayout';
 import {SidewaysLayout} from './SidewaysLayout';
 import {TabletLayout} from './TabletLayout';
 import {UprightLayout} from './UprightLayout';
-import {useLayoutName, useUsefulHeight} from './useLayoutName';
+import {useIsVeryShort, useLayoutName, useUsefulHeight} from './useLayoutName';
 
 const LAYOUTS = {
   upright: UprightLayout,
@@ -47,7 +47,7 @@ export function useArrangement(problem: Problem) {
   const {isTight, hasTwoColumns} = useSizes();
   const height = useUsefulHeight();
   const name = useLayoutName();
-  const isVeryShort = !hasTwoColumns && height < LOW_KEYPAD_HEIGHT;
+  const isVeryShort = useIsVeryShort();
   const hasTallCard =
     hasTallFigure(problem) ||
     (isDrawnOnGrid(problem) && !hasTwoColumns) ||
