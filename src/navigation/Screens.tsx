@@ -1,5 +1,4 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {useEffect} from 'react';
 import {DURATION} from '../config/motion';
 import {useIsStill} from '../hooks/useIsStill';
 import {CertificateRoute} from './routes/CertificateRoute';
@@ -31,22 +30,12 @@ const FADE = {
   animationDuration: DURATION.reducedFade,
 } as const;
 
-/** By then the first screen is drawn, and nobody has tapped yet. */
-const LULL_MS = 500;
-
-const loadPractice = () => PracticeRoute;
-
 /**
  * Metro loads an import where it is first used, so `getComponent` keeps a
- * screen's code from running until that screen opens. Practice has the most
- * code and is where most launches lead, so it loads in the first lull.
+ * screen's code from running until that screen opens.
  */
 export function Screens() {
   const transition = useIsStill() ? FADE : undefined;
-  useEffect(() => {
-    const timer = setTimeout(loadPractice, LULL_MS);
-    return () => clearTimeout(timer);
-  }, []);
   return (
     <Stack.Navigator screenOptions={{headerShown: false, ...transition}}>
       <Stack.Screen name="Climbers" getComponent={() => ClimbersRoute} />
@@ -58,7 +47,7 @@ export function Screens() {
       <Stack.Screen name="Lesson" getComponent={() => LessonRoute} />
       <Stack.Screen
         name="Practice"
-        getComponent={loadPractice}
+        getComponent={() => PracticeRoute}
         options={NO_SWIPE_BACK}
       />
       <Stack.Screen

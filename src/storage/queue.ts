@@ -1,13 +1,13 @@
-import {chunk} from 'simple-statistics';
 import {MAX_KEYS_PER_CALL} from '../config/storage';
 import type {KeyValueStorage} from '../services/storage';
+import {inRunsOf} from '../utils/lists';
 
 /** One call to the storage. Setting and removing never share a transaction. */
 type Batch =
   | {kind: 'set'; entries: Map<string, string>}
   | {kind: 'remove'; keys: string[]};
 
-const inChunks = <Item>(items: Item[]) => chunk(items, MAX_KEYS_PER_CALL);
+const inChunks = <Item>(items: Item[]) => inRunsOf(MAX_KEYS_PER_CALL, items);
 
 function replay(batches: Batch[], onto: Map<string, string | null>) {
   for (const batch of batches) {
