@@ -18,6 +18,7 @@ export function AxisNumbers({numbers, size}: AxisNumbersProps) {
   }));
   return (
     <Path
+      testID="axis-numbers"
       d={outlineAxisNumbers(inEms).path}
       transform={`scale(${size / UNITS_PER_EM})`}
       fill={muted}
