@@ -1,4 +1,4 @@
-import {useRef, type ReactNode} from 'react';
+import {useEffect, useEffectEvent, useRef, type ReactNode} from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -16,6 +16,8 @@ import {MoreBelow} from './MoreBelow';
 interface OverflowProps {
   /** The color behind the content, into which what is cut off fades. */
   ground: ColorName;
+  /** A new one is shown from its top. */
+  scene?: string | number;
   /** Keeps the end in view as the content or the room changes. */
   followsEnd?: boolean;
   onOverflow?(excess: number): void;
@@ -29,6 +31,7 @@ const FADE_HEIGHT = 18;
 /** Takes its content's height, and scrolls when it is given less. */
 export function Overflow({
   ground,
+  scene,
   followsEnd,
   onOverflow,
   onMakeRoom,
@@ -39,6 +42,13 @@ export function Overflow({
   const scroller = useRef<ScrollView>(null);
   const {scrollProps, isCutAbove, isCutBelow, hasMoreBelow} =
     useScrollRoom(handleResize);
+
+  const showTop = useEffectEvent(() => {
+    if (isCutAbove) {
+      scroller.current?.scrollTo({y: 0, animated: false});
+    }
+  });
+  useEffect(() => showTop(), [scene]);
 
   function handleResize({excess}: ScrollRoom) {
     if (excess > 0) {

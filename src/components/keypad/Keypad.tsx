@@ -1,87 +1,34 @@
 import {memo, useCallback, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {t} from '../../i18n';
 import type {Key} from '../../typeset/entry/keys';
-import {
-  amberColumn,
-  amberRows,
-  pageRows,
-  type Cell,
-  type KeySet,
-  type PageName,
-} from '../../typeset/entry/pages';
+import type {Cell, PageName} from '../../typeset/entry/pages';
 import {Drawer} from './Drawer';
-import {HideKey} from './HideKey';
-import {KeypadKey} from './KeypadKey';
-import {useKeypadMetrics} from './useKeypadMetrics';
+import {KeyGrid, type KeyGridProps} from './KeyGrid';
+import {useKeyGap} from './useKeypadMetrics';
 
-interface KeypadProps extends KeySet {
+interface KeypadProps extends Omit<KeyGridProps, 'page' | 'onPress'> {
   isOpen: boolean;
-  /** Saves a row where it can, by standing the amber keys beside the numbers. */
-  isLow?: boolean;
   onKey(key: Key): void;
-  /** Absent where the keypad stays open. */
-  onHide?(): void;
 }
 
+/** Opening or shutting it redraws no key. */
 export const Keypad = memo(function Keypad({
   isOpen,
-  isLow,
   onKey,
-  onHide,
-  ...keySet
+  ...grid
 }: KeypadProps) {
+  const gap = useKeyGap();
   const [page, setPage] = useState<PageName>('numbers');
   if (!isOpen && page !== 'numbers') {
     setPage('numbers');
   }
-  const ownRows = amberRows(keySet);
-  const isNumbers = page === 'numbers';
-  const numberRows = pageRows('numbers', keySet).length;
-  const sidePlaces = onHide ? numberRows - 1 : numberRows;
-  const side = isLow && isNumbers ? amberColumn(keySet, sidePlaces) : undefined;
-  const amber = isNumbers && !side ? ownRows : [];
-  // Other pages take the height of both parts, so that turning moves nothing.
-  const {gap, height} = useKeypadMetrics(
-    (side ? 0 : ownRows.length) + numberRows,
-  );
-
   const handlePress = useCallback(
     (cell: Cell) =>
       typeof cell === 'string' ? onKey(cell) : setPage(cell.turnTo),
     [onKey],
   );
-
-  const keyProps = {gap, onPress: handlePress};
-  const hideKey = onHide && (
-    <HideKey gap={gap} isInAmberRow={!side} onPress={onHide} />
-  );
-
   return (
     <Drawer isOpen={isOpen} bleed={gap / 2}>
-      <View role="group" aria-label={t('keypad.name')} style={{gap, height}}>
-        {[...amber, ...pageRows(page, keySet)].map((cells, row) => (
-          <View key={row - amber.length} style={styles.row}>
-            {side?.[row] && (
-              <KeypadKey cell={side[row]} isAmber {...keyProps} />
-            )}
-            {row === side?.length && hideKey}
-            {cells.map((cell, column) => (
-              <KeypadKey
-                key={column}
-                cell={cell}
-                isAmber={row < amber.length}
-                {...keyProps}
-              />
-            ))}
-            {row === 0 && amber.length > 0 && hideKey}
-          </View>
-        ))}
-      </View>
+      <KeyGrid {...grid} page={page} onPress={handlePress} />
     </Drawer>
   );
-});
-
-const styles = StyleSheet.create({
-  row: {flex: 1, flexDirection: 'row'},
 });

@@ -93,7 +93,7 @@ export function WorkPage({
       />
       <View onLayout={handleLayout} />
       <Overflow
-        key={id}
+        scene={id}
         ground="card"
         followsEnd={steps.length > 0 && !isSolutionShown}
         onOverflow={handleOverflow}

@@ -75,7 +75,7 @@ export const RadioBubble = memo(function RadioBubble({work}: RadioBubbleProps) {
             onPress={closeHelp}
           />
         </View>
-        <Overflow key={level} ground="radio">
+        <Overflow scene={level} ground="radio">
           <SentenceView sentence={text} color="white" />
           {line !== undefined && (
             <MathView
