@@ -1,5 +1,5 @@
-import {useCallback, useState} from 'react';
-import type {LayoutChangeEvent} from 'react-native';
+import {useCallback, useLayoutEffect, useRef, useState} from 'react';
+import type {LayoutChangeEvent, View} from 'react-native';
 import {shallow} from 'zustand/vanilla/shallow';
 
 export interface Size {
@@ -8,26 +8,42 @@ export interface Size {
 }
 
 /**
- * What `pick` makes of a view's size, `guess` until it is laid out, and the handler
- * for its `onLayout`. A new size renders nothing unless that value changes.
+ * What `pick` makes of a view's size, and the props that measure that view. A new size
+ * renders nothing unless the value changes. `onLayout` comes a frame late, so the
+ * view is also measured before its first frame, and before that of each new `scene`.
  */
 export function useMeasured<Value>(
-  pick: (size: Size) => Value,
-  guess: Value | null = null,
+  pick: (size: Size, known: Value | null) => Value,
+  scene?: unknown,
 ) {
-  const [value, setValue] = useState(guess);
-  const handleLayout = useCallback(
-    (event: LayoutChangeEvent) => {
-      const {width, height} = event.nativeEvent.layout;
-      // A screen that is covered by another reports no width.
-      if (width > 0) {
-        const picked = pick({width, height});
-        setValue(known => (shallow(known, picked) ? known : picked));
+  const ref = useRef<View>(null);
+  const known = useRef<Value>(null);
+  const [value, setValue] = useState<Value | null>(null);
+
+  const measure = useCallback(
+    (width: number, height: number) => {
+      // A screen that is covered by another has no width.
+      const picked =
+        width > 0 ? pick({width, height}, known.current) : known.current;
+      if (!shallow(known.current, picked)) {
+        known.current = picked;
+        setValue(picked);
       }
     },
     [pick],
   );
-  return [value, handleLayout] as const;
+
+  useLayoutEffect(() => {
+    if (ref.current) {
+      measure(ref.current.offsetWidth, ref.current.offsetHeight);
+    }
+  }, [measure, scene]);
+
+  function onLayout({nativeEvent: {layout}}: LayoutChangeEvent) {
+    measure(Math.round(layout.width), Math.round(layout.height));
+  }
+
+  return [value, {ref, onLayout}] as const;
 }
 
 const wholeSize = (size: Size) => size;
@@ -40,8 +56,8 @@ export function useMeasuredUnlessKnown<Value>(
   pick: (size: Size) => Value,
   known?: Value | null,
 ) {
-  const measuring = useMeasured(pick);
-  return known === undefined ? measuring : ([known, undefined] as const);
+  const measured = useMeasured(pick);
+  return known === undefined ? measured : ([known, undefined] as const);
 }
 
 export const useMeasuredWidth = (known?: number | null) =>

@@ -44,7 +44,7 @@ export function CertificateScreen({
   const {imageSharing} = useServices();
   const edges = useScreenEdges();
   const isSideways = useSizes().sizeClass === 'landscape';
-  const [room, handleLayout] = useMeasuredSize();
+  const [room, {onLayout}] = useMeasuredSize();
   const picture = useRef<View>(null);
   const [status, setStatus] = useState<'ready' | 'busy' | 'failed'>('ready');
   const failure = status === 'failed' ? t('certificate.failed') : undefined;
@@ -77,7 +77,7 @@ export function CertificateScreen({
       <TopBar title={t('certificate.title')} onBack={onBack} />
       <ScrollView
         tabIndex={0}
-        onLayout={handleLayout}
+        onLayout={onLayout}
         contentContainerStyle={styles.stage}>
         {room && (
           <View style={styles.mount}>

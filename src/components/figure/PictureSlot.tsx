@@ -31,7 +31,7 @@ export function PictureSlot({
   width: known,
   children,
 }: PictureSlotProps) {
-  const [width, handleLayout] = useMeasuredWidth(known);
+  const [width, measuring] = useMeasuredWidth(known);
   const window = useSizes();
   const fontSize = useFigureFontSize();
   const {share, least, most} = FIGURE.graphSide;
@@ -44,7 +44,7 @@ export function PictureSlot({
       accessible
       role="img"
       aria-label={speakSentence(description)}
-      onLayout={handleLayout}
+      {...measuring}
       style={styles.slot}>
       <View aria-hidden>
         {width !== null &&

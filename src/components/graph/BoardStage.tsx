@@ -16,13 +16,13 @@ export function BoardStage({isChecked, ...editing}: BoardStageProps) {
   const {drawingKey} = editing;
   const {drawing} = editing.sketch;
   const {board} = drawingKey;
-  const [frame, handleLayout] = useBoardFrame(board, isChecked);
+  const [frame, measuring] = useBoardFrame(board, isChecked);
   return (
     <View
       accessible
       role="img"
       aria-label={speakSentence(describeBoard(drawingKey, drawing, isChecked))}
-      onLayout={handleLayout}
+      {...measuring}
       style={styles.stage}>
       {frame && (
         <View aria-hidden style={styles.centered}>

@@ -32,9 +32,8 @@ export function DrawingBoard({
   onChange,
   isChecked,
 }: DrawingBoardProps) {
-  const [place, handleRoomLayout] = useMeasured(
+  const [place, measuring] = useMeasured(
     useCallback(room => placeControls(drawingKey, room), [drawingKey]),
-    'below',
   );
   const [sketch, changeSketch] = useSketch(drawingKey, drawing, onChange);
   const hasSidePanel = place === 'beside';
@@ -49,7 +48,7 @@ export function DrawingBoard({
 
   return (
     <View
-      onLayout={handleRoomLayout}
+      {...measuring}
       style={[styles.room, hasSidePanel && styles.sideBySide]}>
       <View style={styles.desk}>
         <BoardStage {...editing} isChecked={isChecked} />

@@ -52,7 +52,7 @@ export const Mountain = memo(function Mountain({
   clearTop,
   clearRight,
 }: MountainProps) {
-  const [size, handleLayout] = useMeasuredSize();
+  const [size, measuring] = useMeasuredSize();
   const scenery = useMemo(() => parse(drawing.svg)?.children, []);
   const {altitudeM, camps} = standing;
   const next = nextCamp(standing);
@@ -66,7 +66,7 @@ export const Mountain = memo(function Mountain({
         reached: camps.length,
         total: CAMPS.length,
       })}
-      onLayout={handleLayout}
+      {...measuring}
       style={StyleSheet.absoluteFill}>
       {size && (
         <Svg {...size} viewBox={viewBoxFor(size, clearTop, clearRight)}>

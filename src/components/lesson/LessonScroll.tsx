@@ -18,7 +18,7 @@ const BEFORE_LOADING: PageLayout = {height: 1, places: {}};
 
 export function LessonScroll({blocksFor, spotlight}: LessonScrollProps) {
   const {accent} = usePalette();
-  const [viewport, handleLayout] = useMeasuredSize();
+  const [viewport, {onLayout}] = useMeasuredSize();
   // Kept as text, so that the same report twice renders nothing.
   const [report, setReport] = useState<string>();
   const layout: PageLayout = useMemo(
@@ -51,7 +51,7 @@ export function LessonScroll({blocksFor, spotlight}: LessonScrollProps) {
   return (
     <ScrollView
       ref={scroller}
-      onLayout={handleLayout}
+      onLayout={onLayout}
       onContentSizeChange={showSpotlight}
       onScroll={event => {
         offset.current = event.nativeEvent.contentOffset.y;

@@ -29,7 +29,7 @@ function isCorner(
 export function AltitudeChart({days}: {days: DayAltitude[]}) {
   const palette = usePalette();
   const fontSize = TYPE_SCALE.tool.size * Math.min(useTextScale(), 1.5);
-  const [size, handleLayout] = useMeasuredSize();
+  const [size, measuring] = useMeasuredSize();
   const [first, last] = [days[0], days.at(-1)];
   if (!first || !last) {
     return null;
@@ -63,7 +63,7 @@ export function AltitudeChart({days}: {days: DayAltitude[]}) {
       accessible
       role="img"
       aria-label={t('logbook.chart', {from, to, meters: last.altitudeM})}
-      onLayout={handleLayout}
+      {...measuring}
       style={{height: HEIGHT}}>
       {size && (
         <Svg {...size}>

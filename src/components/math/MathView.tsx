@@ -45,7 +45,7 @@ export const MathView = memo(function MathView({
   style,
 }: MathViewProps) {
   const fontScale = useMathScale(maxScale);
-  const [width, handleLayout] = useMeasuredWidth(fit ? room : null);
+  const [width, measuring] = useMeasuredWidth(fit ? room : null);
   const fitted = fitMath(math, size, {
     width: width ?? Infinity,
     fontScale,
@@ -59,7 +59,7 @@ export const MathView = memo(function MathView({
       accessible
       role="math"
       aria-label={speakMath(math)}
-      onLayout={handleLayout}
+      {...measuring}
       style={[
         fit ? [styles.filling, shiftedBy(fitted.shift)] : styles.hugging,
         style,

@@ -36,7 +36,7 @@ export const Scenery = memo(function Scenery({
   hasTitle,
   shape: known,
 }: SceneryProps) {
-  const [shape, handleLayout] = useMeasuredUnlessKnown(sceneShape, known);
+  const [shape, measuring] = useMeasuredUnlessKnown(sceneShape, known);
   const {top, near} = sceneColors(legIndex);
   const {phone, wide} = sceneImages(legIndex);
   const frame = shape && [
@@ -46,7 +46,7 @@ export const Scenery = memo(function Scenery({
   return (
     <View
       aria-hidden
-      onLayout={handleLayout}
+      {...measuring}
       style={[StyleSheet.absoluteFill, styles.sky, {backgroundColor: top}]}>
       {shape && (
         <>

@@ -25,7 +25,7 @@ const TOOLS = [
 
 export function Scratchpad({strokes, onChange, onClose}: ScratchpadProps) {
   const {paper} = usePalette();
-  const [size, handleLayout] = useMeasuredSize();
+  const [size, measuring] = useMeasuredSize();
   const [tool, setTool] = useState<'pen' | 'eraser'>('pen');
   const [cleared, setCleared] = useState<Stroke[]>();
   const isEmpty = strokes.length === 0;
@@ -49,7 +49,7 @@ export function Scratchpad({strokes, onChange, onClose}: ScratchpadProps) {
         accessible
         role="img"
         aria-label={t('scratchpad.page', {count: strokes.length})}
-        onLayout={handleLayout}
+        {...measuring}
         style={[styles.page, {backgroundColor: paper}]}>
         {isEmpty && (
           <Label color="muted" centered>

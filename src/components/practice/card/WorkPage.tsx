@@ -55,7 +55,7 @@ export function WorkPage({
   const {height, isTight} = useSizes();
   const {problem, steps, status, mode} = work;
   const room = [id, height, status, isBrief, ...Object.values(shown)].join();
-  const [width, handleLayout] = useMeasuredWidth();
+  const [width, measuring] = useMeasuredWidth();
   const figureFit = useFigureFit(room);
   const {capacity, fold, unfold} = useFolding(room, steps.length);
   const skill = problem.origin && skillById(problem.origin.skillId);
@@ -91,7 +91,7 @@ export function WorkPage({
         hasClose={!shown.sky}
         canUndo={status === 'open' && steps.length > 0 && !(isBrief && isTight)}
       />
-      <View onLayout={handleLayout} />
+      <View {...measuring} />
       <Overflow
         scene={id}
         ground="card"

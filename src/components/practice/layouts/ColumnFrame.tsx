@@ -43,7 +43,7 @@ export function ColumnFrame({
   return (
     <View
       style={[styles.screen, {backgroundColor: sceneColors(leg.index).near}]}>
-      <Sky leg={leg} isCovered={!hasSky} />
+      <Sky open={open} leg={leg} isCovered={!hasSky} />
       <View
         style={[
           styles.column,

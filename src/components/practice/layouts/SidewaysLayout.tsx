@@ -32,7 +32,7 @@ export function SidewaysLayout({
     <View style={[styles.screen, {paddingBottom: bottom}]}>
       <Scenery legIndex={leg.index} />
       <View style={styles.half}>
-        <Sky leg={leg} isBare isCovered={!hasSky} />
+        <Sky open={open} leg={leg} isBare isCovered={!hasSky} />
         <View style={[styles.work, reach, {marginLeft: left}]}>
           <Card isTight style={[styles.page, reach]}>
             {parts.page}

@@ -24,7 +24,7 @@ export function TabletLayout({open, ...parts}: LayoutProps) {
   return (
     <View
       style={[styles.screen, {backgroundColor: sceneColors(leg.index).near}]}>
-      <Sky leg={leg} inset={inset - GAP} />
+      <Sky open={open} leg={leg} inset={inset - GAP} />
       <View style={[styles.sidebar, {top, left, bottom, width}]}>
         <Sidebar leg={leg} skillId={open.work.problem.origin?.skillId} />
       </View>

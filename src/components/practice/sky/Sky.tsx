@@ -1,6 +1,7 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {legRemainder} from '../../../climb/practice/skills';
+import type {OpenProblem} from '../../../climb/types';
 import {PILL_DETAIL_WIDTH} from '../../../config/practice';
 import {sceneColors} from '../../../config/scenery';
 import type {Leg} from '../../../course/route';
@@ -9,8 +10,6 @@ import {useScreenEdges} from '../../../hooks/useScreenEdges';
 import {useSizes} from '../../../hooks/useSizes';
 import {useTextScale} from '../../../hooks/useTextScale';
 import {t} from '../../../i18n';
-import {selectProblem} from '../../../state/selectors';
-import type {AppState} from '../../../state/types';
 import {Kept} from '../../common/Kept';
 import {PILL_TEXT_SCALE} from '../../common/Pill';
 import {TopBar} from '../../common/TopBar';
@@ -22,6 +21,7 @@ import {Trail} from './Trail';
 import {useSkyRoom} from './useSkyRoom';
 
 interface SkyProps {
+  open: OpenProblem;
   leg: Leg;
   /** The width of a sidebar, which takes the place of the top bar. */
   inset?: number;
@@ -32,15 +32,14 @@ interface SkyProps {
 }
 
 /** Absent until the problem is solved, and 0 at the leg's cap. */
-function selectGain(state: AppState): number | undefined {
-  const open = selectProblem(state);
-  const hasEarned =
-    open?.work.status === 'correct' && state.mode !== 'homework';
-  return hasEarned ? open.gainM : undefined;
+function gainOf({work, gainM}: OpenProblem): number | undefined {
+  const hasEarned = work.status === 'correct' && work.mode !== 'homework';
+  return hasEarned ? gainM : undefined;
 }
 
 /** The scenery and all that stands on it. It takes the height that the work leaves. */
 export const Sky = memo(function Sky({
+  open,
   leg,
   inset = 0,
   isBare,
@@ -49,10 +48,10 @@ export const Sky = memo(function Sky({
   const {leave} = useControls();
   const {width} = useSizes();
   const {top, belowTopBar} = useScreenEdges();
-  const [room, handleLayout] = useSkyRoom();
+  const [room, measuring] = useSkyRoom(open.work);
   const textScale = Math.min(useTextScale(), PILL_TEXT_SCALE);
-  const isPractice = useAppStore(state => state.mode === 'practice');
-  const meters = useAppStore(selectGain);
+  const isPractice = open.work.mode === 'practice';
+  const meters = gainOf(open);
   const fraction = useAppStore(({climb}) =>
     climb ? legRemainder(climb, leg).fraction : 0,
   );
@@ -75,7 +74,7 @@ export const Sky = memo(function Sky({
   );
   return (
     <View
-      onLayout={handleLayout}
+      {...measuring}
       style={
         isCovered ? {height: top} : [styles.sky, {minHeight: belowTopBar}]
       }>

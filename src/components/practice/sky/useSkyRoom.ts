@@ -1,11 +1,12 @@
 import {useCallback} from 'react';
+import type {Work} from '../../../climb/work/types';
 import {SKY_HEIGHT} from '../../../config/practice';
 import {useMeasured, type Size} from '../../../hooks/useMeasuredSize';
 import {useScreenEdges} from '../../../hooks/useScreenEdges';
 import {sceneShape} from '../../scenery/Scenery';
 
-/** What the sky has room for, and the handler for its `onLayout`. */
-export function useSkyRoom() {
+/** What the sky has room for above some work, and the props that measure it. */
+export function useSkyRoom(work: Work) {
   const {belowTopBar} = useScreenEdges();
   const roomIn = useCallback(
     (size: Size) => ({
@@ -15,5 +16,5 @@ export function useSkyRoom() {
     }),
     [belowTopBar],
   );
-  return useMeasured(roomIn);
+  return useMeasured(roomIn, work);
 }
