@@ -65,7 +65,7 @@ function rulesForFolder(folder, depth) {
     ignores: TESTS,
     rules: {
       'no-restricted-imports': ['error', {patterns}],
-      'no-restricted-syntax': isPure ? ['error', ...IMPURE_CALLS] : 'off',
+      ...(isPure && {'no-restricted-syntax': ['error', ...IMPURE_CALLS]}),
     },
   };
 }
@@ -100,6 +100,15 @@ export default defineConfig(
       'no-console': 'error',
       'no-restricted-globals': ['error', 'structuredClone', '__DEV__'],
       'no-restricted-properties': ['error', ...MISSING_IN_HERMES],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'JSXText[value=/\\S/], :matches(JSXElement, JSXFragment) > JSXExpressionContainer > Literal',
+          message:
+            'Words live in JSON, and on a phone even a space outside a Text is an error.',
+        },
+      ],
       'no-restricted-imports': [
         'error',
         {

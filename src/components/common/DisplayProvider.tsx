@@ -54,7 +54,7 @@ export function DisplayProvider({children}: DisplayProviderProps) {
       <TextScaleContext value={Math.min(textScale, MAX_TEXT_SCALE)}>
         <SizesContext value={sizes}>
           <IsStillContext value={isStill}>{children}</IsStillContext>
-        </SizesContext>{' '}
+        </SizesContext>
       </TextScaleContext>
     </IsDarkContext>
   );

@@ -14,7 +14,7 @@ export interface PictureLimits {
   isCompact?: boolean;
   /** Heeded only as far as the picture stays readable. */
   maxHeight?: number;
-  /** The parent's width, where it is known. The picture then shows a frame sooner. */
+  /** The parent's width, where it is known. */
   width?: number | null;
 }
 

@@ -1,5 +1,5 @@
 import {LEGS, SUMMIT_M} from '../../course/route';
-import {interpolate, type Stop} from '../../utils/interpolate';
+import {interpolate, type Bend} from '../../utils/interpolate';
 
 /** The part of the mountain's drawing that is always in view, in its own units. */
 export const MOUNTAIN_FRAME = {width: 390, top: 98, bottom: 508};
@@ -37,10 +37,10 @@ export const CAMPS = LEGS.flatMap(leg => {
 export type Camp = (typeof CAMPS)[number];
 
 /** The altitude of each bend, and how far across it lies. */
-const BENDS: Stop[] = [
+const BENDS: Bend[] = [
   [0, 44],
   [700, 116],
-  ...CAMPS.map(({leg, x}): Stop => [leg.endAltitudeM, x]),
+  ...CAMPS.map(({leg, x}): Bend => [leg.endAltitudeM, x]),
 ];
 const BEND_ALTITUDES = BENDS.map(([altitudeM]) => altitudeM);
 

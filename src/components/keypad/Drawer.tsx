@@ -29,7 +29,7 @@ export function Drawer({isOpen, bleed, children}: DrawerProps) {
     <View
       style={isOpen ? [styles.open, {marginHorizontal: -bleed}] : styles.shut}>
       <Animated.View style={isOpen && !isStill && RISE}>
-        <OutOfSight isNeeded={isOpen}>{children}</OutOfSight>{' '}
+        <OutOfSight isNeeded={isOpen}>{children}</OutOfSight>
       </Animated.View>
     </View>
   );

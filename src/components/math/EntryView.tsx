@@ -1,4 +1,4 @@
-import {useCallback, useEffect, useRef, type ReactNode} from 'react';
+import {useEffect, useRef, type ReactNode} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {Rect} from 'react-native-svg';
 import type {Notation} from '../../algebra/syntax/tree';
@@ -52,14 +52,14 @@ export function EntryView({
   const caretX = ((caret?.x ?? 0) * scaledSize) / UNITS_PER_EM;
 
   // Scrolling forces a layout, so short math is left alone.
-  const showCaret = useCallback(() => {
+  function showCaret() {
     const x = Math.max(0, caretX - CARET_PLACE);
     if (x > 0 || scrolled.current > 0) {
       scroller.current?.scrollTo({x, animated: false});
     }
     scrolled.current = x;
-  }, [caretX, scaledSize]);
-  useEffect(showCaret, [showCaret]);
+  }
+  useEffect(showCaret);
 
   return (
     <ScrollView

@@ -9,6 +9,7 @@ import Animated, {
 import Svg, {Circle, Defs, Line, RadialGradient, Stop} from 'react-native-svg';
 import {SPRING} from '../../config/motion';
 import {FIXED_COLORS} from '../../config/palette';
+import {useIsStill} from '../../hooks/useIsStill';
 import {PatchArt, type PatchArtProps} from './PatchArt';
 
 /** In degrees from straight up. None points down, where words stand. */
@@ -43,7 +44,7 @@ function Halo({size}: {size: number}) {
 
 /** A patch that lands like a stamp. With reduced motion it is simply there. */
 export function StampedPatch(patch: PatchArtProps) {
-  const landed = useSharedValue(0);
+  const landed = useSharedValue(useIsStill() ? 1 : 0);
   useEffect(() => landed.set(withSpring(1, SPRING.patch)), [landed]);
 
   const stamp = useAnimatedStyle(() => ({
