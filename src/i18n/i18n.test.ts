@@ -12,3 +12,15 @@ test.each([
 ])('%s writes %j as "%s"', (key, values, words) => {
   expect(t(key, values)).toBe(words);
 });
+
+test('a word keeps its plural right when it is asked for again', () => {
+  const said = [1, 2, 1].map(count => t('home.skills', {count}));
+  expect(said.join(', ')).toMatch(/^1\sskill, 2\sskills, 1\sskill$/);
+});
+
+test.each(['{{name}}', '$t(common.back)', '$&', '<b>'])(
+  'the name %s stays as it is',
+  name => {
+    expect(t('home.switchClimber', {name})).toBe(`${name}, switch climber`);
+  },
+);

@@ -1,5 +1,10 @@
 import {clustersOf, joinShortWords} from './clusters';
-import {outlineEntry, outlineMath, outlineOperation} from './outline';
+import {
+  outlineAxisNumbers,
+  outlineEntry,
+  outlineMath,
+  outlineOperation,
+} from './outline';
 
 const fraction = (top, bottom) => ({kind: 'fraction', slots: [top, bottom]});
 const atEnd = row => ({row, caret: {within: [], offset: row.length}});
@@ -86,4 +91,15 @@ test('short words join, but never across math', () => {
   const joined = joinShortWords(clustersOf('Add `3` to both of the sides'));
   const texts = joined.map(([part]) => (typeof part === 'string' ? part : '#'));
   expect(texts).toEqual(['Add', '#', 'to both of', 'the sides']);
+});
+
+test('an axis has its own glyph for each sign in a number, and centers the number', () => {
+  const outlineOf = text => outlineAxisNumbers([{text, x: 10, y: 0}]);
+  const signs = [...'0123456789.−?'];
+  const shapes = new Set(signs.map(sign => outlineOf(sign).path));
+  expect(shapes.size).toBe(signs.length);
+
+  const {path, width: rightEnd} = outlineOf('−12.5');
+  const leftEnd = parseInt(path.slice(1));
+  expect((leftEnd + rightEnd) / 2).toBeCloseTo(10_000, -1);
 });

@@ -76,3 +76,32 @@ test('Settings restores a purchase, and leads to the licenses and the climbers',
   await button(page, 'Manage climbers').tap();
   await expect(button(page, 'Add climber')).toBeVisible();
 });
+
+test('a move plays its sound', async ({page}) => {
+  await page.addInitScript(() => {
+    AudioBufferSourceNode.prototype.start = function () {
+      document.body.dataset.playedSeconds = this.buffer.duration;
+    };
+  });
+  await openApp(page, {example: 'equation'});
+  await button(page, 'Subtract 3 from both sides').tap();
+  await expect(page.locator('body')).toHaveAttribute(
+    'data-played-seconds',
+    /[1-9]/,
+  );
+});
+
+test('motion stops as soon as the device asks for less', async ({page}) => {
+  const looping = () =>
+    page.evaluate(() =>
+      document
+        .getAnimations()
+        .some(({effect}) => effect.getTiming().iterations === Infinity),
+    );
+  await openApp(page, {demo: 'Sam'});
+  await button(page, 'Route map').tap();
+  await expect.poll(looping).toBe(true);
+
+  await page.emulateMedia({reducedMotion: 'reduce'});
+  await expect.poll(looping).toBe(false);
+});

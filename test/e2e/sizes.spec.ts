@@ -71,3 +71,31 @@ test('in large text, a reply to homework takes turns with the keypad', async ({
   await button(page, /^Your problem/).tap();
   await expect(keypad(page)).toBeInViewport(WHOLE);
 });
+
+test('a long answer scrolls to keep its caret in view', async ({page}) => {
+  const digits = '12345678901234567890123456';
+  const caret = answerField(page).locator('rect').first();
+  await page.setViewportSize({width: 320, height: 568});
+  await openApp(page, HISTOGRAM);
+  await page.keyboard.type(digits);
+  for (let moves = 0; moves <= digits.length; moves++) {
+    await expect(caret).toBeInViewport({ratio: 0.5});
+    await page.keyboard.press('ArrowLeft');
+  }
+});
+
+test('a long hint is shown from its top, wherever the last one was scrolled to', async ({
+  page,
+}) => {
+  await page.setViewportSize({width: 640, height: 220});
+  await openApp(page, {example: 'equation', textScale: 2});
+  await button(page, 'Radio').tap();
+  const hint = page.locator('[tabindex="0"]:not(button)').last();
+  const scrolled = () => hint.evaluate(element => element.scrollTop);
+  await hint.hover();
+  await page.mouse.wheel(0, 200);
+  await expect.poll(scrolled).toBeGreaterThan(0);
+
+  await button(page, 'Radio').tap();
+  await expect.poll(scrolled).toBe(0);
+});
