@@ -12,7 +12,6 @@ const GATEWAYS = [
   'src/navigation/Launch.tsx',
   'src/navigation/Screens.tsx',
   'src/components/patches/NewPatches.tsx',
-  'src/components/scenery/ScrollPage.tsx',
   'src/state/play.ts',
   'src/climb/problems.ts',
   'src/climb/sets/',

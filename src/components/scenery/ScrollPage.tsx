@@ -2,7 +2,6 @@ import type {ReactNode} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useScreenEdges} from '../../hooks/useScreenEdges';
 import {useScrollRoom} from '../../hooks/useScrollRoom';
-import {Entrance} from '../common/Entrance';
 import {Fade} from './Fade';
 
 interface ScrollPageProps {
@@ -35,15 +34,13 @@ export function ScrollPage({skyColor, cutColor, children}: ScrollPageProps) {
           height={CUT_HEIGHT}
         />
       )}
-      {isCutAbove && (
-        <Entrance
-          motion="fade"
-          style={[
-            styles.band,
-            {height: belowTopBar, backgroundColor: skyColor},
-          ]}
-        />
-      )}
+      <View
+        style={[
+          styles.band,
+          {height: belowTopBar},
+          isCutAbove && {backgroundColor: skyColor},
+        ]}
+      />
     </View>
   );
 }

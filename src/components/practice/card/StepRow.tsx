@@ -5,7 +5,7 @@ import {MATH_SIZE} from '../../../config/practice';
 import type {Axis} from '../../../typeset/fit';
 import {MathView} from '../../math/MathView';
 import {MoveLabel} from '../../math/MoveLabel';
-import {Entrance} from '../../common/Entrance';
+import {Entrance} from '../parts/Entrance';
 import {BothSides} from './BothSides';
 import type {PageLine} from './lines';
 

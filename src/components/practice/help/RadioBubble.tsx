@@ -18,7 +18,7 @@ import {MathView} from '../../math/MathView';
 import {SentenceView} from '../../math/SentenceView';
 import {CornerButton} from '../parts/CornerButton';
 import {Overflow} from '../../common/Overflow';
-import {Entrance} from '../../common/Entrance';
+import {Entrance} from '../parts/Entrance';
 import {useControls} from '../controls/useControls';
 import {Handset} from './Handset';
 

@@ -12,7 +12,7 @@ import {TextButton} from '../../common/TextButton';
 import {SentenceView} from '../../math/SentenceView';
 import {CornerButton} from '../parts/CornerButton';
 import {Overflow} from '../../common/Overflow';
-import {Entrance} from '../../common/Entrance';
+import {Entrance} from '../parts/Entrance';
 import {useControls} from '../controls/useControls';
 
 interface WhyNoteProps {

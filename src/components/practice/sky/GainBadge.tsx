@@ -4,7 +4,7 @@ import {FIXED_COLORS} from '../../../config/palette';
 import {CARD_SHADOW, MIN_TARGET, RADIUS} from '../../../config/spacing';
 import {Icon, type IconName} from '../../common/Icon';
 import {Label} from '../../common/Label';
-import {Entrance} from '../../common/Entrance';
+import {Entrance} from '../parts/Entrance';
 
 interface GainBadgeProps {
   label: string;

@@ -1,7 +1,7 @@
 import type {ViewProps} from 'react-native';
 import Animated, {css, linear} from 'react-native-reanimated';
-import {DURATION, SPRING} from '../../config/motion';
-import {useIsStill} from '../../hooks/useIsStill';
+import {DURATION, SPRING} from '../../../config/motion';
+import {useIsStill} from '../../../hooks/useIsStill';
 
 const SPRING_SAMPLES = 40;
 /** A spring counts as still once its swing has shrunk by e to this power. */
